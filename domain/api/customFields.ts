@@ -1,0 +1,61 @@
+import {z} from 'zod';
+import {requireOrganizer} from './access';
+import {createRequiredTextSchema, createTextSchema, idSchema} from './primitives';
+import {defineRoute} from './route';
+
+export const MAX_ANSWER_LENGTH = 1000;
+
+const fieldTypeSchema = z.enum(['text', 'choice', 'checkbox']);
+const fieldScopeSchema = z.enum(['order', 'ticket']);
+
+export const customFieldSchema = z.object({
+  id: idSchema,
+  eventId: idSchema,
+  label: z.string(),
+  type: fieldTypeSchema,
+  /** Whether the field is asked once per order or for each ticket. */
+  scope: fieldScopeSchema,
+  required: z.boolean(),
+  options: z.array(z.string()),
+});
+export type CustomField = z.infer<typeof customFieldSchema>;
+
+/** Answers by custom field ID. */
+export const answersSchema = z.record(
+  z.string().max(64),
+  z.union([createTextSchema(MAX_ANSWER_LENGTH), z.boolean()]),
+);
+export type Answers = z.infer<typeof answersSchema>;
+
+export const customFieldInputSchema = z
+  .object({
+    label: createRequiredTextSchema(200, 'Enter the question.'),
+    type: fieldTypeSchema,
+    scope: fieldScopeSchema.default('order'),
+    required: z.boolean().default(false),
+    options: z
+      .array(createRequiredTextSchema(100, 'Enter the choice.'))
+      .max(50, 'Use at most 50 choices.')
+      .default([]),
+  })
+  .refine(
+    ({type, options}) =>
+      type !== 'choice' || (options.length >= 2 && new Set(options).size === options.length),
+    {
+      path: ['options'],
+      error: 'Give at least two choices, all different.',
+    },
+  );
+export type CustomFieldInput = z.infer<typeof customFieldInputSchema>;
+
+export const customFieldRoutes = {
+  createCustomField: defineRoute({
+    method: 'post',
+    path: '/events/:id/custom-fields',
+    summary: 'Add a question to the registration form',
+    access: requireOrganizer('event'),
+    body: customFieldInputSchema,
+    response: customFieldSchema,
+    idempotent: true,
+  }),
+};

@@ -1,0 +1,31 @@
+import {accountRoutes} from './accounts';
+import {customFieldRoutes} from './customFields';
+import {eventRoutes} from './events';
+import {fileRoutes} from './files';
+import {notificationRoutes} from './notifications';
+import {oauthRoutes} from './oauth';
+import {orderRoutes} from './orders';
+import {organizationRoutes} from './organizations';
+import {paymentRoutes} from './payments';
+import {promoCodeRoutes} from './promoCodes';
+import type {RouteDefinition} from './route';
+import {systemRoutes} from './system';
+import {ticketRoutes} from './tickets';
+import {tierRoutes} from './tiers';
+
+/** Every route declaration, by area and operation name. The server refuses to start unless it handles exactly these. */
+export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
+  accounts: accountRoutes,
+  customFields: customFieldRoutes,
+  events: eventRoutes,
+  files: fileRoutes,
+  notifications: notificationRoutes,
+  oauth: oauthRoutes,
+  orders: orderRoutes,
+  organizations: organizationRoutes,
+  payments: paymentRoutes,
+  promoCodes: promoCodeRoutes,
+  system: systemRoutes,
+  tickets: ticketRoutes,
+  tiers: tierRoutes,
+};

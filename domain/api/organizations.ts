@@ -1,0 +1,92 @@
+import {z} from 'zod';
+import {ROLES} from '../roles';
+import {AUTHENTICATED_ACCESS, requireOrganizer} from './access';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  timestampSchema,
+} from './primitives';
+import {defineRoute} from './route';
+
+export const organizationTypeSchema = z.enum(
+  ['nonprofit', 'school', 'association', 'other'],
+  'Choose a type.',
+);
+
+export const organizationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  type: organizationTypeSchema,
+  contactEmail: z.string().nullable(),
+  taxId: z.string().nullable(),
+  logoUrl: z.string().nullable(),
+  discountVerified: z.boolean(),
+  plan: z.enum(['free', 'paid']),
+  trialEndsAt: timestampSchema.nullable(),
+  payoutAccountId: z.string().nullable(),
+  payoutStatus: z.enum(['none', 'pending', 'active']),
+});
+export type Organization = z.infer<typeof organizationSchema>;
+
+export const organizationInputSchema = z.object({
+  name: createRequiredTextSchema(120, 'Enter the organization’s name.'),
+  type: organizationTypeSchema,
+  contactEmail: emailSchema.nullish(),
+  taxId: createTextSchema(40).nullish(),
+  logoFileId: idSchema.nullish(),
+});
+export type OrganizationInput = z.infer<typeof organizationInputSchema>;
+
+export const payoutAccountSchema = z.object({
+  status: z.enum(['pending', 'active']),
+  onboardingUrl: z.string(),
+});
+export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
+
+export const membershipSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  orgId: idSchema,
+  role: z.enum(ROLES),
+  /** Null when the role covers every event of the organization. */
+  eventId: idSchema.nullable(),
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const membershipInputSchema = z.object({
+  email: emailSchema,
+  role: z.enum(ROLES),
+  eventId: idSchema.nullish(),
+});
+export type MembershipInput = z.infer<typeof membershipInputSchema>;
+
+export const organizationRoutes = {
+  createOrganization: defineRoute({
+    method: 'post',
+    path: '/orgs',
+    summary: 'Create an organization that the caller owns',
+    access: AUTHENTICATED_ACCESS,
+    body: organizationInputSchema,
+    response: organizationSchema,
+    idempotent: true,
+    rateLimit: {requestCount: 100, windowSeconds: 3600},
+  }),
+  createPayoutAccount: defineRoute({
+    method: 'post',
+    path: '/orgs/:id/payout-account',
+    summary: 'Create the organization’s account at the payment processor, or refresh its status',
+    access: requireOrganizer('organization'),
+    response: payoutAccountSchema,
+  }),
+  createMembership: defineRoute({
+    method: 'post',
+    path: '/orgs/:id/memberships',
+    summary: 'Give a role to whoever signs in with an email address',
+    access: requireOrganizer('organization'),
+    body: membershipInputSchema,
+    response: membershipSchema,
+    rateLimit: {requestCount: 200, windowSeconds: 3600},
+  }),
+};

@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import {PUBLIC_ACCESS} from './access';
+import {identityProviderNameSchema} from './accounts';
+import {defineRoute} from './route';
+
+/** Every response carries the server's time, in epoch milliseconds, in this header. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** Reports which optional services the operator has configured. */
+export const serverCapabilitiesSchema = z.object({
+  identityProviders: z.array(identityProviderNameSchema),
+  hasCardPayments: z.boolean(),
+  termsUrl: z.string().nullable(),
+  privacyUrl: z.string().nullable(),
+});
+
+export const systemRoutes = {
+  getHealth: defineRoute({
+    method: 'get',
+    path: '/health',
+    summary: 'Answer 200 when the server can reach its database',
+    access: PUBLIC_ACCESS,
+    response: z.object({status: z.literal('ok')}),
+  }),
+  getConfig: defineRoute({
+    method: 'get',
+    path: '/config',
+    summary: 'List the optional services that are configured',
+    access: PUBLIC_ACCESS,
+    response: serverCapabilitiesSchema,
+  }),
+  getOpenAppPage: defineRoute({
+    method: 'get',
+    path: '/open',
+    summary: 'Show a page that opens a screen of the app',
+    access: PUBLIC_ACCESS,
+    query: z.object({path: z.string().regex(/^[\w/-]{1,200}$/)}),
+    responseType: 'text/html',
+  }),
+};

@@ -1,0 +1,48 @@
+import {MAX_TICKETS_PER_EVENT} from './limits';
+
+interface Inventory {
+  capacity: number | null;
+  sold: number;
+}
+
+export interface EventSalesState extends Inventory {
+  status: 'draft' | 'published' | 'cancelled';
+  endsAt: string;
+  acceptsCards: boolean;
+}
+
+export interface TierSalesState extends Inventory {
+  priceCents: number;
+  salesEnd: string | null;
+}
+
+export type TierAvailability =
+  'available' | 'sold_out' | 'sales_ended' | 'cards_unavailable' | 'event_closed';
+
+export function isEventOpen(
+  event: Pick<EventSalesState, 'status' | 'endsAt'>,
+  currentTimeMs: number,
+): boolean {
+  return event.status === 'published' && Date.parse(event.endsAt) > currentTimeMs;
+}
+
+export function countRemainingSeats(event: Inventory, tier: Inventory): number {
+  return Math.min(...[event, tier].map(({capacity, sold}) => (capacity ?? MAX_TICKETS_PER_EVENT) - sold));
+}
+
+export function getTierAvailability(
+  event: EventSalesState,
+  tier: TierSalesState,
+  currentTimeMs: number,
+): TierAvailability {
+  if (!isEventOpen(event, currentTimeMs)) {
+    return 'event_closed';
+  }
+  if (tier.salesEnd !== null && Date.parse(tier.salesEnd) <= currentTimeMs) {
+    return 'sales_ended';
+  }
+  if (countRemainingSeats(event, tier) <= 0) {
+    return 'sold_out';
+  }
+  return tier.priceCents > 0 && !event.acceptsCards ? 'cards_unavailable' : 'available';
+}

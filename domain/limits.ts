@@ -1,0 +1,14 @@
+export const MEGABYTE = 1024 * 1024;
+
+export const MAX_JSON_BODY_BYTES = MEGABYTE;
+export const MAX_IMAGE_BYTES = 15 * MEGABYTE;
+export const MAX_IMAGE_PIXELS = 50_000_000;
+export const MAX_TICKETS_PER_EVENT = 100_000;
+export const MAX_TICKETS_PER_ORDER = 10;
+export const MAX_OPEN_ORDERS_PER_USER = 3;
+export const MAX_FREE_TICKETS_PER_USER = 30;
+export const MAX_AMOUNT_CENTS = 99_999_999;
+
+export function formatSizeLimitMessage(maxBytes: number): string {
+  return `The file is larger than the limit of ${maxBytes / MEGABYTE} MB.`;
+}

@@ -1,0 +1,113 @@
+import moment from 'moment-timezone';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** An ISO 8601 string, epoch milliseconds or a Date. */
+export type Instant = string | number | Date;
+
+export interface EventPeriod {
+  startsAt: string;
+  endsAt: string;
+  timezone: string;
+}
+
+export function addSeconds(instant: Instant, seconds: number): Date {
+  return new Date(new Date(instant).getTime() + seconds * 1000);
+}
+
+/** Returns the IANA spelling of `timezone`, or undefined when it names no zone. */
+export function findTimezoneName(timezone: string): string | undefined {
+  return moment.tz.names().find(name => name.toLowerCase() === timezone.toLowerCase());
+}
+
+/** "8:30 AM" */
+export function formatTime(instant: Instant, timezone: string): string {
+  return moment.tz(instant, timezone).format('h:mm A');
+}
+
+/** "CST", or "GMT+08" for a zone without an abbreviation. */
+export function formatZoneAbbreviation(instant: Instant, timezone: string): string {
+  return moment.tz(instant, timezone).format('z').replace(/^[+-]/, 'GMT$&');
+}
+
+/** "8:30 AM CST" */
+export function formatZonedTime(instant: Instant, timezone: string): string {
+  return `${formatTime(instant, timezone)} ${formatZoneAbbreviation(instant, timezone)}`;
+}
+
+/** "Thu, Mar 11" */
+export function formatDay(instant: Instant, timezone: string): string {
+  return moment.tz(instant, timezone).format('ddd, MMM D');
+}
+
+/** "Mar 11, 2027" */
+export function formatDate(instant: Instant, timezone: string): string {
+  return moment.tz(instant, timezone).format('MMM D, YYYY');
+}
+
+/** "Thu, Mar 11 · 8:30 AM CST" */
+export function formatDateTime(instant: Instant, timezone: string): string {
+  return `${formatDay(instant, timezone)} · ${formatZonedTime(instant, timezone)}`;
+}
+
+/** An evening that ends by 04:00 on the next calendar day counts as one day. */
+function isSingleDay({startsAt, endsAt, timezone}: EventPeriod): boolean {
+  return !moment.tz(startsAt, timezone).add(1, 'day').startOf('day').hour(4).isBefore(endsAt);
+}
+
+/** "Sat, Apr 24" or "Thu, Mar 11 – Sat, Mar 13", with the year unless it is that of `currentTime`. */
+export function formatEventDays(period: EventPeriod, currentTime?: Instant): string {
+  const {startsAt, endsAt, timezone} = period;
+  const instants = isSingleDay(period) ? [startsAt] : [startsAt, endsAt];
+  const year = moment.tz(instants.at(-1), timezone).year();
+  const isCurrentYear = currentTime !== undefined && moment.tz(currentTime, timezone).year() === year;
+  return (
+    instants.map(instant => formatDay(instant, timezone)).join(' – ') + (isCurrentYear ? '' : `, ${year}`)
+  );
+}
+
+/** As `formatEventDays`, but "Mar 11 – 13" for an event of several days. */
+export function formatShortEventDays(period: EventPeriod, currentTime?: Instant): string {
+  const text = formatEventDays(period, currentTime);
+  return isSingleDay(period) ? text : text.replace(/[a-z]{3}, /gi, '').replace(/^(\w+)( \d+ –) \1/, '$1$2');
+}
+
+/** "6:00 PM – 10:00 PM CDT", or "Starts 8:30 AM CST" for an event of several days. */
+export function formatEventHours(period: EventPeriod): string {
+  const {startsAt, endsAt, timezone} = period;
+  return isSingleDay(period)
+    ? `${formatTime(startsAt, timezone)} – ${formatZonedTime(endsAt, timezone)}`
+    : `Starts ${formatZonedTime(startsAt, timezone)}`;
+}
+
+/** "Happening now", "Today", "Tomorrow" or "In 12 days"; null when ended or more than 30 days ahead. */
+export function formatEventProximity(
+  {startsAt, endsAt, timezone}: EventPeriod,
+  currentTime: Instant,
+): string | null {
+  const now = moment.tz(currentTime, timezone);
+  if (!now.isBefore(startsAt)) {
+    return now.isBefore(endsAt) ? 'Happening now' : null;
+  }
+  const dayCount = moment.tz(startsAt, timezone).startOf('day').diff(now.startOf('day'), 'days');
+  return ['Today', 'Tomorrow'][dayCount] ?? (dayCount <= 30 ? `In ${dayCount} days` : null);
+}
+
+/** "45 min", "2 h" or "2 h 30 min" */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.round(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours > 0 && `${hours} h`, (minutes > 0 || hours === 0) && `${minutes} min`]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "14:59" below one hour, else as `formatDuration`. */
+export function formatCountdown(remainingMs: number): string {
+  return remainingMs < HOUR_MS
+    ? moment.utc(Math.max(0, remainingMs)).format('m:ss')
+    : formatDuration(remainingMs);
+}
