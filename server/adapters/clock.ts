@@ -1,0 +1,6 @@
+/** The source of all business time. */
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export const systemClock: Clock = {getCurrentTime: () => new Date()};

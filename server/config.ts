@@ -1,0 +1,37 @@
+import {z} from 'zod';
+import {APP_LINK_PREFIX, OAUTH_REDIRECT_URL} from '../domain/appLinks';
+import {readEnvironment} from './environment';
+
+export interface ServerConfig {
+  /** The server's public origin, without a trailing slash. */
+  publicUrl: string;
+  /** Prefix that turns a link path, such as `e/LIGHTS`, into a URL that opens the app. */
+  appLinkPrefix: string;
+  /** The only URL to which sign-in with Apple or Google returns. */
+  oauthRedirectUrl: string;
+  secretKey: string;
+  trustedProxyCount: number;
+  termsUrl: string | null;
+  privacyUrl: string | null;
+}
+
+export function readServerConfig(): ServerConfig {
+  const environment = readEnvironment(
+    z.object({
+      PUBLIC_URL: z.url(),
+      SECRET_KEY: z.string().min(32),
+      TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+      TERMS_URL: z.url().optional(),
+      PRIVACY_URL: z.url().optional(),
+    }),
+  );
+  return {
+    publicUrl: new URL(environment.PUBLIC_URL).origin,
+    appLinkPrefix: APP_LINK_PREFIX,
+    oauthRedirectUrl: OAUTH_REDIRECT_URL,
+    secretKey: environment.SECRET_KEY,
+    trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+    termsUrl: environment.TERMS_URL ?? null,
+    privacyUrl: environment.PRIVACY_URL ?? null,
+  };
+}

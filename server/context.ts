@@ -1,0 +1,34 @@
+import type {Pool} from 'pg';
+import type {Logger} from 'pino';
+import type {IdentityProviderName} from '../domain/api/accounts';
+import type {Clock} from './adapters/clock';
+import type {EmailSender} from './adapters/emailSender';
+import type {FileStorage} from './adapters/fileStorage';
+import type {IdentityProvider} from './adapters/identityProvider';
+import type {PaymentProcessor} from './adapters/paymentProcessor';
+import type {ServerConfig} from './config';
+import type {Database} from './db/query';
+import type {PaymentHandlers} from './modules/payments/types';
+
+/** What an entry point supplies. An optional service is null when it is not configured. */
+export interface AppDependencies {
+  config: ServerConfig;
+  pool: Pool;
+  logger: Logger;
+  clock: Clock;
+  emailSender: EmailSender;
+  fileStorage: FileStorage;
+  identityProviders: Record<IdentityProviderName, IdentityProvider | null>;
+  paymentProcessor: PaymentProcessor | null;
+}
+
+export interface AppContext extends AppDependencies {
+  /** The pool, or inside `runInTransaction` that transaction's connection. */
+  db: Database;
+  paymentHandlers: PaymentHandlers<Transaction>;
+}
+
+/** A function that takes this type must run inside its caller's transaction. */
+export interface Transaction extends AppContext {
+  isTransaction: true;
+}

@@ -1,0 +1,113 @@
+import type {ProfileUpdate, User} from '../../../domain/api/accounts';
+import {
+  buildAssignments,
+  buildInsertValues,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryValues,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query';
+
+const USER_COLUMNS = sql`users.id, users.name, users.email, users.phone, users.push_token,
+  coalesce(users.auth_provider, 'email') AS auth_provider`;
+
+/** Returns the user with `email`, creating one that its owner gets at their first sign-in. Null always creates. */
+export function upsertUserByEmail(db: Database, email: string | null, now: Date): Promise<User> {
+  return queryRow(
+    db,
+    sql`INSERT INTO users (email, created_at) VALUES (${email}, ${now})
+        ON CONFLICT (email) DO UPDATE SET name = users.name
+        RETURNING ${USER_COLUMNS}`,
+  );
+}
+
+export function updateUser(
+  db: Database,
+  userId: string,
+  changes: ProfileUpdate & Partial<Pick<User, 'authProvider'>>,
+): Promise<User> {
+  return queryRow(
+    db,
+    sql`UPDATE users SET ${buildAssignments(changes)} WHERE id = ${userId} RETURNING ${USER_COLUMNS}`,
+  );
+}
+
+export async function insertAuthSession(
+  db: Database,
+  authSession: {tokenHash: Buffer; userId: string; lastUsedAt: Date},
+): Promise<void> {
+  await executeStatement(db, sql`INSERT INTO auth_sessions ${buildInsertValues(authSession)}`);
+}
+
+export function findAuthSessionUser(
+  db: Database,
+  tokenHash: Buffer,
+): Promise<(User & {lastUsedAtMs: number}) | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT ${USER_COLUMNS}, date_part('epoch', last_used_at) * 1000 AS last_used_at_ms
+        FROM auth_sessions JOIN users ON users.id = user_id WHERE token_hash = ${tokenHash}`,
+  );
+}
+
+/** Returns false, changing nothing, when the session was idle for 90 days and its user has no upcoming ticket. */
+export async function extendAuthSession(db: Database, tokenHash: Buffer, now: Date): Promise<boolean> {
+  const rowCount = await executeStatement(
+    db,
+    sql`UPDATE auth_sessions SET last_used_at = ${now}
+        WHERE token_hash = ${tokenHash}
+          AND (last_used_at > ${now}::timestamptz - interval '90 days' OR EXISTS (
+            SELECT FROM tickets JOIN events ON events.id = tickets.event_id
+            WHERE holder_user_id = auth_sessions.user_id AND tickets.status <> 'void' AND events.ends_at > ${now}))`,
+  );
+  return rowCount > 0;
+}
+
+export async function deleteAuthSession(db: Database, tokenHash: Buffer): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM auth_sessions WHERE token_hash = ${tokenHash}`);
+}
+
+export async function insertChallenge(
+  db: Database,
+  challenge: {linkTokenHash: Buffer; email: string; codeHash: string; expiresAt: Date},
+): Promise<void> {
+  await executeStatement(db, sql`INSERT INTO email_challenges ${buildInsertValues(challenge)}`);
+}
+
+/** Counts one attempt against each of the address's challenges, and returns the key of the one that matches. */
+export async function attemptChallengeCode(
+  db: Database,
+  email: string,
+  codeHash: string,
+  maxAttempts: number,
+): Promise<Buffer | undefined> {
+  const [linkTokenHash] = await queryValues<Buffer>(
+    db,
+    sql`WITH attempted AS (
+          UPDATE email_challenges SET attempt_count = attempt_count + 1
+          WHERE email = ${email} AND attempt_count < ${maxAttempts}
+          RETURNING link_token_hash, code_hash)
+        SELECT link_token_hash FROM attempted WHERE code_hash = ${codeHash}`,
+  );
+  return linkTokenHash;
+}
+
+/** Deletes the unexpired challenge and returns its email address. */
+export async function consumeChallenge(
+  db: Database,
+  linkTokenHash: Buffer,
+  now: Date,
+): Promise<string | undefined> {
+  const [email] = await queryValues<string>(
+    db,
+    sql`DELETE FROM email_challenges WHERE link_token_hash = ${linkTokenHash} AND expires_at > ${now} RETURNING email`,
+  );
+  return email;
+}
+
+export function buildChallengeCleanup(now: Date): Sql {
+  return sql`DELETE FROM email_challenges WHERE expires_at <= ${now}`;
+}

@@ -1,0 +1,13 @@
+import type {EventFeature} from '../../../domain/api/events';
+import {join, raw, sql, type Sql} from '../../db/query';
+
+/** For each optional part of an event, the condition on `events` under which it has content. */
+const FEATURE_CONDITIONS: Partial<Record<EventFeature, Sql>> = {
+  map: sql`events.map_file_id IS NOT NULL`,
+};
+
+export const EVENT_FEATURES_ARRAY = sql`array_remove(ARRAY[${join(
+  Object.entries(FEATURE_CONDITIONS).map(
+    ([feature, condition]) => sql`CASE WHEN ${condition} THEN '${raw(feature)}' END`,
+  ),
+)}], NULL)`;

@@ -1,0 +1,27 @@
+import {buildInsertValues, queryOptionalRow, queryRow, sql, type Database} from '../../db/query';
+
+export interface FileMetadata {
+  uploadedBy: string | null;
+  contentType: string;
+  byteCount: number;
+  width?: number | null;
+  height?: number | null;
+}
+
+export interface FileRecord extends FileMetadata {
+  id: string;
+  url: string;
+}
+
+const FILE_COLUMNS = sql`id, build_file_url(id) AS url, uploaded_by, content_type, byte_count, width, height`;
+
+export function insertFile(
+  db: Database,
+  file: FileMetadata & {id: string; createdAt: Date},
+): Promise<FileRecord> {
+  return queryRow(db, sql`INSERT INTO files ${buildInsertValues(file)} RETURNING ${FILE_COLUMNS}`);
+}
+
+export function findFile(db: Database, fileId: string): Promise<FileRecord | undefined> {
+  return queryOptionalRow(db, sql`SELECT ${FILE_COLUMNS} FROM files WHERE id = ${fileId}`);
+}

@@ -1,0 +1,25 @@
+import type {ServerModule} from '../module';
+import {accountsModule} from './accounts';
+import {eventsModule} from './events';
+import {filesModule} from './files';
+import {notificationsModule} from './notifications';
+import {ordersModule} from './orders';
+import {organizationsModule} from './organizations';
+import {outboxModule} from './outbox';
+import {paymentsModule} from './payments';
+import {systemModule} from './system';
+import {ticketsModule} from './tickets';
+
+/** In dependency order: a module imports only those before it. */
+export const serverModules: readonly ServerModule[] = [
+  systemModule,
+  filesModule,
+  outboxModule,
+  accountsModule,
+  notificationsModule,
+  organizationsModule,
+  paymentsModule,
+  eventsModule,
+  ticketsModule,
+  ordersModule,
+];

@@ -1,0 +1,155 @@
+import type {IncomingHttpHeaders} from 'node:http';
+import type {PaymentStatus} from '../../../domain/api/payments';
+import {idSchema} from '../../../domain/api/primitives';
+import {formatMoney} from '../../../domain/money';
+import {HOUR_MS} from '../../../domain/time';
+import type {ProcessorPayment} from '../../adapters/paymentProcessor';
+import type {AppContext, Transaction} from '../../context';
+import {runInSavepoint, runInTransaction} from '../../db/transaction';
+import {HttpError, UnauthenticatedError} from '../../http/errors';
+import {defineJob} from '../../jobs/job';
+import {sendNotification} from '../notifications/service';
+import {getCallbackSigningKey} from './payoutAccounts';
+import {getPaymentHandler, lockPurchase, requireProcessor} from './purchases';
+import {findFulfilledPayment, findOrganizationPayment, getPayment, updatePayment} from './queries';
+import {recordProcessorRefunds, requestRefund} from './refunds';
+import type {PaymentRecord} from './types';
+
+const MIN_RECONCILIATION_INTERVAL_MS = 30_000;
+
+export const reconcilePaymentJob = defineJob('reconcile_payment');
+
+function isUndecided(status: PaymentStatus): boolean {
+  return status === 'open' || status === 'processing';
+}
+
+/** The interval grows with the payment's age, from 30 seconds to an hour. */
+export function getNextReconciliationTime(createdAt: string | Date, now: Date): Date {
+  const ageMs = now.getTime() - new Date(createdAt).getTime();
+  return new Date(now.getTime() + Math.min(Math.max(ageMs / 4, MIN_RECONCILIATION_INTERVAL_MS), HOUR_MS));
+}
+
+async function refundUnfulfilledPayment(transaction: Transaction, payment: PaymentRecord): Promise<void> {
+  await requestRefund(transaction, payment, payment.amountCents, null);
+  await sendNotification(transaction, {
+    userIds: [payment.userId],
+    eventId: payment.eventId,
+    kind: 'refund',
+    title: 'Your payment is being refunded',
+    body: `We received ${formatMoney(payment.amountCents, payment.currency)} for “${payment.description}” but could no longer complete the purchase. The full amount is on its way back to your card.`,
+    linkPath: getPaymentHandler(transaction, payment).getLinkPath(payment),
+    includeEmail: true,
+  });
+}
+
+/** Returns undefined, with nothing changed, when the purchase is already paid or its handler refuses. */
+async function attemptFulfillment(
+  transaction: Transaction,
+  {id, purchaseId}: PaymentRecord,
+): Promise<PaymentRecord | undefined> {
+  if (await findFulfilledPayment(transaction.db, purchaseId)) {
+    return undefined;
+  }
+  try {
+    return await runInSavepoint(transaction, async () => {
+      const payment = await updatePayment(transaction.db, id, {isFulfilled: true});
+      await getPaymentHandler(transaction, payment).fulfillPurchase(transaction, payment);
+      return payment;
+    });
+  } catch (error) {
+    if (error instanceof HttpError) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+async function recordSuccess(
+  transaction: Transaction,
+  requested: PaymentRecord,
+  {amountCents, currency}: ProcessorPayment,
+): Promise<PaymentRecord> {
+  const {db, clock} = transaction;
+  const payment = await updatePayment(db, requested.id, {
+    status: 'succeeded',
+    amountCents,
+    currency,
+    succeededAt: clock.getCurrentTime(),
+    nextReconciliationAt: null,
+  });
+  const isExpectedAmount = amountCents === requested.amountCents && currency === requested.currency;
+  const fulfilledPayment = isExpectedAmount ? await attemptFulfillment(transaction, payment) : undefined;
+  if (!fulfilledPayment) {
+    await refundUnfulfilledPayment(transaction, payment);
+  }
+  return fulfilledPayment ?? payment;
+}
+
+/** Answers can arrive out of order, so success is final and a closed payment can only turn into a success. */
+async function applyProcessorState(
+  transaction: Transaction,
+  {id, purchaseId}: PaymentRecord,
+  state: ProcessorPayment,
+): Promise<PaymentRecord> {
+  await lockPurchase(transaction, purchaseId);
+  const payment = await getPayment(transaction.db, id);
+  if (state.status === 'succeeded') {
+    const succeededPayment =
+      payment.status === 'succeeded' ? payment : await recordSuccess(transaction, payment, state);
+    await recordProcessorRefunds(transaction, succeededPayment, state.refunds);
+    return succeededPayment;
+  }
+  if (!isUndecided(payment.status)) {
+    return payment;
+  }
+  return updatePayment(transaction.db, id, {
+    status: state.status,
+    nextReconciliationAt: isUndecided(state.status)
+      ? getNextReconciliationTime(payment.createdAt, transaction.clock.getCurrentTime())
+      : null,
+  });
+}
+
+/**
+ * Asks the processor for the payment's state and applies it, first cancelling a payment that is past its
+ * `expiresAt`. This is the only way in which a card payment succeeds.
+ */
+export async function reconcilePayment(context: AppContext, paymentId: string): Promise<PaymentRecord> {
+  const payment = await getPayment(context.db, paymentId);
+  if (payment.method !== 'card') {
+    return payment;
+  }
+  const processor = requireProcessor(context);
+  const isExpired = new Date(payment.expiresAt ?? 0) <= context.clock.getCurrentTime();
+  if (isExpired && isUndecided(payment.status)) {
+    await processor.cancelPayment(paymentId);
+  }
+  // The processor lacks a payment whose creation request was lost or is still in flight.
+  const state = (await processor.findPayment(paymentId)) ?? {
+    ...payment,
+    status: isExpired ? 'cancelled' : 'open',
+    refunds: [],
+  };
+  return runInTransaction(context, transaction => applyProcessorState(transaction, payment, state));
+}
+
+/** A callback only names a payment; its state is retrieved, so duplicate and reordered callbacks are harmless. */
+export async function processCallback(
+  context: AppContext,
+  orgId: string,
+  body: Buffer,
+  headers: IncomingHttpHeaders,
+): Promise<void> {
+  const callback = requireProcessor(context).verifyCallback(
+    body,
+    headers,
+    getCallbackSigningKey(context, orgId),
+  );
+  if (!callback) {
+    throw new UnauthenticatedError('The callback’s signature is not valid.');
+  }
+  const paymentId = idSchema.safeParse(callback.paymentId).data;
+  if (paymentId && (await findOrganizationPayment(context.db, orgId, paymentId))) {
+    await reconcilePayment(context, paymentId);
+  }
+}

@@ -1,0 +1,29 @@
+import {identityProviderNameSchema} from '../../../domain/api/accounts';
+import {systemRoutes} from '../../../domain/api/system';
+import {executeStatement, sql} from '../../db/query';
+import {handleRoute} from '../../http/handler';
+import {renderMessagePage} from '../../templates/page';
+
+export const routes = [
+  handleRoute(systemRoutes.getHealth, async ({context}) => {
+    await executeStatement(context.db, sql`SELECT 1`);
+    return {status: 'ok' as const};
+  }),
+
+  handleRoute(systemRoutes.getConfig, ({context}) => ({
+    identityProviders: identityProviderNameSchema.options.filter(name => context.identityProviders[name]),
+    hasCardPayments: context.paymentProcessor !== null,
+    termsUrl: context.config.termsUrl,
+    privacyUrl: context.config.privacyUrl,
+  })),
+
+  handleRoute(systemRoutes.getOpenAppPage, ({context, query, response}) => {
+    response.send(
+      renderMessagePage({
+        title: 'Continue in the app',
+        message: 'Open this link on the phone where you use Turnout.',
+        appUrl: context.config.appLinkPrefix + query.path,
+      }),
+    );
+  }),
+];

@@ -1,0 +1,61 @@
+import type {Ticket} from '../../../domain/api/tickets';
+import {executeStatement, queryRows, sql, type Database, type Sql} from '../../db/query';
+import {EVENT_SUMMARY_JSON} from '../events/queries';
+
+export interface TicketBatch {
+  orderId: string;
+  eventId: string;
+  tierId: string;
+  holderUserId: string | null;
+}
+
+interface NewTicket extends Pick<Ticket, 'id' | 'holderName' | 'code' | 'qrToken'> {
+  position: number;
+}
+
+export async function insertTickets(
+  db: Database,
+  batch: TicketBatch,
+  tickets: readonly NewTicket[],
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`INSERT INTO tickets (id, position, holder_name, code, qr_token, order_id, event_id, tier_id, holder_user_id, created_at)
+        SELECT ticket.*, ${batch.orderId}, ${batch.eventId}, ${batch.tierId}, ${batch.holderUserId}, ${now}
+        FROM json_to_recordset(${JSON.stringify(tickets)})
+          AS ticket (id uuid, position integer, "holderName" text, code text, "qrToken" text)`,
+  );
+}
+
+function selectTickets(condition: Sql): Sql {
+  return sql`
+    SELECT tickets.id, order_id, tickets.event_id, ${EVENT_SUMMARY_JSON} AS event, ticket_tiers.name AS tier_name,
+      holder_name, tickets.code, qr_token, revision, tickets.status, checked_in_at,
+      holder_user_id IS NOT DISTINCT FROM orders.user_id AS is_held_by_buyer
+    FROM tickets
+      JOIN orders ON orders.id = tickets.order_id
+      JOIN ticket_tiers ON ticket_tiers.id = tickets.tier_id
+      JOIN events ON events.id = tickets.event_id
+      JOIN organizations ON organizations.id = events.org_id
+    WHERE ${condition}
+    ORDER BY events.starts_at, orders.created_at, orders.id, tickets.position`;
+}
+
+export function listHeldTickets(db: Database, userId: string): Promise<Ticket[]> {
+  return queryRows(db, selectTickets(sql`holder_user_id = ${userId}`));
+}
+
+/** Includes the tokens of tickets that others hold, which must not reach the buyer. */
+export function listOrderTickets(db: Database, orderId: string): Promise<Ticket[]> {
+  return queryRows(db, selectTickets(sql`order_id = ${orderId}`));
+}
+
+/** Voids the order's tickets, or only those in `ticketIds`, and returns how many changed. */
+export function voidTickets(db: Database, orderId: string, ticketIds?: readonly string[]): Promise<number> {
+  return executeStatement(
+    db,
+    sql`UPDATE tickets SET status = 'void'
+        WHERE order_id = ${orderId} AND status <> 'void' AND coalesce(id = ANY(${ticketIds ?? null}), true)`,
+  );
+}

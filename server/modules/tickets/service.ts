@@ -1,0 +1,19 @@
+import {randomUUID} from 'node:crypto';
+import {TICKET_CODE_LENGTH} from '../../../domain/codes';
+import type {Transaction} from '../../context';
+import {generateCode} from '../../crypto';
+import {loadTicketSigner} from '../events/signingKeys';
+import {insertTickets, type TicketBatch} from './queries';
+
+export async function issueTickets(
+  transaction: Transaction,
+  batch: TicketBatch,
+  holderNames: readonly string[],
+): Promise<void> {
+  const signTicket = await loadTicketSigner(transaction, batch.eventId);
+  const tickets = holderNames.map((holderName, position) => {
+    const id = randomUUID();
+    return {id, position, holderName, code: generateCode(TICKET_CODE_LENGTH), qrToken: signTicket(id, 0)};
+  });
+  await insertTickets(transaction.db, batch, tickets, transaction.clock.getCurrentTime());
+}
