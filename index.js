@@ -1,0 +1,4 @@
+import {createNativeServices} from './src/native/createNativeServices';
+import {registerApp} from './src/native/registerApp';
+
+registerApp(createNativeServices());

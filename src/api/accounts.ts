@@ -1,0 +1,16 @@
+import {accountRoutes} from '../../domain/api/accounts';
+import {oauthRoutes} from '../../domain/api/oauth';
+import {systemRoutes} from '../../domain/api/system';
+import {baseApi, defineMutation, defineQuery} from './baseApi';
+
+export const accountApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getConfig: defineQuery(build, systemRoutes.getConfig),
+    requestEmailSignIn: defineMutation(build, accountRoutes.requestEmailSignIn),
+    verifyEmailSignIn: defineMutation(build, accountRoutes.verifyEmailSignIn),
+    signInWithApple: defineMutation(build, oauthRoutes.signInWithApple),
+    signInWithGoogle: defineMutation(build, oauthRoutes.signInWithGoogle),
+    getProfile: defineQuery(build, accountRoutes.getProfile, {tags: ['Profile']}),
+    updateProfile: defineMutation(build, accountRoutes.updateProfile, ['Profile']),
+  }),
+});

@@ -1,0 +1,29 @@
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {colors, typography, type ColorName} from '../constants/theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the free width of a `Row`. */
+  grow?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align = 'left',
+  grow,
+  style,
+  ...props
+}: AppTextProps) {
+  return (
+    <Text
+      {...props}
+      style={[variantStyles[variant], {color: colors[color], textAlign: align}, grow && styles.grow, style]}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(typography);
+const styles = StyleSheet.create({grow: {flex: 1}});

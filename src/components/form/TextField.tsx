@@ -1,0 +1,104 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {colors, typography} from '../../constants/theme';
+import {IconButton} from '../Button';
+import {Icon, type IconComponent} from '../Icon';
+import {controlStyles, FieldFrame, type FieldProps} from './FieldFrame';
+
+export interface TextFieldProps
+  extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange' | 'style' | 'onFocus' | 'onBlur'> {
+  icon?: IconComponent;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Keeps the label for screen readers only. */
+  isLabelHidden?: boolean;
+}
+
+export function TextField({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  isOptional,
+  icon,
+  leading,
+  trailing,
+  isLabelHidden,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame label={isLabelHidden ? undefined : label} error={error} hint={hint} isOptional={isOptional}>
+      <View
+        style={[
+          controlStyles.control,
+          isFocused && controlStyles.focused,
+          Boolean(error) && controlStyles.invalid,
+        ]}>
+        {icon ? <Icon icon={icon} color={value ? 'textAccent' : 'textMuted'} /> : leading}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          {...inputProps}
+          value={value ?? ''}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+export const NAME_INPUT_PROPS = {
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  maxLength: 100,
+} as const;
+
+export function SearchField(props: TextFieldProps) {
+  const clearButton = (
+    <View style={styles.clearButton}>
+      <IconButton icon={X} label="Clear search" variant="mutedText" onPress={() => props.onChange('')} />
+    </View>
+  );
+  return (
+    <TextField
+      isLabelHidden
+      icon={Search}
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={props.value ? clearButton : null}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 14,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {minHeight: 120, textAlignVertical: 'top'},
+  clearButton: {marginRight: -10},
+});

@@ -1,0 +1,61 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type {EventDetail} from '../../domain/api/events';
+import type {Order} from '../../domain/api/orders';
+import type {TicketStatus} from '../../domain/api/tickets';
+import type {TicketTier} from '../../domain/api/tiers';
+import {countRemainingSeats, getTierAvailability, type TierAvailability} from '../../domain/availability';
+import type {ChipProps} from './Chip';
+
+const LOW_AVAILABILITY_COUNT = 10;
+
+export const TICKET_STATUS_CHIPS: Record<TicketStatus, ChipProps> = {
+  valid: {label: 'Valid', tone: 'success', icon: CircleCheck},
+  checked_in: {label: 'Checked in', tone: 'info', icon: CheckCheck},
+  void: {label: 'Void', tone: 'danger', icon: Ban},
+};
+
+export const ORDER_STATUS_CHIPS: Record<Order['status'], Required<ChipProps>> = {
+  pending_approval: {label: 'Pending approval', tone: 'info', icon: Hourglass},
+  awaiting_payment: {label: 'Awaiting payment', tone: 'warning', icon: Clock},
+  paid: {label: 'Paid', tone: 'success', icon: CircleCheck},
+  confirmed: {label: 'Confirmed', tone: 'success', icon: CircleCheck},
+  rejected: {label: 'Not approved', tone: 'danger', icon: Ban},
+  refunded: {label: 'Refunded', tone: 'neutral', icon: Undo2},
+  cancelled: {label: 'Cancelled', tone: 'neutral', icon: Ban},
+};
+
+export function getOrderChip({
+  status,
+  paymentStatus,
+  cancellationReason,
+}: Pick<Order, 'status' | 'paymentStatus' | 'cancellationReason'>): Required<ChipProps> {
+  if (paymentStatus === 'processing' && status === 'awaiting_payment') {
+    return {label: 'Payment pending', tone: 'info', icon: Hourglass};
+  }
+  return cancellationReason === 'expired'
+    ? {label: 'Expired', tone: 'neutral', icon: Clock}
+    : ORDER_STATUS_CHIPS[status];
+}
+
+const UNAVAILABLE_TIER_CHIPS: Partial<Record<TierAvailability, ChipProps>> = {
+  sold_out: {label: 'Sold out', tone: 'danger'},
+  sales_ended: {label: 'Sales ended'},
+  cards_unavailable: {label: 'Not on sale yet'},
+};
+
+export function getTierChip(
+  event: EventDetail,
+  tier: TicketTier,
+  currentTimeMs: number,
+): ChipProps | undefined {
+  const availability = getTierAvailability(event, tier, currentTimeMs);
+  const remainingCount = countRemainingSeats(event, tier);
+  return availability === 'available' && remainingCount <= LOW_AVAILABILITY_COUNT
+    ? {label: `Only ${remainingCount} left`, tone: 'warning'}
+    : UNAVAILABLE_TIER_CHIPS[availability];
+}

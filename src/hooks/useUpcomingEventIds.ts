@@ -1,0 +1,14 @@
+import {useMemo} from 'react';
+import {useTickets} from '../api/tickets';
+import {useCurrentTime} from './useCurrentTime';
+
+/** IDs of the unfinished events for which the user holds a ticket. The array is stable while they are unchanged. */
+export function useUpcomingEventIds(): string[] {
+  const currentTimeMs = useCurrentTime();
+  const tickets = useTickets().data?.items ?? [];
+  const upcomingTickets = tickets.filter(
+    ({status, event}) => status !== 'void' && Date.parse(event.endsAt) > currentTimeMs,
+  );
+  const joinedIds = [...new Set(upcomingTickets.map(ticket => ticket.eventId))].join();
+  return useMemo(() => (joinedIds ? joinedIds.split(',') : []), [joinedIds]);
+}

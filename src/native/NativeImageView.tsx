@@ -1,0 +1,15 @@
+import {Image} from 'expo-image';
+import type {ImageViewProps} from '../services/views';
+
+export function NativeImageView({uri, fit, label, style}: ImageViewProps) {
+  return (
+    <Image
+      source={{uri}}
+      recyclingKey={uri}
+      contentFit={fit}
+      cachePolicy="memory-disk"
+      alt={label}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type {AppServices} from '../services/types';
+import {nativeCheckout} from './checkout';
+import {nativeClipboard, nativeDisplay, nativeLinks} from './device';
+import {nativeFiles} from './files';
+import {nativeIdentity} from './identity';
+import {keychainStorage} from './keychain';
+import {NativeDateTimePicker} from './NativeDateTimePicker';
+import {NativeImageView} from './NativeImageView';
+
+export function createNativeServices(): AppServices {
+  // babel-preset-expo inlines the variable when the bundle is built.
+  const serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!serverUrl) {
+    throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the bundle was built');
+  }
+  return {
+    serverUrl: serverUrl.replace(/\/$/, ''),
+    checkout: nativeCheckout,
+    clipboard: nativeClipboard,
+    display: nativeDisplay,
+    files: nativeFiles,
+    identity: nativeIdentity,
+    links: nativeLinks,
+    secureStorage: keychainStorage,
+    DateTimePicker: NativeDateTimePicker,
+    ImageView: NativeImageView,
+  };
+}

@@ -1,0 +1,105 @@
+import {errorCodes, isErrorWithCode, keepLocalCopy, pick, types} from '@react-native-documents/picker';
+import BlobUtil from 'react-native-blob-util';
+import {launchImageLibrary} from 'react-native-image-picker';
+import Share from 'react-native-share';
+import {REQUEST_TIMEOUT_MS} from '../api/httpClient';
+import type {FileService} from '../services/files';
+
+function getCachePath(fileName: string): string {
+  return `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
+}
+
+function convertPathToUri(path: string): string {
+  return `file://${encodeURI(path)}`;
+}
+
+export function convertUriToPath(uri: string): string {
+  return decodeURIComponent(uri.replace('file://', ''));
+}
+
+export const nativeFiles: FileService = {
+  async pickImage() {
+    // The compatible representation converts HEIC, which the server cannot decode, to JPEG.
+    const {assets, errorCode} = await launchImageLibrary({
+      mediaType: 'photo',
+      maxWidth: 4096,
+      maxHeight: 4096,
+      assetRepresentationMode: 'compatible',
+    });
+    if (errorCode) {
+      throw new Error(`image picker failed: errorCode=${errorCode}`);
+    }
+    const asset = assets?.[0];
+    return asset?.uri
+      ? {
+          uri: asset.uri,
+          name: asset.fileName ?? 'image',
+          mimeType: asset.type ?? 'image/jpeg',
+          byteCount: asset.fileSize ?? null,
+        }
+      : null;
+  },
+
+  async pickDocument(type) {
+    try {
+      const [document] = await pick({type: type === 'pdf' ? types.pdf : types.allFiles});
+      const name = document.name ?? 'document';
+      const [copy] = await keepLocalCopy({
+        files: [{uri: document.uri, fileName: name}],
+        destination: 'cachesDirectory',
+      });
+      if (copy.status === 'error') {
+        throw new Error(`document copy failed: ${copy.copyError}`);
+      }
+      return {
+        uri: copy.localUri,
+        name,
+        mimeType: document.type ?? 'application/octet-stream',
+        byteCount: document.size,
+      };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+        return null;
+      }
+      throw error;
+    }
+  },
+
+  async uploadFile({method, url, headers}, file, {onProgress, signal}) {
+    const task = BlobUtil.fetch(method, url, {...headers, 'Content-Type': 'multipart/form-data'}, [
+      {
+        name: 'file',
+        filename: file.name,
+        type: file.mimeType,
+        data: BlobUtil.wrap(convertUriToPath(file.uri)),
+      },
+    ]);
+    task.uploadProgress({interval: 100}, (sentBytes, totalBytes) =>
+      onProgress?.(Number(sentBytes) / Number(totalBytes)),
+    );
+    signal?.addEventListener('abort', () => task.cancel());
+    const response = await task;
+    return {status: response.info().status, bodyText: await response.text()};
+  },
+
+  async downloadFile({url, headers}, fileName) {
+    const response = await BlobUtil.config({path: getCachePath(fileName), timeout: REQUEST_TIMEOUT_MS}).fetch(
+      'GET',
+      url,
+      headers,
+    );
+    const {status} = response.info();
+    return status === 200
+      ? {uri: convertPathToUri(response.path())}
+      : {status, bodyText: await BlobUtil.fs.readFile(response.path(), 'utf8')};
+  },
+
+  async writeTextFile(fileName, text) {
+    await BlobUtil.fs.writeFile(getCachePath(fileName), text, 'utf8');
+    return convertPathToUri(getCachePath(fileName));
+  },
+
+  async shareFile({uri, mimeType}) {
+    await Share.open({url: uri, type: mimeType, failOnCancel: false});
+  },
+};

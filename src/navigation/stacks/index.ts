@@ -1,0 +1,13 @@
+import {HomeTabs} from '../HomeTabs';
+import {defineScreen} from '../types';
+import {profileScreens} from './profile';
+import {registrationScreens} from './registration';
+import {ticketScreens} from './tickets';
+
+export const signedInScreens = [
+  // The first screen is the initial one.
+  defineScreen('Home', HomeTabs, {linkPath: 'home/:screen(MyTickets|Discover|Feed|Manage|Profile)'}),
+  ...profileScreens,
+  ...registrationScreens,
+  ...ticketScreens,
+];

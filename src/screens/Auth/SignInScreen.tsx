@@ -1,0 +1,52 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import Mail from 'lucide-react-native/icons/mail';
+import {useForm} from 'react-hook-form';
+import {emailSignInRequestSchema} from '../../../domain/api/accounts';
+import {accountApi} from '../../api/accounts';
+import {Banner} from '../../components/Banner';
+import {FormField} from '../../components/form/FormField';
+import {EMAIL_INPUT_PROPS, TextField} from '../../components/form/TextField';
+import {SubmitButton} from '../../components/SubmitButton';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppSelector} from '../../store/hooks';
+import {AuthLayout} from './AuthLayout';
+import {LegalNotice} from './LegalNotice';
+import {ProviderButtons} from './ProviderButtons';
+
+export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
+  const hasExpired = useAppSelector(state => state.auth.hasExpired);
+  const {data: config} = accountApi.useGetConfigQuery();
+  const [requestEmailSignIn] = accountApi.useRequestEmailSignInMutation();
+  const form = useForm({resolver: zodResolver(emailSignInRequestSchema), defaultValues: {email: ''}});
+  const submission = useFormSubmit(form, async body => {
+    await requestEmailSignIn({body}).unwrap();
+    navigation.navigate('SignInCode', body);
+  });
+
+  return (
+    <AuthLayout
+      title="Welcome to Turnout"
+      message="Your tickets, your schedule and the causes you show up for.">
+      {hasExpired && <Banner message="You were signed out. Please sign in again." />}
+      <FormField form={form} name="email">
+        {field => (
+          <TextField
+            {...field}
+            {...EMAIL_INPUT_PROPS}
+            label="Email"
+            icon={Mail}
+            placeholder="you@example.org"
+            enterKeyHint="send"
+            onSubmitEditing={submission.run}
+          />
+        )}
+      </FormField>
+      <SubmitButton action={submission} label="Email me a sign-in link" />
+      {config && config.identityProviders.length > 0 && (
+        <ProviderButtons providers={config.identityProviders} />
+      )}
+      {config && <LegalNotice termsUrl={config.termsUrl} privacyUrl={config.privacyUrl} />}
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,49 @@
+import {StyleSheet} from 'react-native';
+import type {EventDetail} from '../../../domain/api/events';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Icon, type IconComponent} from '../../components/Icon';
+import {Row} from '../../components/Layout';
+import {spacing} from '../../constants/theme';
+import {useAppNavigation, type AppNavigation} from '../../navigation/types';
+
+export interface EventShortcut {
+  label: string;
+  icon: IconComponent;
+  isVisible(event: EventDetail): boolean;
+  openScreen(navigation: AppNavigation, eventId: string): void;
+}
+
+const EVENT_SHORTCUTS: EventShortcut[] = [];
+
+export function EventShortcuts({event}: {event: EventDetail}) {
+  const navigation = useAppNavigation();
+  const shortcuts = EVENT_SHORTCUTS.filter(shortcut => shortcut.isVisible(event));
+  return shortcuts.length === 0 ? null : (
+    <Row gap="xs" align="stretch" wrap>
+      {shortcuts.map(({label, icon, openScreen}) => (
+        <Card
+          key={label}
+          variant="outlined"
+          style={styles.shortcut}
+          onPress={() => openScreen(navigation, event.id)}>
+          <Icon icon={icon} size={22} color="textAccent" />
+          <AppText variant="label" align="center">
+            {label}
+          </AppText>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: {
+    flexGrow: 1,
+    minWidth: 60,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
+});

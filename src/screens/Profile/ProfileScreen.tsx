@@ -1,0 +1,66 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Shield from 'lucide-react-native/icons/shield';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import {accountApi} from '../../api/accounts';
+import {AppText} from '../../components/AppText';
+import {Avatar} from '../../components/Avatar';
+import {Card} from '../../components/Card';
+import {requestConfirmation} from '../../components/confirmation';
+import {Column, Divider, Row} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useOpenUrl} from '../../hooks/useOpenUrl';
+import {useAppNavigation} from '../../navigation/types';
+import {getCurrentUserStorage} from '../../store/authThunks';
+import {useAppDispatch, useCurrentUser} from '../../store/hooks';
+import {signOut} from '../../store/signOut';
+
+export function ProfileScreen() {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const openUrl = useOpenUrl();
+  const {termsUrl, privacyUrl} = accountApi.useGetConfigQuery().data ?? {};
+
+  const signOutAction = useAsyncAction(async () => {
+    const hasUnsentWork = await dispatch(getCurrentUserStorage())?.hasUnsentWork();
+    const message = hasUnsentWork
+      ? 'Some of your changes haven’t reached the server yet, and signing out deletes them. Connect to the internet first to keep them.'
+      : 'Your tickets leave this phone until you sign in again.';
+    if (
+      await requestConfirmation({title: 'Sign out?', message, confirmLabel: 'Sign out', isDestructive: true})
+    ) {
+      await dispatch(signOut());
+    }
+  });
+
+  return (
+    <Screen variant="tab" title="Profile">
+      <Card>
+        <Row gap="md">
+          <Avatar name={user.name} size={60} />
+          <Column gap="none" grow>
+            <AppText variant="title">{user.name}</AppText>
+            <AppText variant="detail" color="textMuted">
+              {user.email}
+            </AppText>
+          </Column>
+        </Row>
+      </Card>
+      <ListRow
+        icon={UserPen}
+        title="Name and phone"
+        subtitle={user.phone ?? 'No phone number'}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <ListRow icon={Receipt} title="Orders and receipts" onPress={() => navigation.navigate('OrderList')} />
+      <Divider />
+      {termsUrl && <ListRow icon={FileText} title="Terms" onPress={() => openUrl(termsUrl)} />}
+      {privacyUrl && <ListRow icon={Shield} title="Privacy Policy" onPress={() => openUrl(privacyUrl)} />}
+      <ListRow icon={LogOut} title="Sign out" onPress={signOutAction.run} />
+    </Screen>
+  );
+}

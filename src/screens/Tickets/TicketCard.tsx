@@ -1,0 +1,111 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Circle, Line} from 'react-native-svg';
+import type {Ticket} from '../../../domain/api/tickets';
+import {formatTicketCode} from '../../../domain/codes';
+import {formatDateTime} from '../../../domain/time';
+import {AppText} from '../../components/AppText';
+import {Chip} from '../../components/Chip';
+import {EventCover} from '../../components/EventCover';
+import {Icon} from '../../components/Icon';
+import {Column, Row} from '../../components/Layout';
+import {QrCodeImage} from '../../components/QrCodeImage';
+import {StatusMessage} from '../../components/StateViews';
+import {TICKET_STATUS_CHIPS} from '../../components/statusChips';
+import {colors, radii, shadows, spacing} from '../../constants/theme';
+
+const MAX_QR_SIZE = 272;
+const NOTCH_RADIUS = 13;
+
+function PerforationLine({width}: {width: number}) {
+  return (
+    <Svg width={width} height={2 * NOTCH_RADIUS}>
+      <Line
+        x1={spacing.lg}
+        x2={width - spacing.lg}
+        y1={NOTCH_RADIUS}
+        y2={NOTCH_RADIUS}
+        stroke={colors.border}
+        strokeWidth={2}
+        strokeDasharray="6 4"
+      />
+      {[0, width].map(x => (
+        <Circle key={x} cx={x} cy={NOTCH_RADIUS} r={NOTCH_RADIUS} fill={colors.primarySurface} />
+      ))}
+    </Svg>
+  );
+}
+
+export function TicketCard({ticket, width, isStored}: {ticket: Ticket; width: number; isStored: boolean}) {
+  const {event} = ticket;
+  return (
+    <View style={[styles.card, {width}]}>
+      <EventCover
+        event={event}
+        minHeight={112}
+        isRounded={false}
+        subtitle={formatDateTime(event.startsAt, event.timezone)}
+      />
+      <Row style={styles.holder}>
+        <Column gap="none" grow>
+          <AppText variant="title">{ticket.holderName}</AppText>
+          <AppText variant="detail" color="textMuted">
+            {ticket.tierName}
+          </AppText>
+        </Column>
+        <Chip {...TICKET_STATUS_CHIPS[ticket.status]} />
+      </Row>
+      <PerforationLine width={width} />
+      {ticket.status === 'void' ? (
+        <View style={styles.voidNotice}>
+          <StatusMessage
+            icon={Ban}
+            tone="danger"
+            title="No longer valid"
+            message={
+              event.status === 'cancelled'
+                ? 'The event was cancelled.'
+                : 'This ticket was cancelled or refunded.'
+            }
+          />
+        </View>
+      ) : (
+        <Column align="center" gap="none">
+          <QrCodeImage
+            value={ticket.qrToken}
+            size={Math.min(MAX_QR_SIZE, width)}
+            label={`QR code for ${ticket.holderName}`}
+          />
+          <AppText selectable variant="bodyBold" style={styles.code}>
+            {formatTicketCode(ticket.code)}
+          </AppText>
+          <Row gap="xs" style={styles.storageNotice}>
+            <Icon icon={isStored ? CloudOff : TriangleAlert} size={16} color="textMuted" />
+            <AppText variant="detail" color="textMuted" style={styles.storageText}>
+              {isStored
+                ? 'Saved on this phone. Works offline.'
+                : 'Not saved on this phone. Free up some space.'}
+            </AppText>
+          </Row>
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    paddingBottom: spacing.md,
+    borderRadius: radii.imageCard,
+    backgroundColor: colors.white,
+    boxShadow: shadows.card,
+  },
+  holder: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+  code: {letterSpacing: 3},
+  storageNotice: {maxWidth: '90%', marginTop: spacing.xxs},
+  storageText: {flexShrink: 1},
+  voidNotice: {padding: spacing.xl},
+});

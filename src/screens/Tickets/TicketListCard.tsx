@@ -1,0 +1,68 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type {Order} from '../../../domain/api/orders';
+import type {Ticket} from '../../../domain/api/tickets';
+import {formatMoney} from '../../../domain/money';
+import {formatCount, joinDetails} from '../../../domain/text';
+import {formatEventHours, formatEventProximity} from '../../../domain/time';
+import {AppText} from '../../components/AppText';
+import {Chip} from '../../components/Chip';
+import {EventSummaryCard} from '../../components/EventSummaryCard';
+import {IconTile} from '../../components/Icon';
+import {Row} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {getOrderChip, TICKET_STATUS_CHIPS} from '../../components/statusChips';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useAppNavigation} from '../../navigation/types';
+import type {TicketListItem} from './ticketListItems';
+
+function OpenOrderSummary({order}: {order: Order}) {
+  const isPayable = order.status === 'awaiting_payment' && order.paymentStatus !== 'processing';
+  return (
+    <Row justify="space-between" wrap>
+      <Chip {...getOrderChip(order)} />
+      <AppText variant="labelBold" color="textAccent">
+        {isPayable ? `Pay ${formatMoney(order.totalCents, order.currency)}` : 'See status'}
+      </AppText>
+    </Row>
+  );
+}
+
+function HeldTicketsSummary({event, tickets}: Pick<Ticket, 'event'> & {tickets: Ticket[]}) {
+  const tierNames = [...new Set(tickets.map(ticket => ticket.tierName))].join(', ');
+  return (
+    <ListRow
+      title={joinDetails(formatCount(tickets.length, 'ticket'), tierNames)}
+      subtitle={formatEventHours(event)}
+      trailing={
+        tickets[0]?.status === 'void' ? (
+          <Chip {...TICKET_STATUS_CHIPS.void} />
+        ) : (
+          <IconTile icon={QrCode} tone="primary" />
+        )
+      }
+    />
+  );
+}
+
+export function TicketListCard({item}: {item: TicketListItem}) {
+  const navigation = useAppNavigation();
+  const {event} = item;
+  const proximity = formatEventProximity(event, useCurrentTime());
+  const label = event.status === 'cancelled' ? 'Cancelled' : proximity;
+  return (
+    <EventSummaryCard
+      event={event}
+      chip={label ? {label} : null}
+      onPress={() =>
+        'order' in item
+          ? navigation.navigate('Order', {orderId: item.order.id})
+          : navigation.navigate('Ticket', {eventId: event.id})
+      }>
+      {'order' in item ? (
+        <OpenOrderSummary order={item.order} />
+      ) : (
+        <HeldTicketsSummary event={event} tickets={item.tickets} />
+      )}
+    </EventSummaryCard>
+  );
+}

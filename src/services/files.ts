@@ -1,0 +1,42 @@
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface PickedFile extends LocalFile {
+  byteCount: number | null;
+}
+
+export interface TransferRequest {
+  url: string;
+  headers: Record<string, string>;
+}
+
+export interface UploadOptions {
+  /** Receives a fraction from 0 to 1. */
+  onProgress?(fraction: number): void;
+  signal?: AbortSignal;
+}
+
+export interface TransferResponse {
+  status: number;
+  bodyText: string;
+}
+
+/** A picker returns null when the user cancels. A transfer rejects only when no response arrives. */
+export interface FileService {
+  pickImage(): Promise<PickedFile | null>;
+  pickDocument(type: 'pdf' | 'any'): Promise<PickedFile | null>;
+  /** Sends `file` as the multipart part `file`. */
+  uploadFile(
+    request: TransferRequest & {method: 'POST' | 'PUT'},
+    file: PickedFile,
+    options: UploadOptions,
+  ): Promise<TransferResponse>;
+  /** Returns the URI of a temporary copy on success, else the error response. */
+  downloadFile(request: TransferRequest, fileName: string): Promise<{uri: string} | TransferResponse>;
+  /** Returns the URI of a temporary file that holds `text`. */
+  writeTextFile(fileName: string, text: string): Promise<string>;
+  shareFile(file: LocalFile): Promise<void>;
+}

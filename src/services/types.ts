@@ -1,0 +1,21 @@
+import type {ComponentType} from 'react';
+import type {ClipboardService, DisplayService, LinkService, SecureStorage} from './device';
+import type {FileService} from './files';
+import type {IdentityService} from './identity';
+import type {CheckoutPresenter} from './payments';
+import type {DateTimePickerProps, ImageViewProps} from './views';
+
+/** Everything that needs a phone. An entry point supplies the implementations. */
+export interface AppServices {
+  /** The API's origin, without a trailing slash. */
+  serverUrl: string;
+  checkout: CheckoutPresenter;
+  clipboard: ClipboardService;
+  display: DisplayService;
+  files: FileService;
+  identity: IdentityService;
+  links: LinkService;
+  secureStorage: SecureStorage;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  ImageView: ComponentType<ImageViewProps>;
+}

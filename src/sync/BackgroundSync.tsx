@@ -1,0 +1,9 @@
+import {useProfileSync} from './useProfileSync';
+import {useTicketSync} from './useTicketSync';
+
+/** Runs the work that continues on every screen while a user is signed in. */
+export function BackgroundSync() {
+  useProfileSync();
+  useTicketSync();
+  return null;
+}

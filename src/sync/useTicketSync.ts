@@ -1,0 +1,44 @@
+import {useEffect, useRef, useState} from 'react';
+import type {Order} from '../../domain/api/orders';
+import {isOrderOpen} from '../../domain/orderTransitions';
+import {baseApi} from '../api/baseApi';
+import {eventApi} from '../api/events';
+import {useOrders} from '../api/orders';
+import {useTickets} from '../api/tickets';
+import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
+import {useAppDispatch} from '../store/hooks';
+
+const IDLE_POLLING_MS = 60_000;
+
+function getOrderPollingInterval(orders: readonly Order[]): number {
+  if (orders.some(order => order.paymentStatus === 'processing')) {
+    return 3000;
+  }
+  return orders.some(order => isOrderOpen(order.status)) ? 5000 : IDLE_POLLING_MS;
+}
+
+/** Stores each ticket, and its event, as soon as it is issued, whichever screen is open. */
+export function useTicketSync(): void {
+  const dispatch = useAppDispatch();
+  const [pollingInterval, setPollingInterval] = useState(IDLE_POLLING_MS);
+  const orders = useOrders(pollingInterval).data?.items;
+  const eventIds = useUpcomingEventIds();
+  const previousOrderStates = useRef<string>(undefined);
+  useTickets(IDLE_POLLING_MS);
+
+  useEffect(() => {
+    setPollingInterval(getOrderPollingInterval(orders ?? []));
+    const orderStates = orders?.map(order => order.status + order.refunds.length).join();
+    if (previousOrderStates.current !== undefined && previousOrderStates.current !== orderStates) {
+      dispatch(baseApi.util.invalidateTags(['Ticket', 'Event']));
+    }
+    previousOrderStates.current = orderStates;
+  }, [dispatch, orders]);
+
+  useEffect(() => {
+    const subscriptions = eventIds.map(idOrCode =>
+      dispatch(eventApi.endpoints.getEvent.initiate({params: {idOrCode}})),
+    );
+    return () => subscriptions.forEach(subscription => subscription.unsubscribe());
+  }, [dispatch, eventIds]);
+}

@@ -1,0 +1,5 @@
+import uuid from 'react-native-uuid';
+
+export function generateId(): string {
+  return uuid.v4();
+}
