@@ -1,0 +1,21 @@
+import type {AppContext} from '../../../server/context';
+import type {FakeStateStore} from '../fakeStateStore';
+import {seedEvents} from './events';
+import {seedRegistrations} from './registrations';
+import {createSeedAccounts, type SeedContext} from './seedContext';
+
+const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
+  // In order: later steps may rely on the attendees and their tickets.
+  seedRegistrations,
+];
+
+/** Fills a new database with sample data, through the API and dated from today. */
+export async function seedOnce(store: FakeStateStore, context: AppContext): Promise<void> {
+  if (await store.addValue('isSeeded', true)) {
+    const accounts = await createSeedAccounts(context);
+    const seed = {...accounts, events: await seedEvents(accounts)};
+    for (const runStep of SEED_STEPS) {
+      await runStep(seed);
+    }
+  }
+}

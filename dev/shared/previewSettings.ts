@@ -1,0 +1,36 @@
+export const PREVIEW_BASE_PATH = '/app/';
+export const OAUTH_RETURN_PATH = '/dev/oauth-return';
+
+/** Per-browser settings that the dev panel keeps in cookies. The first value is the default. */
+export const PREVIEW_SETTINGS = {
+  network: ['online', 'slow', 'stalled', 'offline'],
+  payment: ['succeed', 'decline', 'pending'],
+} as const;
+
+export type PreviewSettingName = keyof typeof PREVIEW_SETTINGS;
+export type PreviewSetting<Name extends PreviewSettingName> = (typeof PREVIEW_SETTINGS)[Name][number];
+
+export function formatSettingCookie(name: PreviewSettingName, value: string): string {
+  return `turnout_${name}=${value}`;
+}
+
+export function readPreviewSetting<Name extends PreviewSettingName>(
+  cookies: string | undefined,
+  name: Name,
+): PreviewSetting<Name> {
+  const values: readonly PreviewSetting<Name>[] = PREVIEW_SETTINGS[name];
+  return (
+    values.find(value => cookies?.split('; ').includes(formatSettingCookie(name, value))) ??
+    PREVIEW_SETTINGS[name][0]
+  );
+}
+
+export interface ReceivedEmail {
+  id: number;
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  headers: Record<string, string>;
+  attachments: {filename: string; base64: string}[];
+}

@@ -1,0 +1,25 @@
+import type {AppServices} from '../../../src/services/types';
+import {browserClipboard, browserDisplay, browserLinks, browserSecureStorage} from './device';
+import {browserFiles} from './files';
+import {browserIdentity} from './identity';
+import {presentWebSheet} from './systemSheet';
+import {BrowserDateTimePicker, BrowserImageView} from './views';
+
+export function createBrowserServices(): AppServices {
+  return {
+    serverUrl: location.origin,
+    checkout: {
+      async presentCheckout(checkoutUrl) {
+        await presentWebSheet('Secure page', checkoutUrl);
+      },
+    },
+    clipboard: browserClipboard,
+    display: browserDisplay,
+    files: browserFiles,
+    identity: browserIdentity,
+    links: browserLinks,
+    secureStorage: browserSecureStorage,
+    DateTimePicker: BrowserDateTimePicker,
+    ImageView: BrowserImageView,
+  };
+}

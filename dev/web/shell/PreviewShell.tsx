@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {APP_FRAME_ID, APP_FRAME_URL, restartApp} from './appFrame';
+import {ClockSection} from './ClockSection';
+import {OptionGroup, PanelSection, SettingOptions} from './controls';
+import {EmailSection} from './EmailSection';
+import {LoginSection} from './LoginSection';
+import {PaymentSection} from './PaymentSection';
+import './shell.css';
+
+const DEVICES = ['phone', 'tablet'] as const;
+
+const appUrl = APP_FRAME_URL + location.hash;
+history.replaceState(null, '', location.pathname);
+
+export function PreviewShell() {
+  const [device, setDevice] = useState<(typeof DEVICES)[number]>('phone');
+  return (
+    <div className="shell">
+      <div className={`device ${device}`}>
+        <iframe
+          id={APP_FRAME_ID}
+          title="Turnout"
+          src={appUrl}
+          allow="camera; clipboard-read; clipboard-write"
+        />
+      </div>
+      <aside aria-label="Dev panel">
+        <h1>Turnout dev panel</h1>
+        <LoginSection />
+        <PanelSection title="Device">
+          <SettingOptions name="network" label="Network" />
+          <OptionGroup label="Size" options={DEVICES} value={device} onChange={setDevice} />
+          <button onClick={restartApp}>Restart the app</button>
+        </PanelSection>
+        <PaymentSection />
+        <ClockSection />
+        <EmailSection />
+      </aside>
+    </div>
+  );
+}
