@@ -1,0 +1,84 @@
+import {expect, test} from '../support/fixtures';
+import {generateEmail} from '../support/TestApi';
+
+async function requestSignInEmail(app, api) {
+  const address = generateEmail();
+  await app.getField('Email').fill(` ${address.toUpperCase()} `);
+  await app.tapButton('Email me a sign-in link');
+  return api.waitForEmail(address);
+}
+
+async function enterName(app) {
+  await app.getField('Full name').fill('Rowan Ellis');
+  await app.tapButton('Continue');
+}
+
+test('acceptance check 1: signing in with the email link shows "No tickets yet"', async ({
+  app,
+  api,
+  page,
+}) => {
+  await app.openLink();
+  const email = await requestSignInEmail(app, api);
+  await page.goto(/http\S+/.exec(email.text)[0]);
+  await page.getByRole('link', {name: 'Open in Turnout'}).click();
+  await enterName(app);
+  await expect(page.getByRole('heading', {name: 'My Tickets'})).toBeVisible();
+  await expect(app.getText('No tickets yet')).toBeVisible();
+});
+
+test('an event link opened while signed out shows that event after a pasted code', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {event} = await api.createEvent({title: 'Linked Gala'});
+  await page.goto(`${api.serverUrl}/e/${event.code.toLowerCase()}`);
+  await page.getByRole('link', {name: 'Open in Turnout'}).click();
+  const email = await requestSignInEmail(app, api);
+  await expect(app.getButton(/^Resend in/)).toBeDisabled();
+  await page.evaluate(text => navigator.clipboard.writeText(text), email.subject);
+  await app.tapButton('Paste code');
+  await enterName(app);
+  await expect(app.getText('Linked Gala')).toBeVisible();
+});
+
+for (const provider of ['Apple', 'Google']) {
+  test(`sign-in with ${provider} shows a banner on cancel and takes the name on success`, async ({app}) => {
+    await app.openLink();
+    await app.tapButton(`Continue with ${provider}`);
+    await app.getWebSheet().getByRole('button', {name: 'Cancel'}).click();
+    await expect(app.getText(`Sign-in with ${provider} was cancelled.`)).toBeVisible();
+    await app.tapButton(`Continue with ${provider}`);
+    await app.getWebSheet().getByLabel('Email').fill(generateEmail());
+    await app.getWebSheet().getByRole('button', {name: 'Continue'}).click();
+    await app.openTab('Profile');
+    await expect(app.getText('Alex Morgan')).toBeVisible();
+  });
+}
+
+test('a 401 response signs the user out', async ({app, api}) => {
+  const user = await api.createUser();
+  await app.signIn(user);
+  await expect(app.getText('No tickets yet')).toBeVisible();
+  await user.request('delete', '/auth/session');
+  await app.resumeApp();
+  await expect(app.getText('You were signed out. Please sign in again.')).toBeVisible();
+});
+
+test('signing out revokes the token and removes the stored tickets', async ({app, api, page}) => {
+  const user = await api.createUser();
+  await api.buyTickets(user, (await api.createEvent()).orderInput);
+  await app.signIn(user);
+  await expect(app.getText('Watershed Summit')).toBeVisible();
+  await app.openTab('Profile');
+  await app.tapButton('Sign out');
+  await app.confirmDialog('Sign out');
+  await expect.poll(async () => (await user.send('get', '/me')).status).toBe(401);
+  await page.route(
+    url => !url.pathname.startsWith('/app/'),
+    route => route.abort(),
+  );
+  await app.signIn(user);
+  await expect(app.getText('This didn’t load')).toBeVisible();
+});

@@ -1,0 +1,12 @@
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  cacheDir: '.data/vitest',
+  test: {
+    include: ['test/{unit,api}/**/*.test.ts'],
+    setupFiles: ['test/support/seedProperties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 90_000,
+    expect: {poll: {timeout: 20_000}},
+  },
+});
