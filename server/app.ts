@@ -24,6 +24,7 @@ export function createApp(dependencies: AppDependencies): App {
   const context: AppContext = {
     ...dependencies,
     db: pool,
+    claimHandlers: Object.assign({}, ...serverModules.map(({claimHandlers}) => claimHandlers)),
     paymentHandlers: Object.assign({}, ...serverModules.map(({paymentHandlers}) => paymentHandlers)),
   };
   const router = createRouter({

@@ -8,6 +8,7 @@ import type {IdentityProvider} from './adapters/identityProvider';
 import type {PaymentProcessor} from './adapters/paymentProcessor';
 import type {ServerConfig} from './config';
 import type {Database} from './db/query';
+import type {ClaimHandlers} from './modules/accounts/claimTypes';
 import type {PaymentHandlers} from './modules/payments/types';
 
 /** What an entry point supplies. An optional service is null when it is not configured. */
@@ -25,6 +26,7 @@ export interface AppDependencies {
 export interface AppContext extends AppDependencies {
   /** The pool, or inside `runInTransaction` that transaction's connection. */
   db: Database;
+  claimHandlers: ClaimHandlers<Transaction>;
   paymentHandlers: PaymentHandlers<Transaction>;
 }
 

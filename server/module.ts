@@ -3,6 +3,7 @@ import type {Sql} from './db/query';
 import type {ResourceScopeQuery} from './http/authorization';
 import type {RouteHandler} from './http/handler';
 import type {DueJobSource, JobHandler} from './jobs/job';
+import type {ClaimHandlers} from './modules/accounts/claimTypes';
 import type {PaymentHandlers} from './modules/payments/types';
 
 /** What one area of the product contributes to the server. */
@@ -14,5 +15,6 @@ export interface ServerModule {
   dueJobs?: DueJobSource[];
   /** Run hourly to delete rows that have expired by `now`. */
   cleanupStatements?: ((now: Date) => Sql)[];
+  claimHandlers?: ClaimHandlers<Transaction>;
   paymentHandlers?: PaymentHandlers<Transaction>;
 }

@@ -85,6 +85,14 @@ export const accountRoutes = {
     summary: 'Revoke the bearer token',
     access: AUTHENTICATED_ACCESS,
   }),
+  redeemClaimLink: defineRoute({
+    method: 'post',
+    path: '/claims',
+    summary: 'Accept a ticket or invitation that was sent to an email address',
+    access: AUTHENTICATED_ACCESS,
+    body: z.object({claimToken: createTextSchema(200)}),
+    response: z.object({linkPath: z.string()}),
+  }),
   getProfile: defineRoute({
     method: 'get',
     path: '/me',

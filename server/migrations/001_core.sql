@@ -53,6 +53,16 @@ CREATE TABLE oauth_flows (
   expires_at timestamptz NOT NULL
 );
 
+-- link_path is set once the link has been used.
+CREATE TABLE claim_links (
+  token_hash bytea PRIMARY KEY,
+  kind text NOT NULL,
+  subject_id uuid NOT NULL,
+  invited_user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  claimed_by uuid REFERENCES users ON DELETE CASCADE,
+  link_path text
+);
+
 -- The layout that rate-limiter-flexible expects.
 CREATE UNLOGGED TABLE rate_limits (
   key varchar(255) PRIMARY KEY,

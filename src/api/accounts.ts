@@ -1,7 +1,7 @@
 import {accountRoutes} from '../../domain/api/accounts';
 import {oauthRoutes} from '../../domain/api/oauth';
 import {systemRoutes} from '../../domain/api/system';
-import {baseApi, defineMutation, defineQuery} from './baseApi';
+import {baseApi, CACHE_TAGS, defineMutation, defineQuery} from './baseApi';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -10,6 +10,7 @@ export const accountApi = baseApi.injectEndpoints({
     verifyEmailSignIn: defineMutation(build, accountRoutes.verifyEmailSignIn),
     signInWithApple: defineMutation(build, oauthRoutes.signInWithApple),
     signInWithGoogle: defineMutation(build, oauthRoutes.signInWithGoogle),
+    redeemClaimLink: defineMutation(build, accountRoutes.redeemClaimLink, [...CACHE_TAGS]),
     getProfile: defineQuery(build, accountRoutes.getProfile, {tags: ['Profile']}),
     updateProfile: defineMutation(build, accountRoutes.updateProfile, ['Profile']),
   }),
