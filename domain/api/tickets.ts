@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {AUTHENTICATED_ACCESS} from './access';
+import {AUTHENTICATED_ACCESS, requireRole} from './access';
 import {eventSummarySchema} from './events';
-import {createListSchema, idSchema, timestampSchema} from './primitives';
+import {createListSchema, idSchema, personNameSchema, timestampSchema} from './primitives';
 import {defineRoute} from './route';
 
 export const ticketStatusSchema = z.enum(['valid', 'checked_in', 'void']);
@@ -24,6 +24,10 @@ export const ticketSchema = z.object({
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 
+export const ticketUpdateSchema = z.object({holderName: personNameSchema});
+
+export const TICKET_HOLDER_ACCESS = requireRole([], 'ticket', {allowsResourceOwner: true});
+
 export const ticketRoutes = {
   listTickets: defineRoute({
     method: 'get',
@@ -31,5 +35,20 @@ export const ticketRoutes = {
     summary: 'List the tickets that the caller holds',
     access: AUTHENTICATED_ACCESS,
     response: createListSchema(ticketSchema),
+  }),
+  updateTicket: defineRoute({
+    method: 'patch',
+    path: '/tickets/:id',
+    summary: 'Correct the name on a ticket, as its buyer or holder until check-in, or as an organizer',
+    access: AUTHENTICATED_ACCESS,
+    body: ticketUpdateSchema,
+    response: ticketSchema.pick({id: true, holderName: true}),
+  }),
+  getTicketCalendar: defineRoute({
+    method: 'get',
+    path: '/tickets/:id/calendar.ics',
+    summary: 'Download the ticket’s event as an iCalendar file',
+    access: TICKET_HOLDER_ACCESS,
+    responseType: 'text/calendar',
   }),
 };

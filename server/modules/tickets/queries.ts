@@ -1,5 +1,15 @@
 import type {Ticket} from '../../../domain/api/tickets';
-import {executeStatement, queryRows, sql, type Database, type Sql} from '../../db/query';
+import type {Role} from '../../../domain/roles';
+import {
+  buildAssignments,
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query';
+import {selectRoles} from '../../http/authorization';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
 
 export interface TicketBatch {
@@ -49,6 +59,38 @@ export function listHeldTickets(db: Database, userId: string): Promise<Ticket[]>
 /** Includes the tokens of tickets that others hold, which must not reach the buyer. */
 export function listOrderTickets(db: Database, orderId: string): Promise<Ticket[]> {
   return queryRows(db, selectTickets(sql`order_id = ${orderId}`));
+}
+
+export interface LockedTicket extends Pick<
+  Ticket,
+  'id' | 'orderId' | 'eventId' | 'holderName' | 'revision' | 'status'
+> {
+  holderUserId: string | null;
+  buyerUserId: string | null;
+  /** The roles through which the acting user covers the ticket's event. */
+  actorRoles: Role[];
+}
+
+export function lockTicket(
+  db: Database,
+  ticketId: string,
+  actorId: string,
+): Promise<LockedTicket | undefined> {
+  return queryOptionalRow(
+    db,
+    sql`SELECT tickets.id, order_id, tickets.event_id, holder_name, revision, tickets.status, holder_user_id,
+          orders.user_id AS buyer_user_id, ${selectRoles(actorId, sql`events.org_id`, sql`events.id`)} AS actor_roles
+        FROM tickets JOIN orders ON orders.id = tickets.order_id JOIN events ON events.id = tickets.event_id
+        WHERE tickets.id = ${ticketId} FOR UPDATE OF tickets`,
+  );
+}
+
+type TicketChanges = Partial<
+  Pick<Ticket, 'holderName' | 'code' | 'qrToken' | 'revision'> & {holderUserId: string}
+>;
+
+export async function updateTicket(db: Database, ticketId: string, changes: TicketChanges): Promise<void> {
+  await executeStatement(db, sql`UPDATE tickets SET ${buildAssignments(changes)} WHERE id = ${ticketId}`);
 }
 
 /** Voids the order's tickets, or only those in `ticketIds`, and returns how many changed. */
