@@ -2,12 +2,14 @@ import {accountRoutes} from './accounts';
 import {customFieldRoutes} from './customFields';
 import {eventRoutes} from './events';
 import {fileRoutes} from './files';
+import {managementRoutes} from './management';
 import {notificationRoutes} from './notifications';
 import {oauthRoutes} from './oauth';
 import {orderRoutes} from './orders';
 import {organizationRoutes} from './organizations';
 import {paymentRoutes} from './payments';
 import {promoCodeRoutes} from './promoCodes';
+import {registrationRoutes} from './registrations';
 import type {RouteDefinition} from './route';
 import {systemRoutes} from './system';
 import {ticketRoutes} from './tickets';
@@ -19,12 +21,14 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   customFields: customFieldRoutes,
   events: eventRoutes,
   files: fileRoutes,
+  management: managementRoutes,
   notifications: notificationRoutes,
   oauth: oauthRoutes,
   orders: orderRoutes,
   organizations: organizationRoutes,
   payments: paymentRoutes,
   promoCodes: promoCodeRoutes,
+  registrations: registrationRoutes,
   system: systemRoutes,
   tickets: ticketRoutes,
   tiers: tierRoutes,

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {ROLES} from '../roles';
+import {ROLES, type Role} from '../roles';
 import {AUTHENTICATED_ACCESS, requireOrganizer} from './access';
 import {
   createRequiredTextSchema,
@@ -15,6 +15,24 @@ export const organizationTypeSchema = z.enum(
   'Choose a type.',
 );
 
+export const ORGANIZATION_TYPE_LABELS: Record<z.infer<typeof organizationTypeSchema>, string> = {
+  nonprofit: 'Nonprofit',
+  school: 'School',
+  association: 'Association',
+  other: 'Other',
+};
+
+export const ROLE_LABELS: Record<Role, string> = {
+  owner: 'Owner',
+  admin: 'Admin',
+  staff: 'Check-in staff',
+  reviewer: 'Reviewer',
+  sponsor: 'Sponsor rep',
+};
+
+/** The version that an edit is based on; a stale one gets 409. */
+export const baseVersionSchema = z.int32().optional();
+
 export const organizationSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -27,6 +45,7 @@ export const organizationSchema = z.object({
   trialEndsAt: timestampSchema.nullable(),
   payoutAccountId: z.string().nullable(),
   payoutStatus: z.enum(['none', 'pending', 'active']),
+  version: z.int(),
 });
 export type Organization = z.infer<typeof organizationSchema>;
 
@@ -38,6 +57,9 @@ export const organizationInputSchema = z.object({
   logoFileId: idSchema.nullish(),
 });
 export type OrganizationInput = z.infer<typeof organizationInputSchema>;
+
+const organizationUpdateSchema = organizationInputSchema.partial().extend({version: baseVersionSchema});
+export type OrganizationUpdate = z.infer<typeof organizationUpdateSchema>;
 
 export const payoutAccountSchema = z.object({
   status: z.enum(['pending', 'active']),
@@ -72,6 +94,21 @@ export const organizationRoutes = {
     response: organizationSchema,
     idempotent: true,
     rateLimit: {requestCount: 100, windowSeconds: 3600},
+  }),
+  getOrganization: defineRoute({
+    method: 'get',
+    path: '/orgs/:id',
+    summary: 'Get an organization',
+    access: requireOrganizer('organization'),
+    response: organizationSchema,
+  }),
+  updateOrganization: defineRoute({
+    method: 'patch',
+    path: '/orgs/:id',
+    summary: 'Edit an organization',
+    access: requireOrganizer('organization'),
+    body: organizationUpdateSchema,
+    response: organizationSchema,
   }),
   createPayoutAccount: defineRoute({
     method: 'post',

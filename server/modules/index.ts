@@ -2,11 +2,13 @@ import type {ServerModule} from '../module';
 import {accountsModule} from './accounts';
 import {eventsModule} from './events';
 import {filesModule} from './files';
+import {managementModule} from './management';
 import {notificationsModule} from './notifications';
 import {ordersModule} from './orders';
 import {organizationsModule} from './organizations';
 import {outboxModule} from './outbox';
 import {paymentsModule} from './payments';
+import {registrationsModule} from './registrations';
 import {systemModule} from './system';
 import {ticketsModule} from './tickets';
 
@@ -22,4 +24,6 @@ export const serverModules: readonly ServerModule[] = [
   eventsModule,
   ticketsModule,
   ordersModule,
+  registrationsModule,
+  managementModule,
 ];

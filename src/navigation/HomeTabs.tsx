@@ -1,20 +1,24 @@
 import {createBottomTabNavigator, type BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
 import Compass from 'lucide-react-native/icons/compass';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Ticket from 'lucide-react-native/icons/ticket';
 import User from 'lucide-react-native/icons/user';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useManagementOverview} from '../api/management';
 import {AppText} from '../components/AppText';
 import {Icon, type IconComponent} from '../components/Icon';
 import {colors} from '../constants/theme';
 import {DiscoverScreen} from '../screens/Discover/DiscoverScreen';
 import {FeedScreen} from '../screens/Feed/FeedScreen';
+import {ManageScreen} from '../screens/Manage/ManageScreen';
 import {ProfileScreen} from '../screens/Profile/ProfileScreen';
 import {MyTicketsScreen} from '../screens/Tickets/MyTicketsScreen';
 import type {HomeTabParams} from './types';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
+const ROLE_POLLING_INTERVAL_MS = 120_000;
 const TAB_BAR_HEIGHT = 60;
 /** Lets "My Tickets" use the item's padding when five tabs share 320 points. */
 const TAB_LABEL_STYLE = {marginHorizontal: -5, maxWidth: 120};
@@ -38,6 +42,7 @@ function buildTabOptions(title: string, icon: IconComponent): BottomTabNavigatio
 
 export function HomeTabs() {
   const insets = useSafeAreaInsets();
+  const hasRole = Boolean(useManagementOverview(ROLE_POLLING_INTERVAL_MS).data?.organizations.length);
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -56,6 +61,13 @@ export function HomeTabs() {
         options={buildTabOptions('Discover', Compass)}
       />
       <Tabs.Screen name="Feed" component={FeedScreen} options={buildTabOptions('Feed', Megaphone)} />
+      {hasRole && (
+        <Tabs.Screen
+          name="Manage"
+          component={ManageScreen}
+          options={buildTabOptions('Manage', LayoutDashboard)}
+        />
+      )}
       <Tabs.Screen name="Profile" component={ProfileScreen} options={buildTabOptions('Profile', User)} />
     </Tabs.Navigator>
   );

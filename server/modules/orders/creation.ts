@@ -21,7 +21,10 @@ import type {OrderRow} from './types';
 const NOT_NULL_VIOLATION = '23502';
 const ORDER_REFERENCE_LENGTH = 7;
 
-function buildOrderRow(offer: PricedOffer, buyer: User, input: OrderInput, now: Date): OrderRow {
+/** `id` is null for a buyer without an account. */
+type Buyer = Pick<User, 'name' | 'email'> & {id: string | null};
+
+export function buildOrderRow(offer: PricedOffer, buyer: Buyer, input: OrderInput, now: Date): OrderRow {
   const {answers, ticketAnswers, errors} = validateOrderAnswers(offer.customFields, input);
   if (Object.keys(errors).length > 0) {
     throw new ValidationError(errors);

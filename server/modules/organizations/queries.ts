@@ -1,5 +1,13 @@
 import type {Membership, Organization, OrganizationInput} from '../../../domain/api/organizations';
-import {buildInsertValues, executeStatement, queryRow, sql, type Database, type Sql} from '../../db/query';
+import {
+  buildAssignments,
+  buildInsertValues,
+  executeStatement,
+  queryRow,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query';
 
 export function selectOrganizationScope(orgId: string): Sql {
   return sql`SELECT id AS org_id, NULL::uuid AS event_id, NULL::uuid AS owner_id FROM organizations WHERE id = ${orgId}`;
@@ -16,8 +24,24 @@ export function getOrganization(db: Database, orgId: string): Promise<Organizati
   return queryRow(
     db,
     sql`SELECT id, name, type, contact_email, tax_id, build_file_url(logo_file_id) AS logo_url, discount_verified,
-          plan, trial_ends_at, payout_account_id, payout_status
+          plan, trial_ends_at, payout_account_id, payout_status, version
         FROM organizations WHERE id = ${orgId}`,
+  );
+}
+
+/** Serializes edits to the organization and its team. */
+export function lockOrganization(db: Database, orgId: string): Promise<Pick<Organization, 'version'>> {
+  return queryRow(db, sql`SELECT version FROM organizations WHERE id = ${orgId} FOR NO KEY UPDATE`);
+}
+
+export async function updateOrganizationRow(
+  db: Database,
+  orgId: string,
+  changes: Partial<OrganizationInput>,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE organizations SET ${buildAssignments(changes)}, version = version + 1 WHERE id = ${orgId}`,
   );
 }
 

@@ -4,16 +4,24 @@ import type {
   MembershipInput,
   Organization,
   OrganizationInput,
+  OrganizationUpdate,
 } from '../../../domain/api/organizations';
 import type {AppContext} from '../../context';
 import {mapConstraintErrors} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import type {AccessGrant} from '../../http/authorization';
+import {assertCurrentVersion} from '../../http/editConflict';
 import {ForbiddenError, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {upsertUserByEmail} from '../accounts/queries';
 import {assertStoredImages} from '../files/service';
-import {getOrganization, insertOrganization, upsertMembership} from './queries';
+import {
+  getOrganization,
+  insertOrganization,
+  lockOrganization,
+  updateOrganizationRow,
+  upsertMembership,
+} from './queries';
 
 export async function createOrganization(
   context: AppContext,
@@ -28,6 +36,19 @@ export async function createOrganization(
     await upsertMembership(db, {userId: owner.id, orgId: id, eventId: null, role: 'owner', createdAt});
   });
   return getOrganization(context.db, orgId);
+}
+
+export async function updateOrganization(
+  context: AppContext,
+  orgId: string,
+  {version, ...changes}: OrganizationUpdate,
+): Promise<Organization> {
+  await assertStoredImages(context, {logoFileId: changes.logoFileId});
+  return runInTransaction(context, async ({db}) => {
+    assertCurrentVersion(version, (await lockOrganization(db, orgId)).version, 'organization');
+    await updateOrganizationRow(db, orgId, changes);
+    return getOrganization(db, orgId);
+  });
 }
 
 export async function createMembership(

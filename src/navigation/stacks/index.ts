@@ -1,5 +1,6 @@
 import {HomeTabs} from '../HomeTabs';
 import {defineScreen} from '../types';
+import {managementScreens} from './management';
 import {profileScreens} from './profile';
 import {registrationScreens} from './registration';
 import {ticketScreens} from './tickets';
@@ -7,6 +8,7 @@ import {ticketScreens} from './tickets';
 export const signedInScreens = [
   // The first screen is the initial one.
   defineScreen('Home', HomeTabs, {linkPath: 'home/:screen(MyTickets|Discover|Feed|Manage|Profile)'}),
+  ...managementScreens,
   ...profileScreens,
   ...registrationScreens,
   ...ticketScreens,

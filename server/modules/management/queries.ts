@@ -1,0 +1,45 @@
+import type {EventStatistics, ManagedEvent, ManagedOrganization} from '../../../domain/api/management';
+import {queryRow, queryRows, queryValues, sql, type Database} from '../../db/query';
+import {selectRoles} from '../../http/authorization';
+import {EVENT_SUMMARY_JSON} from '../events/queries';
+
+export function listManagedOrganizations(db: Database, userId: string): Promise<ManagedOrganization[]> {
+  return queryRows(
+    db,
+    sql`SELECT id, name, build_file_url(logo_file_id) AS logo_url,
+          ${selectRoles(userId, sql`organizations.id`, sql`NULL`)} AS roles
+        FROM organizations WHERE id IN (SELECT org_id FROM memberships WHERE user_id = ${userId})
+        ORDER BY name`,
+  );
+}
+
+export function listManagedEvents(db: Database, userId: string): Promise<ManagedEvent[]> {
+  return queryValues(
+    db,
+    sql`SELECT ${EVENT_SUMMARY_JSON}::jsonb || jsonb_build_object('roles', viewer.roles, 'ticketCount',
+          (SELECT count(*) FROM tickets WHERE event_id = events.id AND tickets.status <> 'void'))
+        FROM events
+          JOIN organizations ON organizations.id = events.org_id
+          CROSS JOIN LATERAL (SELECT ${selectRoles(userId, sql`events.org_id`, sql`events.id`)} AS roles) AS viewer
+        WHERE events.org_id IN (SELECT org_id FROM memberships WHERE user_id = ${userId})
+          AND cardinality(viewer.roles) > 0
+        ORDER BY events.starts_at, events.id`,
+  );
+}
+
+export function getEventStatistics(db: Database, eventId: string): Promise<EventStatistics> {
+  return queryRow(
+    db,
+    sql`WITH order_payments AS (
+          SELECT id, amount_cents FROM payments
+          WHERE event_id = ${eventId} AND purpose = 'order' AND status = 'succeeded')
+        SELECT count(*) AS ticket_count, count(*) FILTER (WHERE status = 'checked_in') AS checked_in_count,
+          (SELECT count(*) FROM orders WHERE event_id = ${eventId} AND status = 'pending_approval')
+            AS pending_approval_count,
+          (SELECT json_build_object(
+             'netCents', (SELECT coalesce(sum(amount_cents), 0) FROM order_payments) - coalesce(sum(amount_cents), 0),
+             'failedRefundCount', count(*) FILTER (WHERE status = 'failed'))
+           FROM refunds WHERE payment_id IN (SELECT id FROM order_payments)) AS ticket_sales
+        FROM tickets WHERE event_id = ${eventId} AND status <> 'void'`,
+  );
+}

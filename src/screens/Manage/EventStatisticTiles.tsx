@@ -1,0 +1,43 @@
+import {useIsFocused} from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type {EventDetail} from '../../../domain/api/events';
+import {calculateEventCapacity} from '../../../domain/eventSetup';
+import {formatShortMoney} from '../../../domain/money';
+import {useEventStatistics} from '../../api/management';
+import {Row} from '../../components/Layout';
+import {StatTile} from '../../components/StatTile';
+
+const POLLING_INTERVAL_MS = 10_000;
+const UNKNOWN_VALUE = '–';
+
+export function EventStatisticTiles({event, isOrganizer}: {event: EventDetail; isOrganizer: boolean}) {
+  const {data} = useEventStatistics(event.id, useIsFocused() ? POLLING_INTERVAL_MS : 0);
+  const capacity = calculateEventCapacity(event);
+  return (
+    <Row wrap align="stretch">
+      <StatTile
+        icon={Ticket}
+        label="Registered"
+        value={data?.ticketCount.toLocaleString('en-US') ?? UNKNOWN_VALUE}
+        suffix={capacity ? `of ${capacity.toLocaleString('en-US')}` : undefined}
+      />
+      {isOrganizer ? (
+        <StatTile
+          icon={Banknote}
+          label="Ticket revenue"
+          value={
+            data?.ticketSales ? formatShortMoney(data.ticketSales.netCents, event.currency) : UNKNOWN_VALUE
+          }
+        />
+      ) : (
+        <StatTile
+          icon={CheckCheck}
+          label="Checked in"
+          value={data?.checkedInCount.toLocaleString('en-US') ?? UNKNOWN_VALUE}
+        />
+      )}
+    </Row>
+  );
+}

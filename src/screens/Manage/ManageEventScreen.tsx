@@ -1,0 +1,14 @@
+import {useEvent} from '../../api/events';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import type {ScreenProps} from '../../navigation/types';
+import {EventOverview} from './EventOverview';
+
+export function ManageEventScreen({route}: ScreenProps<'ManageEvent'>) {
+  const query = useEvent(route.params.eventId);
+  return (
+    <Screen title="Manage event" onRefresh={query.refetch}>
+      <QueryView query={query}>{event => <EventOverview event={event} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import {addRegistrationTool} from '../Registrations/registrationTools';
+import type {EventTool} from './types';
+
+/** The dashboard's tools, in display order. Each is defined beside its screens. */
+// prettier-ignore
+export const EVENT_TOOLS: readonly EventTool[] = [
+  addRegistrationTool,
+];
