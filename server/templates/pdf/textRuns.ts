@@ -1,0 +1,47 @@
+import createBidi from 'bidi-js';
+import {findFontFile, type FontWeight} from './fonts';
+
+export interface TextRun {
+  text: string;
+  fontFile: Buffer;
+}
+
+export type TextDirection = 'ltr' | 'rtl';
+
+const REPLACEMENT_CHARACTER = '\ufffd';
+const bidi = createBidi();
+const graphemeSegmenter = new Intl.Segmenter('en', {granularity: 'grapheme'});
+
+export function splitGraphemes(text: string): string[] {
+  return Array.from(graphemeSegmenter.segment(text), ({segment}) => segment);
+}
+
+export function detectDirection(paragraph: string): TextDirection {
+  return bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level ? 'rtl' : 'ltr';
+}
+
+/** Splits one line into runs of one font and one direction, ordered from left to right. */
+export function splitTextRuns(line: string, weight: FontWeight, direction?: TextDirection): TextRun[] {
+  const embedding = bidi.getEmbeddingLevels(line, direction);
+  const runs: (TextRun & {startIndex: number; level: number})[] = [];
+  for (const {segment, index} of graphemeSegmenter.segment(line)) {
+    const level = embedding.levels[index] ?? 0;
+    const grapheme = (level % 2 === 1 && bidi.getMirroredCharacter(segment)) || segment;
+    const text = findFontFile(grapheme, weight) ? grapheme : REPLACEMENT_CHARACTER;
+    const fontFile = findFontFile(text, weight);
+    const lastRun = runs.at(-1);
+    if (lastRun && lastRun.fontFile === fontFile && lastRun.level === level) {
+      lastRun.text += text;
+    } else if (fontFile) {
+      runs.push({text, fontFile, level, startIndex: index});
+    }
+  }
+  const visualOrder = bidi.getReorderedIndices(line, embedding);
+  return runs
+    .sort((left, right) => visualOrder.indexOf(left.startIndex) - visualOrder.indexOf(right.startIndex))
+    .map(({text, fontFile, level}) => {
+      // fontkit reverses exactly the runs in Arabic script, which includes their digits and excludes punctuation.
+      const needsReversal = /\p{sc=Arabic}/u.test(text) !== (level % 2 === 1);
+      return {fontFile, text: needsReversal ? splitGraphemes(text).reverse().join('') : text};
+    });
+}
