@@ -60,7 +60,7 @@ export function sanitizeFileName(fileName: string): string {
     .join('');
 }
 
-export type DownloadRoute = RouteDefinition & {responseType: string};
+export type DownloadRoute = Pick<RouteDefinition, 'path'> & {responseType: string};
 
 /** Saves the response of a route that declares `responseType` as a temporary file. Rejects with an `ApiError`. */
 export function downloadFile(

@@ -6,6 +6,7 @@ import {nativeIdentity} from './identity';
 import {keychainStorage} from './keychain';
 import {NativeDateTimePicker} from './NativeDateTimePicker';
 import {NativeImageView} from './NativeImageView';
+import {nativePdf} from './pdf';
 
 export function createNativeServices(): AppServices {
   // babel-preset-expo inlines the variable when the bundle is built.
@@ -21,6 +22,7 @@ export function createNativeServices(): AppServices {
     files: nativeFiles,
     identity: nativeIdentity,
     links: nativeLinks,
+    pdf: nativePdf,
     secureStorage: keychainStorage,
     DateTimePicker: NativeDateTimePicker,
     ImageView: NativeImageView,

@@ -3,6 +3,7 @@ import type {ClipboardService, DisplayService, LinkService, SecureStorage} from 
 import type {FileService} from './files';
 import type {IdentityService} from './identity';
 import type {CheckoutPresenter} from './payments';
+import type {PdfService} from './pdf';
 import type {DateTimePickerProps, ImageViewProps} from './views';
 
 /** Everything that needs a phone. An entry point supplies the implementations. */
@@ -15,6 +16,7 @@ export interface AppServices {
   files: FileService;
   identity: IdentityService;
   links: LinkService;
+  pdf: PdfService;
   secureStorage: SecureStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   ImageView: ComponentType<ImageViewProps>;

@@ -2,6 +2,7 @@ import type {AppServices} from '../../../src/services/types';
 import {browserClipboard, browserDisplay, browserLinks, browserSecureStorage} from './device';
 import {browserFiles} from './files';
 import {browserIdentity} from './identity';
+import {browserPdf} from './pdf';
 import {presentWebSheet} from './systemSheet';
 import {BrowserDateTimePicker, BrowserImageView} from './views';
 
@@ -18,6 +19,7 @@ export function createBrowserServices(): AppServices {
     files: browserFiles,
     identity: browserIdentity,
     links: browserLinks,
+    pdf: browserPdf,
     secureStorage: browserSecureStorage,
     DateTimePicker: BrowserDateTimePicker,
     ImageView: BrowserImageView,

@@ -1,6 +1,7 @@
 import {HomeTabs} from '../HomeTabs';
 import {defineScreen} from '../types';
 import {managementScreens} from './management';
+import {documentScreens} from './documents';
 import {profileScreens} from './profile';
 import {registrationScreens} from './registration';
 import {ticketScreens} from './tickets';
@@ -9,6 +10,7 @@ export const signedInScreens = [
   // The first screen is the initial one.
   defineScreen('Home', HomeTabs, {linkPath: 'home/:screen(MyTickets|Discover|Feed|Manage|Profile)'}),
   ...managementScreens,
+  ...documentScreens,
   ...profileScreens,
   ...registrationScreens,
   ...ticketScreens,
