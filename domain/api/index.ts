@@ -8,6 +8,7 @@ import {oauthRoutes} from './oauth';
 import {orderRoutes} from './orders';
 import {organizationRoutes} from './organizations';
 import {paymentRoutes} from './payments';
+import {programRoutes} from './program';
 import {promoCodeRoutes} from './promoCodes';
 import {registrationRoutes} from './registrations';
 import type {RouteDefinition} from './route';
@@ -27,6 +28,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   orders: orderRoutes,
   organizations: organizationRoutes,
   payments: paymentRoutes,
+  program: programRoutes,
   promoCodes: promoCodeRoutes,
   registrations: registrationRoutes,
   system: systemRoutes,

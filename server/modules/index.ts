@@ -9,6 +9,7 @@ import {organizationsModule} from './organizations';
 import {outboxModule} from './outbox';
 import {paymentsModule} from './payments';
 import {registrationsModule} from './registrations';
+import {programModule} from './program';
 import {systemModule} from './system';
 import {ticketsModule} from './tickets';
 
@@ -24,6 +25,7 @@ export const serverModules: readonly ServerModule[] = [
   eventsModule,
   ticketsModule,
   ordersModule,
+  programModule,
   registrationsModule,
   managementModule,
 ];

@@ -1,0 +1,21 @@
+/** Groups `items`, in their order, under each key that `getKeys` returns for them; null keys are skipped. */
+export function groupByKeys<Item, Key>(
+  items: Iterable<Item>,
+  getKeys: (item: Item) => readonly (Key | null | undefined)[],
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    for (const key of getKeys(item)) {
+      if (key !== null && key !== undefined) {
+        const group = groups.get(key) ?? [];
+        group.push(item);
+        groups.set(key, group);
+      }
+    }
+  }
+  return groups;
+}
+
+export function indexById<Item extends {id: string}>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map(item => [item.id, item]));
+}

@@ -1,0 +1,71 @@
+import type {EventSummary} from '../../../domain/api/events';
+import type {Session} from '../../../domain/api/program';
+import {buildScheduleLinkPath, buildSessionLinkPath} from '../../../domain/program/linkPaths';
+import {getSessionChangeKind, type SessionChangeKind} from '../../../domain/program/sessionChanges';
+import {formatDateTime, formatDay, formatTime, formatZonedTime} from '../../../domain/time';
+import type {AppContext, Transaction} from '../../context';
+import {getEventSummary} from '../events/queries';
+import {sendNotification} from '../notifications/service';
+import {findProgramEntity, groupScheduleOwners, type RecipientGroup} from './queries';
+
+export interface SessionEdit {
+  previous: Session;
+  current: Session;
+}
+
+const TITLE_PREFIXES: Record<SessionChangeKind, string> = {
+  moved: 'Moved',
+  cancelled: 'Cancelled',
+  reinstated: 'Back on',
+};
+
+async function describeEdit(
+  {db}: AppContext,
+  {id: eventId, title, timezone}: EventSummary,
+  {previous, current}: SessionEdit,
+) {
+  const room = current.roomId ? await findProgramEntity(db, 'rooms', current.roomId) : undefined;
+  const timeRange = `${formatTime(current.startsAt, timezone)} – ${formatZonedTime(current.endsAt, timezone)}`;
+  return {
+    title: `${TITLE_PREFIXES[getSessionChangeKind(previous, current) ?? 'moved']}: ${current.title}`,
+    body: current.isCancelled
+      ? `This session of ${title}, planned for ${formatDateTime(previous.startsAt, timezone)}, won’t take place.`
+      : `Now ${formatDay(current.startsAt, timezone)}, ${timeRange}${room ? `, in ${room.name}` : ''}.`,
+    linkPath: buildSessionLinkPath(eventId, current.id),
+  };
+}
+
+/** The users to notify of `edits`. A correction to a session that has ended notifies nobody. */
+export async function listChangeRecipients(
+  {db, clock}: AppContext,
+  edits: readonly SessionEdit[],
+): Promise<RecipientGroup[]> {
+  const now = clock.getCurrentTime().toISOString();
+  const sessionIds = edits
+    .filter(
+      ({previous, current}) =>
+        getSessionChangeKind(previous, current) && (previous.endsAt > now || current.endsAt > now),
+    )
+    .map(({current}) => current.id);
+  return sessionIds.length > 0 ? groupScheduleOwners(db, sessionIds) : [];
+}
+
+/** Sends each affected user one notification, however many of their sessions `edits` changes. */
+export async function notifySessionChanges(
+  transaction: Transaction,
+  eventId: string,
+  edits: readonly SessionEdit[],
+): Promise<void> {
+  const event = await getEventSummary(transaction.db, eventId);
+  for (const {userIds, sessionCount, sessionId} of await listChangeRecipients(transaction, edits)) {
+    const edit = edits.find(({current}) => current.id === sessionId);
+    const content = edit
+      ? await describeEdit(transaction, event, edit)
+      : {
+          title: `${sessionCount} sessions in your schedule changed`,
+          body: `The program of ${event.title} was updated. See what changed in My Schedule.`,
+          linkPath: buildScheduleLinkPath(eventId),
+        };
+    await sendNotification(transaction, {...content, userIds, eventId, kind: 'session'});
+  }
+}
