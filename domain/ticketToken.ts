@@ -1,3 +1,4 @@
+import {ed25519} from '@noble/curves/ed25519.js';
 import {bytesToHex, concatBytes, hexToBytes} from '@noble/hashes/utils.js';
 import {base64urlnopad} from '@scure/base';
 
@@ -44,4 +45,12 @@ export function parseTicketToken(token: string): ParsedTicketToken | null {
     payload: bytes.subarray(0, PAYLOAD_BYTE_COUNT),
     signature: bytes.subarray(PAYLOAD_BYTE_COUNT),
   };
+}
+
+/** `publicKey` is the event's raw 32-byte Ed25519 key. */
+export function verifyTicketSignature(
+  {signature, payload}: ParsedTicketToken,
+  publicKey: Uint8Array,
+): boolean {
+  return ed25519.verify(signature, payload, publicKey, {zip215: false});
 }

@@ -3,6 +3,8 @@ export const OAUTH_RETURN_PATH = '/dev/oauth-return';
 
 /** Per-browser settings that the dev panel keeps in cookies. The first value is the default. */
 export const PREVIEW_SETTINGS = {
+  camera: ['panel', 'webcam', 'denied'],
+  printer: ['ready', 'failing', 'off', 'denied'],
   network: ['online', 'slow', 'stalled', 'offline'],
   payment: ['succeed', 'decline', 'pending'],
 } as const;

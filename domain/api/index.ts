@@ -1,4 +1,5 @@
 import {accountRoutes} from './accounts';
+import {checkInRoutes} from './checkIns';
 import {customFieldRoutes} from './customFields';
 import {eventRoutes} from './events';
 import {fileRoutes} from './files';
@@ -19,6 +20,7 @@ import {tierRoutes} from './tiers';
 /** Every route declaration, by area and operation name. The server refuses to start unless it handles exactly these. */
 export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   accounts: accountRoutes,
+  checkIns: checkInRoutes,
   customFields: customFieldRoutes,
   events: eventRoutes,
   files: fileRoutes,

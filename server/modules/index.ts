@@ -1,5 +1,6 @@
 import type {ServerModule} from '../module';
 import {accountsModule} from './accounts';
+import {checkInsModule} from './checkIns';
 import {eventsModule} from './events';
 import {filesModule} from './files';
 import {managementModule} from './management';
@@ -25,6 +26,7 @@ export const serverModules: readonly ServerModule[] = [
   eventsModule,
   ticketsModule,
   ordersModule,
+  checkInsModule,
   programModule,
   registrationsModule,
   managementModule,

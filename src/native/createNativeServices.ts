@@ -1,4 +1,5 @@
 import type {AppServices} from '../services/types';
+import {nativeCamera} from './camera/nativeCamera';
 import {nativeCheckout} from './checkout';
 import {nativeClipboard, nativeDisplay, nativeLinks} from './device';
 import {nativeFiles} from './files';
@@ -16,6 +17,7 @@ export function createNativeServices(): AppServices {
   }
   return {
     serverUrl: serverUrl.replace(/\/$/, ''),
+    camera: nativeCamera,
     checkout: nativeCheckout,
     clipboard: nativeClipboard,
     display: nativeDisplay,

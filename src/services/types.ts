@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {CameraService} from './camera';
 import type {ClipboardService, DisplayService, LinkService, SecureStorage} from './device';
 import type {FileService} from './files';
 import type {IdentityService} from './identity';
@@ -10,6 +11,7 @@ import type {DateTimePickerProps, ImageViewProps} from './views';
 export interface AppServices {
   /** The API's origin, without a trailing slash. */
   serverUrl: string;
+  camera: CameraService;
   checkout: CheckoutPresenter;
   clipboard: ClipboardService;
   display: DisplayService;

@@ -1,4 +1,5 @@
 import type {AppServices} from '../../../src/services/types';
+import {browserCamera} from './camera';
 import {browserClipboard, browserDisplay, browserLinks, browserSecureStorage} from './device';
 import {browserFiles} from './files';
 import {browserIdentity} from './identity';
@@ -9,6 +10,7 @@ import {BrowserDateTimePicker, BrowserImageView} from './views';
 export function createBrowserServices(): AppServices {
   return {
     serverUrl: location.origin,
+    camera: browserCamera,
     checkout: {
       async presentCheckout(checkoutUrl) {
         await presentWebSheet('Secure page', checkoutUrl);
