@@ -10,6 +10,8 @@ import {createRouter} from './http/router';
 import {enqueueDueJobs, startWorker} from './jobs/worker';
 import {serverModules} from './modules';
 import {authenticateToken} from './modules/accounts/authSessions';
+import {StreamRegistry} from './modules/notifications/StreamRegistry';
+import {handleSmsReply} from './modules/outbox/sms';
 import type {Stoppable} from './process';
 
 export interface App {
@@ -24,6 +26,7 @@ export function createApp(dependencies: AppDependencies): App {
   const context: AppContext = {
     ...dependencies,
     db: pool,
+    streams: new StreamRegistry(pool, logger),
     claimHandlers: Object.assign({}, ...serverModules.map(({claimHandlers}) => claimHandlers)),
     paymentHandlers: Object.assign({}, ...serverModules.map(({paymentHandlers}) => paymentHandlers)),
   };
@@ -51,7 +54,10 @@ export function createApp(dependencies: AppDependencies): App {
   return {
     context,
     requestListener,
-    startWorker: () => startWorker(context, serverModules),
+    startWorker() {
+      context.smsSender?.receiveReplies(reply => handleSmsReply(context, reply));
+      return startWorker(context, serverModules);
+    },
     enqueueDueJobs: () => enqueueDueJobs(context, serverModules),
   };
 }

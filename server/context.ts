@@ -6,9 +6,11 @@ import type {EmailSender} from './adapters/emailSender';
 import type {FileStorage} from './adapters/fileStorage';
 import type {IdentityProvider} from './adapters/identityProvider';
 import type {PaymentProcessor} from './adapters/paymentProcessor';
+import type {SmsSender} from './adapters/smsSender';
 import type {ServerConfig} from './config';
 import type {Database} from './db/query';
 import type {ClaimHandlers} from './modules/accounts/claimTypes';
+import type {StreamRegistry} from './modules/notifications/StreamRegistry';
 import type {PaymentHandlers} from './modules/payments/types';
 
 /** What an entry point supplies. An optional service is null when it is not configured. */
@@ -21,6 +23,7 @@ export interface AppDependencies {
   fileStorage: FileStorage;
   identityProviders: Record<IdentityProviderName, IdentityProvider | null>;
   paymentProcessor: PaymentProcessor | null;
+  smsSender: SmsSender | null;
 }
 
 export interface AppContext extends AppDependencies {
@@ -28,6 +31,7 @@ export interface AppContext extends AppDependencies {
   db: Database;
   claimHandlers: ClaimHandlers<Transaction>;
   paymentHandlers: PaymentHandlers<Transaction>;
+  streams: StreamRegistry;
 }
 
 /** A function that takes this type must run inside its caller's transaction. */

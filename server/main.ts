@@ -4,6 +4,7 @@ import {createSmtpEmailSender} from './adapters/emailSender';
 import {createDiskFileStorage} from './adapters/fileStorage';
 import {loadPaymentProcessor} from './adapters/hyperswitch';
 import {loadIdentityProviders} from './adapters/oidcProviders';
+import {loadSmsSender} from './adapters/smppSmsSender';
 import {createApp} from './app';
 import {readServerConfig} from './config';
 import {migrateDatabase} from './db/migrate';
@@ -33,6 +34,7 @@ runProcess(async () => {
     fileStorage: await createDiskFileStorage(environment.FILE_STORAGE_DIRECTORY),
     identityProviders: await loadIdentityProviders(),
     paymentProcessor: loadPaymentProcessor(),
+    smsSender: loadSmsSender(logger),
   };
   const pool = await connectPool(environment.DATABASE_URL, logger);
   await migrateDatabase(pool, logger);
@@ -44,8 +46,10 @@ runProcess(async () => {
 
   return {
     async stop() {
+      app.context.streams.close();
       await Promise.all([listener.stop(), worker.stop()]);
       adapters.emailSender.close();
+      adapters.smsSender?.close();
       await pool.end();
     },
   };

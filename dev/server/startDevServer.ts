@@ -16,6 +16,7 @@ import {createAdjustableClock} from './adjustableClock';
 import {createDatabaseIfMissing} from './database';
 import {createDevRouter} from './devRoutes';
 import {createFakeIdentityProviders} from './fakeIdentityProviders';
+import {FakeSmsSender} from './FakeSmsSender';
 import {createFakeStateStore} from './fakeStateStore';
 import {simulateNetwork} from './networkSimulation';
 import {createFakeProcessorRouter} from './processor';
@@ -29,6 +30,8 @@ export interface DevServerOptions {
   host: string;
   port: number;
   publicUrl?: string;
+  /** An SMTP server to use instead of this process's own inbox. */
+  smtpUrl?: string;
   logger: Logger;
   shouldSeed: boolean;
   fileDirectory: string;
@@ -85,6 +88,7 @@ export async function startDevServer(options: DevServerOptions) {
   const store = await createFakeStateStore(pool);
   const clock = await createAdjustableClock(store);
   const inbox = await startSmtpInbox();
+  const smsSender = new FakeSmsSender();
   const processor = new FakeProcessor(store, url);
   const identity = await createFakeIdentityProviders(url);
   const preview = await options.createPreview?.(listener.server);
@@ -94,16 +98,18 @@ export async function startDevServer(options: DevServerOptions) {
     pool,
     logger,
     clock,
-    emailSender: createSmtpEmailSender(inbox.smtpUrl, 'tickets@turnout.example'),
+    emailSender: createSmtpEmailSender(options.smtpUrl ?? inbox.smtpUrl, 'tickets@turnout.example'),
     fileStorage: await createDiskFileStorage(options.fileDirectory),
     identityProviders: identity.providers,
     paymentProcessor: createPaymentProcessor(processor.routerSettings),
+    smsSender,
     ...options.overrides,
   });
 
   const devListener = express()
     .use(createFakeProcessorRouter(processor))
     .use(identity.router)
+    .use(smsSender.router)
     .use(createDevRouter({app, clock, inbox, processor}))
     .use(preview ? [createPreviewRedirect(url), preview.handler] : express.Router())
     .use(createErrorHandler(logger));
@@ -124,11 +130,13 @@ export async function startDevServer(options: DevServerOptions) {
     inbox,
     processor,
     async stop() {
+      app.context.streams.close();
       await worker.stop();
       await preview?.stop?.();
       listener.server.closeAllConnections();
       await listener.stop();
       app.context.emailSender.close();
+      app.context.smsSender?.close();
       await Promise.all([inbox.stop(), pool.end()]);
     },
   };

@@ -1,11 +1,13 @@
 export const PREVIEW_BASE_PATH = '/app/';
 export const OAUTH_RETURN_PATH = '/dev/oauth-return';
+export const SCHEDULED_NOTIFICATIONS_KEY = 'scheduledNotifications';
 
 /** Per-browser settings that the dev panel keeps in cookies. The first value is the default. */
 export const PREVIEW_SETTINGS = {
   camera: ['panel', 'webcam', 'denied'],
   printer: ['ready', 'failing', 'off', 'denied'],
   network: ['online', 'slow', 'stalled', 'offline'],
+  notifications: ['granted', 'undetermined', 'denied'],
   payment: ['succeed', 'decline', 'pending'],
 } as const;
 
@@ -25,6 +27,12 @@ export function readPreviewSetting<Name extends PreviewSettingName>(
     values.find(value => cookies?.split('; ').includes(formatSettingCookie(name, value))) ??
     PREVIEW_SETTINGS[name][0]
   );
+}
+
+export interface RecordedSms {
+  id: number;
+  to: string;
+  body: string;
 }
 
 export interface ReceivedEmail {

@@ -10,6 +10,7 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 export const serverCapabilitiesSchema = z.object({
   identityProviders: z.array(identityProviderNameSchema),
   hasCardPayments: z.boolean(),
+  hasSms: z.boolean(),
   termsUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),
 });

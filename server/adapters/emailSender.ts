@@ -1,4 +1,5 @@
 import {createTransport} from 'nodemailer';
+import {RecipientRejectedError} from './recipientRejectedError';
 
 export interface EmailAttachment {
   filename: string;
@@ -17,9 +18,6 @@ export interface OutgoingEmail {
   attachments: EmailAttachment[];
   headers?: Record<string, string>;
 }
-
-/** The mail server permanently refused the recipient, so another attempt cannot succeed. */
-export class EmailRejectedError extends Error {}
 
 export interface EmailSender {
   sendEmail(email: OutgoingEmail): Promise<void>;
@@ -43,7 +41,7 @@ export function createSmtpEmailSender(smtpUrl: string, fromAddress: string): Ema
       } catch (error) {
         const {responseCode = 0, command} = error as {responseCode?: number; command?: string};
         throw responseCode >= 500 && command === 'RCPT TO'
-          ? new EmailRejectedError(`SMTP server rejected the recipient: responseCode=${responseCode}`)
+          ? new RecipientRejectedError(`SMTP server rejected the recipient: responseCode=${responseCode}`)
           : error;
       }
     },

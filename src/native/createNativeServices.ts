@@ -8,15 +8,16 @@ import {keychainStorage} from './keychain';
 import {NativeDateTimePicker} from './NativeDateTimePicker';
 import {NativeImageView} from './NativeImageView';
 import {nativePdf} from './pdf';
+import {createNativePush} from './push';
 
 export function createNativeServices(): AppServices {
   // babel-preset-expo inlines the variable when the bundle is built.
-  const serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL;
+  const serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/$/, '');
   if (!serverUrl) {
     throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the bundle was built');
   }
   return {
-    serverUrl: serverUrl.replace(/\/$/, ''),
+    serverUrl,
     camera: nativeCamera,
     checkout: nativeCheckout,
     clipboard: nativeClipboard,
@@ -25,6 +26,7 @@ export function createNativeServices(): AppServices {
     identity: nativeIdentity,
     links: nativeLinks,
     pdf: nativePdf,
+    push: createNativePush(serverUrl),
     secureStorage: keychainStorage,
     DateTimePicker: NativeDateTimePicker,
     ImageView: NativeImageView,

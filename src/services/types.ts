@@ -5,6 +5,7 @@ import type {FileService} from './files';
 import type {IdentityService} from './identity';
 import type {CheckoutPresenter} from './payments';
 import type {PdfService} from './pdf';
+import type {PushService} from './push';
 import type {DateTimePickerProps, ImageViewProps} from './views';
 
 /** Everything that needs a phone. An entry point supplies the implementations. */
@@ -19,6 +20,7 @@ export interface AppServices {
   identity: IdentityService;
   links: LinkService;
   pdf: PdfService;
+  push: PushService;
   secureStorage: SecureStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   ImageView: ComponentType<ImageViewProps>;

@@ -48,6 +48,7 @@ export function endAuthSession({hasExpired}: {hasExpired: boolean}): AppThunk<Pr
     dispatch(clearAuthSession({hasExpired}));
     await Promise.all([
       services.secureStorage.removeItem(TOKEN_KEY),
+      services.push.clear(),
       deviceStorage.removeRecord(USER_RECORD),
       userStorage.removeRecordsOfKind('cache'),
       hasExpired || userStorage.removeRecordsOfKind('queue'),

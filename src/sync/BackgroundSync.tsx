@@ -1,8 +1,10 @@
+import {useNotificationSync} from './useNotificationSync';
 import {useProfileSync} from './useProfileSync';
 import {useTicketSync} from './useTicketSync';
 
 /** Runs the work that continues on every screen while a user is signed in. */
 export function BackgroundSync() {
+  useNotificationSync();
   useProfileSync();
   useTicketSync();
   return null;

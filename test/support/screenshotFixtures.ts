@@ -16,7 +16,10 @@ export const test = e2eTest.extend({
     provide(async (name, page = defaultPage) => {
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(350);
-      await page.screenshot({path: `build/screenshots/${width}/${name}.png`});
+      await page.screenshot({
+        path: `build/screenshots/${width}/${name}.png`,
+        style: '.push-banner {display: none}',
+      });
       const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
       const seriousViolations = violations.filter(
         ({impact}) => impact === 'serious' || impact === 'critical',

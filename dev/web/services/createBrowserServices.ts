@@ -4,6 +4,7 @@ import {browserClipboard, browserDisplay, browserLinks, browserSecureStorage} fr
 import {browserFiles} from './files';
 import {browserIdentity} from './identity';
 import {browserPdf} from './pdf';
+import {createBrowserPush} from './push';
 import {presentWebSheet} from './systemSheet';
 import {BrowserDateTimePicker, BrowserImageView} from './views';
 
@@ -22,6 +23,7 @@ export function createBrowserServices(): AppServices {
     identity: browserIdentity,
     links: browserLinks,
     pdf: browserPdf,
+    push: createBrowserPush(),
     secureStorage: browserSecureStorage,
     DateTimePicker: BrowserDateTimePicker,
     ImageView: BrowserImageView,

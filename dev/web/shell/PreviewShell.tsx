@@ -5,6 +5,7 @@ import {OptionGroup, PanelSection, SettingOptions} from './controls';
 import {EmailSection} from './EmailSection';
 import {LoginSection} from './LoginSection';
 import {PaymentSection} from './PaymentSection';
+import {SmsSection} from './SmsSection';
 import './shell.css';
 
 const DEVICES = ['phone', 'tablet'] as const;
@@ -29,12 +30,14 @@ export function PreviewShell() {
         <LoginSection />
         <PanelSection title="Device">
           <SettingOptions name="network" label="Network" />
+          <SettingOptions name="notifications" label="Push" />
           <OptionGroup label="Size" options={DEVICES} value={device} onChange={setDevice} />
           <button onClick={restartApp}>Restart the app</button>
         </PanelSection>
         <PaymentSection />
         <ClockSection />
         <EmailSection />
+        <SmsSection />
       </aside>
     </div>
   );

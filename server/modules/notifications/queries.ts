@@ -1,6 +1,8 @@
 import type {InboxNotification} from '../../../domain/api/notifications';
-import {queryOptionalRow, queryRows, queryValues, sql, type Database} from '../../db/query';
+import {buildSequencePageClause} from '../../db/pagination';
+import {executeStatement, queryOptionalRow, queryRow, queryRows, sql, type Database} from '../../db/query';
 import type {EmailMessage} from '../../templates/email';
+import {buildSmsConsentCondition} from './preferenceQueries';
 
 export interface NotificationContent extends Pick<
   InboxNotification,
@@ -10,14 +12,14 @@ export interface NotificationContent extends Pick<
   deduplicationKey?: string;
 }
 
-/** Returns the email address of each user for whom a row was inserted. */
+/** Returns each user for whom a row was inserted. `phone` is null unless they accept SMS. */
 export function insertNotifications(
   db: Database,
   userIds: readonly string[],
   content: NotificationContent,
   now: Date,
-): Promise<string[]> {
-  return queryValues(
+): Promise<{id: string; email: string | null; phone: string | null}[]> {
+  return queryRows(
     db,
     sql`WITH inserted AS (
           INSERT INTO notifications (user_id, event_id, kind, title, body, link_path, deduplication_key, created_at)
@@ -25,15 +27,41 @@ export function insertNotifications(
             ${content.deduplicationKey ?? null}, ${now}
           FROM users WHERE id = ANY(${userIds})
           ON CONFLICT DO NOTHING RETURNING user_id)
-        SELECT email FROM inserted JOIN users ON users.id = user_id WHERE email IS NOT NULL`,
+        SELECT id, email, CASE WHEN ${buildSmsConsentCondition(sql`users.id`, sql`users.phone`)} THEN phone END AS phone
+        FROM inserted JOIN users ON users.id = user_id`,
   );
 }
 
-export function listNotifications(db: Database, userId: string): Promise<InboxNotification[]> {
+export function listNotifications(
+  db: Database,
+  userId: string,
+  cursor?: number,
+): Promise<InboxNotification[]> {
   return queryRows(
     db,
-    sql`SELECT id, event_id, kind, title, body, link_path, created_at, read_at
-        FROM notifications WHERE user_id = ${userId} ORDER BY created_at DESC LIMIT 200`,
+    sql`SELECT id, sequence_number, event_id, kind, title, body, link_path, created_at, read_at
+        FROM notifications WHERE user_id = ${userId} ${buildSequencePageClause(cursor)}`,
+  );
+}
+
+export function countUnreadNotifications(db: Database, userId: string): Promise<{unreadCount: number}> {
+  return queryRow(
+    db,
+    sql`SELECT count(*) AS unread_count FROM notifications WHERE user_id = ${userId} AND read_at IS NULL`,
+  );
+}
+
+/** Null `notificationIds` marks the whole inbox. */
+export async function markNotificationsRead(
+  db: Database,
+  userId: string,
+  notificationIds: readonly string[] | null,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE notifications SET read_at = ${now}
+        WHERE user_id = ${userId} AND read_at IS NULL AND coalesce(id = ANY(${notificationIds}), true)`,
   );
 }
 

@@ -1,7 +1,10 @@
+import {formatSmsText} from '../../../domain/sms';
 import type {Transaction} from '../../context';
 import {enqueueEmails} from '../outbox/service';
+import {smsOutbox} from '../outbox/sms';
 import {buildOpenAppBlock} from '../system/appLinks';
 import {findEmailOrganization, insertNotifications, type NotificationContent} from './queries';
+import {publishStreamMessage} from './StreamRegistry';
 
 const BULK_RECIPIENT_COUNT = 20;
 
@@ -10,29 +13,46 @@ export interface NotificationRequest extends NotificationContent {
   userIds: readonly (string | null)[];
   /** Also sends the title and body by email. */
   includeEmail?: boolean;
+  /** Also sends the title and body by SMS, to each user who has a number and accepts SMS. */
+  includeSms?: boolean;
 }
 
-/** Adds one inbox entry for each distinct user, in the transaction that causes it. */
+/** Adds one inbox entry for each distinct user, in the transaction that causes it, and signals their open apps. */
 export async function sendNotification(
   transaction: Transaction,
-  {userIds, includeEmail, ...content}: NotificationRequest,
+  {userIds, includeEmail, includeSms, ...content}: NotificationRequest,
 ): Promise<void> {
-  const {db, clock, config} = transaction;
-  const recipientIds = userIds.filter(userId => userId !== null);
-  const emailAddresses = await insertNotifications(db, recipientIds, content, clock.getCurrentTime());
-  if (includeEmail) {
-    const message = {
-      subject: content.title,
-      heading: content.title,
-      blocks: [{type: 'paragraph' as const, text: content.body}, buildOpenAppBlock(config, content.linkPath)],
-      organization: await findEmailOrganization(db, content.eventId),
-    };
-    await enqueueEmails(
-      transaction,
-      emailAddresses.map(to => ({...message, to})),
-      {
-        priority: emailAddresses.length >= BULK_RECIPIENT_COUNT ? 'bulk' : 'normal',
-      },
-    );
+  const {db, clock, config, smsSender} = transaction;
+  const {title, body} = content;
+  const recipients = await insertNotifications(
+    db,
+    userIds.filter(userId => userId !== null),
+    content,
+    clock.getCurrentTime(),
+  );
+  await publishStreamMessage(
+    db,
+    recipients.map(({id}) => id),
+    content.kind,
+  );
+
+  const emailAddresses = includeEmail ? recipients.flatMap(({email}) => email ?? []) : [];
+  const phones = includeSms && smsSender ? [...new Set(recipients.flatMap(({phone}) => phone ?? []))] : [];
+  if (emailAddresses.length + phones.length === 0) {
+    return;
   }
+  const organization = await findEmailOrganization(db, content.eventId);
+  const priority = recipients.length >= BULK_RECIPIENT_COUNT ? 'bulk' : 'normal';
+  const blocks = [{type: 'paragraph' as const, text: body}, buildOpenAppBlock(config, content.linkPath)];
+  await enqueueEmails(
+    transaction,
+    emailAddresses.map(to => ({to, subject: title, heading: title, blocks, organization})),
+    {priority},
+  );
+  const smsText = formatSmsText(organization?.name ?? 'Turnout', `${title}\n${body}`);
+  await smsOutbox.enqueueMessages(
+    transaction,
+    phones.map(to => ({to, body: smsText})),
+    {priority},
+  );
 }

@@ -1,9 +1,8 @@
-import {handleJob} from '../../jobs/job';
 import type {ServerModule} from '../../module';
-import {selectDueDeliveryIds} from './queries';
-import {deliverEmail, deliverEmailJob} from './service';
+import {emailOutbox} from './service';
+import {smsOutbox} from './sms';
 
 export const outboxModule: ServerModule = {
-  jobs: [handleJob(deliverEmailJob, (context, {id}) => deliverEmail(context, id))],
-  dueJobs: [{job: deliverEmailJob, selectDueIds: selectDueDeliveryIds}],
+  jobs: [emailOutbox.jobHandler, smsOutbox.jobHandler],
+  dueJobs: [emailOutbox.dueJobSource, smsOutbox.dueJobSource],
 };

@@ -13,6 +13,7 @@ export const routes = [
   handleRoute(systemRoutes.getConfig, ({context}) => ({
     identityProviders: identityProviderNameSchema.options.filter(name => context.identityProviders[name]),
     hasCardPayments: context.paymentProcessor !== null,
+    hasSms: context.smsSender !== null,
     termsUrl: context.config.termsUrl,
     privacyUrl: context.config.privacyUrl,
   })),

@@ -1,0 +1,2 @@
+/** The mail server or carrier permanently refused the recipient, so another attempt cannot succeed. */
+export class RecipientRejectedError extends Error {}

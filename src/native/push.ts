@@ -1,0 +1,132 @@
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  AlarmType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import {Linking, Platform} from 'react-native';
+import {colors} from '../constants/theme';
+import {
+  selectPendingNotifications,
+  type LocalNotification,
+  type PushPermission,
+  type PushService,
+  type ScheduledNotification,
+} from '../services/push';
+import {createPushTransport} from '../services/pushTransport';
+import {keyValueStore} from '../store/keyValueStore';
+import {keychainStorage} from './keychain';
+
+const PERMISSION_REQUESTED_KEY = 'device/notificationPermissionRequested';
+const CHANNEL = {
+  id: 'updates',
+  name: 'Event updates and reminders',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
+async function getPermission(): Promise<PushPermission> {
+  const {authorizationStatus} = await notifee.getNotificationSettings();
+  if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
+    return 'granted';
+  }
+  // Android reports DENIED before the first request too.
+  return (await keyValueStore.getItem(PERMISSION_REQUESTED_KEY)) ? 'denied' : 'undetermined';
+}
+
+async function buildNotification({id, title, body, linkPath}: LocalNotification): Promise<Notification> {
+  // Android renders both strings as HTML.
+  const escapeText = (text: string) =>
+    Platform.OS === 'android'
+      ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
+      : text;
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    data: {linkPath},
+    ios: {sound: 'default'},
+    android: {
+      channelId: (await notifee.createChannel(CHANNEL)) || CHANNEL.id,
+      smallIcon: 'ic_notification',
+      color: colors.primary,
+      pressAction: {id: 'default'},
+      ...(body && {style: {type: AndroidStyle.BIGTEXT, text: escapeText(body)}}),
+    },
+  };
+}
+
+async function replaceTriggers(notifications: readonly ScheduledNotification[]): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  for (const notification of selectPendingNotifications(notifications)) {
+    await notifee.createTriggerNotification(await buildNotification(notification), {
+      type: TriggerType.TIMESTAMP,
+      // Notifee rejects a timestamp that has passed during this loop.
+      timestamp: Math.max(notification.fireAtMs, Date.now() + 1000),
+      // An inexact alarm fires in Doze and needs no grant from the user.
+      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+    });
+  }
+}
+
+/** Must run while the bundle loads, so that Notifee has its background handler before any event. */
+export function createNativePush(serverUrl: string): PushService {
+  let pressListener: Parameters<PushService['onPress']>[0] | undefined;
+  let unreportedPress: Notification | undefined;
+  let lastPressedId: string | undefined;
+  let lastUpdate = Promise.resolve();
+
+  const runInOrder = (update: () => Promise<void>) => (lastUpdate = lastUpdate.then(update, update));
+  const reportPress = (notification: Notification | undefined) => {
+    unreportedPress = pressListener ? undefined : notification;
+    if (notification?.id) {
+      lastPressedId = notification.id;
+      pressListener?.({id: notification.id, linkPath: String(notification.data?.linkPath)});
+    }
+  };
+  const handleEvent = async ({type, detail}: Event) => {
+    if (type === EventType.PRESS) {
+      reportPress(detail.notification);
+    }
+  };
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+
+  return {
+    ...createPushTransport(serverUrl, keychainStorage),
+    getPermission,
+    async requestPermission() {
+      if ((await getPermission()) === 'undetermined') {
+        await notifee.requestPermission();
+        await keyValueStore.setItem(PERMISSION_REQUESTED_KEY, 'true');
+      }
+      return getPermission();
+    },
+    openSettings: () =>
+      Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
+    onPress(listener) {
+      pressListener = listener;
+      reportPress(unreportedPress);
+      if (Platform.OS === 'android') {
+        notifee
+          .getInitialNotification()
+          .then(
+            initial => initial?.notification.id !== lastPressedId && reportPress(initial?.notification),
+            console.warn,
+          );
+      }
+      return () => {
+        pressListener = undefined;
+      };
+    },
+    async display(notification) {
+      await notifee.displayNotification(await buildNotification(notification));
+    },
+    schedule: notifications => runInOrder(() => replaceTriggers(notifications)),
+    clear: () => runInOrder(() => notifee.cancelAllNotifications()),
+  };
+}

@@ -1,0 +1,48 @@
+import type {StreamMessage} from '../../domain/api/notifications';
+
+export type PushPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** The screen that a tap opens, such as `orders/<id>`. */
+  linkPath: string;
+}
+
+export interface ScheduledNotification extends LocalNotification {
+  /** Epoch milliseconds on the phone's own clock. */
+  fireAtMs: number;
+}
+
+/** Each `on…` function returns the function that unsubscribes. */
+export interface PushService {
+  getPermission(): Promise<PushPermission>;
+  /** Shows the system prompt while the permission is undetermined. */
+  requestPermission(): Promise<PushPermission>;
+  openSettings(): Promise<void>;
+  /** Returns the token that identifies this installation. */
+  register(): Promise<string>;
+  /** Listens to the server's stream as the user of `authToken`. */
+  onMessage(authToken: string, listener: (message: StreamMessage) => void): () => void;
+  /** Reports each tap on a notification, including the one that launched the app. */
+  onPress(listener: (notification: Pick<LocalNotification, 'id' | 'linkPath'>) => void): () => void;
+  display(notification: LocalNotification): Promise<void>;
+  /** Replaces every pending notification with those that `selectPendingNotifications` keeps. */
+  schedule(notifications: readonly ScheduledNotification[]): Promise<void>;
+  /** Removes pending and displayed notifications. */
+  clear(): Promise<void>;
+}
+
+/** Android's limit; iOS allows 64. */
+export const MAX_PENDING_NOTIFICATIONS = 50;
+
+export function selectPendingNotifications(
+  notifications: readonly ScheduledNotification[],
+  currentTimeMs = Date.now(),
+): ScheduledNotification[] {
+  return notifications
+    .filter(({fireAtMs}) => fireAtMs > currentTimeMs)
+    .sort((left, right) => left.fireAtMs - right.fireAtMs)
+    .slice(0, MAX_PENDING_NOTIFICATIONS);
+}
