@@ -1,0 +1,4 @@
+import {writeFileSync} from 'node:fs';
+import {renderOpenApiDocument} from './openApiDocument';
+
+writeFileSync('docs/openapi.json', renderOpenApiDocument());
