@@ -3,5 +3,5 @@ export function buildSessionLinkPath(eventId: string, sessionId: string): string
 }
 
 export function buildScheduleLinkPath(eventId: string): string {
-  return `events/${eventId}/program?tab=schedule`;
+  return `events/${eventId}/schedule`;
 }

@@ -1,12 +1,14 @@
 import type {AppContext} from '../../../server/context';
 import type {FakeStateStore} from '../fakeStateStore';
 import {seedEvents} from './events';
+import {seedProgram} from './program';
 import {seedRegistrations} from './registrations';
 import {createSeedAccounts, type SeedContext} from './seedContext';
 
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   // In order: later steps may rely on the attendees and their tickets.
   seedRegistrations,
+  seedProgram,
 ];
 
 /** Fills a new database with sample data, through the API and dated from today. */

@@ -1,0 +1,66 @@
+import {eventRoutes} from '../../../domain/api/events';
+import {runInTransaction} from '../../../server/db/transaction';
+import {storeImage} from '../../../server/modules/files/service';
+import {createRoom, createSpeaker, createTrack} from '../../../server/modules/program/service';
+import {createSession} from '../../../server/modules/program/sessions';
+import {drawFloorPlan, SEED_ROOMS} from './floorPlan';
+import {SESSION_ROWS, SPEAKER_ROWS, TRACK_NAMES} from './programDefinition';
+import {getSeedTime, type SeedContext} from './seedContext';
+
+async function seedFloorPlan({context, logins: {owner}, events}: SeedContext): Promise<void> {
+  const image = await storeImage(context, await drawFloorPlan(), owner.user.id);
+  events.conference = await owner.callRoute(eventRoutes.updateEvent, {
+    params: {id: events.conference.id},
+    body: {mapFileId: image.id},
+  });
+}
+
+/** Returns the ID of each room, track, speaker and session by its name. */
+function seedSessions({context, logins, events: {conference}}: SeedContext): Promise<Map<string, string>> {
+  return runInTransaction(context, async transaction => {
+    const idsByName = new Map<string, string>();
+    for (const room of SEED_ROOMS) {
+      idsByName.set(room.name, (await createRoom(transaction, conference.id, room)).id);
+    }
+    for (const name of TRACK_NAMES) {
+      idsByName.set(name, (await createTrack(transaction, conference.id, {name})).id);
+    }
+    for (const [name = '', affiliation, bio] of SPEAKER_ROWS) {
+      const user = name === logins.speaker.user.name ? logins.speaker.user : undefined;
+      const speaker = await createSpeaker(transaction, conference.id, {
+        name,
+        affiliation,
+        bio,
+        userId: user?.id,
+        email: user?.email,
+      });
+      idsByName.set(name, speaker.id);
+    }
+    for (const [
+      dayOffset,
+      start = '',
+      end = '',
+      room = '',
+      track = '',
+      title = '',
+      speakers = '',
+      description,
+    ] of SESSION_ROWS) {
+      const session = await createSession(transaction, conference.id, {
+        title,
+        description,
+        startsAt: getSeedTime(Number(dayOffset), start),
+        endsAt: getSeedTime(Number(dayOffset), end),
+        roomId: idsByName.get(room),
+        trackId: idsByName.get(track),
+        speakerIds: speakers.split(', ').flatMap(name => idsByName.get(name) ?? []),
+      });
+      idsByName.set(title, session.id);
+    }
+    return idsByName;
+  });
+}
+
+export async function seedProgram(seed: SeedContext): Promise<void> {
+  await Promise.all([seedSessions(seed), seedFloorPlan(seed)]);
+}

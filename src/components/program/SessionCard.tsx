@@ -1,0 +1,108 @@
+import Ban from 'lucide-react-native/icons/ban';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getDurationMs} from '../../../domain/program/intervals';
+import type {IndexedSession} from '../../../domain/program/programIndex';
+import {joinDetails} from '../../../domain/text';
+import {formatDuration} from '../../../domain/time';
+import {colors, radii, sizes, spacing} from '../../constants/theme';
+import {AppText} from '../AppText';
+import {Chip, type ChipProps} from '../Chip';
+import {Row} from '../Layout';
+import {Touchable} from '../Touchable';
+
+export interface SessionCardProps {
+  session: IndexedSession;
+  /** The line above the title; the track by default. */
+  overline?: string;
+  /** The line under the title; the duration and room by default. */
+  details?: string;
+  /** Falsy entries are skipped. A cancelled session always has a chip that says so. */
+  chips?: (ChipProps | false | null | undefined)[];
+  /** A control of one touch target in the top right corner. */
+  trailing?: ReactNode;
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+const CANCELLED_CHIP: ChipProps = {label: 'Cancelled', tone: 'danger', icon: Ban};
+
+export function SessionCard({
+  session,
+  overline = session.track?.name,
+  details = joinDetails(
+    session.endsAt > session.startsAt && formatDuration(getDurationMs(session)),
+    session.room?.name,
+  ),
+  chips = [],
+  trailing,
+  isSelected,
+  onPress,
+}: SessionCardProps) {
+  const {title, track, speakers, isCancelled} = session;
+  const visibleChips = [isCancelled && CANCELLED_CHIP, ...chips].flatMap(chip => chip || []);
+  return (
+    <View>
+      <Touchable
+        onPress={onPress}
+        style={[
+          styles.card,
+          isSelected && styles.selected,
+          {borderLeftColor: track?.color ?? colors.borderStrong},
+        ]}>
+        {overline ? (
+          <AppText
+            variant="captionBold"
+            numberOfLines={1}
+            style={[styles.overline, {color: track?.color ?? colors.textMuted}]}>
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText
+          variant="bodyMedium"
+          color={isCancelled ? 'textMuted' : 'text'}
+          numberOfLines={3}
+          style={isCancelled && styles.cancelled}>
+          {title}
+        </AppText>
+        {speakers.length > 0 && (
+          <AppText variant="detail" numberOfLines={1}>
+            {speakers.map(speaker => speaker.name).join(', ')}
+          </AppText>
+        )}
+        {details ? (
+          <AppText variant="detail" color="textMuted">
+            {details}
+          </AppText>
+        ) : null}
+        {visibleChips.length > 0 && (
+          <Row gap="xxs" wrap style={styles.chips}>
+            {visibleChips.map(chip => (
+              <Chip key={chip.label} {...chip} />
+            ))}
+          </Row>
+        )}
+      </Touchable>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 1,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingRight: sizes.touchTarget,
+    borderWidth: 1,
+    borderLeftWidth: 4,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.background,
+  },
+  selected: {borderColor: colors.primary, backgroundColor: colors.surface},
+  overline: {textTransform: 'uppercase'},
+  cancelled: {textDecorationLine: 'line-through'},
+  chips: {marginTop: 6},
+  trailing: {position: 'absolute', top: 2, right: 2},
+});
