@@ -3,7 +3,8 @@ import {PUBLIC_ACCESS, requireCredential, requireRole} from './access';
 import {currencySchema, idSchema} from './primitives';
 import {defineRoute} from './route';
 
-export type PaymentPurpose = 'order' | 'donation' | 'auction' | 'raffle' | 'sponsorship';
+export const paymentPurposeSchema = z.enum(['order', 'donation', 'auction', 'raffle', 'sponsorship']);
+export type PaymentPurpose = z.infer<typeof paymentPurposeSchema>;
 
 /** `open` awaits a card, `processing` awaits the processor's decision, and `failed` is a decline. */
 export const paymentStatusSchema = z.enum(['open', 'processing', 'succeeded', 'failed', 'cancelled']);
@@ -11,6 +12,8 @@ export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
 
 export const paymentMethodSchema = z.enum(['card', 'cash', 'check']);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+
+export const offlinePaymentMethodSchema = paymentMethodSchema.exclude(['card'], 'Choose cash or check.');
 
 export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   card: 'Card',

@@ -1,14 +1,19 @@
 import type {ServerModule} from '../module';
 import {accountsModule} from './accounts';
+import {auctionsModule} from './auctions';
 import {checkInsModule} from './checkIns';
+import {donationsModule} from './donations';
 import {eventsModule} from './events';
 import {filesModule} from './files';
+import {fundraisingModule} from './fundraising';
 import {managementModule} from './management';
 import {notificationsModule} from './notifications';
 import {ordersModule} from './orders';
 import {organizationsModule} from './organizations';
 import {outboxModule} from './outbox';
 import {paymentsModule} from './payments';
+import {rafflesModule} from './raffles';
+import {receiptsModule} from './receipts';
 import {registrationsModule} from './registrations';
 import {programModule} from './program';
 import {systemModule} from './system';
@@ -26,6 +31,11 @@ export const serverModules: readonly ServerModule[] = [
   eventsModule,
   ticketsModule,
   ordersModule,
+  receiptsModule,
+  fundraisingModule,
+  donationsModule,
+  auctionsModule,
+  rafflesModule,
   checkInsModule,
   programModule,
   registrationsModule,

@@ -14,6 +14,8 @@ export interface EmailMessage {
   /** The organization on whose behalf the email is sent; replies go to its `contactEmail`. */
   organization?: {name: string; contactEmail: string | null};
   headers?: Record<string, string>;
+  /** In base64, because the outbox stores the message as JSON. */
+  attachments?: {filename: string; base64: string}[];
 }
 
 const LOGO_CONTENT_ID = 'logo@turnout';
@@ -42,6 +44,7 @@ export async function renderEmail({
   blocks,
   organization,
   headers,
+  attachments = [],
 }: EmailMessage): Promise<OutgoingEmail> {
   const renderedBlocks = blocks.map(renderEmailBlock);
   const senderName = organization?.name ?? 'Turnout';
@@ -72,6 +75,9 @@ export async function renderEmail({
     headers,
     html: html.source,
     text: [heading, ...renderedBlocks.map(block => block.text), signature].join('\n\n'),
-    attachments: await renderAttachments(blocks),
+    attachments: [
+      ...(await renderAttachments(blocks)),
+      ...attachments.map(({filename, base64}) => ({filename, content: Buffer.from(base64, 'base64')})),
+    ],
   };
 }

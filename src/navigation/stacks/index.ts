@@ -1,5 +1,6 @@
 import {HomeTabs} from '../HomeTabs';
 import {defineScreen} from '../types';
+import {fundraisingScreens} from './fundraising';
 import {managementScreens} from './management';
 import {documentScreens} from './documents';
 import {profileScreens} from './profile';
@@ -11,6 +12,7 @@ export const signedInScreens = [
   defineScreen('Home', HomeTabs, {linkPath: 'home/:screen(MyTickets|Discover|Feed|Manage|Profile)'}),
   ...managementScreens,
   ...documentScreens,
+  ...fundraisingScreens,
   ...profileScreens,
   ...registrationScreens,
   ...ticketScreens,

@@ -1,58 +1,64 @@
 import Receipt from 'lucide-react-native/icons/receipt';
-import type {Order} from '../../../domain/api/orders';
-import {formatPrice} from '../../../domain/money';
 import {joinDetails} from '../../../domain/text';
 import {formatDate} from '../../../domain/time';
 import {useOrders} from '../../api/orders';
+import {useReceipts} from '../../api/receipts';
 import {AppText} from '../../components/AppText';
+import {ErrorBanner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {ItemList} from '../../components/ItemList';
 import {Row} from '../../components/Layout';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
-import {EmptyState} from '../../components/StateViews';
-import {getOrderChip} from '../../components/statusChips';
+import {EmptyState, LoadingState} from '../../components/StateViews';
 import {useAppNavigation} from '../../navigation/types';
+import {buildPurchaseHistory, type PurchaseHistoryItem} from './purchaseHistory';
 
-function OrderListItem({order}: {order: Order}) {
+function PurchaseCard({item}: {item: PurchaseHistoryItem}) {
   const navigation = useAppNavigation();
   return (
-    <Card variant="outlined" onPress={() => navigation.navigate('Order', {orderId: order.id})}>
+    <Card variant="outlined" onPress={() => item.openScreen(navigation)}>
       <Row align="flex-start">
         <AppText variant="bodyMedium" grow>
-          {order.event.title}
+          {item.event.title}
         </AppText>
-        <AppText variant="bodyBold">{formatPrice(order.totalCents, order.currency)}</AppText>
+        <AppText variant="bodyBold">{item.amountText}</AppText>
       </Row>
       <Row>
         <AppText variant="detail" color="textMuted" grow>
-          {joinDetails(`${order.qty} × ${order.tierName}`, formatDate(order.createdAt, order.event.timezone))}
+          {joinDetails(item.description, formatDate(item.date, item.event.timezone))}
         </AppText>
-        <Chip {...getOrderChip(order)} />
+        <Chip {...item.chip} />
       </Row>
     </Card>
   );
 }
 
 export function OrderListScreen() {
-  const query = useOrders();
+  const orderQuery = useOrders();
+  const receiptQuery = useReceipts();
+  const receipts = receiptQuery.data?.items;
   return (
     <Screen title="Orders and receipts" layout="fill">
-      <QueryView query={query}>
-        {({items}) =>
-          items.length === 0 ? (
+      <QueryView query={orderQuery}>
+        {({items: orders}) =>
+          orders.length === 0 && receipts?.length === 0 ? (
             <EmptyState
               icon={Receipt}
               title="No orders yet"
-              message="When you register for an event, the order and its receipt appear here."
+              message="When you register for an event or make a gift, its receipt appears here."
             />
           ) : (
             <ItemList
-              data={items}
-              keyExtractor={order => order.id}
-              renderItem={({item}) => <OrderListItem order={item} />}
-              onRefresh={query.refetch}
+              data={buildPurchaseHistory(orders, receipts ?? [])}
+              keyExtractor={item => item.id}
+              renderItem={({item}) => <PurchaseCard item={item} />}
+              ListHeaderComponent={
+                !receipts && receiptQuery.error ? <ErrorBanner error={receiptQuery.error} /> : null
+              }
+              ListEmptyComponent={receiptQuery.isFetching ? LoadingState : null}
+              onRefresh={() => Promise.all([orderQuery.refetch(), receiptQuery.refetch()])}
             />
           )
         }

@@ -1,21 +1,21 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import type {Order} from '../../../domain/api/orders';
-import {PAYMENT_METHOD_LABELS, type RefundStatus} from '../../../domain/api/payments';
+import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
 import {formatMoney, formatPrice} from '../../../domain/money';
+import {REFUND_STATUS_LABELS} from '../../../domain/receipts';
 import {formatDate} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column, Divider} from '../../components/Layout';
 import {ValueRow} from '../../components/ListRow';
 import {PriceLines} from '../../components/PriceLines';
-
-const REFUND_LABELS: Record<RefundStatus, string> = {
-  pending: 'Refund on its way',
-  succeeded: 'Refunded',
-  failed: 'Refund still owed',
-};
+import {useAppNavigation} from '../../navigation/types';
+import {openReceiptPdf} from './ReceiptScreen';
 
 export function OrderReceipt({order}: {order: Order}) {
-  const {currency, paidAt, paymentMethod, event} = order;
+  const navigation = useAppNavigation();
+  const {currency, paidAt, paymentIntentId, paymentMethod, event} = order;
   return (
     <Card>
       <AppText role="heading" variant="heading">
@@ -28,7 +28,7 @@ export function OrderReceipt({order}: {order: Order}) {
         {order.refunds.map(refund => (
           <ValueRow
             key={refund.id}
-            label={REFUND_LABELS[refund.status]}
+            label={REFUND_STATUS_LABELS[refund.status]}
             value={`−${formatMoney(refund.amountCents, currency)}`}
           />
         ))}
@@ -43,6 +43,15 @@ export function OrderReceipt({order}: {order: Order}) {
         <ValueRow label="Organizer" value={event.organizationName} />
         <ValueRow label="Order number" value={order.reference} />
       </Column>
+      {paidAt && paymentIntentId && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={FileText}
+          label="View PDF receipt"
+          onPress={() => openReceiptPdf(navigation, paymentIntentId)}
+        />
+      )}
     </Card>
   );
 }

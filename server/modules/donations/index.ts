@@ -1,0 +1,5 @@
+import type {ServerModule} from '../../module';
+import {routes} from './routes';
+import {donationPaymentHandler} from './service';
+
+export const donationsModule: ServerModule = {routes, paymentHandlers: {donation: donationPaymentHandler}};
