@@ -19,3 +19,8 @@ export function groupByKeys<Item, Key>(
 export function indexById<Item extends {id: string}>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map(item => [item.id, item]));
 }
+
+/** Returns `items` without `item` if they contain it, else with it appended. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}

@@ -1,7 +1,9 @@
 import {accountRoutes} from './accounts';
 import {auctionRoutes} from './auctions';
+import {cfpRoutes} from './callForPapers';
 import {checkInRoutes} from './checkIns';
 import {customFieldRoutes} from './customFields';
+import {decisionRoutes} from './decisions';
 import {donationRoutes} from './donations';
 import {eventRoutes} from './events';
 import {fileRoutes} from './files';
@@ -17,7 +19,9 @@ import {promoCodeRoutes} from './promoCodes';
 import {raffleRoutes} from './raffles';
 import {receiptRoutes} from './receipts';
 import {registrationRoutes} from './registrations';
+import {reviewRoutes} from './reviews';
 import type {RouteDefinition} from './route';
+import {speakerPortalRoutes} from './speakerPortal';
 import {systemRoutes} from './system';
 import {ticketRoutes} from './tickets';
 import {tierRoutes} from './tiers';
@@ -26,9 +30,11 @@ import {tierRoutes} from './tiers';
 export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   accounts: accountRoutes,
   auctions: auctionRoutes,
+  callForPapers: cfpRoutes,
   checkIns: checkInRoutes,
   customFields: customFieldRoutes,
   donations: donationRoutes,
+  decisions: decisionRoutes,
   events: eventRoutes,
   files: fileRoutes,
   fundraising: fundraisingRoutes,
@@ -43,6 +49,8 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   raffles: raffleRoutes,
   receipts: receiptRoutes,
   registrations: registrationRoutes,
+  reviews: reviewRoutes,
+  speakerPortal: speakerPortalRoutes,
   system: systemRoutes,
   tickets: ticketRoutes,
   tiers: tierRoutes,

@@ -16,3 +16,8 @@ export function getSessionChangeKind(previous: SessionSlot, current: SessionSlot
     previous.roomId !== current.roomId;
   return hasMoved && !current.isCancelled ? 'moved' : null;
 }
+
+/** False for a correction to a session that has ended by `now`. */
+export function shouldNotifyOfChange(previous: SessionSlot, current: SessionSlot, now: string): boolean {
+  return getSessionChangeKind(previous, current) !== null && (previous.endsAt > now || current.endsAt > now);
+}

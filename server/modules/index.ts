@@ -1,6 +1,7 @@
 import type {ServerModule} from '../module';
 import {accountsModule} from './accounts';
 import {auctionsModule} from './auctions';
+import {callForPapersModule} from './callForPapers';
 import {checkInsModule} from './checkIns';
 import {donationsModule} from './donations';
 import {eventsModule} from './events';
@@ -12,10 +13,11 @@ import {ordersModule} from './orders';
 import {organizationsModule} from './organizations';
 import {outboxModule} from './outbox';
 import {paymentsModule} from './payments';
+import {programModule} from './program';
 import {rafflesModule} from './raffles';
 import {receiptsModule} from './receipts';
 import {registrationsModule} from './registrations';
-import {programModule} from './program';
+import {speakerPortalModule} from './speakerPortal';
 import {systemModule} from './system';
 import {ticketsModule} from './tickets';
 
@@ -38,6 +40,8 @@ export const serverModules: readonly ServerModule[] = [
   rafflesModule,
   checkInsModule,
   programModule,
+  speakerPortalModule,
+  callForPapersModule,
   registrationsModule,
   managementModule,
 ];

@@ -1,7 +1,11 @@
 import type {EventSummary} from '../../../domain/api/events';
 import type {Session} from '../../../domain/api/program';
 import {buildScheduleLinkPath, buildSessionLinkPath} from '../../../domain/program/linkPaths';
-import {getSessionChangeKind, type SessionChangeKind} from '../../../domain/program/sessionChanges';
+import {
+  getSessionChangeKind,
+  shouldNotifyOfChange,
+  type SessionChangeKind,
+} from '../../../domain/program/sessionChanges';
 import {formatDateTime, formatDay, formatTime, formatZonedTime} from '../../../domain/time';
 import type {AppContext, Transaction} from '../../context';
 import {getEventSummary} from '../events/queries';
@@ -42,10 +46,7 @@ export async function listChangeRecipients(
 ): Promise<RecipientGroup[]> {
   const now = clock.getCurrentTime().toISOString();
   const sessionIds = edits
-    .filter(
-      ({previous, current}) =>
-        getSessionChangeKind(previous, current) && (previous.endsAt > now || current.endsAt > now),
-    )
+    .filter(({previous, current}) => shouldNotifyOfChange(previous, current, now))
     .map(({current}) => current.id);
   return sessionIds.length > 0 ? groupScheduleOwners(db, sessionIds) : [];
 }

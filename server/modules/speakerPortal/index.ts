@@ -1,0 +1,14 @@
+import {handleJob} from '../../jobs/job';
+import type {ServerModule} from '../../module';
+import {claimSpeakerInvitation, remindSpeakerJob, sendSpeakerReminder} from './invitations';
+import {routes} from './routes';
+import {deleteSlidesFile, deleteSlidesFileJob} from './slides';
+
+export const speakerPortalModule: ServerModule = {
+  routes,
+  jobs: [
+    handleJob(remindSpeakerJob, (context, {id}) => sendSpeakerReminder(context, id)),
+    handleJob(deleteSlidesFileJob, (context, {id}) => deleteSlidesFile(context, id)),
+  ],
+  claimHandlers: {speaker: claimSpeakerInvitation},
+};
