@@ -14,6 +14,8 @@ export interface TextFieldProps
   trailing?: ReactNode;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
+  /** Gives a multiline field room for several paragraphs. */
+  isTall?: boolean;
 }
 
 export function TextField({
@@ -27,6 +29,7 @@ export function TextField({
   leading,
   trailing,
   isLabelHidden,
+  isTall,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -47,7 +50,7 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline, isTall && styles.tall]}
         />
         {trailing}
       </View>
@@ -100,5 +103,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: {minHeight: 120, textAlignVertical: 'top'},
+  tall: {minHeight: 240},
   clearButton: {marginRight: -10},
 });

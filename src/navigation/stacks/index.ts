@@ -1,10 +1,13 @@
 import {HomeTabs} from '../HomeTabs';
 import {defineScreen} from '../types';
+import {cfpScreens} from './callForPapers';
+import {documentScreens} from './documents';
 import {fundraisingScreens} from './fundraising';
 import {managementScreens} from './management';
-import {documentScreens} from './documents';
 import {profileScreens} from './profile';
+import {programEditorScreens} from './programEditor';
 import {registrationScreens} from './registration';
+import {speakerPortalScreens} from './speakerPortal';
 import {ticketScreens} from './tickets';
 
 export const signedInScreens = [
@@ -13,6 +16,9 @@ export const signedInScreens = [
   ...managementScreens,
   ...documentScreens,
   ...fundraisingScreens,
+  ...cfpScreens,
+  ...programEditorScreens,
+  ...speakerPortalScreens,
   ...profileScreens,
   ...registrationScreens,
   ...ticketScreens,

@@ -17,6 +17,7 @@ import {useShareEvent} from '../../hooks/useShareEvent';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
 import {recordRecentEvent} from '../../store/recentEvents';
+import {EventSpeakerLink} from '../SpeakerPortal/SpeakerPortalCard';
 import {EventFacts} from './EventFacts';
 import {EventShortcuts} from './EventShortcuts';
 import {TierPriceList} from './TierPriceList';
@@ -60,6 +61,7 @@ function EventContent({event, onRefresh}: {event: EventDetail; onRefresh(): unkn
       {statusBanner && <Banner {...statusBanner} />}
       <EventFacts event={event} />
       <EventShortcuts event={event} />
+      <EventSpeakerLink eventId={event.id} />
       <TierPriceList event={event} />
       {event.description !== '' && (
         <Section title="About">

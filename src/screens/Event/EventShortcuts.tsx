@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import {StyleSheet} from 'react-native';
 import type {EventDetail} from '../../../domain/api/events';
 import {AppText} from '../../components/AppText';
@@ -14,7 +15,14 @@ export interface EventShortcut {
   openScreen(navigation: AppNavigation, eventId: string): void;
 }
 
-const EVENT_SHORTCUTS: EventShortcut[] = [];
+const EVENT_SHORTCUTS: EventShortcut[] = [
+  {
+    label: 'Papers',
+    icon: FileText,
+    isVisible: event => event.features.includes('cfp'),
+    openScreen: (navigation, eventId) => navigation.navigate('CallForPapers', {eventId}),
+  },
+];
 
 export function EventShortcuts({event}: {event: EventDetail}) {
   const navigation = useAppNavigation();

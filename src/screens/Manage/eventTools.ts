@@ -1,3 +1,5 @@
+import {cfpTool, reviewTool} from '../CallForPapers/cfpTools';
+import {programTool, speakersTool} from '../ProgramEditor/programEditorTools';
 import {addRegistrationTool} from '../Registrations/registrationTools';
 import type {EventTool} from './types';
 
@@ -5,4 +7,8 @@ import type {EventTool} from './types';
 // prettier-ignore
 export const EVENT_TOOLS: readonly EventTool[] = [
   addRegistrationTool,
+  programTool,
+  cfpTool,
+  reviewTool,
+  speakersTool,
 ];

@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mic from 'lucide-react-native/icons/mic';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Shield from 'lucide-react-native/icons/shield';
 import UserPen from 'lucide-react-native/icons/user-pen';
@@ -57,6 +58,12 @@ export function ProfileScreen() {
         onPress={() => navigation.navigate('EditProfile')}
       />
       <ListRow icon={Receipt} title="Orders and receipts" onPress={() => navigation.navigate('OrderList')} />
+      <ListRow
+        icon={Mic}
+        title="My talks"
+        subtitle="Abstracts, bio and slides"
+        onPress={() => navigation.navigate('MyTalks')}
+      />
       <Divider />
       {termsUrl && <ListRow icon={FileText} title="Terms" onPress={() => openUrl(termsUrl)} />}
       {privacyUrl && <ListRow icon={Shield} title="Privacy Policy" onPress={() => openUrl(privacyUrl)} />}

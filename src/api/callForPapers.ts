@@ -1,0 +1,45 @@
+import {cfpRoutes, type Cfp} from '../../domain/api/callForPapers';
+import {decisionRoutes} from '../../domain/api/decisions';
+import {organizationRoutes} from '../../domain/api/organizations';
+import {reviewRoutes} from '../../domain/api/reviews';
+import {isAccessError} from './apiError';
+import {baseApi, defineMutation, defineQuery} from './baseApi';
+import {useStoredResponse, type QueryState} from './useStoredResponse';
+
+export const cfpApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getCfp: defineQuery(build, cfpRoutes.getCfp, {tags: ['Cfp'], isStored: true}),
+    saveCfp: defineMutation(build, cfpRoutes.saveCfp, ['Cfp', 'Event']),
+    listOwnAbstracts: defineQuery(build, cfpRoutes.listOwnAbstracts, {tags: ['Cfp'], isStored: true}),
+    createAbstract: defineMutation(build, cfpRoutes.createAbstract, ['Cfp']),
+    updateAbstract: defineMutation(build, cfpRoutes.updateAbstract, ['Cfp']),
+    deleteAbstract: defineMutation(build, cfpRoutes.deleteAbstract, ['Cfp']),
+    getReviewQueue: defineQuery(build, reviewRoutes.getReviewQueue, {tags: ['Cfp']}),
+    getReviewTask: defineQuery(build, reviewRoutes.getReviewTask, {tags: ['Cfp']}),
+    saveReview: defineMutation(build, reviewRoutes.saveReview, ['Cfp']),
+    getAssignments: defineQuery(build, reviewRoutes.getAssignments, {tags: ['Cfp', 'Organization']}),
+    saveAssignments: defineMutation(build, reviewRoutes.saveAssignments, ['Cfp']),
+    assignReviewers: defineMutation(build, reviewRoutes.assignReviewers, ['Cfp']),
+    inviteReviewer: defineMutation(build, organizationRoutes.createMembership, ['Organization']),
+    getRanking: defineQuery(build, decisionRoutes.getRanking, {tags: ['Cfp', 'Program']}),
+    getAbstractDetail: defineQuery(build, decisionRoutes.getAbstractDetail, {tags: ['Cfp', 'Program']}),
+    saveDecisions: defineMutation(build, decisionRoutes.saveDecisions, ['Cfp']),
+    sendDecisions: defineMutation(build, decisionRoutes.sendDecisions, ['Cfp']),
+    scheduleAbstract: defineMutation(build, decisionRoutes.scheduleAbstract, ['Cfp', 'Program', 'Event']),
+  }),
+});
+
+export function useCfp(eventId: string) {
+  const request = {params: {id: eventId}};
+  return useStoredResponse(cfpRoutes.getCfp, request, cfpApi.useGetCfpQuery(request));
+}
+
+/** As `useCfp`, with null as the data of an event that has no call for papers. */
+export function useOptionalCfp(eventId: string): QueryState<Cfp | null> {
+  const query = useCfp(eventId);
+  return isAccessError(query.error) ? {...query, data: null, error: undefined} : query;
+}
+
+export function useOwnAbstracts() {
+  return useStoredResponse(cfpRoutes.listOwnAbstracts, {}, cfpApi.useListOwnAbstractsQuery());
+}

@@ -1,0 +1,81 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useMemo, useState} from 'react';
+import {groupByKeys} from '../../../domain/collections';
+import {findDoubleBookings} from '../../../domain/program/doubleBookings';
+import type {IndexedSession, ProgramDay, ProgramIndex} from '../../../domain/program/programIndex';
+import {formatCount, joinDetails} from '../../../domain/text';
+import {useScheduleItemCounts} from '../../api/programEditor';
+import {Banner} from '../../components/Banner';
+import {IconButton} from '../../components/Button';
+import type {ChipProps} from '../../components/Chip';
+import {ItemList} from '../../components/ItemList';
+import {SessionCard} from '../../components/program/SessionCard';
+import {SessionMenu} from './SessionMenu';
+
+interface EditableSessionListProps {
+  program: ProgramIndex;
+  day: ProgramDay;
+  onPressSession(session: IndexedSession): void;
+  onRefresh(): unknown;
+}
+
+export function EditableSessionList({program, day, onPressSession, onRefresh}: EditableSessionListProps) {
+  const scheduleItemCounts = useScheduleItemCounts(program.event.id);
+  const [menuSession, setMenuSession] = useState<IndexedSession>();
+  const doubleBookingsBySessionId = useMemo(
+    () => groupByKeys(findDoubleBookings(program.sessions), ({sessions}) => sessions.map(({id}) => id)),
+    [program],
+  );
+  const doubleBookedCount = day.sessions.filter(({id}) => doubleBookingsBySessionId.has(id)).length;
+
+  const renderSession = (session: IndexedSession) => {
+    const scheduleItemCount = scheduleItemCounts?.[session.id] ?? 0;
+    const warningChips = (['room', 'speaker'] as const)
+      .filter(type =>
+        doubleBookingsBySessionId.get(session.id)?.some(({resourceType}) => resourceType === type),
+      )
+      .map((type): ChipProps => ({label: `Double-booked ${type}`, tone: 'warning', icon: TriangleAlert}));
+    return (
+      <SessionCard
+        session={session}
+        details={joinDetails(`${session.startText} – ${session.endText}`, session.room?.name)}
+        chips={[
+          ...warningChips,
+          scheduleItemCount > 0 && {label: `${scheduleItemCount} starred`, tone: 'accent', icon: Star},
+        ]}
+        trailing={
+          <IconButton
+            variant="mutedText"
+            icon={EllipsisVertical}
+            label={`Actions for ${session.title}`}
+            onPress={() => setMenuSession(session)}
+          />
+        }
+        onPress={() => onPressSession(session)}
+      />
+    );
+  };
+
+  return (
+    <>
+      <ItemList
+        data={day.sessions}
+        keyExtractor={({id}) => id}
+        onRefresh={onRefresh}
+        renderItem={({item}) => renderSession(item)}
+        ListHeaderComponent={
+          doubleBookedCount > 0 ? (
+            <Banner
+              tone="warning"
+              icon={TriangleAlert}
+              message={`${formatCount(doubleBookedCount, 'session has', 'sessions have')} a double-booked room or speaker.`}
+            />
+          ) : null
+        }
+      />
+      {menuSession && <SessionMenu session={menuSession} onClose={() => setMenuSession(undefined)} />}
+    </>
+  );
+}

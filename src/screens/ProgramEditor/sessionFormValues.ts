@@ -1,0 +1,46 @@
+import type {AbstractDetail} from '../../../domain/api/decisions';
+import type {SessionInput} from '../../../domain/api/program';
+import {getDurationMs, type Interval} from '../../../domain/program/intervals';
+import type {ProgramIndex} from '../../../domain/program/programIndex';
+import {MINUTE_MS} from '../../../domain/time';
+import type {ScreenParams} from '../../navigation/types';
+
+const DEFAULT_DURATION_MS = 45 * MINUTE_MS;
+
+export function buildInterval(startsAt: string, durationMs: number): Interval {
+  return {
+    startsAt,
+    endsAt: new Date(
+      Date.parse(startsAt) + (durationMs > 0 ? durationMs : DEFAULT_DURATION_MS),
+    ).toISOString(),
+  };
+}
+
+/** A duplicate starts when its source ends. A new session follows the last one of its day, or starts with the event. */
+export function buildSessionFormValues(
+  program: ProgramIndex,
+  {sessionId, sourceSessionId, dayKey}: ScreenParams['SessionEditor'],
+  abstract?: AbstractDetail,
+): SessionInput {
+  const source = program.sessionsById.get(sessionId ?? sourceSessionId ?? '');
+  if (source) {
+    const {title, description, roomId, trackId, speakerIds, startsAt, endsAt} = source;
+    return {
+      title,
+      description,
+      roomId,
+      trackId,
+      speakerIds,
+      ...(sessionId ? {startsAt, endsAt} : buildInterval(endsAt, getDurationMs(source))),
+    };
+  }
+  const day = program.days.find(({key}) => key === dayKey) ?? program.days[0];
+  return {
+    title: abstract?.title ?? '',
+    description: abstract?.body ?? '',
+    roomId: null,
+    trackId: null,
+    speakerIds: [],
+    ...buildInterval(day?.sessions.at(-1)?.endsAt ?? program.event.startsAt, DEFAULT_DURATION_MS),
+  };
+}

@@ -1,0 +1,119 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {getFileId} from '../../../domain/api/files';
+import {MAX_SPEAKER_BIO_LENGTH, speakerInputSchema, type ManagedSpeaker} from '../../../domain/api/program';
+import {getErrorMessage} from '../../api/apiError';
+import {programEditorApi} from '../../api/programEditor';
+import {speakerPortalApi, useSpeakerPortal} from '../../api/speakerPortal';
+import {SwitchField} from '../../components/form/ChoiceFields';
+import {CountedTextField} from '../../components/form/CountedTextField';
+import {FormField} from '../../components/form/FormField';
+import {ImageField} from '../../components/form/ImageField';
+import {EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, TextField} from '../../components/form/TextField';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import {SubmitButton} from '../../components/SubmitButton';
+import {showToast} from '../../components/toast';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {useAppNavigation, type ScreenParams, type ScreenProps} from '../../navigation/types';
+
+const SCREEN_TITLE = 'Bio and photo';
+
+function SpeakerForm({
+  eventId,
+  isOrganizer,
+  speaker,
+}: ScreenParams['SpeakerEditor'] & {speaker?: ManagedSpeaker}) {
+  const navigation = useAppNavigation();
+  const [createSpeaker] = programEditorApi.useCreateSpeakerMutation();
+  const [updateSpeaker] = programEditorApi.useUpdateSpeakerMutation();
+  const [inviteSpeaker] = speakerPortalApi.useInviteSpeakerMutation();
+  const [shouldInvite, setShouldInvite] = useState(true);
+  const {name = '', affiliation = '', bio = '', email = null, photoUrl} = speaker ?? {};
+  const form = useForm({
+    resolver: zodResolver(speakerInputSchema),
+    defaultValues: {name, affiliation, bio, photoFileId: getFileId(photoUrl), ...(isOrganizer && {email})},
+  });
+  const typedEmail = useWatch({control: form.control, name: 'email'});
+  const hasNewEmail = Boolean(typedEmail) && typedEmail !== email;
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+
+  const submission = useFormSubmit(form, async body => {
+    const {id} = await (
+      speaker ? updateSpeaker({params: {id: speaker.id}, body}) : createSpeaker({params: {id: eventId}, body})
+    ).unwrap();
+    if (hasNewEmail && shouldInvite) {
+      await inviteSpeaker({params: {id}})
+        .unwrap()
+        .then(
+          () => showToast('Invitation sent'),
+          error => showToast(`Saved, but not invited. ${getErrorMessage(error)}`, {tone: 'danger'}),
+        );
+    } else {
+      showToast('Profile saved');
+    }
+    disableGuard();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={speaker ? SCREEN_TITLE : 'New speaker'}
+      footer={
+        <SubmitButton action={submission} label={hasNewEmail && shouldInvite ? 'Save and invite' : 'Save'} />
+      }>
+      <FormField form={form} name="name">
+        {field => <TextField {...field} {...NAME_INPUT_PROPS} label="Name" />}
+      </FormField>
+      {isOrganizer && (
+        <FormField form={form} name="email">
+          {field => (
+            <TextField
+              {...field}
+              {...EMAIL_INPUT_PROPS}
+              onChange={text => field.onChange(text || null)}
+              isOptional
+              label="Email"
+              hint="Attendees never see it."
+            />
+          )}
+        </FormField>
+      )}
+      {hasNewEmail && (
+        <SwitchField
+          label="Invite to the speaker portal"
+          hint="They add their own bio, photo and slides."
+          value={shouldInvite}
+          onChange={setShouldInvite}
+        />
+      )}
+      <FormField form={form} name="affiliation">
+        {field => <TextField {...field} isOptional label="Role and organization" />}
+      </FormField>
+      <FormField form={form} name="photoFileId">
+        {field => <ImageField {...field} isOptional label="Photo" />}
+      </FormField>
+      <FormField form={form} name="bio">
+        {field => <CountedTextField {...field} isTall label="Bio" limit={MAX_SPEAKER_BIO_LENGTH} />}
+      </FormField>
+    </Screen>
+  );
+}
+
+function ExistingSpeakerForm(params: ScreenParams['SpeakerEditor'] & {speakerId: string}) {
+  return (
+    <QueryView query={useSpeakerPortal(params.speakerId)} screenTitle={SCREEN_TITLE}>
+      {speaker => <SpeakerForm {...params} speaker={speaker} />}
+    </QueryView>
+  );
+}
+
+export function SpeakerEditorScreen({route: {params}}: ScreenProps<'SpeakerEditor'>) {
+  return params.speakerId ? (
+    <ExistingSpeakerForm {...params} speakerId={params.speakerId} />
+  ) : (
+    <SpeakerForm {...params} />
+  );
+}
