@@ -14,6 +14,7 @@ import {saveDecisions, sendDecisions} from './decisions';
 import {buildRankingCsvRows} from './rankingExport';
 import {listReviewQueue} from './reviewQueries';
 import {getReviewTask, saveReview} from './reviews';
+import {scheduleAbstract} from './scheduling';
 
 export const routes = [
   handleRoute(cfpRoutes.saveCfp, ({context, params, body}) => saveCfp(context, params.id, body)),
@@ -87,4 +88,8 @@ export const routes = [
   handleRoute(decisionRoutes.sendDecisions, async ({context, params}) => ({
     sentCount: await sendDecisions(context, params.id),
   })),
+
+  handleRoute(decisionRoutes.scheduleAbstract, ({context, params, body}) =>
+    scheduleAbstract(context, params.id, body),
+  ),
 ];
