@@ -2,6 +2,7 @@ import {accountRoutes} from './accounts';
 import {auctionRoutes} from './auctions';
 import {cfpRoutes} from './callForPapers';
 import {checkInRoutes} from './checkIns';
+import {broadcastRoutes} from './broadcasts';
 import {customFieldRoutes} from './customFields';
 import {decisionRoutes} from './decisions';
 import {donationRoutes} from './donations';
@@ -15,6 +16,7 @@ import {orderRoutes} from './orders';
 import {organizationRoutes} from './organizations';
 import {paymentRoutes} from './payments';
 import {programRoutes} from './program';
+import {postRoutes} from './posts';
 import {promoCodeRoutes} from './promoCodes';
 import {raffleRoutes} from './raffles';
 import {receiptRoutes} from './receipts';
@@ -32,6 +34,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   auctions: auctionRoutes,
   callForPapers: cfpRoutes,
   checkIns: checkInRoutes,
+  broadcasts: broadcastRoutes,
   customFields: customFieldRoutes,
   donations: donationRoutes,
   decisions: decisionRoutes,
@@ -45,6 +48,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   organizations: organizationRoutes,
   payments: paymentRoutes,
   program: programRoutes,
+  posts: postRoutes,
   promoCodes: promoCodeRoutes,
   raffles: raffleRoutes,
   receipts: receiptRoutes,

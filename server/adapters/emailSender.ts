@@ -1,6 +1,8 @@
 import {createTransport} from 'nodemailer';
 import {RecipientRejectedError} from './recipientRejectedError';
 
+export const BULK_CONNECTION_COUNT = 10;
+
 export interface EmailAttachment {
   filename: string;
   content: Buffer;
@@ -17,6 +19,8 @@ export interface OutgoingEmail {
   html: string;
   attachments: EmailAttachment[];
   headers?: Record<string, string>;
+  /** Uses connections of its own, so that no sign-in email or ticket waits behind it. */
+  isBulk?: boolean;
 }
 
 export interface EmailSender {
@@ -25,19 +29,25 @@ export interface EmailSender {
 }
 
 export function createSmtpEmailSender(smtpUrl: string, fromAddress: string): EmailSender {
-  const transport = createTransport({
-    url: smtpUrl,
-    pool: true,
-    maxConnections: 8,
-    maxMessages: 1000,
-    connectionTimeout: 10_000,
-    greetingTimeout: 10_000,
-    socketTimeout: 30_000,
-  });
+  const createPool = (maxConnections: number) =>
+    createTransport({
+      url: smtpUrl,
+      pool: true,
+      maxConnections,
+      maxMessages: 1000,
+      connectionTimeout: 10_000,
+      greetingTimeout: 10_000,
+      socketTimeout: 30_000,
+    });
+  const transactionalPool = createPool(6);
+  const bulkPool = createPool(BULK_CONNECTION_COUNT);
   return {
-    async sendEmail({senderName, ...email}) {
+    async sendEmail({senderName, isBulk, ...email}) {
       try {
-        await transport.sendMail({...email, from: {name: senderName, address: fromAddress}});
+        await (isBulk ? bulkPool : transactionalPool).sendMail({
+          ...email,
+          from: {name: senderName, address: fromAddress},
+        });
       } catch (error) {
         const {responseCode = 0, command} = error as {responseCode?: number; command?: string};
         throw responseCode >= 500 && command === 'RCPT TO'
@@ -45,6 +55,9 @@ export function createSmtpEmailSender(smtpUrl: string, fromAddress: string): Ema
           : error;
       }
     },
-    close: () => transport.close(),
+    close() {
+      transactionalPool.close();
+      bulkPool.close();
+    },
   };
 }

@@ -1,6 +1,8 @@
 import type {AppContext} from '../context';
 import {executeStatement, sql, type Database, type Sql} from '../db/query';
 
+const DUE_SCAN_ROW_LIMIT = 2000;
+
 export interface JobDefinition<Payload> {
   name: string;
   /** Carries the payload's type only; never set. */
@@ -70,6 +72,24 @@ export async function enqueueRowJobs(
           priority => ${JOB_PRIORITIES[priority]}))
         FROM (SELECT id FROM (${selectIds}) AS selected ORDER BY id) AS sorted`,
   );
+}
+
+/** Queues the work of one source that is due at `now`. */
+export async function enqueueDueRowJobs(
+  db: Database,
+  {job, selectDueIds}: DueJobSource,
+  now: Date,
+): Promise<void> {
+  // A job that is waiting or has just started is left alone. One locked for longer may belong to a dead
+  // process, and one that keeps failing must not back off for hours. The queue itself runs on real time.
+  const selectUnqueuedIds = sql`
+    SELECT due.id FROM (${selectDueIds(now)}) AS due
+    WHERE NOT EXISTS (
+      SELECT FROM graphile_worker.jobs
+      WHERE key = ${job.name} || ':' || due.id
+        AND coalesce(locked_at > now() - interval '1 minute', run_at < now() + interval '1 minute'))
+    LIMIT ${DUE_SCAN_ROW_LIMIT}`;
+  await enqueueRowJobs(db, job, selectUnqueuedIds);
 }
 
 /**

@@ -1,30 +1,20 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {run, type TaskList} from 'graphile-worker';
 import type {AppContext} from '../context';
-import {executeStatement, sql} from '../db/query';
+import {executeStatement} from '../db/query';
 import type {ServerModule} from '../module';
 import type {Stoppable} from '../process';
-import {enqueueRowJobs} from './job';
+import {enqueueDueRowJobs} from './job';
 import {createWorkerLogger} from './workerLogger';
 
 const DUE_SCAN_INTERVAL_MS = 2000;
-const DUE_SCAN_ROW_LIMIT = 2000;
 const CLEANUP_JOB_NAME = 'delete_expired_rows';
 
 /** Finds the work that is due by the `Clock` in each module's own tables, and queues it. */
 export async function enqueueDueJobs(context: AppContext, modules: readonly ServerModule[]): Promise<void> {
   const now = context.clock.getCurrentTime();
-  for (const {job, selectDueIds} of modules.flatMap(({dueJobs = []}) => dueJobs)) {
-    // A job that is waiting or has just started is left alone. One locked for longer may belong to a dead
-    // process, and one that keeps failing must not back off for hours. The queue itself runs on real time.
-    const selectUnqueuedIds = sql`
-      SELECT due.id FROM (${selectDueIds(now)}) AS due
-      WHERE NOT EXISTS (
-        SELECT FROM graphile_worker.jobs
-        WHERE key = ${job.name} || ':' || due.id
-          AND coalesce(locked_at > now() - interval '1 minute', run_at < now() + interval '1 minute'))
-      LIMIT ${DUE_SCAN_ROW_LIMIT}`;
-    await enqueueRowJobs(context.db, job, selectUnqueuedIds);
+  for (const source of modules.flatMap(({dueJobs = []}) => dueJobs)) {
+    await enqueueDueRowJobs(context.db, source, now);
   }
 }
 

@@ -13,7 +13,7 @@ CREATE TABLE notification_preferences (
 CREATE FUNCTION hash_email(email text) RETURNS bytea LANGUAGE sql STABLE PARALLEL SAFE
   RETURN sha256(convert_to(email, 'UTF8'));
 
--- Keyed by address, because a guest whom the team registered has no account.
+-- Keyed by the address's hash, so that the choice outlives the account without retaining the address.
 CREATE TABLE email_opt_outs (
   org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
   email_hash bytea NOT NULL,

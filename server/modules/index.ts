@@ -4,6 +4,7 @@ import {auctionsModule} from './auctions';
 import {callForPapersModule} from './callForPapers';
 import {checkInsModule} from './checkIns';
 import {donationsModule} from './donations';
+import {broadcastsModule} from './broadcasts';
 import {eventsModule} from './events';
 import {filesModule} from './files';
 import {fundraisingModule} from './fundraising';
@@ -18,6 +19,7 @@ import {rafflesModule} from './raffles';
 import {receiptsModule} from './receipts';
 import {registrationsModule} from './registrations';
 import {speakerPortalModule} from './speakerPortal';
+import {postsModule} from './posts';
 import {systemModule} from './system';
 import {ticketsModule} from './tickets';
 
@@ -44,4 +46,6 @@ export const serverModules: readonly ServerModule[] = [
   callForPapersModule,
   registrationsModule,
   managementModule,
+  broadcastsModule,
+  postsModule,
 ];

@@ -1,5 +1,6 @@
 import {colors} from '../../domain/brand/colors';
 import {formatTicketCode} from '../../domain/codes';
+import {splitTextLinks} from '../../domain/textLinks';
 import {markup, type Markup} from './markup';
 
 export interface EmailTableRow {
@@ -10,7 +11,7 @@ export interface EmailTableRow {
 
 /** An email's body as data, from which both the HTML part and the text part are rendered. */
 export type EmailBlock =
-  | {type: 'paragraph'; text: string}
+  | {type: 'paragraph'; text: string; hasLinks?: boolean}
   | {type: 'footnote'; text: string; link?: {label: string; url: string}}
   | {type: 'button'; label: string; url: string}
   | {type: 'code'; code: string}
@@ -30,6 +31,14 @@ function renderLines(text: string): Markup[] {
   return text.split('\n').map((line, index) => markup`${index > 0 && markup`<br>`}${line}`);
 }
 
+function renderLinkedText(text: string): Markup[] {
+  return splitTextLinks(text).flatMap(span =>
+    span.url
+      ? markup`<a href="${span.url}" style="color:${colors.textAccent}">${span.text}</a>`
+      : renderLines(span.text),
+  );
+}
+
 function renderTableRow({label, value, isEmphasized}: EmailTableRow): Markup {
   const cellStyle = `padding:8px 0;border-top:1px solid ${colors.border};vertical-align:top;font-size:14px;font-weight:${isEmphasized ? 700 : 400}`;
   return markup`<tr>
@@ -41,7 +50,10 @@ function renderTableRow({label, value, isEmphasized}: EmailTableRow): Markup {
 export function renderEmailBlock(block: EmailBlock): RenderedBlock {
   switch (block.type) {
     case 'paragraph':
-      return {text: block.text, html: markup`<p style="margin:0 0 20px">${renderLines(block.text)}</p>`};
+      return {
+        text: block.text,
+        html: markup`<p style="margin:0 0 20px">${(block.hasLinks ? renderLinkedText : renderLines)(block.text)}</p>`,
+      };
     case 'footnote':
       return {
         text: block.link ? `${block.text} ${block.link.label}: ${block.link.url}` : block.text,
