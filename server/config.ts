@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {APP_LINK_PREFIX, OAUTH_REDIRECT_URL} from '../domain/appLinks';
-import {readEnvironment} from './environment';
+import {readEnvironment, readOptionalEnvironment} from './environment';
 
 export interface ServerConfig {
   /** The server's public origin, without a trailing slash. */
@@ -13,6 +13,9 @@ export interface ServerConfig {
   trustedProxyCount: number;
   termsUrl: string | null;
   privacyUrl: string | null;
+  /** Team ID and bundle ID, joined by a dot, of the iOS app that opens this server's links. */
+  iosAppId?: string;
+  androidApp?: {packageName: string; certificateFingerprints: string[]};
 }
 
 export function readServerConfig(): ServerConfig {
@@ -23,7 +26,14 @@ export function readServerConfig(): ServerConfig {
       TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
       TERMS_URL: z.url().optional(),
       PRIVACY_URL: z.url().optional(),
+      IOS_APP_ID: z
+        .string()
+        .regex(/^[A-Z0-9]{10}\.[\w.-]+$/)
+        .optional(),
     }),
+  );
+  const android = readOptionalEnvironment(
+    z.object({ANDROID_PACKAGE_NAME: z.string(), ANDROID_CERTIFICATE_FINGERPRINTS: z.string()}),
   );
   return {
     publicUrl: new URL(environment.PUBLIC_URL).origin,
@@ -33,5 +43,12 @@ export function readServerConfig(): ServerConfig {
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     termsUrl: environment.TERMS_URL ?? null,
     privacyUrl: environment.PRIVACY_URL ?? null,
+    iosAppId: environment.IOS_APP_ID,
+    androidApp: android
+      ? {
+          packageName: android.ANDROID_PACKAGE_NAME,
+          certificateFingerprints: android.ANDROID_CERTIFICATE_FINGERPRINTS.split(/\s*,\s*/),
+        }
+      : undefined,
   };
 }

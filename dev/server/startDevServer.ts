@@ -1,6 +1,7 @@
 import type {RequestListener, Server} from 'node:http';
 import express, {type RequestHandler} from 'express';
 import type {Logger} from 'pino';
+import {APP_LINK_PREFIX, OAUTH_REDIRECT_URL} from '../../domain/appLinks';
 import {createSmtpEmailSender} from '../../server/adapters/emailSender';
 import {createDiskFileStorage} from '../../server/adapters/fileStorage';
 import {createPaymentProcessor} from '../../server/adapters/hyperswitch';
@@ -30,6 +31,8 @@ export interface DevServerOptions {
   host: string;
   port: number;
   publicUrl?: string;
+  /** Makes links and redirects open the phone app instead of the preview. */
+  isPhoneClient?: boolean;
   /** An SMTP server to use instead of this process's own inbox. */
   smtpUrl?: string;
   logger: Logger;
@@ -42,11 +45,11 @@ export interface DevServerOptions {
 
 const DEV_PATH_PATTERN = /^\/(dev\/|app\b|$)/;
 
-function buildDevConfig(publicUrl: string): ServerConfig {
+function buildDevConfig(publicUrl: string, isPhoneClient = false): ServerConfig {
   return {
     publicUrl,
-    appLinkPrefix: `${publicUrl}${PREVIEW_BASE_PATH}#`,
-    oauthRedirectUrl: publicUrl + OAUTH_RETURN_PATH,
+    appLinkPrefix: isPhoneClient ? APP_LINK_PREFIX : `${publicUrl}${PREVIEW_BASE_PATH}#`,
+    oauthRedirectUrl: isPhoneClient ? OAUTH_REDIRECT_URL : publicUrl + OAUTH_RETURN_PATH,
     secretKey: DEV_SECRET_KEY,
     trustedProxyCount: 0,
     termsUrl: `${publicUrl}/dev/legal`,
@@ -94,7 +97,7 @@ export async function startDevServer(options: DevServerOptions) {
   const preview = await options.createPreview?.(listener.server);
 
   const app = createApp({
-    config: buildDevConfig(url),
+    config: buildDevConfig(url, options.isPhoneClient),
     pool,
     logger,
     clock,

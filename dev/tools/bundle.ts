@@ -25,12 +25,10 @@ mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
 for (const platform of ['ios', 'android']) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
-  // The cache is reset because Metro's cache key ignores the inlined server address.
-  const bundleArguments = `bundle --platform ${platform} --dev false --minify false --reset-cache --entry-file index.js
+  const bundleArguments = `bundle --platform ${platform} --dev false --minify false --entry-file index.js
     --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`;
   execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...bundleArguments.split(/\s+/)], {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: {EXPO_PUBLIC_SERVER_URL: 'https://events.example.org', ...process.env},
   });
   assertOnlyAppSources(`${bundlePath}.map`);
   const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;

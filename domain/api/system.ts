@@ -30,6 +30,20 @@ export const systemRoutes = {
     access: PUBLIC_ACCESS,
     response: serverCapabilitiesSchema,
   }),
+  getAppleAppSiteAssociation: defineRoute({
+    method: 'get',
+    path: '/.well-known/apple-app-site-association',
+    summary: 'Tell iOS which links open the app',
+    access: PUBLIC_ACCESS,
+    responseType: 'application/json',
+  }),
+  getAndroidAssetLinks: defineRoute({
+    method: 'get',
+    path: '/.well-known/assetlinks.json',
+    summary: 'Tell Android that the app may open this server’s links',
+    access: PUBLIC_ACCESS,
+    responseType: 'application/json',
+  }),
   getOpenAppPage: defineRoute({
     method: 'get',
     path: '/open',

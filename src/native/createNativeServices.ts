@@ -1,3 +1,4 @@
+import appConfig from '../../app.json';
 import type {AppServices} from '../services/types';
 import {nativeCamera} from './camera/nativeCamera';
 import {nativeCheckout} from './checkout';
@@ -10,12 +11,7 @@ import {NativeImageView} from './NativeImageView';
 import {nativePdf} from './pdf';
 import {createNativePush} from './push';
 
-export function createNativeServices(): AppServices {
-  // babel-preset-expo inlines the variable when the bundle is built.
-  const serverUrl: string | undefined = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/$/, '');
-  if (!serverUrl) {
-    throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the bundle was built');
-  }
+export function createNativeServices(serverUrl = appConfig.serverUrl): AppServices {
   return {
     serverUrl,
     camera: nativeCamera,

@@ -1,6 +1,7 @@
 import {identityProviderNameSchema} from '../../../domain/api/accounts';
 import {systemRoutes} from '../../../domain/api/system';
 import {executeStatement, sql} from '../../db/query';
+import {requireFound} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
 import {renderMessagePage} from '../../templates/page';
 
@@ -17,6 +18,22 @@ export const routes = [
     termsUrl: context.config.termsUrl,
     privacyUrl: context.config.privacyUrl,
   })),
+
+  handleRoute(systemRoutes.getAppleAppSiteAssociation, ({context, response}) => {
+    const appIDs = [requireFound(context.config.iosAppId)];
+    const components = ['/e/*', '/sign-in/*', '/open'].map(path => ({'/': path}));
+    response.json({applinks: {details: [{appIDs, components}]}});
+  }),
+
+  handleRoute(systemRoutes.getAndroidAssetLinks, ({context, response}) => {
+    const {packageName, certificateFingerprints} = requireFound(context.config.androidApp);
+    const target = {
+      namespace: 'android_app',
+      package_name: packageName,
+      sha256_cert_fingerprints: certificateFingerprints,
+    };
+    response.json([{relation: ['delegate_permission/common.handle_all_urls'], target}]);
+  }),
 
   handleRoute(systemRoutes.getOpenAppPage, ({context, query, response}) => {
     response.send(
