@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {requireOrganizer} from './access';
+import {baseVersionSchema, orderedIdsSchema} from './editing';
 import {createRequiredTextSchema, createTextSchema, idSchema} from './primitives';
 import {defineRoute} from './route';
 
@@ -17,6 +18,7 @@ export const customFieldSchema = z.object({
   scope: fieldScopeSchema,
   required: z.boolean(),
   options: z.array(z.string()),
+  version: z.int(),
 });
 export type CustomField = z.infer<typeof customFieldSchema>;
 
@@ -48,6 +50,9 @@ export const customFieldInputSchema = z
   );
 export type CustomFieldInput = z.infer<typeof customFieldInputSchema>;
 
+const customFieldUpdateSchema = customFieldInputSchema.safeExtend({version: baseVersionSchema});
+export type CustomFieldUpdate = z.infer<typeof customFieldUpdateSchema>;
+
 export const customFieldRoutes = {
   createCustomField: defineRoute({
     method: 'post',
@@ -57,5 +62,26 @@ export const customFieldRoutes = {
     body: customFieldInputSchema,
     response: customFieldSchema,
     idempotent: true,
+  }),
+  updateCustomField: defineRoute({
+    method: 'put',
+    path: '/custom-fields/:id',
+    summary: 'Replace a question; its type and scope are fixed once it has answers',
+    access: requireOrganizer('customField'),
+    body: customFieldUpdateSchema,
+    response: customFieldSchema,
+  }),
+  archiveCustomField: defineRoute({
+    method: 'delete',
+    path: '/custom-fields/:id',
+    summary: 'Stop asking a question; its answers stay',
+    access: requireOrganizer('customField'),
+  }),
+  reorderCustomFields: defineRoute({
+    method: 'put',
+    path: '/events/:id/custom-fields/order',
+    summary: 'Set the order in which questions are asked',
+    access: requireOrganizer('event'),
+    body: orderedIdsSchema,
   }),
 };

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {ROLES} from '../roles';
 import {PUBLIC_ACCESS, requireOrganizer} from './access';
 import {customFieldSchema} from './customFields';
+import {baseVersionSchema, decisionSchema} from './editing';
 import {
   capacitySchema,
   createRequiredTextSchema,
@@ -95,13 +96,14 @@ export const eventFieldsSchema = z.object({
   capacity: capacitySchema.nullish(),
 });
 
-const eventInputSchema = eventFieldsSchema.extend({orgId: idSchema});
+const eventInputSchema = eventFieldsSchema.extend({
+  orgId: idSchema,
+  /** An event of the same organization whose tiers, promo codes, questions, map, rooms and tracks are copied. */
+  sourceEventId: idSchema.optional(),
+});
 export type EventInput = z.infer<typeof eventInputSchema>;
 
-const eventUpdateSchema = eventFieldsSchema.partial().extend({
-  /** The version that the edit is based on; a stale one gets 409. */
-  version: z.int32().optional(),
-});
+const eventUpdateSchema = eventFieldsSchema.partial().extend({version: baseVersionSchema});
 export type EventUpdate = z.infer<typeof eventUpdateSchema>;
 
 export const eventRoutes = {
@@ -128,6 +130,20 @@ export const eventRoutes = {
     summary: 'Open a draft event to the public',
     access: requireOrganizer('event'),
     response: eventDetailSchema,
+  }),
+  cancelEvent: defineRoute({
+    method: 'post',
+    path: '/events/:id/cancel',
+    summary: 'Cancel a published event, refund its orders and notify its attendees',
+    access: requireOrganizer('event'),
+    body: decisionSchema,
+    response: eventDetailSchema,
+  }),
+  deleteEvent: defineRoute({
+    method: 'delete',
+    path: '/events/:id',
+    summary: 'Delete a draft event',
+    access: requireOrganizer('event'),
   }),
   getEvent: defineRoute({
     method: 'get',

@@ -15,6 +15,7 @@ import {oauthRoutes} from './oauth';
 import {orderRoutes} from './orders';
 import {organizationRoutes} from './organizations';
 import {paymentRoutes} from './payments';
+import {payoutRoutes} from './payouts';
 import {programRoutes} from './program';
 import {postRoutes} from './posts';
 import {promoCodeRoutes} from './promoCodes';
@@ -25,6 +26,7 @@ import {reviewRoutes} from './reviews';
 import type {RouteDefinition} from './route';
 import {speakerPortalRoutes} from './speakerPortal';
 import {systemRoutes} from './system';
+import {teamRoutes} from './team';
 import {ticketRoutes} from './tickets';
 import {tierRoutes} from './tiers';
 
@@ -47,6 +49,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   orders: orderRoutes,
   organizations: organizationRoutes,
   payments: paymentRoutes,
+  payouts: payoutRoutes,
   program: programRoutes,
   posts: postRoutes,
   promoCodes: promoCodeRoutes,
@@ -56,6 +59,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   reviews: reviewRoutes,
   speakerPortal: speakerPortalRoutes,
   system: systemRoutes,
+  team: teamRoutes,
   tickets: ticketRoutes,
   tiers: tierRoutes,
 };

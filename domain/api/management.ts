@@ -3,6 +3,7 @@ import {CHECK_IN_ROLES, ROLES} from '../roles';
 import {AUTHENTICATED_ACCESS, requireRole} from './access';
 import {eventSummarySchema} from './events';
 import {organizationSchema} from './organizations';
+import {idSchema} from './primitives';
 import {defineRoute} from './route';
 
 const rolesSchema = z.array(z.enum(ROLES));
@@ -10,6 +11,8 @@ const rolesSchema = z.array(z.enum(ROLES));
 const managedOrganizationSchema = organizationSchema.pick({id: true, name: true, logoUrl: true}).extend({
   /** The caller's roles that cover the whole organization; empty when they have only roles for single events. */
   roles: rolesSchema,
+  /** All of the caller's memberships in it. */
+  membershipIds: z.array(idSchema),
 });
 export type ManagedOrganization = z.infer<typeof managedOrganizationSchema>;
 

@@ -3,6 +3,7 @@ import {MAX_TICKETS_PER_ORDER} from '../limits';
 import {ORDER_STATUSES} from '../orderTransitions';
 import {AUTHENTICATED_ACCESS, requireOrganizer, requireRole} from './access';
 import {answersSchema} from './customFields';
+import {decisionSchema} from './editing';
 import {eventSummarySchema} from './events';
 import {paymentIntentSchema, paymentMethodSchema, paymentStatusSchema, refundStatusSchema} from './payments';
 import {createListSchema, createTextSchema, currencySchema, idSchema, timestampSchema} from './primitives';
@@ -78,8 +79,6 @@ export const orderSchema = z.object({
 });
 export type Order = z.infer<typeof orderSchema>;
 
-export const orderDecisionSchema = z.object({reason: createTextSchema(500).optional()});
-
 const BUYER_OR_ORGANIZER_ACCESS = requireOrganizer('order', {allowsResourceOwner: true});
 
 export const orderRoutes = {
@@ -119,7 +118,7 @@ export const orderRoutes = {
     path: '/orders/:id/approve',
     summary: 'Approve a pending order',
     access: requireOrganizer('order'),
-    body: orderDecisionSchema,
+    body: decisionSchema,
     response: orderSchema,
   }),
   rejectOrder: defineRoute({
@@ -127,7 +126,7 @@ export const orderRoutes = {
     path: '/orders/:id/reject',
     summary: 'Reject a pending order',
     access: requireOrganizer('order'),
-    body: orderDecisionSchema,
+    body: decisionSchema,
     response: orderSchema,
   }),
   cancelOrder: defineRoute({
@@ -135,7 +134,7 @@ export const orderRoutes = {
     path: '/orders/:id/cancel',
     summary: 'Cancel an order; only an organizer can cancel a paid one, which refunds it',
     access: BUYER_OR_ORGANIZER_ACCESS,
-    body: orderDecisionSchema,
+    body: decisionSchema,
     response: orderSchema,
   }),
   refundOrder: defineRoute({
@@ -143,7 +142,7 @@ export const orderRoutes = {
     path: '/orders/:id/refund',
     summary: 'Refund and void all of a paid order’s tickets, or those in `ticketIds`',
     access: requireOrganizer('order'),
-    body: orderDecisionSchema.extend({
+    body: decisionSchema.extend({
       ticketIds: z.array(idSchema).min(1).max(MAX_TICKETS_PER_ORDER).optional(),
     }),
     response: orderSchema,

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {ROLES, type Role} from '../roles';
 import {AUTHENTICATED_ACCESS, requireOrganizer} from './access';
+import {baseVersionSchema} from './editing';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -30,8 +31,13 @@ export const ROLE_LABELS: Record<Role, string> = {
   sponsor: 'Sponsor rep',
 };
 
-/** The version that an edit is based on; a stale one gets 409. */
-export const baseVersionSchema = z.int32().optional();
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  owner: 'Manage everything, including who the owners are',
+  admin: 'Manage events, registrations and money',
+  staff: 'Scan tickets, add walk-ins and print badges',
+  reviewer: 'Score abstracts sent to the call for papers',
+  sponsor: 'Scan badges to collect leads',
+};
 
 export const organizationSchema = z.object({
   id: idSchema,

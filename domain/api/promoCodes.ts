@@ -1,6 +1,14 @@
 import {z} from 'zod';
 import {requireOrganizer} from './access';
-import {amountSchema, capacitySchema, createTextSchema, idSchema, timestampSchema} from './primitives';
+import {baseVersionSchema} from './editing';
+import {
+  amountSchema,
+  capacitySchema,
+  createListSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from './primitives';
 import {defineRoute} from './route';
 
 /** A promo code as typed: letter case and spaces are ignored. */
@@ -17,6 +25,7 @@ export const promoCodeSchema = z.object({
   maxUses: z.int().nullable(),
   used: z.int(),
   expiresAt: timestampSchema.nullable(),
+  version: z.int(),
 });
 export type PromoCode = z.infer<typeof promoCodeSchema>;
 
@@ -36,6 +45,9 @@ export const promoCodeInputSchema = z
   });
 export type PromoCodeInput = z.infer<typeof promoCodeInputSchema>;
 
+const promoCodeUpdateSchema = promoCodeInputSchema.safeExtend({version: baseVersionSchema});
+export type PromoCodeUpdate = z.infer<typeof promoCodeUpdateSchema>;
+
 export const promoCodeRoutes = {
   createPromoCode: defineRoute({
     method: 'post',
@@ -45,5 +57,26 @@ export const promoCodeRoutes = {
     body: promoCodeInputSchema,
     response: promoCodeSchema,
     idempotent: true,
+  }),
+  listPromoCodes: defineRoute({
+    method: 'get',
+    path: '/events/:id/promo-codes',
+    summary: 'List an event’s promo codes',
+    access: requireOrganizer('event'),
+    response: createListSchema(promoCodeSchema),
+  }),
+  updatePromoCode: defineRoute({
+    method: 'put',
+    path: '/promo-codes/:id',
+    summary: 'Replace a promo code’s terms; existing orders keep their discount',
+    access: requireOrganizer('promoCode'),
+    body: promoCodeUpdateSchema,
+    response: promoCodeSchema,
+  }),
+  archivePromoCode: defineRoute({
+    method: 'delete',
+    path: '/promo-codes/:id',
+    summary: 'Stop accepting a promo code',
+    access: requireOrganizer('promoCode'),
   }),
 };

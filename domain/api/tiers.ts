@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {requireOrganizer} from './access';
+import {baseVersionSchema, orderedIdsSchema} from './editing';
 import {
   amountSchema,
   capacitySchema,
@@ -22,6 +23,7 @@ export const ticketTierSchema = z.object({
   /** Issued tickets plus the seats that open orders reserve. */
   sold: z.int(),
   salesEnd: timestampSchema.nullable(),
+  version: z.int(),
 });
 export type TicketTier = z.infer<typeof ticketTierSchema>;
 
@@ -35,6 +37,9 @@ export const tierInputSchema = z.object({
 });
 export type TierInput = z.infer<typeof tierInputSchema>;
 
+const tierUpdateSchema = tierInputSchema.partial().extend({version: baseVersionSchema});
+export type TierUpdate = z.infer<typeof tierUpdateSchema>;
+
 export const tierRoutes = {
   createTier: defineRoute({
     method: 'post',
@@ -44,5 +49,26 @@ export const tierRoutes = {
     body: tierInputSchema,
     response: ticketTierSchema,
     idempotent: true,
+  }),
+  updateTier: defineRoute({
+    method: 'patch',
+    path: '/tiers/:id',
+    summary: 'Edit a ticket tier; existing orders keep their price',
+    access: requireOrganizer('tier'),
+    body: tierUpdateSchema,
+    response: ticketTierSchema,
+  }),
+  archiveTier: defineRoute({
+    method: 'delete',
+    path: '/tiers/:id',
+    summary: 'Stop offering a tier; its orders and tickets stay valid',
+    access: requireOrganizer('tier'),
+  }),
+  reorderTiers: defineRoute({
+    method: 'put',
+    path: '/events/:id/tiers/order',
+    summary: 'Set the order in which tiers are shown',
+    access: requireOrganizer('event'),
+    body: orderedIdsSchema,
   }),
 };

@@ -15,12 +15,21 @@ CREATE TABLE payout_account_polls (
   next_poll_at timestamptz NOT NULL
 );
 
+-- A row exists until every attendee has been notified of the change.
+CREATE TABLE event_change_notices (
+  id uuid PRIMARY KEY,
+  event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+  has_new_time boolean NOT NULL,
+  has_new_location boolean NOT NULL
+);
+
 -- Until completed_at is set, the event has orders that are still to be cancelled or refunded.
 CREATE TABLE event_cancellations (
   event_id uuid PRIMARY KEY REFERENCES events ON DELETE CASCADE,
   actor_id uuid REFERENCES users ON DELETE SET NULL,
-  note text,
+  note text NOT NULL DEFAULT '',
   created_at timestamptz NOT NULL,
+  notified_at timestamptz,
   completed_at timestamptz
 );
 CREATE INDEX ON event_cancellations (event_id) WHERE completed_at IS NULL;

@@ -5,6 +5,7 @@ import {callForPapersModule} from './callForPapers';
 import {checkInsModule} from './checkIns';
 import {donationsModule} from './donations';
 import {broadcastsModule} from './broadcasts';
+import {eventCancellationModule} from './eventCancellation';
 import {eventsModule} from './events';
 import {filesModule} from './files';
 import {fundraisingModule} from './fundraising';
@@ -14,6 +15,7 @@ import {ordersModule} from './orders';
 import {organizationsModule} from './organizations';
 import {outboxModule} from './outbox';
 import {paymentsModule} from './payments';
+import {payoutsModule} from './payouts';
 import {programModule} from './program';
 import {rafflesModule} from './raffles';
 import {receiptsModule} from './receipts';
@@ -46,6 +48,8 @@ export const serverModules: readonly ServerModule[] = [
   callForPapersModule,
   registrationsModule,
   managementModule,
+  eventCancellationModule,
+  payoutsModule,
   broadcastsModule,
   postsModule,
 ];

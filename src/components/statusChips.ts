@@ -9,24 +9,25 @@ import type {Order} from '../../domain/api/orders';
 import type {TicketStatus} from '../../domain/api/tickets';
 import type {TicketTier} from '../../domain/api/tiers';
 import {countRemainingSeats, getTierAvailability, type TierAvailability} from '../../domain/availability';
+import {ORDER_STATUS_LABELS, TICKET_STATUS_LABELS} from '../../domain/statusLabels';
 import type {ChipProps} from './Chip';
 
 const LOW_AVAILABILITY_COUNT = 10;
 
 export const TICKET_STATUS_CHIPS: Record<TicketStatus, ChipProps> = {
-  valid: {label: 'Valid', tone: 'success', icon: CircleCheck},
-  checked_in: {label: 'Checked in', tone: 'info', icon: CheckCheck},
-  void: {label: 'Void', tone: 'danger', icon: Ban},
+  valid: {label: TICKET_STATUS_LABELS.valid, tone: 'success', icon: CircleCheck},
+  checked_in: {label: TICKET_STATUS_LABELS.checked_in, tone: 'info', icon: CheckCheck},
+  void: {label: TICKET_STATUS_LABELS.void, tone: 'danger', icon: Ban},
 };
 
 export const ORDER_STATUS_CHIPS: Record<Order['status'], Required<ChipProps>> = {
-  pending_approval: {label: 'Pending approval', tone: 'info', icon: Hourglass},
-  awaiting_payment: {label: 'Awaiting payment', tone: 'warning', icon: Clock},
-  paid: {label: 'Paid', tone: 'success', icon: CircleCheck},
-  confirmed: {label: 'Confirmed', tone: 'success', icon: CircleCheck},
-  rejected: {label: 'Not approved', tone: 'danger', icon: Ban},
-  refunded: {label: 'Refunded', tone: 'neutral', icon: Undo2},
-  cancelled: {label: 'Cancelled', tone: 'neutral', icon: Ban},
+  pending_approval: {label: ORDER_STATUS_LABELS.pending_approval, tone: 'info', icon: Hourglass},
+  awaiting_payment: {label: ORDER_STATUS_LABELS.awaiting_payment, tone: 'warning', icon: Clock},
+  paid: {label: ORDER_STATUS_LABELS.paid, tone: 'success', icon: CircleCheck},
+  confirmed: {label: ORDER_STATUS_LABELS.confirmed, tone: 'success', icon: CircleCheck},
+  rejected: {label: ORDER_STATUS_LABELS.rejected, tone: 'danger', icon: Ban},
+  refunded: {label: ORDER_STATUS_LABELS.refunded, tone: 'neutral', icon: Undo2},
+  cancelled: {label: ORDER_STATUS_LABELS.cancelled, tone: 'neutral', icon: Ban},
 };
 
 export function getOrderChip({

@@ -1,4 +1,5 @@
 import type {EventDetail, EventInput, EventSummary, EventUpdate} from '../../../domain/api/events';
+import type {EventLogistics} from '../../../domain/eventSetup';
 import {
   buildAssignments,
   buildInsertValues,
@@ -76,10 +77,11 @@ export async function findEventDetail(
 export function lockEvent(
   db: Database,
   eventId: string,
-): Promise<Pick<EventDetail, 'orgId' | 'status' | 'currency' | 'version'>> {
+): Promise<Pick<EventDetail, 'orgId' | 'status' | 'currency' | 'version'> & EventLogistics> {
   return queryRow(
     db,
-    sql`SELECT org_id, status, currency, version FROM events WHERE id = ${eventId} FOR NO KEY UPDATE`,
+    sql`SELECT org_id, status, currency, version, starts_at, ends_at, timezone, venue, address, join_url
+        FROM events WHERE id = ${eventId} FOR NO KEY UPDATE`,
   );
 }
 
@@ -94,8 +96,16 @@ export async function updateEventRow(
   );
 }
 
-export async function hasOrders(db: Database, eventId: string): Promise<boolean> {
-  return (await executeStatement(db, sql`SELECT FROM orders WHERE event_id = ${eventId} LIMIT 1`)) > 0;
+export async function hasSales(db: Database, eventId: string): Promise<boolean> {
+  const rowCount = await executeStatement(
+    db,
+    sql`SELECT FROM orders WHERE event_id = ${eventId} UNION ALL SELECT FROM payments WHERE event_id = ${eventId} LIMIT 1`,
+  );
+  return rowCount > 0;
+}
+
+export async function deleteEventRow(db: Database, eventId: string): Promise<void> {
+  await executeStatement(db, sql`DELETE FROM events WHERE id = ${eventId}`);
 }
 
 export interface SigningKeyRecord {

@@ -1,11 +1,7 @@
-import {customFieldRoutes} from '../../../domain/api/customFields';
 import {eventRoutes} from '../../../domain/api/events';
-import {promoCodeRoutes} from '../../../domain/api/promoCodes';
-import {tierRoutes} from '../../../domain/api/tiers';
 import {handleRoute} from '../../http/handler';
-import {createCustomField, createPromoCode, createTier} from './catalog';
 import {renderEventPage} from './eventPage';
-import {createEvent, getVisibleEvent, publishEvent, updateEvent} from './service';
+import {createEvent, deleteEvent, getVisibleEvent, publishEvent, updateEvent} from './service';
 
 export const routes = [
   handleRoute(eventRoutes.createEvent, async ({context, user, body, idempotencyKey}) =>
@@ -22,6 +18,8 @@ export const routes = [
     return getVisibleEvent(context, params.id, user.id);
   }),
 
+  handleRoute(eventRoutes.deleteEvent, ({context, params}) => deleteEvent(context, params.id)),
+
   handleRoute(eventRoutes.getEvent, ({context, user, params}) =>
     getVisibleEvent(context, params.idOrCode, user?.id ?? null),
   ),
@@ -29,16 +27,4 @@ export const routes = [
   handleRoute(eventRoutes.getEventPage, async ({context, params, response}) => {
     response.send(renderEventPage(context.config, await getVisibleEvent(context, params.code, null)));
   }),
-
-  handleRoute(tierRoutes.createTier, ({context, params, body, idempotencyKey}) =>
-    createTier(context, params.id, body, idempotencyKey),
-  ),
-
-  handleRoute(promoCodeRoutes.createPromoCode, ({context, params, body, idempotencyKey}) =>
-    createPromoCode(context, params.id, body, idempotencyKey),
-  ),
-
-  handleRoute(customFieldRoutes.createCustomField, ({context, params, body, idempotencyKey}) =>
-    createCustomField(context, params.id, body, idempotencyKey),
-  ),
 ];

@@ -1,15 +1,20 @@
 import type {EventDetail, EventInput, EventUpdate} from '../../../domain/api/events';
 import {idSchema} from '../../../domain/api/primitives';
+import {isEventOpen} from '../../../domain/availability';
 import {EVENT_CODE_LENGTH, normalizeCode} from '../../../domain/codes';
 import {hasAnyRole, ORGANIZER_ROLES} from '../../../domain/roles';
 import type {AppContext} from '../../context';
 import {generateCode} from '../../crypto';
 import {mapConstraintErrors} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
-import {ConflictError, NotFoundError, ValidationError} from '../../http/errors';
+import {assertCurrentVersion} from '../../http/editConflict';
+import {ConflictError, NotFoundError, requireFound, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {assertStoredImages} from '../files/service';
-import {findEventDetail, hasOrders, insertEvent, lockEvent, updateEventRow} from './queries';
+import {enqueueChangeNotice} from './attendeeNotifications';
+import {changeCatalogCurrency} from './currencyChange';
+import {copyEventSetup, findSourceEvent} from './duplicationQueries';
+import {findEventDetail, deleteEventRow, hasSales, insertEvent, lockEvent, updateEventRow} from './queries';
 import {createSigningKey} from './signingKeys';
 
 const EVENT_CONSTRAINT_ERRORS = {
@@ -39,7 +44,7 @@ export async function getVisibleEvent(
 
 export async function createEvent(
   context: AppContext,
-  input: EventInput,
+  {sourceEventId, ...input}: EventInput,
   idempotencyKey: IdempotencyKey | null,
 ): Promise<string> {
   await assertStoredImages(context, {coverFileId: input.coverFileId, mapFileId: input.mapFileId});
@@ -55,6 +60,14 @@ export async function createEvent(
       isInserted = await mapConstraintErrors(insertEvent(transaction.db, event), EVENT_CONSTRAINT_ERRORS);
     }
     await createSigningKey(transaction, id);
+    if (sourceEventId) {
+      const source = requireFound(
+        await findSourceEvent(transaction.db, input.orgId, sourceEventId),
+        'We couldn’t find the event to duplicate.',
+      );
+      await copyEventSetup(transaction.db, sourceEventId, id);
+      await changeCatalogCurrency(transaction, id, source.currency, input.currency);
+    }
   });
 }
 
@@ -64,15 +77,28 @@ export async function updateEvent(
   {version, ...changes}: EventUpdate,
 ): Promise<void> {
   await assertStoredImages(context, {coverFileId: changes.coverFileId, mapFileId: changes.mapFileId});
-  await runInTransaction(context, async ({db}) => {
+  await runInTransaction(context, async transaction => {
+    const {db, clock} = transaction;
     const event = await lockEvent(db, eventId);
-    if (version !== undefined && version !== event.version) {
-      throw new ConflictError('edit_conflict', 'Someone else changed this event while you were editing.');
+    assertCurrentVersion(version, event.version, 'event');
+    await changeCatalogCurrency(transaction, eventId, event.currency, changes.currency ?? event.currency);
+    // Coordinates of the old address would lead directions and wallet passes to the wrong place.
+    const hasNewAddress = changes.address !== undefined && changes.address !== event.address;
+    const columns = hasNewAddress ? {latitude: null, longitude: null, ...changes} : changes;
+    await mapConstraintErrors(updateEventRow(db, eventId, columns), EVENT_CONSTRAINT_ERRORS);
+    const updatedEvent = {...event, ...changes};
+    if (isEventOpen(updatedEvent, clock.getCurrentTime().getTime())) {
+      await enqueueChangeNotice(transaction, eventId, event, updatedEvent);
     }
-    if (changes.currency && changes.currency !== event.currency && (await hasOrders(db, eventId))) {
-      throw new ConflictError('currency_fixed', 'The currency can’t change after the first registration.');
+  });
+}
+
+export function deleteEvent(context: AppContext, eventId: string): Promise<void> {
+  return runInTransaction(context, async ({db}) => {
+    if ((await lockEvent(db, eventId)).status !== 'draft' || (await hasSales(db, eventId))) {
+      throw new ConflictError('event_not_deletable', 'Only a draft without payments can be deleted.');
     }
-    await mapConstraintErrors(updateEventRow(db, eventId, changes), EVENT_CONSTRAINT_ERRORS);
+    await deleteEventRow(db, eventId);
   });
 }
 

@@ -7,7 +7,8 @@ export function listManagedOrganizations(db: Database, userId: string): Promise<
   return queryRows(
     db,
     sql`SELECT id, name, build_file_url(logo_file_id) AS logo_url,
-          ${selectRoles(userId, sql`organizations.id`, sql`NULL`)} AS roles
+          ${selectRoles(userId, sql`organizations.id`, sql`NULL`)} AS roles,
+          ARRAY(SELECT id FROM memberships WHERE user_id = ${userId} AND org_id = organizations.id) AS membership_ids
         FROM organizations WHERE id IN (SELECT org_id FROM memberships WHERE user_id = ${userId})
         ORDER BY name`,
   );

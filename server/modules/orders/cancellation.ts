@@ -36,10 +36,11 @@ async function refundLockedOrder(
   if (decision.ticketIds && voidedCount !== new Set(decision.ticketIds).size) {
     throw new ConflictError('ticket_not_refundable', 'One of those tickets was already refunded.');
   }
+  const refundedCount = decision.ticketIds ? voidedCount : order.seatCount;
   const amountCents = calculateRefundShare(
     await getRefundableCents(db, payment),
     order.seatCount,
-    voidedCount,
+    refundedCount,
   );
   await requestRefund(transaction, payment, amountCents, decision.actorId);
   const destination =
@@ -51,7 +52,7 @@ async function refundLockedOrder(
     title: `Refund for ${order.event.title}`,
     body: `${formatMoney(amountCents, order.currency)} ${destination}. ${formatCount(voidedCount, 'ticket is', 'tickets are')} no longer valid.`,
   });
-  if (voidedCount === order.seatCount) {
+  if (refundedCount === order.seatCount) {
     await transitionOrder(transaction, order, 'refunded', decision, {cancellationReason});
   } else {
     await insertAuditEntry(db, order.id, 'partially_refunded', decision, clock.getCurrentTime());
@@ -95,7 +96,8 @@ export function cancelOrder(
     if (order.status === 'paid') {
       await refundLockedOrder(transaction, order, decision, cancellationReason);
     } else if (canTransitionOrder(order.status, 'cancelled')) {
-      if (order.userId !== decision.actorId) {
+      // A cancelled event has its own notification.
+      if (order.userId !== decision.actorId && cancellationReason !== 'event_cancelled') {
         await notifyBuyer(transaction, order, decision, {
           kind: 'order',
           title: `Your registration for ${order.event.title} was cancelled`,

@@ -74,6 +74,10 @@ export async function transitionOrder(
   }
 }
 
+export function appendOrganizerNote(body: string, note: string | undefined): string {
+  return note ? `${body}\n\nFrom the organizer: ${note}` : body;
+}
+
 export function notifyBuyer(
   transaction: Transaction,
   order: OrderRecord,
@@ -83,7 +87,7 @@ export function notifyBuyer(
   return sendNotification(transaction, {
     includeEmail: true,
     ...notification,
-    body: note ? `${body}\n\nFrom the organizer: ${note}` : body,
+    body: appendOrganizerNote(body, note),
     userIds: [order.userId],
     eventId: order.eventId,
     linkPath: `orders/${order.id}`,

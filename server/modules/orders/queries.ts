@@ -2,6 +2,7 @@ import type {CustomField} from '../../../domain/api/customFields';
 import type {EventSummary} from '../../../domain/api/events';
 import type {Order, QuoteInput} from '../../../domain/api/orders';
 import type {PromoCode} from '../../../domain/api/promoCodes';
+import type {OrderAction} from '../../../domain/api/registrations';
 import type {TicketTier} from '../../../domain/api/tiers';
 import {
   buildInsertValues,
@@ -137,7 +138,7 @@ export function selectExpiredOrderIds(now: Date): Sql {
 export async function insertAuditEntry(
   db: Database,
   orderId: string,
-  action: string,
+  action: OrderAction,
   {actorId, note}: OrderDecision,
   now: Date,
 ): Promise<void> {

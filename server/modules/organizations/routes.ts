@@ -1,7 +1,10 @@
 import {organizationRoutes} from '../../../domain/api/organizations';
+import {teamRoutes} from '../../../domain/api/team';
 import {handleRoute} from '../../http/handler';
 import {getOrganization} from './queries';
-import {createMembership, createOrganization, updateOrganization} from './service';
+import {createOrganization, updateOrganization} from './service';
+import {createMembership, deleteMembership, updateMembership} from './team';
+import {listMembers, listRoleChanges} from './teamQueries';
 
 export const routes = [
   handleRoute(organizationRoutes.createOrganization, ({context, user, body, idempotencyKey}) =>
@@ -16,7 +19,20 @@ export const routes = [
     updateOrganization(context, params.id, body),
   ),
 
-  handleRoute(organizationRoutes.createMembership, ({context, grant, body}) =>
-    createMembership(context, grant, body),
+  handleRoute(organizationRoutes.createMembership, ({context, user, grant, body}) =>
+    createMembership(context, {user, grant}, body),
+  ),
+
+  handleRoute(teamRoutes.getTeam, async ({context: {db}, params}) => ({
+    items: await listMembers(db, params.id),
+    history: await listRoleChanges(db, params.id),
+  })),
+
+  handleRoute(teamRoutes.updateMembership, ({context, user, grant, params, body}) =>
+    updateMembership(context, {user, grant}, params.id, body),
+  ),
+
+  handleRoute(teamRoutes.deleteMembership, ({context, user, grant, params}) =>
+    deleteMembership(context, {user, grant}, params.id),
   ),
 ];

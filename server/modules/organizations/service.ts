@@ -1,19 +1,9 @@
 import type {User} from '../../../domain/api/accounts';
-import type {
-  Membership,
-  MembershipInput,
-  Organization,
-  OrganizationInput,
-  OrganizationUpdate,
-} from '../../../domain/api/organizations';
+import type {Organization, OrganizationInput, OrganizationUpdate} from '../../../domain/api/organizations';
 import type {AppContext} from '../../context';
-import {mapConstraintErrors} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
-import type {AccessGrant} from '../../http/authorization';
 import {assertCurrentVersion} from '../../http/editConflict';
-import {ForbiddenError, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
-import {upsertUserByEmail} from '../accounts/queries';
 import {assertStoredImages} from '../files/service';
 import {
   getOrganization,
@@ -48,27 +38,5 @@ export async function updateOrganization(
     assertCurrentVersion(version, (await lockOrganization(db, orgId)).version, 'organization');
     await updateOrganizationRow(db, orgId, changes);
     return getOrganization(db, orgId);
-  });
-}
-
-export async function createMembership(
-  context: AppContext,
-  grant: AccessGrant,
-  {email, role, eventId = null}: MembershipInput,
-): Promise<Membership> {
-  if (role === 'owner' && !grant.roles.includes('owner')) {
-    throw new ForbiddenError('Only an owner can add another owner.');
-  }
-  return runInTransaction(context, async ({db, clock}) => {
-    const createdAt = clock.getCurrentTime();
-    const member = await upsertUserByEmail(db, email, createdAt);
-    return mapConstraintErrors(
-      upsertMembership(db, {userId: member.id, orgId: grant.orgId, eventId, role, createdAt}),
-      {
-        memberships_event: () => new ValidationError({eventId: 'Choose one of this organization’s events.'}),
-        memberships_owner_scope: () =>
-          new ValidationError({eventId: 'An owner can’t be limited to one event.'}),
-      },
-    );
   });
 }
