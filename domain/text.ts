@@ -36,7 +36,7 @@ export function matchesSearchTerms(normalizedText: string, terms: readonly strin
 
 /** Formats (2, "ticket") as "2 tickets". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${count < 1000 ? count : count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

@@ -17,6 +17,11 @@ export function addSeconds(instant: Instant, seconds: number): Date {
   return new Date(new Date(instant).getTime() + seconds * 1000);
 }
 
+/** Parses through `Date`, which is many times faster than moment's own ISO 8601 parser. */
+export function getZonedMoment(instant: Instant, timezone: string): moment.Moment {
+  return moment.utc(new Date(instant)).tz(timezone);
+}
+
 /** Returns the IANA spelling of `timezone`, or undefined when it names no zone. */
 export function findTimezoneName(timezone: string): string | undefined {
   return moment.tz.names().find(name => name.toLowerCase() === timezone.toLowerCase());
@@ -24,12 +29,12 @@ export function findTimezoneName(timezone: string): string | undefined {
 
 /** "8:30 AM" */
 export function formatTime(instant: Instant, timezone: string): string {
-  return moment.tz(instant, timezone).format('h:mm A');
+  return getZonedMoment(instant, timezone).format('h:mm A');
 }
 
 /** "CST", or "GMT+08" for a zone without an abbreviation. */
 export function formatZoneAbbreviation(instant: Instant, timezone: string): string {
-  return moment.tz(instant, timezone).format('z').replace(/^[+-]/, 'GMT$&');
+  return getZonedMoment(instant, timezone).format('z').replace(/^[+-]/, 'GMT$&');
 }
 
 /** "8:30 AM CST" */
@@ -39,12 +44,12 @@ export function formatZonedTime(instant: Instant, timezone: string): string {
 
 /** "Thu, Mar 11" */
 export function formatDay(instant: Instant, timezone: string): string {
-  return moment.tz(instant, timezone).format('ddd, MMM D');
+  return getZonedMoment(instant, timezone).format('ddd, MMM D');
 }
 
 /** "Mar 11, 2027" */
 export function formatDate(instant: Instant, timezone: string): string {
-  return moment.tz(instant, timezone).format('MMM D, YYYY');
+  return getZonedMoment(instant, timezone).format('MMM D, YYYY');
 }
 
 /** "Thu, Mar 11 · 8:30 AM CST" */
@@ -54,15 +59,15 @@ export function formatDateTime(instant: Instant, timezone: string): string {
 
 /** An evening that ends by 04:00 on the next calendar day counts as one day. */
 function isSingleDay({startsAt, endsAt, timezone}: EventPeriod): boolean {
-  return !moment.tz(startsAt, timezone).add(1, 'day').startOf('day').hour(4).isBefore(endsAt);
+  return !getZonedMoment(startsAt, timezone).add(1, 'day').startOf('day').hour(4).isBefore(endsAt);
 }
 
 /** "Sat, Apr 24" or "Thu, Mar 11 – Sat, Mar 13", with the year unless it is that of `currentTime`. */
 export function formatEventDays(period: EventPeriod, currentTime?: Instant): string {
   const {startsAt, endsAt, timezone} = period;
   const instants = isSingleDay(period) ? [startsAt] : [startsAt, endsAt];
-  const year = moment.tz(instants.at(-1), timezone).year();
-  const isCurrentYear = currentTime !== undefined && moment.tz(currentTime, timezone).year() === year;
+  const year = getZonedMoment(instants.at(-1) ?? startsAt, timezone).year();
+  const isCurrentYear = currentTime !== undefined && getZonedMoment(currentTime, timezone).year() === year;
   return (
     instants.map(instant => formatDay(instant, timezone)).join(' – ') + (isCurrentYear ? '' : `, ${year}`)
   );
@@ -87,11 +92,11 @@ export function formatEventProximity(
   {startsAt, endsAt, timezone}: EventPeriod,
   currentTime: Instant,
 ): string | null {
-  const now = moment.tz(currentTime, timezone);
+  const now = getZonedMoment(currentTime, timezone);
   if (!now.isBefore(startsAt)) {
     return now.isBefore(endsAt) ? 'Happening now' : null;
   }
-  const dayCount = moment.tz(startsAt, timezone).startOf('day').diff(now.startOf('day'), 'days');
+  const dayCount = getZonedMoment(startsAt, timezone).startOf('day').diff(now.startOf('day'), 'days');
   return ['Today', 'Tomorrow'][dayCount] ?? (dayCount <= 30 ? `In ${dayCount} days` : null);
 }
 

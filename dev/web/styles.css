@@ -79,3 +79,9 @@ input {
   background: #ff8a3c;
   font-weight: 700;
 }
+
+/* A covered screen keeps its layout, as on a phone. With no size, a virtualized list would mount every row. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -4,11 +4,13 @@ import {isOrderOpen} from '../../domain/orderTransitions';
 import {baseApi} from '../api/baseApi';
 import {eventApi} from '../api/events';
 import {useOrders} from '../api/orders';
-import {useTickets} from '../api/tickets';
+import {ticketApi, useTickets} from '../api/tickets';
 import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
-import {useAppDispatch} from '../store/hooks';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
 
 const IDLE_POLLING_MS = 60_000;
+
+const selectTicketQuery = ticketApi.endpoints.listTickets.select();
 
 function getOrderPollingInterval(orders: readonly Order[]): number {
   if (orders.some(order => order.paymentStatus === 'processing')) {
@@ -23,6 +25,7 @@ export function useTicketSync(): void {
   const [pollingInterval, setPollingInterval] = useState(IDLE_POLLING_MS);
   const orders = useOrders(pollingInterval).data?.items;
   const eventIds = useUpcomingEventIds();
+  const hasReachedServer = useAppSelector(state => selectTicketQuery(state).data !== undefined);
   const previousOrderStates = useRef<string>(undefined);
   useTickets(IDLE_POLLING_MS);
 
@@ -36,9 +39,9 @@ export function useTicketSync(): void {
   }, [dispatch, orders]);
 
   useEffect(() => {
-    const subscriptions = eventIds.map(idOrCode =>
+    const subscriptions = (hasReachedServer ? eventIds : []).map(idOrCode =>
       dispatch(eventApi.endpoints.getEvent.initiate({params: {idOrCode}})),
     );
     return () => subscriptions.forEach(subscription => subscription.unsubscribe());
-  }, [dispatch, eventIds]);
+  }, [dispatch, eventIds, hasReachedServer]);
 }
