@@ -1,5 +1,6 @@
 import type {AppContext} from '../../../server/context';
 import type {FakeStateStore} from '../fakeStateStore';
+import {seedCallForPapers} from './callForPapers';
 import {seedEvents} from './events';
 import {seedProgram} from './program';
 import {seedRegistrations} from './registrations';
@@ -9,6 +10,7 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   // In order: later steps may rely on the attendees and their tickets.
   seedRegistrations,
   seedProgram,
+  seedCallForPapers,
 ];
 
 /** Fills a new database with sample data, through the API and dated from today. */
