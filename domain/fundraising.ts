@@ -1,5 +1,6 @@
 import type {AuctionItem} from './api/auctions';
 import {CURRENCIES, type Currency} from './currencies';
+import {formatShortMoney} from './money';
 
 export const MAX_AUCTION_ITEMS_PER_EVENT = 500;
 export const MAX_LISTED_BIDS = 200;
@@ -17,6 +18,10 @@ export function isBiddingOpen(
   currentTimeMs: number,
 ): boolean {
   return item.status === 'open' && Date.parse(item.closesAt) > currentTimeMs;
+}
+
+export function formatMinimumBidMessage({minimumBidCents, currency}: AuctionItem): string {
+  return `The minimum bid is ${formatShortMoney(minimumBidCents, currency)}.`;
 }
 
 export type BidderStatus = 'winning' | 'outbid' | 'payment_due' | 'paid' | 'lost';

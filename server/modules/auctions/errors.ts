@@ -1,10 +1,10 @@
 import type {AuctionItem} from '../../../domain/api/auctions';
-import {formatShortMoney} from '../../../domain/money';
+import {formatMinimumBidMessage} from '../../../domain/fundraising';
 import {ConflictError} from '../../http/errors';
 
 export class BidTooLowError extends ConflictError {
-  constructor({minimumBidCents, currency}: AuctionItem) {
-    super('bid_too_low', `The minimum bid is ${formatShortMoney(minimumBidCents, currency)}.`);
+  constructor(item: AuctionItem) {
+    super('bid_too_low', formatMinimumBidMessage(item));
   }
 }
 

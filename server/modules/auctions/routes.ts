@@ -1,5 +1,4 @@
 import {auctionRoutes} from '../../../domain/api/auctions';
-import {ConflictError} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
 import {getVisibleEvent} from '../events/service';
 import {getViewer} from '../fundraising/purchases';
@@ -64,15 +63,11 @@ export const routes = [
   }),
 
   handleRoute(auctionRoutes.getBidAlerts, async ({context, user, params}) => ({
-    includeSms:
-      Boolean(user.phone) && (await listSmsSubscriberIds(context.db, params.id, [user.id])).length > 0,
+    includeSms: (await listSmsSubscriberIds(context.db, params.id, [user.id])).length > 0,
   })),
 
   handleRoute(auctionRoutes.saveBidAlerts, async ({context, user, params, body}) => {
     const event = await getVisibleEvent(context, params.id, user.id);
-    if (body.includeSms && !user.phone) {
-      throw new ConflictError('phone_missing', 'Add your mobile number to get text messages.');
-    }
     await updateSmsSubscription(context.db, event.id, user.id, body.includeSms);
     return body;
   }),

@@ -1,0 +1,91 @@
+import Gavel from 'lucide-react-native/icons/gavel';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import type {AuctionItem} from '../../../domain/api/auctions';
+import {useAuctionItems} from '../../api/fundraising';
+import {Button} from '../../components/Button';
+import {FilterChip, type ChipProps} from '../../components/Chip';
+import {Row} from '../../components/Layout';
+import {EmptyState} from '../../components/StateViews';
+import {useAppNavigation} from '../../navigation/types';
+import {AuctionItemRow} from '../Fundraising/AuctionItemViews';
+import {FundraisingList} from '../Fundraising/FundraisingList';
+import type {FundraisingTabProps} from '../Fundraising/GoalCard';
+import {useListSearch} from '../Fundraising/useListSearch';
+import {ManageTabScreen} from './ManageTabScreen';
+
+export const ITEM_STATUS_CHIPS: Record<AuctionItem['status'], ChipProps> = {
+  open: {label: 'Open', tone: 'info'},
+  awaiting_payment: {label: 'Unpaid', tone: 'warning'},
+  paid: {label: 'Paid', tone: 'success'},
+  unsold: {label: 'Unsold'},
+  refunded: {label: 'Refunded'},
+  cancelled: {label: 'Withdrawn'},
+};
+
+const FILTER_STATUSES = ['open', 'awaiting_payment', 'paid'] as const;
+const SEARCHED_FIELDS = ['title', 'highBidderName'] as const;
+
+export function ManageAuctionTab({fundraising: {event}, header}: FundraisingTabProps) {
+  const navigation = useAppNavigation();
+  const query = useAuctionItems(event.id);
+  const hasItems = Boolean(query.data?.items.length);
+  const [filterStatus, setFilterStatus] = useState<AuctionItem['status'] | null>(null);
+  const {matches, searchField} = useListSearch(
+    query.data?.items,
+    SEARCHED_FIELDS,
+    'Search by item or bidder',
+  );
+  return (
+    <ManageTabScreen
+      event={event}
+      footer={
+        event.status !== 'cancelled' && (
+          <Button
+            icon={Plus}
+            label="Add an item"
+            onPress={() => navigation.navigate('AuctionItemEditor', {event})}
+          />
+        )
+      }>
+      <FundraisingList
+        query={query}
+        data={matches.filter(item => filterStatus === null || item.status === filterStatus)}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => (
+          <AuctionItemRow
+            item={item}
+            chip={ITEM_STATUS_CHIPS[item.status]}
+            caption={item.highBidderName}
+            onPress={() => navigation.navigate('ManageAuctionItem', {eventId: event.id, itemId: item.id})}
+          />
+        )}
+        emptyState={
+          hasItems ? (
+            <EmptyState icon={Gavel} title="No items found" message="Try another filter or search." />
+          ) : (
+            <EmptyState
+              icon={Gavel}
+              title="Run a silent auction"
+              message="Add items, and guests bid and pay from their phones."
+            />
+          )
+        }>
+        {header}
+        {searchField}
+        {hasItems && (
+          <Row wrap gap="xs" role="radiogroup" aria-label="Items shown">
+            {[null, ...FILTER_STATUSES].map(status => (
+              <FilterChip
+                key={status}
+                label={status ? ITEM_STATUS_CHIPS[status].label : 'All'}
+                isSelected={status === filterStatus}
+                onPress={() => setFilterStatus(status)}
+              />
+            ))}
+          </Row>
+        )}
+      </FundraisingList>
+    </ManageTabScreen>
+  );
+}
