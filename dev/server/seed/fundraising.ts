@@ -4,6 +4,9 @@ import {fundraisingRoutes} from '../../../domain/api/fundraising';
 import {raffleRoutes} from '../../../domain/api/raffles';
 import {getDefaultSuggestedAmounts} from '../../../domain/fundraising';
 import {addSeconds} from '../../../domain/time';
+import {executeStatement, sql} from '../../../server/db/query';
+import {runInTransaction} from '../../../server/db/transaction';
+import {issueReceipts} from '../../../server/modules/receipts/service';
 import type {UserClient} from '../../shared/apiClient';
 import type {SeedContext} from './seedContext';
 
@@ -141,6 +144,19 @@ async function seedRaffle({logins: {owner, attendee}, guests, events: {gala}}: S
   );
 }
 
+/** Spares a new server from rendering a PDF for each sample guest. */
+function skipGuestReceiptEmails({context, guests, events}: SeedContext): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    await issueReceipts(transaction, events.conference.orgId);
+    await issueReceipts(transaction, events.gala.orgId);
+    await executeStatement(
+      transaction.db,
+      sql`UPDATE payments SET is_receipt_email_due = false WHERE user_id = ANY(${guests.map(({user}) => user.id)})`,
+    );
+  });
+}
+
 export async function seedFundraising(seed: SeedContext): Promise<void> {
   await Promise.all([seedDonations(seed), seedAuction(seed), seedRaffle(seed)]);
+  await skipGuestReceiptEmails(seed);
 }

@@ -2,6 +2,7 @@ import type {AppContext} from '../../../server/context';
 import type {FakeStateStore} from '../fakeStateStore';
 import {seedCallForPapers} from './callForPapers';
 import {seedEvents} from './events';
+import {seedFundraising} from './fundraising';
 import {seedProgram} from './program';
 import {seedRegistrations} from './registrations';
 import {createSeedAccounts, type SeedContext} from './seedContext';
@@ -9,6 +10,7 @@ import {createSeedAccounts, type SeedContext} from './seedContext';
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   // In order: later steps may rely on the attendees and their tickets.
   seedRegistrations,
+  seedFundraising,
   seedProgram,
   seedCallForPapers,
 ];

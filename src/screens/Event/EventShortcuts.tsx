@@ -1,4 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
+import Heart from 'lucide-react-native/icons/heart';
 import {StyleSheet} from 'react-native';
 import type {EventDetail} from '../../../domain/api/events';
 import {AppText} from '../../components/AppText';
@@ -16,6 +17,12 @@ export interface EventShortcut {
 }
 
 const EVENT_SHORTCUTS: EventShortcut[] = [
+  {
+    label: 'Give',
+    icon: Heart,
+    isVisible: event => event.features.includes('fundraising'),
+    openScreen: (navigation, eventId) => navigation.navigate('Give', {eventId}),
+  },
   {
     label: 'Papers',
     icon: FileText,

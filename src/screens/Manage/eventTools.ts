@@ -1,4 +1,5 @@
 import {cfpTool, reviewTool} from '../CallForPapers/cfpTools';
+import {fundraisingTool} from '../FundraisingAdmin/fundraisingTool';
 import {programTool, speakersTool} from '../ProgramEditor/programEditorTools';
 import {addRegistrationTool} from '../Registrations/registrationTools';
 import type {EventTool} from './types';
@@ -11,4 +12,5 @@ export const EVENT_TOOLS: readonly EventTool[] = [
   cfpTool,
   reviewTool,
   speakersTool,
+  fundraisingTool,
 ];
