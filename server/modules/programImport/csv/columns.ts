@@ -1,0 +1,70 @@
+import moment from 'moment-timezone';
+import {normalizeSearchText} from '../../../../domain/text';
+import type {EventPeriod} from '../../../../domain/time';
+
+/** Normalized header names, the preferred one first. */
+const HEADER_NAMES = {
+  title: 'title name session talk event subject activity agendaitem item presentation topic summary',
+  date: 'date startdate day',
+  start:
+    'starttime start starts startsat startdatetime startdateandtime timestart begin begins begintime from datetime dateandtime time times timeslot when',
+  endDate: 'enddate',
+  end: 'endtime end ends endsat enddatetime enddateandtime timeend finish finishtime stop to until',
+  duration:
+    'duration durationminutes durationmins durationmin durationinminutes length lengthminutes lengthmin minutes mins',
+  durationHours: 'durationhours durationhrs durationh durationinhours lengthhours hours',
+  timezone: 'timezone',
+  room: 'room roomname location venue place hall stage where',
+  track: 'track trackname tracks category stream theme strand',
+  speakers:
+    'speakers speaker speakernames speakername presenters presenter presentername facilitators facilitator panelists authors persons',
+  description: 'description abstract details summary',
+  id: 'id uid guid code',
+  status: 'status',
+};
+
+export type ColumnName = keyof typeof HEADER_NAMES;
+export type ColumnIndexes = Partial<Record<ColumnName, number>>;
+
+function normalizeHeader(cell: string): string {
+  return normalizeSearchText(cell)
+    .replace(/\((optional|required)\)|[^a-z]/g, '')
+    .replace(/^(session|talk|proposal|presentation)(?=.)/, '');
+}
+
+/** Returns undefined unless `cells` is a header row: one with columns for the title and the start. */
+export function findColumnIndexes(cells: readonly string[]): ColumnIndexes | undefined {
+  const headers = cells.map(normalizeHeader);
+  const indexes: ColumnIndexes = {};
+  for (const [columnName, nameList] of Object.entries(HEADER_NAMES)) {
+    const names = nameList.split(' ');
+    indexes[columnName as ColumnName] = [...names, ...names.map(name => `event${name}`)]
+      .map(name => headers.indexOf(name))
+      .find(index => index >= 0 && !Object.values(indexes).includes(index));
+  }
+  return indexes.title !== undefined && (indexes.start ?? indexes.date) !== undefined ? indexes : undefined;
+}
+
+export function buildTemplateRows({startsAt, timezone}: EventPeriod): string[][] {
+  const formatSlot = (startMinutes: number, endMinutes: number) => {
+    const formatOffset = (minutes: number, format: string) =>
+      moment.tz(startsAt, timezone).add(minutes, 'minutes').format(format);
+    return [
+      formatOffset(startMinutes, 'YYYY-MM-DD'),
+      formatOffset(startMinutes, 'h:mm A'),
+      formatOffset(endMinutes, 'h:mm A'),
+    ];
+  };
+  return [
+    ['Title', 'Date', 'Start', 'End', 'Room', 'Track', 'Speakers', 'Description'],
+    [
+      'Welcome',
+      ...formatSlot(0, 30),
+      'Main Hall',
+      'Plenary',
+      'First Speaker; Second Speaker',
+      'What attendees can expect.',
+    ],
+    ['Break', ...formatSlot(30, 45), '', '', '', ''],
+  ];
+}
