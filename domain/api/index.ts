@@ -18,6 +18,7 @@ import {paymentRoutes} from './payments';
 import {payoutRoutes} from './payouts';
 import {programRoutes} from './program';
 import {postRoutes} from './posts';
+import {programImportRoutes} from './programImport';
 import {promoCodeRoutes} from './promoCodes';
 import {raffleRoutes} from './raffles';
 import {receiptRoutes} from './receipts';
@@ -25,6 +26,7 @@ import {registrationRoutes} from './registrations';
 import {reviewRoutes} from './reviews';
 import type {RouteDefinition} from './route';
 import {speakerPortalRoutes} from './speakerPortal';
+import {scheduleRoutes} from './schedule';
 import {systemRoutes} from './system';
 import {teamRoutes} from './team';
 import {ticketRoutes} from './tickets';
@@ -52,12 +54,14 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   payouts: payoutRoutes,
   program: programRoutes,
   posts: postRoutes,
+  programImport: programImportRoutes,
   promoCodes: promoCodeRoutes,
   raffles: raffleRoutes,
   receipts: receiptRoutes,
   registrations: registrationRoutes,
   reviews: reviewRoutes,
   speakerPortal: speakerPortalRoutes,
+  schedule: scheduleRoutes,
   system: systemRoutes,
   team: teamRoutes,
   tickets: ticketRoutes,

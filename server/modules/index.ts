@@ -17,6 +17,8 @@ import {outboxModule} from './outbox';
 import {paymentsModule} from './payments';
 import {payoutsModule} from './payouts';
 import {programModule} from './program';
+import {programImportModule} from './programImport';
+import {scheduleModule} from './schedule';
 import {rafflesModule} from './raffles';
 import {receiptsModule} from './receipts';
 import {registrationsModule} from './registrations';
@@ -44,6 +46,8 @@ export const serverModules: readonly ServerModule[] = [
   rafflesModule,
   checkInsModule,
   programModule,
+  programImportModule,
+  scheduleModule,
   speakerPortalModule,
   callForPapersModule,
   registrationsModule,

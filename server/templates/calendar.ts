@@ -1,5 +1,7 @@
 import {ICalAlarmType, ICalCalendar, ICalEventStatus} from 'ical-generator';
 
+const SUBSCRIPTION_REFRESH_SECONDS = 900;
+
 export interface CalendarEntry {
   /** Stable across exports, so that a second import updates the entry instead of adding another. */
   id: string;
@@ -17,9 +19,14 @@ export interface CalendarEntry {
 }
 
 /** Renders an iCalendar file. Times are in UTC, which every calendar app converts to its own zone. */
-export function renderCalendar(entries: readonly CalendarEntry[], now: Date): string {
+export function renderCalendar(
+  entries: readonly CalendarEntry[],
+  now: Date,
+  subscriptionName?: string,
+): string {
   const calendar = new ICalCalendar({
     prodId: {company: 'Turnout', product: 'Turnout', language: 'EN'},
+    ...(subscriptionName && {name: subscriptionName, ttl: SUBSCRIPTION_REFRESH_SECONDS}),
     events: entries.map(entry => ({
       id: `${entry.id}@turnout`,
       stamp: now,

@@ -3,11 +3,12 @@ import {programRoutes, type Program} from '../../domain/api/program';
 import {buildRoutePath} from '../../domain/api/route';
 import {buildProgramIndex, type ProgramIndex} from '../../domain/program/programIndex';
 import {getCurrentUserStorage} from '../store/authThunks';
-import type {AppThunk, CoreDispatch, CoreState} from '../store/dependencies';
+import type {AppThunk, CoreState} from '../store/dependencies';
 import {getLocalRecordKey, loadLocalRecord, saveLocalRecord} from '../store/localRecordsSlice';
-import {isAccessError, isApiError} from './apiError';
+import {isAccessError} from './apiError';
 import {baseApi, STORED_RESPONSE_RECORD} from './baseApi';
 import {storeMapImage} from './mapImage';
+import {runQueryThunk} from './runQueryThunk';
 import {sendRequest} from './sendRequest';
 import {useStoredResponse, type QueryState} from './useStoredResponse';
 
@@ -66,11 +67,7 @@ function refreshProgram(eventId: string): AppThunk<Promise<Program>> {
 export const programApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getProgram: build.query<Program, string>({
-      queryFn: (eventId, {dispatch}) =>
-        (dispatch as CoreDispatch)(refreshProgram(eventId)).then(
-          data => ({data}),
-          error => (isApiError(error) ? {error} : Promise.reject(error)),
-        ),
+      queryFn: (eventId, {dispatch}) => runQueryThunk(dispatch, refreshProgram(eventId)),
       providesTags: ['Program', 'Event'],
       structuralSharing: false,
     }),

@@ -13,11 +13,13 @@ import type {StoreDependencies} from './dependencies';
 import {deviceSlice} from './deviceSlice';
 import {localRecordsSlice} from './localRecordsSlice';
 import {RecordStorage, type KeyValueStore} from './recordStorage';
+import {scheduleSlice} from './scheduleSlice';
 
 const combinedReducer = combineSlices(baseApi, {
   auth: authSlice.reducer,
   device: deviceSlice.reducer,
   localRecords: localRecordsSlice.reducer,
+  schedule: scheduleSlice.reducer,
 });
 
 /** Signing out resets every slice but the device's. */

@@ -1,10 +1,12 @@
 import {eventRoutes} from '../../../domain/api/events';
+import {scheduleRoutes} from '../../../domain/api/schedule';
 import {runInTransaction} from '../../../server/db/transaction';
 import {storeImage} from '../../../server/modules/files/service';
 import {createRoom, createSpeaker, createTrack} from '../../../server/modules/program/service';
 import {createSession} from '../../../server/modules/program/sessions';
+import type {UserClient} from '../../shared/apiClient';
 import {drawFloorPlan, SEED_ROOMS} from './floorPlan';
-import {SESSION_ROWS, SPEAKER_ROWS, TRACK_NAMES} from './programDefinition';
+import {ATTENDEE_SCHEDULE_TITLES, SESSION_ROWS, SPEAKER_ROWS, TRACK_NAMES} from './programDefinition';
 import {getSeedTime, type SeedContext} from './seedContext';
 
 async function seedFloorPlan({context, logins: {owner}, events}: SeedContext): Promise<void> {
@@ -62,5 +64,22 @@ function seedSessions({context, logins, events: {conference}}: SeedContext): Pro
 }
 
 export async function seedProgram(seed: SeedContext): Promise<void> {
-  await Promise.all([seedSessions(seed), seedFloorPlan(seed)]);
+  const [idsByName] = await Promise.all([seedSessions(seed), seedFloorPlan(seed)]);
+  const changedAt = seed.context.clock.getCurrentTime().toISOString();
+  const seedSchedule = (client: UserClient, titles: readonly string[]) =>
+    client.callRoute(scheduleRoutes.syncSchedule, {
+      body: {
+        changes: titles.map(title => ({sessionId: idsByName.get(title) ?? '', isRemoved: false, changedAt})),
+      },
+    });
+  const talkTitles = SESSION_ROWS.flatMap(([, , , , track, title]) => (track && title) || []);
+  await Promise.all([
+    seedSchedule(seed.logins.attendee, ATTENDEE_SCHEDULE_TITLES),
+    ...seed.guests.map((guest, index) =>
+      seedSchedule(
+        guest,
+        talkTitles.filter(title => (title.length + index) % (2 + (title.length % 5)) === 0),
+      ),
+    ),
+  ]);
 }

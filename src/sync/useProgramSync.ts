@@ -1,0 +1,45 @@
+import {useEffect} from 'react';
+import {shallowEqual} from 'react-redux';
+import {programApi} from '../api/program';
+import {scheduleApi} from '../api/schedule';
+import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {selectScheduledEventIds, selectScheduledSessionIds} from '../store/scheduleSlice';
+import {reconcileSchedule, selectScheduledPrograms} from './sessionReminders';
+
+const SCHEDULE_POLLING = {pollingInterval: 30_000, skipPollingIfUnfocused: true};
+const PROGRAM_POLLING = {pollingInterval: 120_000, skipPollingIfUnfocused: true};
+
+/** Stores the program of every event with a ticket or a scheduled session, syncs the schedule, and sets its reminders. */
+export function useProgramSync(): void {
+  const dispatch = useAppDispatch();
+  const joinedEventIds = [...new Set([...useUpcomingEventIds(), ...useAppSelector(selectScheduledEventIds)])]
+    .sort()
+    .join();
+  scheduleApi.endpoints.syncSchedule.useQuerySubscription(undefined, SCHEDULE_POLLING);
+
+  useEffect(() => {
+    const subscriptions = joinedEventIds
+      .split(',')
+      .filter(Boolean)
+      .map(eventId =>
+        dispatch(programApi.endpoints.getProgram.initiate(eventId, {subscriptionOptions: PROGRAM_POLLING})),
+      );
+    return () => subscriptions.forEach(subscription => subscription.unsubscribe());
+  }, [dispatch, joinedEventIds]);
+
+  const programs = useAppSelector(selectScheduledPrograms, shallowEqual);
+  // A return to the foreground refills the limited set of pending reminders.
+  const reminderInputs = useAppSelector(
+    state => [
+      selectScheduledSessionIds(state),
+      state.schedule.reminderLeadMinutes,
+      state.device.serverTimeOffsetMs,
+      state.device.isForeground,
+    ],
+    shallowEqual,
+  );
+  useEffect(() => {
+    dispatch(reconcileSchedule()).catch(console.warn);
+  }, [dispatch, programs, reminderInputs]);
+}
