@@ -9,7 +9,7 @@ import {createRequestLogger} from './http/requestLog';
 import {createRouter} from './http/router';
 import {enqueueDueJobs, startWorker} from './jobs/worker';
 import {serverModules} from './modules';
-import {authenticateToken} from './modules/accounts/authSessions';
+import {createTokenAuthenticator} from './modules/accounts/authSessions';
 import {StreamRegistry} from './modules/notifications/StreamRegistry';
 import {handleSmsReply} from './modules/outbox/sms';
 import type {Stoppable} from './process';
@@ -34,7 +34,7 @@ export function createApp(dependencies: AppDependencies): App {
     context,
     handlers: serverModules.flatMap(({routes = []}) => routes),
     resources: Object.assign({}, ...serverModules.map(({resources}) => resources)),
-    authenticateToken,
+    authenticateToken: createTokenAuthenticator(context),
   });
   const requestListener = express()
     .set('trust proxy', config.trustedProxyCount)

@@ -16,7 +16,7 @@ interface RouterOptions {
   context: AppContext;
   handlers: readonly RouteHandler[];
   resources: Record<string, ResourceScopeQuery>;
-  authenticateToken(context: AppContext, token: string): Promise<User | undefined>;
+  authenticateToken(token: string): Promise<User | undefined>;
 }
 
 const BODY_PARSERS = {
@@ -34,7 +34,7 @@ async function authenticateRequest(
   if (access.kind === 'credential' || (access.kind === 'public' && !token)) {
     return null;
   }
-  const user = token && (await options.authenticateToken(options.context, token));
+  const user = token && (await options.authenticateToken(token));
   if (!user) {
     throw new UnauthenticatedError();
   }
@@ -128,16 +128,28 @@ function getRouteSortKey({route}: RouteHandler): string {
   return route.path.replace(/:\w+/g, '~');
 }
 
-export function createRouter(options: RouterOptions): Router {
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1];
+}
+
+/** Express tries routes one by one, so each first path segment gets a router of its own. */
+export function createRouter(options: RouterOptions): RequestHandler {
   assertHandlersMatchDeclarations(options.handlers);
-  const router = Router();
+  const routers = new Map<string | undefined, Router>();
   const handlers = options.handlers.toSorted((left, right) =>
     getRouteSortKey(left) < getRouteSortKey(right) ? -1 : 1,
   );
   for (const handler of handlers) {
     const {method, path, body, bodyEncoding} = handler.route;
     const parsers = body || bodyEncoding ? [BODY_PARSERS[bodyEncoding ?? 'json']] : [];
-    router[method](path, ...parsers, createRequestHandler(options, handler));
+    const router = routers.get(getFirstSegment(path)) ?? Router();
+    routers.set(
+      getFirstSegment(path),
+      router[method](path, ...parsers, createRequestHandler(options, handler)),
+    );
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(getFirstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import type {AuthSession, User} from '../../../domain/api/accounts';
 import {DAY_MS} from '../../../domain/time';
 import type {AppContext} from '../../context';
@@ -5,7 +6,7 @@ import {generateToken, hashText} from '../../crypto';
 import {
   deleteAuthSession,
   extendAuthSession,
-  findAuthSessionUser,
+  findAuthSessions,
   insertAuthSession,
   updateUser,
 } from './queries';
@@ -20,17 +21,27 @@ export async function createAuthSession(
   return {token, user: await updateUser(db, userId, {authProvider})};
 }
 
-/** Returns the token's user. The session is extended, and its expiry checked, at most once a day. */
-export async function authenticateToken({db, clock}: AppContext, token: string): Promise<User | undefined> {
-  const tokenHash = hashText(token);
-  const row = await findAuthSessionUser(db, tokenHash);
-  if (!row) {
-    return undefined;
-  }
-  const {lastUsedAtMs, ...user} = row;
-  const now = clock.getCurrentTime();
-  const isActive = now.getTime() - lastUsedAtMs < DAY_MS || (await extendAuthSession(db, tokenHash, now));
-  return isActive ? user : undefined;
+/**
+ * Returns the function that finds a bearer token's user. Requests that arrive in one turn of the event loop
+ * share one query, and nothing is cached. A session is extended, and its expiry checked, at most once a day.
+ */
+export function createTokenAuthenticator({
+  db,
+  clock,
+}: AppContext): (token: string) => Promise<User | undefined> {
+  const loader = new DataLoader((tokenHashes: readonly Buffer[]) => findAuthSessions(db, tokenHashes), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  return async token => {
+    const tokenHash = hashText(token);
+    const authSession = await loader.load(tokenHash);
+    const now = clock.getCurrentTime();
+    const isActive =
+      authSession &&
+      (now.getTime() - authSession.lastUsedAtMs < DAY_MS || (await extendAuthSession(db, tokenHash, now)));
+    return isActive ? authSession.user : undefined;
+  };
 }
 
 export function revokeAuthSession({db}: AppContext, token: string): Promise<void> {

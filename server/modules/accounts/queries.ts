@@ -3,7 +3,6 @@ import {
   buildAssignments,
   buildInsertValues,
   executeStatement,
-  queryOptionalRow,
   queryRow,
   queryValues,
   sql,
@@ -11,16 +10,19 @@ import {
   type Sql,
 } from '../../db/query';
 
-const USER_COLUMNS = sql`users.id, users.name, users.email, users.phone, users.push_token,
-  coalesce(users.auth_provider, 'email') AS auth_provider`;
+const USER_JSON = sql`json_build_object('id', users.id, 'name', users.name, 'email', users.email,
+  'phone', users.phone, 'pushToken', users.push_token, 'authProvider', coalesce(users.auth_provider, 'email'))`;
+
+async function writeUser(db: Database, statement: Sql): Promise<User> {
+  return (await queryRow<{user: User}>(db, sql`${statement} RETURNING ${USER_JSON} AS user`)).user;
+}
 
 /** Returns the user with `email`, creating one that its owner gets at their first sign-in. Null always creates. */
 export function upsertUserByEmail(db: Database, email: string | null, now: Date): Promise<User> {
-  return queryRow(
+  return writeUser(
     db,
     sql`INSERT INTO users (email, created_at) VALUES (${email}, ${now})
-        ON CONFLICT (email) DO UPDATE SET name = users.name
-        RETURNING ${USER_COLUMNS}`,
+        ON CONFLICT (email) DO UPDATE SET name = users.name`,
   );
 }
 
@@ -29,10 +31,7 @@ export function updateUser(
   userId: string,
   changes: ProfileUpdate & Partial<Pick<User, 'authProvider'>>,
 ): Promise<User> {
-  return queryRow(
-    db,
-    sql`UPDATE users SET ${buildAssignments(changes)} WHERE id = ${userId} RETURNING ${USER_COLUMNS}`,
-  );
+  return writeUser(db, sql`UPDATE users SET ${buildAssignments(changes)} WHERE id = ${userId}`);
 }
 
 export async function insertAuthSession(
@@ -42,14 +41,17 @@ export async function insertAuthSession(
   await executeStatement(db, sql`INSERT INTO auth_sessions ${buildInsertValues(authSession)}`);
 }
 
-export function findAuthSessionUser(
+/** Returns one entry for each of `tokenHashes`, in order: null when no session has that hash. */
+export function findAuthSessions(
   db: Database,
-  tokenHash: Buffer,
-): Promise<(User & {lastUsedAtMs: number}) | undefined> {
-  return queryOptionalRow(
+  tokenHashes: readonly Buffer[],
+): Promise<({user: User; lastUsedAtMs: number} | null)[]> {
+  return queryValues(
     db,
-    sql`SELECT ${USER_COLUMNS}, date_part('epoch', last_used_at) * 1000 AS last_used_at_ms
-        FROM auth_sessions JOIN users ON users.id = user_id WHERE token_hash = ${tokenHash}`,
+    sql`SELECT (
+          SELECT json_build_object('lastUsedAtMs', date_part('epoch', last_used_at) * 1000, 'user', ${USER_JSON})
+          FROM auth_sessions JOIN users ON users.id = user_id WHERE token_hash = requested.hash)
+        FROM unnest((SELECT ${tokenHashes}::bytea[])) WITH ORDINALITY AS requested (hash, position) ORDER BY position`,
   );
 }
 
