@@ -71,3 +71,10 @@ export function changePeriodTimezone(period: EventPeriod, timezone: string): Eve
     moment.tz(moment.tz(instant, period.timezone).format('YYYY-MM-DDTHH:mm'), timezone).toISOString();
   return {startsAt: convertInstant(period.startsAt), endsAt: convertInstant(period.endsAt), timezone};
 }
+
+export function needsPayoutSetup({
+  acceptsCards,
+  tiers,
+}: Pick<EventDetail, 'acceptsCards' | 'tiers'>): boolean {
+  return !acceptsCards && tiers.some(tier => tier.priceCents > 0);
+}

@@ -22,6 +22,16 @@ export const customFieldSchema = z.object({
 });
 export type CustomField = z.infer<typeof customFieldSchema>;
 
+export const FIELD_TYPE_LABELS: Record<CustomField['type'], string> = {
+  text: 'Text',
+  choice: 'Choice',
+  checkbox: 'Checkbox',
+};
+export const FIELD_SCOPE_LABELS: Record<CustomField['scope'], string> = {
+  order: 'Once per order',
+  ticket: 'For each ticket',
+};
+
 /** Answers by custom field ID. */
 export const answersSchema = z.record(
   z.string().max(64),
@@ -50,7 +60,7 @@ export const customFieldInputSchema = z
   );
 export type CustomFieldInput = z.infer<typeof customFieldInputSchema>;
 
-const customFieldUpdateSchema = customFieldInputSchema.safeExtend({version: baseVersionSchema});
+export const customFieldUpdateSchema = customFieldInputSchema.safeExtend({version: baseVersionSchema});
 export type CustomFieldUpdate = z.infer<typeof customFieldUpdateSchema>;
 
 export const customFieldRoutes = {

@@ -77,6 +77,8 @@ export const eventDetailSchema = eventSummarySchema.extend({
 });
 export type EventDetail = z.infer<typeof eventDetailSchema>;
 
+export const EVENT_PERIOD_MESSAGE = 'The end must be after the start.';
+
 export const eventFieldsSchema = z.object({
   title: createRequiredTextSchema(150, 'Enter a title.'),
   kind: eventKindSchema,

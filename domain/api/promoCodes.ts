@@ -45,7 +45,7 @@ export const promoCodeInputSchema = z
   });
 export type PromoCodeInput = z.infer<typeof promoCodeInputSchema>;
 
-const promoCodeUpdateSchema = promoCodeInputSchema.safeExtend({version: baseVersionSchema});
+export const promoCodeUpdateSchema = promoCodeInputSchema.safeExtend({version: baseVersionSchema});
 export type PromoCodeUpdate = z.infer<typeof promoCodeUpdateSchema>;
 
 export const promoCodeRoutes = {

@@ -1,4 +1,6 @@
 import {organizationRoutes} from '../../domain/api/organizations';
+import {payoutRoutes} from '../../domain/api/payouts';
+import {teamRoutes} from '../../domain/api/team';
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 import {useStoredResponse} from './useStoredResponse';
 
@@ -10,6 +12,15 @@ export const organizationApi = baseApi.injectEndpoints({
       isStored: true,
     }),
     updateOrganization: defineMutation(build, organizationRoutes.updateOrganization, [
+      'Organization',
+      'Event',
+    ]),
+    getTeam: defineQuery(build, teamRoutes.getTeam, {tags: ['Organization']}),
+    createMembership: defineMutation(build, organizationRoutes.createMembership, ['Organization']),
+    updateMembership: defineMutation(build, teamRoutes.updateMembership, ['Organization', 'Event']),
+    deleteMembership: defineMutation(build, teamRoutes.deleteMembership, ['Organization', 'Event']),
+    getPayoutSummary: defineQuery(build, payoutRoutes.getPayoutSummary, {tags: ['Organization', 'Payment']}),
+    createPayoutAccount: defineMutation(build, organizationRoutes.createPayoutAccount, [
       'Organization',
       'Event',
     ]),

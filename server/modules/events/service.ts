@@ -1,4 +1,9 @@
-import type {EventDetail, EventInput, EventUpdate} from '../../../domain/api/events';
+import {
+  EVENT_PERIOD_MESSAGE,
+  type EventDetail,
+  type EventInput,
+  type EventUpdate,
+} from '../../../domain/api/events';
 import {idSchema} from '../../../domain/api/primitives';
 import {isEventOpen} from '../../../domain/availability';
 import {EVENT_CODE_LENGTH, normalizeCode} from '../../../domain/codes';
@@ -18,7 +23,7 @@ import {findEventDetail, deleteEventRow, hasSales, insertEvent, lockEvent, updat
 import {createSigningKey} from './signingKeys';
 
 const EVENT_CONSTRAINT_ERRORS = {
-  events_period: () => new ValidationError({endsAt: 'The end must be after the start.'}),
+  events_period: () => new ValidationError({endsAt: EVENT_PERIOD_MESSAGE}),
   events_capacity: () =>
     new ValidationError({capacity: 'Capacity can’t be lower than the number already registered.'}),
 };

@@ -3,6 +3,7 @@ import {defineScreen} from '../types';
 import {cfpScreens} from './callForPapers';
 import {documentScreens} from './documents';
 import {fundraisingScreens} from './fundraising';
+import {eventEditorScreens} from './eventEditor';
 import {managementScreens} from './management';
 import {profileScreens} from './profile';
 import {programEditorScreens} from './programEditor';
@@ -13,6 +14,7 @@ import {ticketScreens} from './tickets';
 export const signedInScreens = [
   // The first screen is the initial one.
   defineScreen('Home', HomeTabs, {linkPath: 'home/:screen(MyTickets|Discover|Feed|Manage|Profile)'}),
+  ...eventEditorScreens,
   ...managementScreens,
   ...documentScreens,
   ...fundraisingScreens,

@@ -12,6 +12,8 @@ import {useAppNavigation} from '../../navigation/types';
 import {EventStatisticTiles} from './EventStatisticTiles';
 import {EVENT_TOOLS} from './eventTools';
 import {getEventStatusChip} from './getEventStatusChip';
+import {PayoutNotice} from './PayoutNotice';
+import {PublishChecklist} from './PublishChecklist';
 
 /** An event's dashboard: its figures and the tools of the viewer's roles. */
 export function EventOverview({event}: {event: EventDetail}) {
@@ -28,6 +30,8 @@ export function EventOverview({event}: {event: EventDetail}) {
         subtitle={joinDetails(formatShortEventDays(event, currentTimeMs), `Code ${event.code}`)}
       />
       {event.viewerRoles.length === 0 && <Banner message="You’re not on this event’s team." />}
+      {isOrganizer && event.status === 'draft' && <PublishChecklist event={event} />}
+      {isOrganizer && event.status === 'published' && <PayoutNotice event={event} />}
       {event.status !== 'draft' && hasAnyRole(event.viewerRoles, CHECK_IN_ROLES) && (
         <EventStatisticTiles event={event} isOrganizer={isOrganizer} />
       )}

@@ -1,3 +1,4 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mic from 'lucide-react-native/icons/mic';
@@ -18,11 +19,13 @@ import {useAppNavigation} from '../../navigation/types';
 import {getCurrentUserStorage} from '../../store/authThunks';
 import {useAppDispatch, useCurrentUser} from '../../store/hooks';
 import {signOut} from '../../store/signOut';
+import {useHostEvent} from '../Manage/useHostEvent';
 
 export function ProfileScreen() {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
+  const hostEvent = useHostEvent();
   const openUrl = useOpenUrl();
   const {termsUrl, privacyUrl} = accountApi.useGetConfigQuery().data ?? {};
 
@@ -58,6 +61,12 @@ export function ProfileScreen() {
         onPress={() => navigation.navigate('EditProfile')}
       />
       <ListRow icon={Receipt} title="Orders and receipts" onPress={() => navigation.navigate('OrderList')} />
+      <ListRow
+        icon={CalendarPlus}
+        title="Host an event"
+        subtitle="For your nonprofit, school or association"
+        onPress={hostEvent}
+      />
       <ListRow
         icon={Mic}
         title="My talks"

@@ -1,10 +1,25 @@
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type {EventDetail} from '../../../domain/api/events';
 import {ORGANIZER_ROLES} from '../../../domain/roles';
+import {useEventStatistics} from '../../api/management';
+import {Chip} from '../../components/Chip';
 import type {EventTool} from '../Manage/types';
+import {FAILED_REFUND_CHIP} from './RegistrationRow';
 
-export const addRegistrationTool: EventTool = {
-  title: 'Add a registration',
-  icon: UserPlus,
+function RegistrationBadge({event}: {event: EventDetail}) {
+  const {data} = useEventStatistics(event.id);
+  if (data?.ticketSales?.failedRefundCount) {
+    return <Chip {...FAILED_REFUND_CHIP} />;
+  }
+  return data?.pendingApprovalCount ? (
+    <Chip tone="warning" label={`${data.pendingApprovalCount} to approve`} />
+  ) : null;
+}
+
+export const registrationsTool: EventTool = {
+  title: 'Registrations',
+  icon: Users,
   roles: ORGANIZER_ROLES,
-  openScreen: (navigation, event) => navigation.navigate('AddRegistration', {eventId: event.id}),
+  Badge: RegistrationBadge,
+  openScreen: (navigation, {id}) => navigation.navigate('RegistrationList', {eventId: id}),
 };

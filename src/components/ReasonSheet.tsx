@@ -1,0 +1,68 @@
+import {useState, type ReactNode} from 'react';
+import {MAX_REASON_LENGTH} from '../../domain/api/editing';
+import {useAsyncAction} from '../hooks/useAsyncAction';
+import {confirmDiscard} from '../hooks/useDiscardGuard';
+import {AppText} from './AppText';
+import {TextField} from './form/TextField';
+import {Sheet} from './Sheet';
+import {SubmitButton} from './SubmitButton';
+
+interface ReasonSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  /** The sheet closes when this resolves. */
+  onConfirm(reason: string): Promise<unknown>;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** Confirms a decision about attendees, with an optional reason that is sent to them. */
+export function ReasonSheet({
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  disabled,
+  onConfirm,
+  onClose,
+  children,
+}: ReasonSheetProps) {
+  const [reason, setReason] = useState('');
+  const submission = useAsyncAction(async () => {
+    await onConfirm(reason);
+    onClose();
+  }, 'inline');
+  const closeSheet = async () => {
+    if (!reason.trim() || (await confirmDiscard())) {
+      onClose();
+    }
+  };
+  return (
+    <Sheet
+      title={title}
+      onClose={closeSheet}
+      footer={
+        <SubmitButton
+          action={submission}
+          label={confirmLabel}
+          disabled={disabled}
+          variant={isDestructive ? 'danger' : 'primary'}
+        />
+      }>
+      <AppText color="textMuted">{message}</AppText>
+      {children}
+      <TextField
+        isOptional
+        multiline
+        label="Reason"
+        hint="Included in the message we send."
+        maxLength={MAX_REASON_LENGTH}
+        value={reason}
+        onChange={setReason}
+      />
+    </Sheet>
+  );
+}

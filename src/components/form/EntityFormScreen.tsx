@@ -1,0 +1,99 @@
+import {useEffect, useEffectEvent, type ReactNode} from 'react';
+import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import {isApiError} from '../../api/apiError';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {useAppNavigation} from '../../navigation/types';
+import {Banner} from '../Banner';
+import {Button} from '../Button';
+import {requestConfirmation, type ConfirmationOptions} from '../confirmation';
+import {Screen} from '../Screen';
+import {SubmitButton} from '../SubmitButton';
+
+interface EntityFormScreenProps<Values extends FieldValues, Output, Result> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The form values of the entity as the server last sent it, including its `version`. */
+  serverValues?: NoInfer<Values>;
+  title: string;
+  submitLabel?: string;
+  saveValues(values: Output): Promise<Result>;
+  /** Leaves the screen; by default it goes back. */
+  onSaved?(result: Result): void;
+  removal?: {
+    label: string;
+    confirmation: Omit<ConfirmationOptions, 'isDestructive'>;
+    removeEntity(): Promise<unknown>;
+    onRemoved?(): void;
+  };
+  children: ReactNode;
+}
+
+/**
+ * A screen that creates or edits one entity. After an edit conflict, the user can load the other person's
+ * changes into the fields that they have not edited themselves.
+ */
+export function EntityFormScreen<Values extends FieldValues, Output, Result>({
+  form,
+  serverValues,
+  submitLabel = 'Save',
+  saveValues,
+  onSaved,
+  removal,
+  children,
+  ...screenProps
+}: EntityFormScreenProps<Values, Output, Result>) {
+  const navigation = useAppNavigation();
+  // `keepDirtyValues` needs a subscription to `dirtyFields`.
+  const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
+  const disableGuard = useDiscardGuard(hasEdits);
+  const submission = useFormSubmit(form, async values => {
+    const result = await saveValues(values);
+    disableGuard();
+    (onSaved ?? (() => navigation.goBack()))(result);
+  });
+  const removalAction = useAsyncAction(async () => {
+    if (removal && (await requestConfirmation({...removal.confirmation, isDestructive: true}))) {
+      await removal.removeEntity();
+      disableGuard();
+      (removal.onRemoved ?? navigation.goBack)();
+    }
+  });
+
+  const loadServerValues = () => {
+    form.reset(serverValues, {keepDirtyValues: true});
+    submission.clearError();
+  };
+  const refreshUneditedForm = useEffectEvent(() => {
+    if (!hasEdits && serverValues?.version !== form.getValues().version) {
+      loadServerValues();
+    }
+  });
+  useEffect(() => refreshUneditedForm(), [serverValues?.version]);
+
+  const footer =
+    isApiError(submission.error) && submission.error.code === 'edit_conflict' ? (
+      <>
+        <Banner
+          tone="danger"
+          message={`${submission.error.message} Load their changes, then save again. What you typed is kept.`}
+        />
+        <Button label="Load their changes" onPress={loadServerValues} />
+      </>
+    ) : (
+      <SubmitButton action={submission} label={submitLabel} />
+    );
+  return (
+    <Screen {...screenProps} footer={footer}>
+      {children}
+      {removal && (
+        <Button
+          variant="dangerText"
+          label={removal.label}
+          isLoading={removalAction.isRunning}
+          onPress={removalAction.run}
+        />
+      )}
+    </Screen>
+  );
+}

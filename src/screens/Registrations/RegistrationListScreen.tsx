@@ -1,0 +1,175 @@
+import Download from 'lucide-react-native/icons/download';
+import Search from 'lucide-react-native/icons/search';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import {useCallback, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import type {EventDetail} from '../../../domain/api/events';
+import {registrationRoutes, type RegistrationSummary} from '../../../domain/api/registrations';
+import {useEvent} from '../../api/events';
+import {shareDownload} from '../../api/fileTransfers';
+import {Button} from '../../components/Button';
+import {OptionRow} from '../../components/form/ChoiceFields';
+import {ItemList} from '../../components/ItemList';
+import {Row} from '../../components/Layout';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import {SplitView, useIsSplitLayout} from '../../components/SplitView';
+import {EmptyState} from '../../components/StateViews';
+import {SCREEN_GUTTER} from '../../constants/theme';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useAppNavigation, type ScreenProps} from '../../navigation/types';
+import {useAppDispatch} from '../../store/hooks';
+import {ApprovalButtons} from './ApprovalButtons';
+import {RegistrationDetailPane} from './RegistrationDetailScreen';
+import {RegistrationFilters} from './RegistrationFilters';
+import {RegistrationRow} from './RegistrationRow';
+import {useRegistrationList} from './useRegistrationList';
+
+const TITLE = 'Registrations';
+
+function RegistrationList({event}: {event: EventDetail}) {
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const isSplit = useIsSplitLayout();
+  const list = useRegistrationList(event.id);
+  const [activeOrderId, setActiveOrderId] = useState<string>();
+  const {filter, query} = list;
+  const isSelectable = filter.status === 'pending_approval';
+  const openRegistration = useCallback(
+    (orderId: string) =>
+      isSplit ? setActiveOrderId(orderId) : navigation.navigate('RegistrationDetail', {orderId}),
+    [isSplit, navigation],
+  );
+  const exportAction = useAsyncAction(() =>
+    dispatch(
+      shareDownload(
+        registrationRoutes.exportRegistrations,
+        {params: {id: event.id}, query: filter},
+        `${event.title} registrations.csv`,
+      ),
+    ),
+  );
+
+  const footer =
+    isSelectable && list.selectedIds.length > 0 ? (
+      <ApprovalButtons eventId={event.id} orderIds={list.selectedIds} />
+    ) : (
+      <Row>
+        <Button
+          grow
+          variant="secondary"
+          icon={Download}
+          label="Export CSV"
+          disabled={!query.data?.length}
+          isLoading={exportAction.isRunning}
+          onPress={exportAction.run}
+        />
+        <Button
+          grow
+          icon={UserPlus}
+          label="Add"
+          onPress={() => navigation.navigate('AddRegistration', {eventId: event.id})}
+        />
+      </Row>
+    );
+  const emptyState = Object.values(filter).some(Boolean) ? (
+    <EmptyState
+      icon={Search}
+      title="Nothing here"
+      message="No registrations match. Try another search or filter."
+    />
+  ) : (
+    <EmptyState
+      icon={Users}
+      title="No registrations yet"
+      message="Share your event, and people appear here as they register."
+      action={{
+        label: 'Share event',
+        variant: 'secondary',
+        onPress: () => navigation.navigate('ShareEvent', {eventId: event.id}),
+      }}
+    />
+  );
+  const renderList = (items: RegistrationSummary[]) => (
+    <ItemList
+      data={items}
+      keyExtractor={({id}) => id}
+      renderItem={({item}) => (
+        <RegistrationRow
+          registration={item}
+          currency={event.currency}
+          isActive={item.id === activeOrderId}
+          isSelected={isSelectable ? list.checkedIds.has(item.id) : undefined}
+          onOpen={openRegistration}
+          onToggle={list.toggleSelection}
+        />
+      )}
+      contentContainerStyle={undefined}
+      ItemSeparatorComponent={null}
+      ListHeaderComponentStyle={styles.listHeader}
+      ListHeaderComponent={
+        isSelectable && items.length > 0 ? (
+          <OptionRow
+            role="checkbox"
+            label={list.hasNextPage ? `Select the first ${items.length}` : 'Select all'}
+            isChecked={list.isAllSelected}
+            onPress={list.toggleAll}
+          />
+        ) : null
+      }
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        list.hasNextPage ? (
+          <Button variant="text" label="Show more" isLoading={query.isFetching} onPress={list.loadNextPage} />
+        ) : null
+      }
+      onEndReached={list.loadNextPage}
+      onEndReachedThreshold={2}
+      onRefresh={query.refetch}
+    />
+  );
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={event.title}
+      layout="fill"
+      width={isSplit ? 'wide' : 'narrow'}
+      footer={footer}>
+      <SplitView
+        list={
+          <>
+            <RegistrationFilters
+              filter={filter}
+              counts={list.counts}
+              tiers={event.tiers}
+              onChange={list.changeFilter}
+            />
+            <QueryView query={query}>{renderList}</QueryView>
+          </>
+        }
+        detail={
+          activeOrderId ? (
+            <RegistrationDetailPane key={activeOrderId} orderId={activeOrderId} />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title="Choose a registration"
+              message="Its tickets, answers and payment appear here."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+export function RegistrationListScreen({route}: ScreenProps<'RegistrationList'>) {
+  return (
+    <QueryView query={useEvent(route.params.eventId)} screenTitle={TITLE}>
+      {event => <RegistrationList event={event} />}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({listHeader: {paddingHorizontal: SCREEN_GUTTER}});

@@ -1,0 +1,48 @@
+import {useCallback, useMemo, useState} from 'react';
+import type {RegistrationFilter} from '../../../domain/api/registrations';
+import {registrationApi} from '../../api/registrations';
+
+/** The loaded pages for the current filter, and which of their rows are selected. */
+export function useRegistrationList(eventId: string) {
+  const [filter, setFilter] = useState<RegistrationFilter>({});
+  const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());
+  const {data, currentData, error, isFetching, hasNextPage, fetchNextPage, refetch} =
+    registrationApi.useListRegistrationsInfiniteQuery({eventId, ...filter});
+  // The previous filter's rows stay while the next ones load, but not after that request has failed.
+  const pages = (error ? currentData : data)?.pages;
+  const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
+  const pendingIds = items?.filter(({status}) => status === 'pending_approval').map(({id}) => id) ?? [];
+  const selectedIds = pendingIds.filter(id => checkedIds.has(id));
+  const isAllSelected = selectedIds.length === pendingIds.length;
+
+  const changeFilter = useCallback(
+    (changes: RegistrationFilter) =>
+      setFilter(previous => {
+        const next = {...previous, ...changes};
+        return JSON.stringify(next) === JSON.stringify(previous) ? previous : next;
+      }),
+    [],
+  );
+  const toggleSelection = useCallback(
+    (orderId: string) =>
+      setCheckedIds(previous => {
+        const next = new Set(previous);
+        return next.delete(orderId) ? next : next.add(orderId);
+      }),
+    [],
+  );
+
+  return {
+    query: {data: items, error, isFetching, refetch},
+    counts: data?.pages[0]?.counts ?? [],
+    filter,
+    changeFilter,
+    hasNextPage,
+    loadNextPage: () => hasNextPage && !isFetching && fetchNextPage(),
+    checkedIds,
+    selectedIds,
+    isAllSelected,
+    toggleSelection,
+    toggleAll: () => setCheckedIds(new Set(isAllSelected ? [] : pendingIds)),
+  };
+}
