@@ -13,6 +13,8 @@ export interface ServerConfig {
   trustedProxyCount: number;
   termsUrl: string | null;
   privacyUrl: string | null;
+  /** Where organizers write to arrange a paid plan. */
+  operatorEmail: string | null;
   /** Team ID and bundle ID, joined by a dot, of the iOS app that opens this server's links. */
   iosAppId?: string;
   androidApp?: {packageName: string; certificateFingerprints: string[]};
@@ -26,6 +28,7 @@ export function readServerConfig(): ServerConfig {
       TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
       TERMS_URL: z.url().optional(),
       PRIVACY_URL: z.url().optional(),
+      OPERATOR_EMAIL: z.email().optional(),
       IOS_APP_ID: z
         .string()
         .regex(/^[A-Z0-9]{10}\.[\w.-]+$/)
@@ -43,6 +46,7 @@ export function readServerConfig(): ServerConfig {
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     termsUrl: environment.TERMS_URL ?? null,
     privacyUrl: environment.PRIVACY_URL ?? null,
+    operatorEmail: environment.OPERATOR_EMAIL ?? null,
     iosAppId: environment.IOS_APP_ID,
     androidApp: android
       ? {

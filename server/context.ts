@@ -6,6 +6,7 @@ import type {EmailSender} from './adapters/emailSender';
 import type {FileStorage} from './adapters/fileStorage';
 import type {IdentityProvider} from './adapters/identityProvider';
 import type {PaymentProcessor} from './adapters/paymentProcessor';
+import type {PurchaseVerifier} from './adapters/purchaseVerifier';
 import type {SmsSender} from './adapters/smsSender';
 import type {ServerConfig} from './config';
 import type {Database} from './db/query';
@@ -23,6 +24,7 @@ export interface AppDependencies {
   fileStorage: FileStorage;
   identityProviders: Record<IdentityProviderName, IdentityProvider | null>;
   paymentProcessor: PaymentProcessor | null;
+  purchaseVerifier: PurchaseVerifier | null;
   smsSender: SmsSender | null;
 }
 

@@ -34,6 +34,8 @@ runProcess(async () => {
     fileStorage: await createDiskFileStorage(environment.FILE_STORAGE_DIRECTORY),
     identityProviders: await loadIdentityProviders(),
     paymentProcessor: loadPaymentProcessor(),
+    // The app ships without a billing library, so the operator activates plans with server/cli.ts.
+    purchaseVerifier: null,
     smsSender: loadSmsSender(logger),
   };
   const pool = await connectPool(environment.DATABASE_URL, logger);

@@ -16,6 +16,7 @@ import {OAUTH_RETURN_PATH, PREVIEW_BASE_PATH} from '../shared/previewSettings';
 import {createAdjustableClock} from './adjustableClock';
 import {createDatabaseIfMissing} from './database';
 import {createDevRouter} from './devRoutes';
+import {createFakeAppStore} from './fakeAppStore';
 import {createFakeIdentityProviders} from './fakeIdentityProviders';
 import {FakeSmsSender} from './FakeSmsSender';
 import {createFakeStateStore} from './fakeStateStore';
@@ -54,6 +55,7 @@ function buildDevConfig(publicUrl: string, isPhoneClient = false): ServerConfig 
     trustedProxyCount: 0,
     termsUrl: `${publicUrl}/dev/legal`,
     privacyUrl: `${publicUrl}/dev/legal`,
+    operatorEmail: 'plans@turnout.example',
   };
 }
 
@@ -93,6 +95,7 @@ export async function startDevServer(options: DevServerOptions) {
   const inbox = await startSmtpInbox();
   const smsSender = new FakeSmsSender();
   const processor = new FakeProcessor(store, url);
+  const appStore = createFakeAppStore(store, clock);
   const identity = await createFakeIdentityProviders(url);
   const preview = await options.createPreview?.(listener.server);
 
@@ -106,12 +109,14 @@ export async function startDevServer(options: DevServerOptions) {
     identityProviders: identity.providers,
     paymentProcessor: createPaymentProcessor(processor.routerSettings),
     smsSender,
+    purchaseVerifier: appStore.verifier,
     ...options.overrides,
   });
 
   const devListener = express()
     .use(createFakeProcessorRouter(processor))
     .use(identity.router)
+    .use(appStore.router)
     .use(smsSender.router)
     .use(createDevRouter({app, clock, inbox, processor}))
     .use(preview ? [createPreviewRedirect(url), preview.handler] : express.Router())

@@ -1,6 +1,7 @@
 import {accountRoutes} from './accounts';
 import {auctionRoutes} from './auctions';
 import {cfpRoutes} from './callForPapers';
+import {certificateRoutes} from './certificates';
 import {checkInRoutes} from './checkIns';
 import {broadcastRoutes} from './broadcasts';
 import {customFieldRoutes} from './customFields';
@@ -16,6 +17,7 @@ import {orderRoutes} from './orders';
 import {organizationRoutes} from './organizations';
 import {paymentRoutes} from './payments';
 import {payoutRoutes} from './payouts';
+import {planRoutes} from './plans';
 import {programRoutes} from './program';
 import {postRoutes} from './posts';
 import {programImportRoutes} from './programImport';
@@ -23,10 +25,12 @@ import {promoCodeRoutes} from './promoCodes';
 import {raffleRoutes} from './raffles';
 import {receiptRoutes} from './receipts';
 import {registrationRoutes} from './registrations';
+import {reportRoutes} from './reports';
 import {reviewRoutes} from './reviews';
 import type {RouteDefinition} from './route';
 import {speakerPortalRoutes} from './speakerPortal';
 import {scheduleRoutes} from './schedule';
+import {surveyRoutes} from './surveys';
 import {systemRoutes} from './system';
 import {teamRoutes} from './team';
 import {ticketRoutes} from './tickets';
@@ -37,6 +41,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   accounts: accountRoutes,
   auctions: auctionRoutes,
   callForPapers: cfpRoutes,
+  certificates: certificateRoutes,
   checkIns: checkInRoutes,
   broadcasts: broadcastRoutes,
   customFields: customFieldRoutes,
@@ -52,6 +57,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   organizations: organizationRoutes,
   payments: paymentRoutes,
   payouts: payoutRoutes,
+  plans: planRoutes,
   program: programRoutes,
   posts: postRoutes,
   programImport: programImportRoutes,
@@ -62,6 +68,8 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   reviews: reviewRoutes,
   speakerPortal: speakerPortalRoutes,
   schedule: scheduleRoutes,
+  reports: reportRoutes,
+  surveys: surveyRoutes,
   system: systemRoutes,
   team: teamRoutes,
   tickets: ticketRoutes,

@@ -2,6 +2,7 @@ import type {ServerModule} from '../module';
 import {accountsModule} from './accounts';
 import {auctionsModule} from './auctions';
 import {callForPapersModule} from './callForPapers';
+import {certificatesModule} from './certificates';
 import {checkInsModule} from './checkIns';
 import {donationsModule} from './donations';
 import {broadcastsModule} from './broadcasts';
@@ -16,14 +17,17 @@ import {organizationsModule} from './organizations';
 import {outboxModule} from './outbox';
 import {paymentsModule} from './payments';
 import {payoutsModule} from './payouts';
+import {plansModule} from './plans';
 import {programModule} from './program';
 import {programImportModule} from './programImport';
+import {reportsModule} from './reports';
 import {scheduleModule} from './schedule';
 import {rafflesModule} from './raffles';
 import {receiptsModule} from './receipts';
 import {registrationsModule} from './registrations';
 import {speakerPortalModule} from './speakerPortal';
 import {postsModule} from './posts';
+import {surveysModule} from './surveys';
 import {systemModule} from './system';
 import {ticketsModule} from './tickets';
 
@@ -36,6 +40,7 @@ export const serverModules: readonly ServerModule[] = [
   notificationsModule,
   organizationsModule,
   paymentsModule,
+  plansModule,
   eventsModule,
   ticketsModule,
   ordersModule,
@@ -46,6 +51,9 @@ export const serverModules: readonly ServerModule[] = [
   rafflesModule,
   checkInsModule,
   programModule,
+  surveysModule,
+  certificatesModule,
+  reportsModule,
   programImportModule,
   scheduleModule,
   speakerPortalModule,

@@ -1,4 +1,5 @@
 import appConfig from '../../app.json';
+import {unavailableBillingGateway} from '../services/billing';
 import type {AppServices} from '../services/types';
 import {nativeCamera} from './camera/nativeCamera';
 import {nativeCheckout} from './checkout';
@@ -15,6 +16,7 @@ export function createNativeServices(serverUrl = appConfig.serverUrl): AppServic
   return {
     serverUrl,
     camera: nativeCamera,
+    billing: unavailableBillingGateway,
     checkout: nativeCheckout,
     clipboard: nativeClipboard,
     display: nativeDisplay,

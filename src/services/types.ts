@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {BillingGateway} from './billing';
 import type {CameraService} from './camera';
 import type {ClipboardService, DisplayService, LinkService, SecureStorage} from './device';
 import type {FileService} from './files';
@@ -12,6 +13,7 @@ import type {DateTimePickerProps, ImageViewProps} from './views';
 export interface AppServices {
   /** The API's origin, without a trailing slash. */
   serverUrl: string;
+  billing: BillingGateway;
   camera: CameraService;
   checkout: CheckoutPresenter;
   clipboard: ClipboardService;

@@ -1,4 +1,5 @@
 import type {AppServices} from '../../../src/services/types';
+import {createFakeBillingGateway} from '../../shared/fakeBillingGateway';
 import {browserCamera} from './camera';
 import {browserClipboard, browserDisplay, browserLinks, browserSecureStorage} from './device';
 import {browserFiles} from './files';
@@ -12,6 +13,7 @@ export function createBrowserServices(): AppServices {
   return {
     serverUrl: location.origin,
     camera: browserCamera,
+    billing: createFakeBillingGateway(location.origin),
     checkout: {
       async presentCheckout(checkoutUrl) {
         await presentWebSheet('Secure page', checkoutUrl);

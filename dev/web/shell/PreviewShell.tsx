@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {APP_FRAME_ID, APP_FRAME_URL, restartApp} from './appFrame';
+import {BillingSection} from './BillingSection';
 import {ClockSection} from './ClockSection';
 import {OptionGroup, PanelSection, SettingOptions} from './controls';
 import {EmailSection} from './EmailSection';
@@ -35,6 +36,7 @@ export function PreviewShell() {
           <button onClick={restartApp}>Restart the app</button>
         </PanelSection>
         <PaymentSection />
+        <BillingSection />
         <ClockSection />
         <EmailSection />
         <SmsSection />

@@ -16,6 +16,7 @@ import {assertCurrentVersion} from '../../http/editConflict';
 import {ConflictError, NotFoundError, requireFound, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {assertStoredImages} from '../files/service';
+import {enforceEventLimit} from '../plans/service';
 import {enqueueChangeNotice} from './attendeeNotifications';
 import {changeCatalogCurrency} from './currencyChange';
 import {copyEventSetup, findSourceEvent} from './duplicationQueries';
@@ -90,7 +91,10 @@ export async function updateEvent(
     // Coordinates of the old address would lead directions and wallet passes to the wrong place.
     const hasNewAddress = changes.address !== undefined && changes.address !== event.address;
     const columns = hasNewAddress ? {latitude: null, longitude: null, ...changes} : changes;
-    await mapConstraintErrors(updateEventRow(db, eventId, columns), EVENT_CONSTRAINT_ERRORS);
+    // Moving an ended event into the future makes it upcoming again.
+    await enforceEventLimit(transaction, event.orgId, () =>
+      mapConstraintErrors(updateEventRow(db, eventId, columns), EVENT_CONSTRAINT_ERRORS),
+    );
     const updatedEvent = {...event, ...changes};
     if (isEventOpen(updatedEvent, clock.getCurrentTime().getTime())) {
       await enqueueChangeNotice(transaction, eventId, event, updatedEvent);
@@ -108,13 +112,14 @@ export function deleteEvent(context: AppContext, eventId: string): Promise<void>
 }
 
 export function publishEvent(context: AppContext, eventId: string): Promise<void> {
-  return runInTransaction(context, async ({db}) => {
-    const {status} = await lockEvent(db, eventId);
+  return runInTransaction(context, async transaction => {
+    const {db} = transaction;
+    const {status, orgId} = await lockEvent(db, eventId);
     if (status === 'cancelled') {
       throw new ConflictError('event_cancelled', 'A cancelled event can’t be published again.');
     }
     if (status === 'draft') {
-      await updateEventRow(db, eventId, {status: 'published'});
+      await enforceEventLimit(transaction, orgId, () => updateEventRow(db, eventId, {status: 'published'}));
     }
   });
 }

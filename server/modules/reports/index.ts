@@ -1,0 +1,4 @@
+import type {ServerModule} from '../../module';
+import {routes} from './routes';
+
+export const reportsModule: ServerModule = {routes};
