@@ -1,13 +1,15 @@
 import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StatusBar} from 'react-native';
 import {colors} from '../constants/theme';
-import {useAppSelector} from '../store/hooks';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {restoreKioskState} from '../store/kioskThunks';
 import type {RootState} from '../store/store';
 import {BackgroundSync} from '../sync/BackgroundSync';
 import {signedInScreens} from './stacks';
 import {onboardingScreens, signedOutScreens} from './stacks/auth';
+import {kioskScreens} from './stacks/checkIn';
 import type {RootStackParams, ScreenDefinition} from './types';
 import {useDeepLinks} from './useDeepLinks';
 
@@ -15,14 +17,30 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 const NAVIGATION_THEME = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.background}};
 
-function selectScreens({auth}: RootState): readonly ScreenDefinition[] | null {
-  if (!auth.isRestored) {
-    return null;
-  }
+function selectScreens({auth, kiosk}: RootState): readonly ScreenDefinition[] {
   if (!auth.authSession) {
     return signedOutScreens;
   }
+  if (kiosk.activeEvent) {
+    return kioskScreens;
+  }
   return auth.authSession.user.name ? signedInScreens : onboardingScreens;
+}
+
+/** Null until the AuthSession and the kiosk state are restored, so that a restarted kiosk shows no other screen. */
+function useScreens(): readonly ScreenDefinition[] | null {
+  const dispatch = useAppDispatch();
+  const isAuthRestored = useAppSelector(state => state.auth.isRestored);
+  const screens = useAppSelector(selectScreens);
+  const [isKioskRestored, setIsKioskRestored] = useState(false);
+  useEffect(() => {
+    if (isAuthRestored) {
+      dispatch(restoreKioskState())
+        .catch(console.warn)
+        .finally(() => setIsKioskRestored(true));
+    }
+  }, [dispatch, isAuthRestored]);
+  return isKioskRestored ? screens : null;
 }
 
 /** A screen is identified by its ID parameters, so that opening it for another entity mounts it afresh. */
@@ -36,7 +54,7 @@ function getScreenId({params}: {params?: object}): string {
 
 export function RootNavigator() {
   const navigation = useNavigationContainerRef<RootStackParams>();
-  const screens = useAppSelector(selectScreens);
+  const screens = useScreens();
   const isSignedIn = useAppSelector(state => Boolean(state.auth.authSession?.user.name));
   const [isReady, setIsReady] = useState(false);
   useDeepLinks(navigation, isReady ? screens : null);

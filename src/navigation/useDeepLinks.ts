@@ -5,6 +5,7 @@ import {useServices} from '../services/context';
 import {openLinkPath, subscribeToLinkPaths} from './linkRequests';
 import {signedInScreens} from './stacks';
 import {signedOutScreens} from './stacks/auth';
+import {kioskScreens} from './stacks/checkIn';
 import type {RootStackParams, ScreenDefinition} from './types';
 
 interface LinkTarget {
@@ -21,7 +22,10 @@ function resolveLinkPath(linkPath: string): LinkTarget[] {
   return routes.filter(route => route.name in screens);
 }
 
-/** Opens incoming links. A link to a screen that is not in `mountedScreens` waits for it, as across sign-in. */
+/**
+ * Opens incoming links. A link to a screen that is not in `mountedScreens` waits for it, as across sign-in.
+ * A kiosk discards every link.
+ */
 export function useDeepLinks(
   navigation: NavigationContainerRef<RootStackParams>,
   mountedScreens: readonly ScreenDefinition[] | null,
@@ -46,7 +50,10 @@ export function useDeepLinks(
       screens.some(({name}) => name === candidate.name);
     const target = pendingTargets.filter(candidate => isAmong(mountedScreens, candidate)).at(-1);
     const waitingTargets = pendingTargets.filter(
-      candidate => !isAmong(mountedScreens, candidate) && isAmong(signedInScreens, candidate),
+      candidate =>
+        mountedScreens !== kioskScreens &&
+        !isAmong(mountedScreens, candidate) &&
+        isAmong(signedInScreens, candidate),
     );
     if (target) {
       navigation.dispatch(CommonActions.navigate(target.name, target.params, {pop: true}));
