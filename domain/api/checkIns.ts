@@ -55,7 +55,8 @@ export const checkInSchema = z.object({
   id: idSchema,
   ticketId: idSchema,
   at: timestampSchema,
-  deviceId: createRequiredTextSchema(100, 'Name the device.'),
+  // PostgreSQL refuses a lone surrogate, which would fail the whole batch.
+  deviceId: createRequiredTextSchema(100, 'Name the device.').refine(text => !/[\ud800-\udfff]/u.test(text)),
   /** The revision in the scanned token. Defaults to the ticket's current one. */
   revision: z.int32().nullish(),
   method: checkInMethodSchema.optional(),

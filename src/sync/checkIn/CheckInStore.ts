@@ -17,7 +17,7 @@ import {SerialExecutor} from '../../utils/SerialExecutor';
 import {CheckInQueue} from './CheckInQueue';
 import {TicketCache, type TicketCacheHeader} from './TicketCache';
 
-const MAX_RECENT_SCAN_COUNT = 100;
+export const MAX_RECENT_SCAN_COUNT = 100;
 
 export interface RecentScan extends Pick<PendingCheckIn, 'id' | 'ticketId' | 'at' | 'method'> {
   outcome: 'admitted' | 'duplicate' | 'undone';
@@ -111,7 +111,7 @@ export class CheckInStore extends ObservableState<CheckInState> implements Ticke
     return this.executor.runTask(() => this.storeDecision(decideTicket(this.getTicket(ticketId)), method));
   }
 
-  /** Queues an undo for each of this device's scans of the ticket, since a repeat scan would otherwise take over. */
+  /** Queues an undo for each recent scan of the ticket, since a repeat scan would otherwise take over. */
   undoCheckIn(ticketId: string): Promise<void> {
     return this.executor.runTask(async () => {
       const scans = this.getState().recentScans.filter(
