@@ -26,6 +26,7 @@ import {FakeProcessor} from './processor/FakeProcessor';
 import {seedOnce} from './seed';
 import {DEV_SECRET_KEY} from './settings';
 import {startSmtpInbox} from './smtpInbox';
+import {createDevTicketRouter} from './ticketRoutes';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -118,6 +119,7 @@ export async function startDevServer(options: DevServerOptions) {
     .use(identity.router)
     .use(appStore.router)
     .use(smsSender.router)
+    .use(createDevTicketRouter(pool))
     .use(createDevRouter({app, clock, inbox, processor}))
     .use(preview ? [createPreviewRedirect(url), preview.handler] : express.Router())
     .use(createErrorHandler(logger));

@@ -14,6 +14,8 @@ export interface ApiRequest extends UrlArguments {
   route: RouteDefinition;
   body?: unknown;
   headers?: Record<string, string>;
+  /** Replaces the default timeout, for a large download. */
+  timeoutMs?: number;
 }
 
 /** Keys of requests whose outcome is unknown. Repeating such a request sends the same key. */
@@ -53,6 +55,7 @@ export function sendRequest({
   route,
   body,
   headers,
+  timeoutMs,
   ...urlArguments
 }: ApiRequest): AppThunk<Promise<AxiosResponse<unknown>>> {
   return async (dispatch, getState, {httpClient}) => {
@@ -71,6 +74,7 @@ export function sendRequest({
         method: route.method,
         url,
         data: body,
+        timeout: timeoutMs,
         headers: {...headers, ...buildAuthHeaders(token), 'Idempotency-Key': idempotencyKey},
       })
       .catch((error: AxiosError) =>

@@ -1,6 +1,8 @@
 import appConfig from '../../app.json';
 import {unavailableBillingGateway} from '../services/billing';
 import type {AppServices} from '../services/types';
+import {bluetoothBadgePrinter} from './badgePrinter';
+import {nativeBadgeRasterizer} from './badgeRasterizer';
 import {nativeCamera} from './camera/nativeCamera';
 import {nativeCheckout} from './checkout';
 import {nativeClipboard, nativeDisplay, nativeLinks} from './device';
@@ -15,6 +17,8 @@ import {createNativePush} from './push';
 export function createNativeServices(serverUrl = appConfig.serverUrl): AppServices {
   return {
     serverUrl,
+    badgePrinter: bluetoothBadgePrinter,
+    badgeRasterizer: nativeBadgeRasterizer,
     camera: nativeCamera,
     billing: unavailableBillingGateway,
     checkout: nativeCheckout,

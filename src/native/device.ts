@@ -1,7 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync} from 'expo-brightness';
 import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
-import {Linking, Platform} from 'react-native';
+import {BackHandler, Linking, Platform} from 'react-native';
 import Share from 'react-native-share';
 import type {ClipboardService, DisplayService, LinkService} from '../services/device';
 import {generateId} from '../utils/generateId';
@@ -22,6 +22,10 @@ export const nativeDisplay: DisplayService = {
         .then(Platform.OS === 'android' ? restoreSystemBrightnessAsync : setBrightnessAsync)
         .catch(console.warn);
     };
+  },
+  blockBackNavigation() {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
   },
   preventSleep() {
     const tag = generateId();

@@ -3,10 +3,12 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {App} from '../../App';
 import {name as appName} from '../../app.json';
 import type {AppServices} from '../services/types';
+import {BadgeRasterizerHost} from './badgeRasterizer';
 
 export function registerApp(services: AppServices): void {
   AppRegistry.registerComponent(appName, () => () => (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <BadgeRasterizerHost />
       <App services={services} />
     </SafeAreaProvider>
   ));

@@ -13,6 +13,8 @@ export interface ClipboardService {
 export interface DisplayService {
   maximizeBrightness(): () => void;
   preventSleep(): () => void;
+  /** Makes the system's back button and back gesture do nothing. */
+  blockBackNavigation(): () => void;
 }
 
 export interface LinkService {

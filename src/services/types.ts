@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {BadgePrinter, BadgeRasterizer} from './badges';
 import type {BillingGateway} from './billing';
 import type {CameraService} from './camera';
 import type {ClipboardService, DisplayService, LinkService, SecureStorage} from './device';
@@ -14,6 +15,8 @@ export interface AppServices {
   /** The API's origin, without a trailing slash. */
   serverUrl: string;
   billing: BillingGateway;
+  badgePrinter: BadgePrinter;
+  badgeRasterizer: BadgeRasterizer;
   camera: CameraService;
   checkout: CheckoutPresenter;
   clipboard: ClipboardService;

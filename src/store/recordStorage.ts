@@ -84,6 +84,14 @@ export class RecordStorage {
     );
   }
 
+  /** Removes many records in one operation of the store. */
+  async removeRecords(format: RecordFormat<unknown>, recordIds: readonly string[]): Promise<void> {
+    const keys = new Set(recordIds.map(recordId => this.buildKey(format, recordId)));
+    await Promise.all(Array.from(keys, key => this.pendingOperations.get(key)));
+    const storedKeys = await this.listKeys(this.buildKey(format, ''));
+    await this.store.removeMany(storedKeys.filter(key => keys.has(key.replace(/#\d+$/, ''))));
+  }
+
   async listRecordIds(format: RecordFormat<unknown>): Promise<string[]> {
     const prefix = this.buildKey(format, '');
     return (await this.listKeys(prefix))

@@ -11,6 +11,7 @@ import type {AppServices} from '../services/types';
 import {authSlice, clearAuthSession} from './authSlice';
 import type {StoreDependencies} from './dependencies';
 import {deviceSlice} from './deviceSlice';
+import {kioskSlice} from './kioskSlice';
 import {localRecordsSlice} from './localRecordsSlice';
 import {RecordStorage, type KeyValueStore} from './recordStorage';
 import {scheduleSlice} from './scheduleSlice';
@@ -18,6 +19,7 @@ import {scheduleSlice} from './scheduleSlice';
 const combinedReducer = combineSlices(baseApi, {
   auth: authSlice.reducer,
   device: deviceSlice.reducer,
+  kiosk: kioskSlice.reducer,
   localRecords: localRecordsSlice.reducer,
   schedule: scheduleSlice.reducer,
 });

@@ -1,3 +1,4 @@
+import {useCheckInSync} from './checkIn/useCheckInSync';
 import {useNotificationSync} from './useNotificationSync';
 import {useProfileSync} from './useProfileSync';
 import {useProgramSync} from './useProgramSync';
@@ -5,6 +6,7 @@ import {useTicketSync} from './useTicketSync';
 
 /** Runs the work that continues on every screen while a user is signed in. */
 export function BackgroundSync() {
+  useCheckInSync();
   useNotificationSync();
   useProfileSync();
   useProgramSync();

@@ -25,7 +25,10 @@ function hasStoredText(scanner, text) {
 }
 
 function corruptRecord(scanner, keyPattern) {
-  scanner.storedValues.set([...scanner.storedValues.keys()].find(key => keyPattern.test(key)), '1:1:{"id":');
+  scanner.storedValues.set(
+    [...scanner.storedValues.keys()].find(key => keyPattern.test(key)),
+    '1:1:{"id":',
+  );
 }
 
 test('scanCode admits a cached ticket and one sold after the sync, offline and after a restart', async () => {
@@ -34,7 +37,10 @@ test('scanCode admits a cached ticket and one sold after the sync, offline and a
   scanner.networkMode = 'offline';
   await scanner.restartApp();
   expect(await scanner.scanCode('hello')).toEqual({kind: 'not_a_ticket'});
-  expect(await scanner.scanCode(ticket.qrToken)).toMatchObject({kind: 'admitted', ticket: {holderName: 'Jonas Lindqvist'}});
+  expect(await scanner.scanCode(ticket.qrToken)).toMatchObject({
+    kind: 'admitted',
+    ticket: {holderName: 'Jonas Lindqvist'},
+  });
   expect((await scanner.scanCode(laterTicket.qrToken)).kind).toBe('admitted');
   await scanner.restartApp();
   expect((await scanner.scanCode(laterTicket.qrToken)).kind).toBe('duplicate');
@@ -42,37 +48,48 @@ test('scanCode admits a cached ticket and one sold after the sync, offline and a
 
   scanner.networkMode = 'online';
   await scanner.appStore.dispatch(flushCheckInQueues());
-  expect(scanner.store.getTicket(laterTicket.id)).toMatchObject({holderName: 'Ana de la Cruz', status: 'checked_in'});
+  expect(scanner.store.getTicket(laterTicket.id)).toMatchObject({
+    holderName: 'Ana de la Cruz',
+    status: 'checked_in',
+  });
   expect(scanner.store.getState()).toMatchObject({ticketCount: 2, checkedInCount: 2, queueSize: 0});
 });
 
 test('scanCode admits only the first of two simultaneous scans of a ticket', async () => {
   const {scanner, ticket} = await startScenario();
-  expect(await Promise.all([scanner.scanCode(ticket.qrToken), scanner.scanCode(ticket.qrToken)])).toMatchObject([{kind: 'admitted'}, {kind: 'duplicate'}]);
+  expect(
+    await Promise.all([scanner.scanCode(ticket.qrToken), scanner.scanCode(ticket.qrToken)]),
+  ).toMatchObject([{kind: 'admitted'}, {kind: 'duplicate'}]);
 });
 
-test.each([false, true])('scanCode admits again after an undo, with a count of 1 (scan uploaded first: %s)', async isUploaded => {
-  const {scanner, ticket, listLog} = await startScenario();
-  await scanner.scanCode(ticket.qrToken);
-  await scanner.scanCode(ticket.qrToken);
-  await (isUploaded && scanner.syncCheckIns());
-  await scanner.restartApp();
-  await scanner.store.undoCheckIn(ticket.id);
-  expect(scanner.store.getState().checkedInCount).toBe(0);
-  expect((await scanner.scanCode(ticket.qrToken)).kind).toBe('admitted');
-  await scanner.syncCheckIns();
-  expect(scanner.store.getState().checkedInCount).toBe(1);
-  expect((await listLog()).map(({outcome}) => outcome)).toEqual(['accepted', 'undone', 'undone']);
-});
+test.each([false, true])(
+  'scanCode admits again after an undo, with a count of 1 (scan uploaded first: %s)',
+  async isUploaded => {
+    const {scanner, ticket, listLog} = await startScenario();
+    await scanner.scanCode(ticket.qrToken);
+    await scanner.scanCode(ticket.qrToken);
+    await (isUploaded && scanner.syncCheckIns());
+    await scanner.restartApp();
+    await scanner.store.undoCheckIn(ticket.id);
+    expect(scanner.store.getState().checkedInCount).toBe(0);
+    expect((await scanner.scanCode(ticket.qrToken)).kind).toBe('admitted');
+    await scanner.syncCheckIns();
+    expect(scanner.store.getState().checkedInCount).toBe(1);
+    expect((await listLog()).map(({outcome}) => outcome)).toEqual(['accepted', 'undone', 'undone']);
+  },
+);
 
-test.each(['full', 'truncatesWrites'])('scanCode returns unsaved and counts nobody when the storage mode is %s', async storageMode => {
-  const {scanner, ticket} = await startScenario();
-  scanner.storageMode = storageMode;
-  expect((await scanner.scanCode(ticket.qrToken)).kind).toBe('unsaved');
-  expect(scanner.store.getState()).toMatchObject({checkedInCount: 0, queueSize: 0, recentScans: []});
-  scanner.storageMode = 'working';
-  expect((await scanner.scanCode(ticket.qrToken)).kind).toBe('admitted');
-});
+test.each(['full', 'truncatesWrites'])(
+  'scanCode returns unsaved and counts nobody when the storage mode is %s',
+  async storageMode => {
+    const {scanner, ticket} = await startScenario();
+    scanner.storageMode = storageMode;
+    expect((await scanner.scanCode(ticket.qrToken)).kind).toBe('unsaved');
+    expect(scanner.store.getState()).toMatchObject({checkedInCount: 0, queueSize: 0, recentScans: []});
+    scanner.storageMode = 'working';
+    expect((await scanner.scanCode(ticket.qrToken)).kind).toBe('admitted');
+  },
+);
 
 test('syncCheckIns offers no ticket list while the queue cannot be read', async () => {
   const {scanner, ticket} = await startScenario();
@@ -96,21 +113,24 @@ test('syncCheckIns reports a corrupt queue item and uploads the others', async (
   expect(await listLog()).toMatchObject([{holderName: 'Łukasz Żak'}]);
 });
 
-test.each(['unwritten', 'corrupt'])('syncCheckIns misses no ticket after a restart when an earlier delta is %s', async fault => {
-  const {scanner, buyTickets} = await startScenario();
-  await buyTickets(['Ana de la Cruz']);
-  scanner.storageMode = fault === 'unwritten' ? 'full' : 'working';
-  await scanner.syncCheckIns();
-  scanner.storageMode = 'working';
-  await buyTickets(['Łukasz Żak']);
-  await scanner.syncCheckIns();
-  if (fault === 'corrupt') {
-    corruptRecord(scanner, /ticketCacheSegment.*\/1$/);
-  }
-  await scanner.restartApp();
-  await scanner.syncCheckIns();
-  expect(scanner.store.getState().ticketCount).toBe(3);
-});
+test.each(['unwritten', 'corrupt'])(
+  'syncCheckIns misses no ticket after a restart when an earlier delta is %s',
+  async fault => {
+    const {scanner, buyTickets} = await startScenario();
+    await buyTickets(['Ana de la Cruz']);
+    scanner.storageMode = fault === 'unwritten' ? 'full' : 'working';
+    await scanner.syncCheckIns();
+    scanner.storageMode = 'working';
+    await buyTickets(['Łukasz Żak']);
+    await scanner.syncCheckIns();
+    if (fault === 'corrupt') {
+      corruptRecord(scanner, /ticketCacheSegment.*\/1$/);
+    }
+    await scanner.restartApp();
+    await scanner.syncCheckIns();
+    expect(scanner.store.getState().ticketCount).toBe(3);
+  },
+);
 
 test('syncCheckIns stores another device’s scan without rewriting unchanged tickets', async () => {
   const {scanner, ticket, uploadItems} = await startScenario(Array(10).fill('Ana de la Cruz'));
@@ -120,7 +140,10 @@ test('syncCheckIns stores another device’s scan without rewriting unchanged ti
   await scanner.syncCheckIns();
   expect(scanner.writtenLength - initialLength).toBeLessThan(initialLength / 2);
   await scanner.restartApp();
-  expect(await scanner.scanCode(ticket.qrToken)).toMatchObject({kind: 'duplicate', ticket: {checkedInAt: checkIn.at}});
+  expect(await scanner.scanCode(ticket.qrToken)).toMatchObject({
+    kind: 'duplicate',
+    ticket: {checkedInAt: checkIn.at},
+  });
 });
 
 test('the queue outlives a 401 that erases the list, and is uploaded at the next sign-in', async () => {
@@ -136,18 +159,23 @@ test('the queue outlives a 401 that erases the list, and is uploaded at the next
   expect((await getTicket(ticket)).status).toBe('checked_in');
 });
 
-test.each(['scanner', 'background', 'expiry'])('the stored list is erased after access ends (found by: %s)', async trigger => {
-  const {scanner, staff, event} = await startScenario();
-  await scanner.appStore.dispatch(eraseStaleTicketCaches());
-  expect(hasStoredText(scanner, 'Lindqvist')).toBe(true);
-  if (trigger === 'expiry') {
-    vi.spyOn(Date, 'now').mockReturnValue(Date.parse(event.endsAt) + 7.1 * DAY_MS);
-  } else {
-    await queryDatabase('DELETE FROM memberships WHERE user_id = $1', [staff.user.id]);
-  }
-  await (trigger === 'scanner' ? scanner.syncCheckIns() : scanner.appStore.dispatch(eraseStaleTicketCaches()));
-  expect(hasStoredText(scanner, 'Lindqvist')).toBe(false);
-});
+test.each(['scanner', 'background', 'expiry'])(
+  'the stored list is erased after access ends (found by: %s)',
+  async trigger => {
+    const {scanner, staff, event} = await startScenario();
+    await scanner.appStore.dispatch(eraseStaleTicketCaches());
+    expect(hasStoredText(scanner, 'Lindqvist')).toBe(true);
+    if (trigger === 'expiry') {
+      vi.spyOn(Date, 'now').mockReturnValue(Date.parse(event.endsAt) + 7.1 * DAY_MS);
+    } else {
+      await queryDatabase('DELETE FROM memberships WHERE user_id = $1', [staff.user.id]);
+    }
+    await (trigger === 'scanner'
+      ? scanner.syncCheckIns()
+      : scanner.appStore.dispatch(eraseStaleTicketCaches()));
+    expect(hasStoredText(scanner, 'Lindqvist')).toBe(false);
+  },
+);
 
 test('exitKiosk works offline, delays after three wrong PINs across a restart, and accepts an admin’s reset', async () => {
   const {scanner, event, staff, organizer} = await startScenario();
@@ -169,7 +197,9 @@ test('exitKiosk works offline, delays after three wrong PINs across a restart, a
   const {staffPinHash} = await staff.get(`/events/${event.id}/tickets`);
   expect([...scanner.keychainValues.values()].join()).toContain(staffPinHash);
   expect(await dispatch(exitKiosk('135790'))).toBe(false);
-  await organizer.request('put', `/orgs/${event.orgId}/members/${staff.user.id}/staff-pin`, {pinHash: await hashStaffPin('2468', event.id)});
+  await organizer.request('put', `/orgs/${event.orgId}/members/${staff.user.id}/staff-pin`, {
+    pinHash: await hashStaffPin('2468', event.id),
+  });
   await scanner.syncCheckIns();
   expect([await dispatch(exitKiosk('135790')), await dispatch(exitKiosk('2468'))]).toEqual([false, true]);
 });

@@ -13,7 +13,10 @@ export class SimulatedScanner {
   readonly keychainValues = new Map();
   appStore;
 
-  constructor(private readonly serverUrl: string, private readonly eventId: string) {}
+  constructor(
+    private readonly serverUrl: string,
+    private readonly eventId: string,
+  ) {}
 
   get synchronizer() {
     return this.appStore.dispatch(getCheckInSynchronizer(this.eventId));
@@ -60,8 +63,12 @@ export class SimulatedScanner {
     );
     this.appStore = appStore;
     appStore.dispatch((_dispatch, _getState, {httpClient}) => {
-      httpClient.interceptors.request.use(request => assertAvailable(this.networkMode !== 'offline') ?? request);
-      httpClient.interceptors.response.use(response => assertAvailable(this.networkMode === 'online') ?? response);
+      httpClient.interceptors.request.use(
+        request => assertAvailable(this.networkMode !== 'offline') ?? request,
+      );
+      httpClient.interceptors.response.use(
+        response => assertAvailable(this.networkMode === 'online') ?? response,
+      );
     });
     await appStore.dispatch(restoreAuthSession());
     await appStore.dispatch(restoreKioskState());

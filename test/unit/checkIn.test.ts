@@ -13,11 +13,22 @@ import {completeScanResult, formatScanTime} from '../../src/screens/CheckIn/desc
 
 const SECRET_KEY = new Uint8Array(32).fill(7);
 const VERIFICATION_KEY = {keyId: '0102030405ab', publicKey: bytesToHex(ed25519.getPublicKey(SECRET_KEY))};
-const TICKET = {id: randomUUID(), code: 'K7M2Q9XA', holderName: 'Jonas Lindqvist', buyerName: null, revision: 1, status: 'valid', checkedInAt: null};
+const TICKET = {
+  id: randomUUID(),
+  code: 'K7M2Q9XA',
+  holderName: 'Jonas Lindqvist',
+  buyerName: null,
+  revision: 1,
+  status: 'valid',
+  checkedInAt: null,
+};
 const CHECKED_IN = {status: 'checked_in', checkedInAt: '2027-03-12T00:12:00.000Z'};
 
 function signToken(claims = {}, secretKey = SECRET_KEY) {
-  return encodeTicketToken({keyId: VERIFICATION_KEY.keyId, ticketId: TICKET.id, revision: 1, ...claims}, payload => ed25519.sign(payload, secretKey));
+  return encodeTicketToken(
+    {keyId: VERIFICATION_KEY.keyId, ticketId: TICKET.id, revision: 1, ...claims},
+    payload => ed25519.sign(payload, secretKey),
+  );
 }
 
 function decideWithTicket(text, ticketFields = {}) {
@@ -66,21 +77,39 @@ test('completeScanResult adds the synced name to an admission, or turns it red w
 });
 
 test('formatScanTime uses the event’s zone, and adds the day for a scan on another day', () => {
-  const formatAt = currentTime => formatScanTime(CHECKED_IN.checkedInAt, 'America/Chicago', Date.parse(currentTime));
-  expect([formatAt('2027-03-12T05:00Z'), formatAt('2027-03-12T15:00Z')]).toEqual(['6:12 PM', '6:12 PM on Thu, Mar 11']);
+  const formatAt = currentTime =>
+    formatScanTime(CHECKED_IN.checkedInAt, 'America/Chicago', Date.parse(currentTime));
+  expect([formatAt('2027-03-12T05:00Z'), formatAt('2027-03-12T15:00Z')]).toEqual([
+    '6:12 PM',
+    '6:12 PM on Thu, Mar 11',
+  ]);
 });
 
 test('RepeatedCodeFilter accepts each of two codes once in 30 frames, and again after an absence', () => {
   const filter = new RepeatedCodeFilter();
-  const acceptedCodes = Array.from({length: 30}, (_, frameIndex) => ['a', 'b'].filter(code => filter.acceptCode(code, frameIndex * 500)));
+  const acceptedCodes = Array.from({length: 30}, (_, frameIndex) =>
+    ['a', 'b'].filter(code => filter.acceptCode(code, frameIndex * 500)),
+  );
   expect(acceptedCodes.flat()).toEqual(['a', 'b']);
   expect(filter.acceptCode('a', 29 * 500 + CODE_ABSENCE_MS)).toBe(true);
 });
 
 const SEARCH_ENTRIES = [
   {},
-  ...['Camila Díaz', 'Łukasz Żak', 'Diana Cruzado', 'Ana de la Cruz', 'Christopher Li', 'Patrick O’Connell', '王小明'].map(holderName => ({holderName, code: '22222222'})),
-  ...[1, 2, 3, 4].map(index => ({holderName: `Guest ${index}`, buyerName: 'Walter Kowalski', code: '33333333'})),
+  ...[
+    'Camila Díaz',
+    'Łukasz Żak',
+    'Diana Cruzado',
+    'Ana de la Cruz',
+    'Christopher Li',
+    'Patrick O’Connell',
+    '王小明',
+  ].map(holderName => ({holderName, code: '22222222'})),
+  ...[1, 2, 3, 4].map(index => ({
+    holderName: `Guest ${index}`,
+    buyerName: 'Walter Kowalski',
+    code: '33333333',
+  })),
   {holderName: 'Noah Feldman', status: 'void', code: '44444444'},
 ].map(fields => ({ticket: {...TICKET, ...fields}}));
 
@@ -96,7 +125,9 @@ test.each([
   ['k7m2-q9xa', ['Jonas Lindqvist']],
   [' ', []],
 ])('searchTickets for "%s" returns %j', (query, expectedNames) => {
-  expect(searchTickets(SEARCH_ENTRIES, query).tickets.map(({holderName}) => holderName)).toEqual(expectedNames);
+  expect(searchTickets(SEARCH_ENTRIES, query).tickets.map(({holderName}) => holderName)).toEqual(
+    expectedNames,
+  );
 });
 
 test.each([
@@ -106,17 +137,33 @@ test.each([
   ['lukasz zak', ['Łukasz Żak']],
   ['patrick o connell', ['Patrick O’Connell']],
   ['王 小明', ['王小明']],
-  ...['', 'j', 'jonas', 'lindqvist', 'j l', 'jonas jonas', 'christopher', 'K7M2Q9XA', 'walter kowalski', 'noah feldman'].map(query => [query, []]),
+  ...[
+    '',
+    'j',
+    'jonas',
+    'lindqvist',
+    'j l',
+    'jonas jonas',
+    'christopher',
+    'K7M2Q9XA',
+    'walter kowalski',
+    'noah feldman',
+  ].map(query => [query, []]),
 ])('searchKioskTickets for "%s" returns %j', (query, expectedNames) => {
   expect(searchKioskTickets(SEARCH_ENTRIES, query).map(({holderName}) => holderName)).toEqual(expectedNames);
 });
 
 test('staffPinSchema accepts only 4 to 6 digits', () => {
-  expect(['123', '0123', '123456', '1234567', '12a4'].filter(pin => staffPinSchema.safeParse(pin).success)).toEqual(['0123', '123456']);
+  expect(
+    ['123', '0123', '123456', '1234567', '12a4'].filter(pin => staffPinSchema.safeParse(pin).success),
+  ).toEqual(['0123', '123456']);
 });
 
 test('hashStaffPin returns different digests for one PIN with different salts', async () => {
-  const [first, second] = await Promise.all([hashStaffPin('2468', randomUUID()), hashStaffPin('2468', randomUUID())]);
+  const [first, second] = await Promise.all([
+    hashStaffPin('2468', randomUUID()),
+    hashStaffPin('2468', randomUUID()),
+  ]);
   expect(first.slice(-64)).not.toBe(second.slice(-64));
 });
 

@@ -1,6 +1,7 @@
 import type {AppContext} from '../../../server/context';
 import type {FakeStateStore} from '../fakeStateStore';
 import {seedCallForPapers} from './callForPapers';
+import {seedCheckIns} from './checkIns';
 import {seedEvents} from './events';
 import {seedFundraising} from './fundraising';
 import {seedProgram} from './program';
@@ -10,6 +11,7 @@ import {createSeedAccounts, type SeedContext} from './seedContext';
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   // In order: later steps may rely on the attendees and their tickets.
   seedRegistrations,
+  seedCheckIns,
   seedFundraising,
   seedProgram,
   seedCallForPapers,

@@ -1,5 +1,6 @@
 import type {AppServices} from '../../../src/services/types';
 import {createFakeBillingGateway} from '../../shared/fakeBillingGateway';
+import {canvasBadgeRasterizer, fakeBadgePrinter} from './badges';
 import {browserCamera} from './camera';
 import {browserClipboard, browserDisplay, browserLinks, browserSecureStorage} from './device';
 import {browserFiles} from './files';
@@ -12,6 +13,8 @@ import {BrowserDateTimePicker, BrowserImageView} from './views';
 export function createBrowserServices(): AppServices {
   return {
     serverUrl: location.origin,
+    badgePrinter: fakeBadgePrinter,
+    badgeRasterizer: canvasBadgeRasterizer,
     camera: browserCamera,
     billing: createFakeBillingGateway(location.origin),
     checkout: {

@@ -27,6 +27,13 @@ function setDocumentFlag(attributeName: string): () => void {
 export const browserDisplay: DisplayService = {
   maximizeBrightness: () => setDocumentFlag('data-full-brightness'),
   preventSleep: () => setDocumentFlag('data-sleep-prevented'),
+  /** The browser's Back button stands for Android's. */
+  blockBackNavigation() {
+    const pushHistoryEntry = () => history.pushState(null, '');
+    pushHistoryEntry();
+    window.addEventListener('popstate', pushHistoryEntry);
+    return () => window.removeEventListener('popstate', pushHistoryEntry);
+  },
 };
 
 /** The URL's fragment carries a link path: `/app/#e/LIGHTS` stands for `turnout://e/LIGHTS`. */

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {APP_FRAME_ID, APP_FRAME_URL, restartApp} from './appFrame';
 import {BillingSection} from './BillingSection';
+import {CheckInSection} from './CheckInSection';
 import {ClockSection} from './ClockSection';
 import {OptionGroup, PanelSection, SettingOptions} from './controls';
 import {EmailSection} from './EmailSection';
@@ -37,6 +38,7 @@ export function PreviewShell() {
         </PanelSection>
         <PaymentSection />
         <BillingSection />
+        <CheckInSection />
         <ClockSection />
         <EmailSection />
         <SmsSection />

@@ -1,6 +1,7 @@
 import {HomeTabs} from '../HomeTabs';
 import {defineScreen} from '../types';
 import {cfpScreens} from './callForPapers';
+import {checkInScreens} from './checkIn';
 import {documentScreens} from './documents';
 import {fundraisingScreens} from './fundraising';
 import {eventEditorScreens} from './eventEditor';
@@ -21,6 +22,7 @@ export const signedInScreens = [
   ...cfpScreens,
   ...programEditorScreens,
   ...speakerPortalScreens,
+  ...checkInScreens,
   ...profileScreens,
   ...registrationScreens,
   ...ticketScreens,

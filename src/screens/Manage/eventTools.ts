@@ -1,4 +1,5 @@
 import {cfpTool, reviewTool} from '../CallForPapers/cfpTools';
+import {checkInTool, scanLogTool} from '../CheckIn/checkInTools';
 import {fundraisingTool} from '../FundraisingAdmin/fundraisingTool';
 import {programTool, speakersTool} from '../ProgramEditor/programEditorTools';
 import {shareEventTool, ticketSetupTool} from '../EventEditor/eventEditorTools';
@@ -8,7 +9,9 @@ import type {EventTool} from './types';
 /** The dashboard's tools, in display order. Each is defined beside its screens. */
 // prettier-ignore
 export const EVENT_TOOLS: readonly EventTool[] = [
+  checkInTool,
   registrationsTool,
+  scanLogTool,
   ticketSetupTool,
   shareEventTool,
   programTool,
