@@ -8,6 +8,7 @@ import type {IdentityProvider} from './adapters/identityProvider';
 import type {PaymentProcessor} from './adapters/paymentProcessor';
 import type {PurchaseVerifier} from './adapters/purchaseVerifier';
 import type {SmsSender} from './adapters/smsSender';
+import type {WalletAdapters} from './adapters/wallet';
 import type {ServerConfig} from './config';
 import type {Database} from './db/query';
 import type {ClaimHandlers} from './modules/accounts/claimTypes';
@@ -24,6 +25,7 @@ export interface AppDependencies {
   fileStorage: FileStorage;
   identityProviders: Record<IdentityProviderName, IdentityProvider | null>;
   paymentProcessor: PaymentProcessor | null;
+  wallet: WalletAdapters | null;
   purchaseVerifier: PurchaseVerifier | null;
   smsSender: SmsSender | null;
 }

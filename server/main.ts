@@ -5,6 +5,7 @@ import {createDiskFileStorage} from './adapters/fileStorage';
 import {loadPaymentProcessor} from './adapters/hyperswitch';
 import {loadIdentityProviders} from './adapters/oidcProviders';
 import {loadSmsSender} from './adapters/smppSmsSender';
+import {closeWalletAdapters, loadWalletAdapters} from './adapters/wallet';
 import {createApp} from './app';
 import {readServerConfig} from './config';
 import {migrateDatabase} from './db/migrate';
@@ -27,13 +28,15 @@ const environmentSchema = z.object({
 runProcess(async () => {
   const environment = readEnvironment(environmentSchema);
   const logger = createLogger(environment.LOG_LEVEL);
+  const config = readServerConfig();
   const adapters = {
-    config: readServerConfig(),
+    config,
     clock: systemClock,
     emailSender: createSmtpEmailSender(environment.SMTP_URL, environment.EMAIL_FROM),
     fileStorage: await createDiskFileStorage(environment.FILE_STORAGE_DIRECTORY),
     identityProviders: await loadIdentityProviders(),
     paymentProcessor: loadPaymentProcessor(),
+    wallet: await loadWalletAdapters(config.publicUrl, logger, systemClock.getCurrentTime()),
     // The app ships without a billing library, so the operator activates plans with server/cli.ts.
     purchaseVerifier: null,
     smsSender: loadSmsSender(logger),
@@ -52,6 +55,7 @@ runProcess(async () => {
       await Promise.all([listener.stop(), worker.stop()]);
       adapters.emailSender.close();
       adapters.smsSender?.close();
+      await closeWalletAdapters(adapters.wallet);
       await pool.end();
     },
   };

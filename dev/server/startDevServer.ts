@@ -5,6 +5,7 @@ import {APP_LINK_PREFIX, OAUTH_REDIRECT_URL} from '../../domain/appLinks';
 import {createSmtpEmailSender} from '../../server/adapters/emailSender';
 import {createDiskFileStorage} from '../../server/adapters/fileStorage';
 import {createPaymentProcessor} from '../../server/adapters/hyperswitch';
+import {closeWalletAdapters} from '../../server/adapters/wallet';
 import {createApp} from '../../server/app';
 import type {ServerConfig} from '../../server/config';
 import type {AppDependencies} from '../../server/context';
@@ -26,6 +27,7 @@ import {FakeProcessor} from './processor/FakeProcessor';
 import {seedOnce} from './seed';
 import {DEV_SECRET_KEY} from './settings';
 import {startSmtpInbox} from './smtpInbox';
+import {createDevWallet} from './wallet';
 import {createDevTicketRouter} from './ticketRoutes';
 
 export interface DevServerOptions {
@@ -98,6 +100,7 @@ export async function startDevServer(options: DevServerOptions) {
   const processor = new FakeProcessor(store, url);
   const appStore = createFakeAppStore(store, clock);
   const identity = await createFakeIdentityProviders(url);
+  const wallet = await createDevWallet();
   const preview = await options.createPreview?.(listener.server);
 
   const app = createApp({
@@ -111,12 +114,14 @@ export async function startDevServer(options: DevServerOptions) {
     paymentProcessor: createPaymentProcessor(processor.routerSettings),
     smsSender,
     purchaseVerifier: appStore.verifier,
+    wallet,
     ...options.overrides,
   });
 
   const devListener = express()
     .use(createFakeProcessorRouter(processor))
     .use(identity.router)
+    .use(wallet.router)
     .use(appStore.router)
     .use(smsSender.router)
     .use(createDevTicketRouter(pool))
@@ -139,6 +144,7 @@ export async function startDevServer(options: DevServerOptions) {
     clock,
     inbox,
     processor,
+    wallet,
     async stop() {
       app.context.streams.close();
       await worker.stop();
@@ -147,7 +153,7 @@ export async function startDevServer(options: DevServerOptions) {
       await listener.stop();
       app.context.emailSender.close();
       app.context.smsSender?.close();
-      await Promise.all([inbox.stop(), pool.end()]);
+      await Promise.all([inbox.stop(), closeWalletAdapters(wallet), pool.end()]);
     },
   };
 }

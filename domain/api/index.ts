@@ -35,6 +35,8 @@ import {systemRoutes} from './system';
 import {teamRoutes} from './team';
 import {ticketRoutes} from './tickets';
 import {tierRoutes} from './tiers';
+import {transferRoutes} from './transfers';
+import {walletRoutes} from './wallet';
 
 /** Every route declaration, by area and operation name. The server refuses to start unless it handles exactly these. */
 export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
@@ -74,4 +76,6 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   team: teamRoutes,
   tickets: ticketRoutes,
   tiers: tierRoutes,
+  transfers: transferRoutes,
+  wallet: walletRoutes,
 };

@@ -11,6 +11,8 @@ export const serverCapabilitiesSchema = z.object({
   identityProviders: z.array(identityProviderNameSchema),
   hasCardPayments: z.boolean(),
   hasSms: z.boolean(),
+  /** Null when the server cannot issue wallet passes. */
+  passTypeIdentifier: z.string().nullable(),
   termsUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),
 });

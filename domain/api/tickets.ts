@@ -24,6 +24,24 @@ export const ticketSchema = z.object({
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 
+/** What a buyer sees of a ticket that a guest holds: never its code or token. */
+export const transferredTicketSchema = ticketSchema.omit({code: true, qrToken: true}).extend({
+  /** Null after the guest deleted their account. */
+  recipientEmail: z.string().nullable(),
+});
+export type TransferredTicket = z.infer<typeof transferredTicketSchema>;
+
+const ticketListSchema = createListSchema(ticketSchema).extend({
+  transferredItems: z.array(transferredTicketSchema),
+});
+export type TicketList = z.infer<typeof ticketListSchema>;
+
+export type ListedTicket = Ticket | TransferredTicket;
+
+export function isHeldTicket(ticket: ListedTicket): ticket is Ticket {
+  return 'qrToken' in ticket;
+}
+
 export const ticketUpdateSchema = z.object({holderName: personNameSchema});
 
 export const TICKET_HOLDER_ACCESS = requireRole([], 'ticket', {allowsResourceOwner: true});
@@ -32,9 +50,9 @@ export const ticketRoutes = {
   listTickets: defineRoute({
     method: 'get',
     path: '/tickets',
-    summary: 'List the tickets that the caller holds',
+    summary: 'List the tickets that the caller holds, and those they bought and sent to guests',
     access: AUTHENTICATED_ACCESS,
-    response: createListSchema(ticketSchema),
+    response: ticketListSchema,
   }),
   updateTicket: defineRoute({
     method: 'patch',

@@ -30,6 +30,8 @@ import {postsModule} from './posts';
 import {surveysModule} from './surveys';
 import {systemModule} from './system';
 import {ticketsModule} from './tickets';
+import {transfersModule} from './transfers';
+import {walletModule} from './wallet';
 
 /** In dependency order: a module imports only those before it. */
 export const serverModules: readonly ServerModule[] = [
@@ -44,6 +46,8 @@ export const serverModules: readonly ServerModule[] = [
   eventsModule,
   ticketsModule,
   ordersModule,
+  transfersModule,
+  walletModule,
   receiptsModule,
   fundraisingModule,
   donationsModule,

@@ -16,7 +16,14 @@ export type EmailBlock =
   | {type: 'button'; label: string; url: string}
   | {type: 'code'; code: string}
   | {type: 'table'; title: string; rows: EmailTableRow[]}
-  | {type: 'ticket'; holderName: string; tierName: string; code: string; qrToken: string};
+  | {
+      type: 'ticket';
+      holderName: string;
+      tierName: string;
+      code: string;
+      qrToken: string;
+      passUrl: string | null;
+    };
 
 interface RenderedBlock {
   html: Markup;
@@ -45,6 +52,11 @@ function renderTableRow({label, value, isEmphasized}: EmailTableRow): Markup {
     <td style="${cellStyle};min-width:72px;color:${isEmphasized ? colors.text : colors.textMuted}">${label}</td>
     <td align="right" style="${cellStyle};padding-left:16px">${renderLines(value)}</td>
   </tr>`;
+}
+
+function renderWalletButton(passUrl: string): Markup {
+  return markup`<a href="${passUrl}" style="display:block;margin-top:16px;padding:12px;border-radius:14px;
+    background:${colors.black};color:${colors.textInverse};font-weight:500;text-decoration:none">Add to Wallet</a>`;
 }
 
 export function renderEmailBlock(block: EmailBlock): RenderedBlock {
@@ -80,12 +92,15 @@ export function renderEmailBlock(block: EmailBlock): RenderedBlock {
       };
     case 'ticket':
       return {
-        text: `${block.holderName} (${block.tierName}): ticket ${formatTicketCode(block.code)}`,
+        text:
+          `${block.holderName} (${block.tierName}): ticket ${formatTicketCode(block.code)}` +
+          (block.passUrl ? `\nAdd to Wallet: ${block.passUrl}` : ''),
         html: markup`<div style="margin:0 0 20px;padding:20px;border:1px dashed ${colors.borderStrong};border-radius:16px;text-align:center">
           <div style="font-size:18px;font-weight:700">${block.holderName}</div>
           <div style="font-size:14px;color:${colors.textMuted}">${block.tierName}</div>
           <img src="cid:${getQrContentId(block.code)}" width="212" height="212" alt="QR code of this ticket" style="display:block;margin:4px auto">
           <div style="font-weight:700;letter-spacing:3px">${formatTicketCode(block.code)}</div>
+          ${block.passUrl && renderWalletButton(block.passUrl)}
         </div>`,
       };
   }

@@ -50,7 +50,7 @@ export async function sendOrderConfirmation(transaction: Transaction, orderId: s
           text: 'Show the QR code at the door, from this email or in the Turnout app, where it also works offline.',
         },
         buildEventBlock(order.event),
-        ...tickets.map(buildTicketBlock),
+        ...tickets.map(ticket => buildTicketBlock(transaction, ticket)),
         buildOpenAppBlock(config, `orders/${order.id}`),
         buildReceiptBlock(order),
       ],

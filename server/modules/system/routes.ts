@@ -1,5 +1,6 @@
 import {identityProviderNameSchema} from '../../../domain/api/accounts';
 import {systemRoutes} from '../../../domain/api/system';
+import {canSignPasses} from '../../adapters/wallet';
 import {executeStatement, sql} from '../../db/query';
 import {requireFound} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
@@ -15,6 +16,9 @@ export const routes = [
     identityProviders: identityProviderNameSchema.options.filter(name => context.identityProviders[name]),
     hasCardPayments: context.paymentProcessor !== null,
     hasSms: context.smsSender !== null,
+    passTypeIdentifier: canSignPasses(context.wallet, context.clock.getCurrentTime())
+      ? context.wallet.certificate.passTypeIdentifier
+      : null,
     termsUrl: context.config.termsUrl,
     privacyUrl: context.config.privacyUrl,
   })),

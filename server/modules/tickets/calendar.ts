@@ -1,3 +1,4 @@
+import {buildEventUrl} from '../../../domain/codes';
 import type {AppContext} from '../../context';
 import {renderCalendar} from '../../templates/calendar';
 import {getVisibleEvent} from '../events/service';
@@ -9,7 +10,7 @@ export async function renderEventCalendar(
   viewerId: string,
 ): Promise<string> {
   const event = await getVisibleEvent(context, eventId, viewerId);
-  const url = `${context.config.publicUrl}/e/${event.code}`;
+  const url = buildEventUrl(context.config.publicUrl, event.code);
   const paragraphs = [
     event.joinUrl && `Join online: ${event.joinUrl}`,
     event.description,

@@ -1,7 +1,9 @@
 import type {EventSummary} from '../../../domain/api/events';
 import type {Ticket} from '../../../domain/api/tickets';
 import {formatEventDays, formatEventHours} from '../../../domain/time';
+import type {AppContext} from '../../context';
 import type {EmailBlock} from '../../templates/emailBlocks';
+import {buildPassUrl} from './passLinks';
 
 export function buildEventBlock(event: EventSummary): EmailBlock {
   const rows = [
@@ -11,6 +13,15 @@ export function buildEventBlock(event: EventSummary): EmailBlock {
   return {type: 'table', title: event.title, rows: rows.filter(row => row.value)};
 }
 
-export function buildTicketBlock({holderName, tierName, code, qrToken}: Ticket): EmailBlock {
-  return {type: 'ticket', holderName, tierName, code, qrToken};
+/** Holds the token and the pass link, so only the ticket's holder may receive it. */
+export function buildTicketBlock({config, wallet}: AppContext, ticket: Ticket): EmailBlock {
+  const {holderName, tierName, code, qrToken} = ticket;
+  return {
+    type: 'ticket',
+    holderName,
+    tierName,
+    code,
+    qrToken,
+    passUrl: wallet && buildPassUrl(config, ticket),
+  };
 }

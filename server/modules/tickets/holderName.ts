@@ -2,7 +2,6 @@ import {hasAnyRole, ORGANIZER_ROLES} from '../../../domain/roles';
 import type {AppContext} from '../../context';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError, ForbiddenError, NotFoundError, requireFound} from '../../http/errors';
-import {VoidTicketError} from './errors';
 import {lockTicket, updateTicket} from './queries';
 
 /** The buyer and the holder can change the name until check-in, and an organizer also after it. */
@@ -19,7 +18,7 @@ export function renameTicketHolder(
       throw ticket.actorRoles.length > 0 ? new ForbiddenError() : new NotFoundError();
     }
     if (ticket.status === 'void') {
-      throw new VoidTicketError();
+      throw new ConflictError('ticket_void', 'The name on a cancelled or refunded ticket can’t be changed.');
     }
     if (ticket.status === 'checked_in' && !isOrganizer) {
       throw new ConflictError('ticket_checked_in', 'After check-in, only the organizer can change the name.');

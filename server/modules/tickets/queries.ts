@@ -1,9 +1,10 @@
-import type {Ticket} from '../../../domain/api/tickets';
+import type {Ticket, TransferredTicket} from '../../../domain/api/tickets';
 import type {Role} from '../../../domain/roles';
 import {
   buildAssignments,
   executeStatement,
   queryOptionalRow,
+  queryRow,
   queryRows,
   sql,
   type Database,
@@ -38,10 +39,10 @@ export async function insertTickets(
   );
 }
 
-function selectTickets(condition: Sql): Sql {
+function selectTickets(condition: Sql, extraColumns = sql`tickets.code, qr_token`): Sql {
   return sql`
     SELECT tickets.id, order_id, tickets.event_id, ${EVENT_SUMMARY_JSON} AS event, ticket_tiers.name AS tier_name,
-      holder_name, tickets.code, qr_token, revision, tickets.status, checked_in_at,
+      holder_name, ${extraColumns}, revision, tickets.status, checked_in_at,
       holder_user_id IS NOT DISTINCT FROM orders.user_id AS is_held_by_buyer
     FROM tickets
       JOIN orders ON orders.id = tickets.order_id
@@ -54,6 +55,20 @@ function selectTickets(condition: Sql): Sql {
 
 export function listHeldTickets(db: Database, userId: string): Promise<Ticket[]> {
   return queryRows(db, selectTickets(sql`holder_user_id = ${userId}`));
+}
+
+export function listTransferredTickets(db: Database, buyerId: string): Promise<TransferredTicket[]> {
+  return queryRows(
+    db,
+    selectTickets(
+      sql`orders.user_id = ${buyerId} AND holder_user_id IS DISTINCT FROM orders.user_id`,
+      sql`(SELECT recipient_email FROM ticket_transfers WHERE ticket_id = tickets.id)`,
+    ),
+  );
+}
+
+export function getTicket(db: Database, ticketId: string): Promise<Ticket> {
+  return queryRow(db, selectTickets(sql`tickets.id = ${ticketId}`));
 }
 
 /** Includes the tokens of tickets that others hold, which must not reach the buyer. */

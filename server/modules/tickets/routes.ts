@@ -3,11 +3,12 @@ import {sendDownload} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {renderEventCalendar} from './calendar';
 import {renameTicketHolder} from './holderName';
-import {listHeldTickets} from './queries';
+import {listHeldTickets, listTransferredTickets} from './queries';
 
 export const routes = [
   handleRoute(ticketRoutes.listTickets, async ({context, user}) => ({
     items: await listHeldTickets(context.db, user.id),
+    transferredItems: await listTransferredTickets(context.db, user.id),
   })),
 
   handleRoute(ticketRoutes.updateTicket, async ({context, user, params, body}) => {

@@ -3,7 +3,7 @@ import {TICKET_CODE_LENGTH} from '../../../domain/codes';
 import type {Transaction} from '../../context';
 import {generateCode} from '../../crypto';
 import {loadTicketSigner} from '../events/signingKeys';
-import {insertTickets, type TicketBatch} from './queries';
+import {insertTickets, updateTicket, type LockedTicket, type TicketBatch} from './queries';
 
 export async function issueTickets(
   transaction: Transaction,
@@ -16,4 +16,25 @@ export async function issueTickets(
     return {id, position, holderName, code: generateCode(TICKET_CODE_LENGTH), qrToken: signTicket(id, 0)};
   });
   await insertTickets(transaction.db, batch, tickets, transaction.clock.getCurrentTime());
+}
+
+export interface TicketHolder {
+  holderUserId: string;
+  holderName: string;
+}
+
+/** Gives a locked ticket to `holder` under the next revision, which invalidates its code, token and pass. */
+export async function reissueTicket(
+  transaction: Transaction,
+  ticket: LockedTicket,
+  holder: TicketHolder,
+): Promise<void> {
+  const signTicket = await loadTicketSigner(transaction, ticket.eventId);
+  const revision = ticket.revision + 1;
+  await updateTicket(transaction.db, ticket.id, {
+    ...holder,
+    revision,
+    code: generateCode(TICKET_CODE_LENGTH),
+    qrToken: signTicket(ticket.id, revision),
+  });
 }

@@ -1,0 +1,95 @@
+import type {Order} from '../../../domain/api/orders';
+import type {AppContext, Transaction} from '../../context';
+import {runInTransaction} from '../../db/transaction';
+import {createClaimLink} from '../accounts/claimLinks';
+import {getEventSummary} from '../events/queries';
+import {findEmailOrganization} from '../notifications/queries';
+import {sendNotification} from '../notifications/service';
+import {enqueueEmails} from '../outbox/service';
+import {buildOpenAppBlock} from '../system/appLinks';
+import {buildEventBlock, buildTicketBlock} from '../tickets/emailBlocks';
+import {getTicket} from '../tickets/queries';
+import {claimVoidNotification, type Transfer} from './queries';
+
+export function buildTicketLinkPath(eventId: string): string {
+  return `events/${eventId}/ticket`;
+}
+
+/** Sends the recipient the QR code, the pass link and a claim link. */
+export async function sendTransferMessages(
+  transaction: Transaction,
+  {buyerName, event}: Order,
+  transfer: Transfer,
+): Promise<void> {
+  const {db, config} = transaction;
+  const invitedUserId = transfer.recipientUserId;
+  const claimPath = await createClaimLink(transaction, {
+    kind: 'ticket',
+    subjectId: transfer.id,
+    invitedUserId,
+  });
+  const heading = `${buyerName} sent you a ticket`;
+  await enqueueEmails(transaction, [
+    {
+      to: transfer.recipientEmail,
+      subject: `${heading} for ${event.title}`,
+      heading,
+      organization: await findEmailOrganization(db, event.id),
+      blocks: [
+        {type: 'paragraph', text: 'Show the QR code at the door. You don’t need an account or the app.'},
+        buildEventBlock(event),
+        buildTicketBlock(transaction, await getTicket(db, transfer.ticketId)),
+        buildOpenAppBlock(config, claimPath),
+        {
+          type: 'footnote',
+          text: 'In the Turnout app your ticket also works offline. Keep this email to yourself: anyone who has it can use the ticket.',
+        },
+      ],
+    },
+  ]);
+  await sendNotification(transaction, {
+    userIds: [invitedUserId],
+    eventId: event.id,
+    kind: 'ticket',
+    title: heading,
+    body: `You’re going to ${event.title}.`,
+    linkPath: buildTicketLinkPath(event.id),
+    deduplicationKey: `transfer:${transfer.id}`,
+  });
+}
+
+export function notifyFormerHolder(
+  transaction: Transaction,
+  {buyerName, event}: Order,
+  userId: string | null,
+): Promise<void> {
+  return sendNotification(transaction, {
+    userIds: [userId],
+    eventId: event.id,
+    kind: 'ticket',
+    title: `Your ticket for ${event.title} was taken back`,
+    body: `${buyerName} took back the ticket they sent you. Its QR code and wallet pass no longer work.`,
+    linkPath: `e/${event.code}`,
+    includeEmail: true,
+  });
+}
+
+/** A refund or cancellation is reported to the buyer by its order, and to the recipient here. */
+export function notifyVoidedTransfer(context: AppContext, transferId: string): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    const transfer = await claimVoidNotification(transaction.db, transferId);
+    if (!transfer) {
+      return;
+    }
+    const event = await getEventSummary(transaction.db, transfer.eventId);
+    await sendNotification(transaction, {
+      userIds: [transfer.recipientUserId],
+      eventId: event.id,
+      kind: 'ticket',
+      title: `Your ticket for ${event.title} is no longer valid`,
+      body: 'The ticket that was sent to you has been cancelled or refunded. Its QR code and wallet pass no longer work.',
+      linkPath: buildTicketLinkPath(event.id),
+      includeEmail: true,
+    });
+  });
+}
