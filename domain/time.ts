@@ -116,3 +116,10 @@ export function formatCountdown(remainingMs: number): string {
     ? moment.utc(Math.max(0, remainingMs)).format('m:ss')
     : formatDuration(remainingMs);
 }
+
+/** "Just now", "5 minutes ago" or "2 days ago" */
+export function formatElapsedTime(instant: Instant, currentTime: Instant): string {
+  return moment(currentTime).diff(instant) < MINUTE_MS
+    ? 'Just now'
+    : moment(instant).from(currentTime).replace(/^an? /, '1 ');
+}

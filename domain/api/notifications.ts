@@ -67,14 +67,14 @@ export const notificationRoutes = {
     summary: 'List the caller’s inbox, newest first',
     access: AUTHENTICATED_ACCESS,
     query: z.object({cursor: sequenceCursorSchema}),
-    response: createListSchema(notificationSchema).extend({unreadCount: z.int()}),
+    response: createListSchema(notificationSchema),
   }),
   markNotificationsRead: defineRoute({
     method: 'post',
     path: '/notifications/read',
-    summary: 'Mark notifications as read; all of them when ids is absent',
+    summary: 'Mark notifications as read',
     access: AUTHENTICATED_ACCESS,
-    body: z.object({ids: z.array(idSchema).max(1000).optional()}),
+    body: z.object({ids: z.array(idSchema).max(1000)}),
   }),
   openStream: defineRoute({
     method: 'get',

@@ -70,7 +70,7 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
-type ApiEndpointBuilder = EndpointBuilder<ApiBaseQuery, CacheTag, 'api'>;
+export type ApiEndpointBuilder = EndpointBuilder<ApiBaseQuery, CacheTag, 'api'>;
 type EndpointArgument<Route extends RouteDefinition> =
   unknown extends RouteRequest<Route> ? void : RouteRequest<Route>;
 

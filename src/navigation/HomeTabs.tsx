@@ -6,7 +6,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import User from 'lucide-react-native/icons/user';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useManagementOverview} from '../api/management';
+import {usePosts} from '../api/posts';
 import {AppText} from '../components/AppText';
+import {CountBadge} from '../components/CountBadge';
 import {Icon, type IconComponent} from '../components/Icon';
 import {colors} from '../constants/theme';
 import {DiscoverScreen} from '../screens/Discover/DiscoverScreen';
@@ -23,10 +25,14 @@ const TAB_BAR_HEIGHT = 60;
 /** Lets "My Tickets" use the item's padding when five tabs share 320 points. */
 const TAB_LABEL_STYLE = {marginHorizontal: -5, maxWidth: 120};
 
-function buildTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
+function buildTabOptions(title: string, icon: IconComponent, unreadCount = 0): BottomTabNavigationOptions {
   return {
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({focused}) => <Icon icon={icon} size={24} color={focused ? 'textAccent' : 'textMuted'} />,
+    tabBarAccessibilityLabel: unreadCount > 0 ? `${title}, ${unreadCount} unread` : title,
+    tabBarIcon: ({focused}) => (
+      <CountBadge count={unreadCount} overhang={12}>
+        <Icon icon={icon} size={24} color={focused ? 'textAccent' : 'textMuted'} />
+      </CountBadge>
+    ),
     tabBarLabel: ({focused}) => (
       <AppText
         variant={focused ? 'captionBold' : 'caption'}
@@ -42,6 +48,7 @@ function buildTabOptions(title: string, icon: IconComponent): BottomTabNavigatio
 
 export function HomeTabs() {
   const insets = useSafeAreaInsets();
+  const unreadPostCount = usePosts().data?.filter(post => post.isUnread).length;
   const hasRole = Boolean(useManagementOverview(ROLE_POLLING_INTERVAL_MS).data?.organizations.length);
   return (
     <Tabs.Navigator
@@ -60,7 +67,11 @@ export function HomeTabs() {
         component={DiscoverScreen}
         options={buildTabOptions('Discover', Compass)}
       />
-      <Tabs.Screen name="Feed" component={FeedScreen} options={buildTabOptions('Feed', Megaphone)} />
+      <Tabs.Screen
+        name="Feed"
+        component={FeedScreen}
+        options={buildTabOptions('Feed', Megaphone, unreadPostCount)}
+      />
       {hasRole && (
         <Tabs.Screen
           name="Manage"

@@ -4,6 +4,7 @@ import {seedCallForPapers} from './callForPapers';
 import {seedCheckIns} from './checkIns';
 import {seedEvents} from './events';
 import {seedFundraising} from './fundraising';
+import {seedMessaging} from './messaging';
 import {seedProgram} from './program';
 import {seedRegistrations} from './registrations';
 import {createSeedAccounts, type SeedContext} from './seedContext';
@@ -15,6 +16,7 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedFundraising,
   seedProgram,
   seedCallForPapers,
+  seedMessaging,
 ];
 
 /** Fills a new database with sample data, through the API and dated from today. */

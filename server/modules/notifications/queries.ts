@@ -1,6 +1,6 @@
 import type {InboxNotification} from '../../../domain/api/notifications';
 import {buildSequencePageClause} from '../../db/pagination';
-import {executeStatement, queryOptionalRow, queryRow, queryRows, sql, type Database} from '../../db/query';
+import {executeStatement, queryOptionalRow, queryRows, sql, type Database} from '../../db/query';
 import type {EmailMessage} from '../../templates/email';
 import {buildSmsConsentCondition} from './preferenceQueries';
 
@@ -44,24 +44,16 @@ export function listNotifications(
   );
 }
 
-export function countUnreadNotifications(db: Database, userId: string): Promise<{unreadCount: number}> {
-  return queryRow(
-    db,
-    sql`SELECT count(*) AS unread_count FROM notifications WHERE user_id = ${userId} AND read_at IS NULL`,
-  );
-}
-
-/** Null `notificationIds` marks the whole inbox. */
 export async function markNotificationsRead(
   db: Database,
   userId: string,
-  notificationIds: readonly string[] | null,
+  notificationIds: readonly string[],
   now: Date,
 ): Promise<void> {
   await executeStatement(
     db,
     sql`UPDATE notifications SET read_at = ${now}
-        WHERE user_id = ${userId} AND read_at IS NULL AND coalesce(id = ANY(${notificationIds}), true)`,
+        WHERE user_id = ${userId} AND read_at IS NULL AND id = ANY(${notificationIds})`,
   );
 }
 

@@ -3,16 +3,15 @@ import {hashText} from '../../crypto';
 import {buildSequencePage} from '../../db/pagination';
 import {handleRoute} from '../../http/handler';
 import {getPreferences, setEmailPreference, setSmsPreference} from './preferenceQueries';
-import {countUnreadNotifications, listNotifications, markNotificationsRead} from './queries';
+import {listNotifications, markNotificationsRead} from './queries';
 
 export const routes = [
-  handleRoute(notificationRoutes.listNotifications, async ({context: {db}, user, query}) => ({
-    ...buildSequencePage(await listNotifications(db, user.id, query.cursor)),
-    ...(await countUnreadNotifications(db, user.id)),
-  })),
+  handleRoute(notificationRoutes.listNotifications, async ({context: {db}, user, query}) =>
+    buildSequencePage(await listNotifications(db, user.id, query.cursor)),
+  ),
 
   handleRoute(notificationRoutes.markNotificationsRead, ({context: {db, clock}, user, body}) =>
-    markNotificationsRead(db, user.id, body.ids ?? null, clock.getCurrentTime()),
+    markNotificationsRead(db, user.id, body.ids, clock.getCurrentTime()),
   ),
 
   handleRoute(notificationRoutes.openStream, ({context, user, response}) =>

@@ -6,6 +6,7 @@ import {documentScreens} from './documents';
 import {fundraisingScreens} from './fundraising';
 import {eventEditorScreens} from './eventEditor';
 import {managementScreens} from './management';
+import {messagingScreens} from './messaging';
 import {profileScreens} from './profile';
 import {programEditorScreens} from './programEditor';
 import {registrationScreens} from './registration';
@@ -23,6 +24,7 @@ export const signedInScreens = [
   ...programEditorScreens,
   ...speakerPortalScreens,
   ...checkInScreens,
+  ...messagingScreens,
   ...profileScreens,
   ...registrationScreens,
   ...ticketScreens,

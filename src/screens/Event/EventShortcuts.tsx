@@ -8,6 +8,7 @@ import {Icon, type IconComponent} from '../../components/Icon';
 import {Row} from '../../components/Layout';
 import {spacing} from '../../constants/theme';
 import {useAppNavigation, type AppNavigation} from '../../navigation/types';
+import {feedShortcut} from '../Feed/feedEntries';
 
 export interface EventShortcut {
   label: string;
@@ -29,6 +30,7 @@ const EVENT_SHORTCUTS: EventShortcut[] = [
     isVisible: event => event.features.includes('cfp'),
     openScreen: (navigation, eventId) => navigation.navigate('CallForPapers', {eventId}),
   },
+  feedShortcut,
 ];
 
 export function EventShortcuts({event}: {event: EventDetail}) {

@@ -1,5 +1,7 @@
+import {broadcastTool} from '../Broadcasts/broadcastTool';
 import {cfpTool, reviewTool} from '../CallForPapers/cfpTools';
 import {checkInTool, scanLogTool} from '../CheckIn/checkInTools';
+import {feedTool} from '../Feed/feedEntries';
 import {fundraisingTool} from '../FundraisingAdmin/fundraisingTool';
 import {programTool, speakersTool} from '../ProgramEditor/programEditorTools';
 import {shareEventTool, ticketSetupTool} from '../EventEditor/eventEditorTools';
@@ -19,4 +21,6 @@ export const EVENT_TOOLS: readonly EventTool[] = [
   reviewTool,
   speakersTool,
   fundraisingTool,
+  feedTool,
+  broadcastTool,
 ];

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -59,6 +60,11 @@ export function ProfileScreen() {
         title="Name and phone"
         subtitle={user.phone ?? 'No phone number'}
         onPress={() => navigation.navigate('EditProfile')}
+      />
+      <ListRow
+        icon={Bell}
+        title="Notification settings"
+        onPress={() => navigation.navigate('NotificationSettings')}
       />
       <ListRow icon={Receipt} title="Orders and receipts" onPress={() => navigation.navigate('OrderList')} />
       <ListRow

@@ -1,7 +1,9 @@
 import type {Answers, CustomField} from '../../../domain/api/customFields';
+import {accountApi} from '../../api/accounts';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {AnswerField} from '../../components/form/AnswerField';
+import {PhoneField} from '../../components/form/PhoneField';
 import {NAME_INPUT_PROPS, TextField} from '../../components/form/TextField';
 import type {RegistrationStepProps} from './useRegistrationDraft';
 
@@ -11,6 +13,7 @@ export function DetailsStep({
   onChange,
   errors,
 }: RegistrationStepProps & {errors: Record<string, string>}) {
+  const {hasSms = true} = accountApi.useGetConfigQuery().data ?? {};
   const renderAnswerFields = (
     scope: CustomField['scope'],
     path: string,
@@ -52,6 +55,16 @@ export function DetailsStep({
         </Card>
       ))}
       {renderAnswerFields('order', 'answers', draft.answers, answers => onChange({answers}))}
+      {hasSms && (
+        <PhoneField
+          isOptional
+          label="Mobile number"
+          hint="For texts from the organizer, such as a change of venue. Reply STOP to opt out."
+          value={draft.phone}
+          error={errors.phone}
+          onChange={phone => onChange({phone})}
+        />
+      )}
     </>
   );
 }

@@ -13,7 +13,9 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {colors, radii} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useSaveProfile} from '../../hooks/useSaveProfile';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
+import {useCurrentUser} from '../../store/hooks';
 import {DetailsStep} from './DetailsStep';
 import {ReviewStep} from './ReviewStep';
 import {TierStep} from './TierStep';
@@ -37,6 +39,8 @@ function RegistrationForm({event, previousOrderId}: {event: EventDetail; previou
   const [stepIndex, setStepIndex] = useState<number>(TIER_STEP);
   const [hasAttemptedDetails, setHasAttemptedDetails] = useState(false);
   const [createOrder] = orderApi.useCreateOrderMutation();
+  const user = useCurrentUser();
+  const saveProfile = useSaveProfile();
   const disableGuard = useDiscardGuard(hasTypedDetails);
   const selection = {eventId: event.id, tierId: draft.tierId, qty: draft.qty};
   const quoteState = useQuote(selection, draft.promoText);
@@ -53,6 +57,9 @@ function RegistrationForm({event, previousOrderId}: {event: EventDetail; previou
     } else if (stepIndex !== REVIEW_STEP) {
       setStepIndex(stepIndex + 1);
     } else {
+      if (draft.phone !== user.phone) {
+        await saveProfile({phone: draft.phone});
+      }
       const {data: order, error} = await createOrder({
         body: {...selection, ...details, promoCode: draft.promoText, expectedTotalCents: quote?.totalCents},
       });

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {validateOrderAnswers} from '../../../domain/answers';
+import {phoneSchema} from '../../../domain/api/accounts';
 import type {Answers} from '../../../domain/api/customFields';
 import type {EventDetail} from '../../../domain/api/events';
 import type {Order} from '../../../domain/api/orders';
@@ -11,6 +12,7 @@ export interface RegistrationDraft {
   tierId: string;
   qty: number;
   promoText: string;
+  phone: string | null;
   answers: Answers;
   /** By ticket index. Entries beyond `qty` are kept, so that lowering the quantity loses no input. */
   holderNames: Record<number, string>;
@@ -35,6 +37,10 @@ export function validateDraft(event: EventDetail, draft: RegistrationDraft) {
       errors[`holderNames.${index}`] = 'Enter the name for this ticket.';
     }
   });
+  phoneSchema
+    .nullable()
+    .safeParse(draft.phone)
+    .error?.issues.forEach(({message}) => (errors.phone = message));
   return {details: {holderNames, ...answers}, errors};
 }
 
@@ -57,6 +63,7 @@ export function useRegistrationDraft(event: EventDetail, previousOrder: Order | 
       tierId: tier?.id ?? '',
       qty: isRepeat ? previousOrder.qty : 1,
       promoText: '',
+      phone: user.phone,
       answers: previousOrder?.answers ?? {},
       holderNames: {...initialNames},
       ticketAnswers: {...previousOrder?.ticketAnswers},
@@ -64,7 +71,9 @@ export function useRegistrationDraft(event: EventDetail, previousOrder: Order | 
   });
   return {
     draft: {...initialDraft, ...changes},
-    hasTypedDetails: Boolean(changes.answers ?? changes.holderNames ?? changes.ticketAnswers),
+    hasTypedDetails: Boolean(
+      changes.answers ?? changes.holderNames ?? changes.ticketAnswers ?? changes.phone,
+    ),
     updateDraft: (newChanges: Partial<RegistrationDraft>) =>
       setChanges(previous => ({...previous, ...newChanges})),
   };

@@ -9,6 +9,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {EmptyState} from '../../components/StateViews';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
+import {NotificationBell} from '../Notifications/NotificationBell';
 import {TicketListCard} from './TicketListCard';
 import {buildTicketListItems, type TicketPeriod} from './ticketListItems';
 
@@ -37,7 +38,7 @@ export function MyTicketsScreen() {
   const currentTimeMs = useCurrentTime();
   const [period, setPeriod] = useState<TicketPeriod>('upcoming');
   return (
-    <Screen variant="tab" title="My Tickets" layout="fill">
+    <Screen variant="tab" title="My Tickets" layout="fill" headerRight={<NotificationBell />}>
       <QueryView query={ticketsQuery}>
         {({items: tickets}) => (
           <ItemList

@@ -1,0 +1,29 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useAppSelector, useIsOffline} from '../store/hooks';
+
+/** Marks `unreadIds` as read while the screen is in view, and returns the IDs that stay marked until the user leaves. */
+export function useUnreadMarks(
+  unreadIds: readonly string[],
+  markRead: (request: {body: {ids: string[]}}) => unknown,
+): ReadonlySet<string> {
+  const isFocused = useIsFocused();
+  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isOffline = useIsOffline();
+  const [markedIds, setMarkedIds] = useState<ReadonlySet<string>>(new Set(unreadIds));
+  const joinedIds = unreadIds.join();
+
+  useEffect(() => {
+    if (!isFocused) {
+      setMarkedIds(new Set());
+    } else if (joinedIds) {
+      const ids = joinedIds.split(',');
+      setMarkedIds(previousIds => new Set([...previousIds, ...ids]));
+      if (isForeground && !isOffline) {
+        markRead({body: {ids}});
+      }
+    }
+  }, [isFocused, isForeground, isOffline, joinedIds, markRead]);
+
+  return markedIds;
+}

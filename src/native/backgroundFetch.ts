@@ -1,0 +1,27 @@
+import BackgroundFetch from 'react-native-background-fetch';
+import type {AppServices} from '../services/types';
+import {keyValueStore} from '../store/keyValueStore';
+import {createAppStore} from '../store/store';
+import {fetchInboxInBackground} from '../sync/inboxSync';
+
+const FETCH_INTERVAL_MINUTES = 15;
+
+export function registerBackgroundFetch(services: AppServices): void {
+  const finishTask = (taskId: string) => BackgroundFetch.finish(taskId);
+  const runTask = async (taskId: string) => {
+    await createAppStore(services, keyValueStore).dispatch(fetchInboxInBackground()).catch(console.warn);
+    finishTask(taskId);
+  };
+  BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) => (timeout ? finishTask : runTask)(taskId));
+  BackgroundFetch.configure(
+    {
+      minimumFetchInterval: FETCH_INTERVAL_MINUTES,
+      requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+      stopOnTerminate: false,
+      startOnBoot: true,
+      enableHeadless: true,
+    },
+    runTask,
+    finishTask,
+  ).catch(status => console.warn(`background fetch is unavailable: status=${status}`));
+}
