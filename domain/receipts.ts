@@ -64,7 +64,7 @@ export function getTaxStatement(receipt: Receipt): string | null {
     return 'This payment was for goods or services whose value the organization has not estimated, so no part of it is shown as a contribution.';
   }
   return receipt.goodsValueCents === 0
-    ? 'No goods or services were provided in exchange for this contribution.'
+    ? `No goods or services${receipt.purpose === 'donation' ? '' : ' of monetary value'} were provided in exchange for this contribution.`
     : 'The amount that may be tax-deductible is limited to what you paid above the value of the goods or services you received. That value is the organization’s good-faith estimate.';
 }
 

@@ -16,7 +16,9 @@ import {FundraisingList} from './FundraisingList';
 import type {FundraisingTabProps} from './GoalCard';
 import {useListSearch} from './useListSearch';
 
-const SEARCHED_FIELDS = ['title', 'description'] as const;
+function getSearchText({title, description}: AuctionItem): string {
+  return [title, description].join(' ');
+}
 
 /**
  * The item that most needs the viewer: one to pay for, else one they were outbid on, else the next to close.
@@ -43,11 +45,7 @@ export function AuctionTab({fundraising, header}: FundraisingTabProps) {
   const query = useAuctionItems(eventId);
   const items = query.data?.items ?? [];
   const [isOwnBidFilterOn, setIsOwnBidFilterOn] = useState(false);
-  const {matches, searchField, isSearching} = useListSearch(
-    query.data?.items,
-    SEARCHED_FIELDS,
-    'Search items',
-  );
+  const {matches, searchField, isSearching} = useListSearch(query.data?.items, getSearchText, 'Search items');
   const candidateItem = useFeaturedItem(items, !query.isFetching);
   const featuredItem = isOwnBidFilterOn || isSearching ? undefined : candidateItem;
   const ownBidCount = items.filter(item => item.viewerBidCents !== null).length;

@@ -14,7 +14,6 @@ const STATUS_LABELS: Record<Raffle['status'], string> = {
 export function RafflePrizeCover({raffle, currency}: {raffle: Raffle; currency: Currency}) {
   return (
     <EventCover
-      minHeight={140}
       event={{kind: 'gala', coverUrl: null, title: raffle.prize}}
       chip={{label: STATUS_LABELS[raffle.status]}}
       subtitle={joinDetails(

@@ -1,31 +1,22 @@
-import {useMemo, useState} from 'react';
-import {matchesSearchTerms, normalizeSearchText, splitSearchTerms} from '../../../domain/text';
+import {useState} from 'react';
 import {SearchField} from '../../components/form/TextField';
+import {useSearchResults} from '../../hooks/useSearchResults';
 
 const MIN_SEARCHABLE_ITEM_COUNT = 9;
+const NO_ITEMS: never[] = [];
 
-/** Filters `items` by the text of `fieldNames`, a constant. `searchField` is null while the list is short. */
+/** `searchField` is null while the list is short. Items are not indexed until the user types. */
 export function useListSearch<Item>(
-  items: readonly Item[] | undefined,
-  fieldNames: readonly (keyof Item)[],
+  items: Item[] = NO_ITEMS,
+  getSearchText: (item: Item) => string,
   label: string,
 ) {
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText !== '';
-  const searchIndex = useMemo(
-    () =>
-      isSearching
-        ? items?.map(item => normalizeSearchText(fieldNames.map(name => item[name]).join(' ')))
-        : undefined,
-    [items, fieldNames, isSearching],
-  );
-  const matches = useMemo(() => {
-    const terms = splitSearchTerms(searchText);
-    return items?.filter((_, index) => matchesSearchTerms(searchIndex?.[index] ?? '', terms)) ?? [];
-  }, [items, searchIndex, searchText]);
-  const hasField = isSearching || (items?.length ?? 0) >= MIN_SEARCHABLE_ITEM_COUNT;
+  const results = useSearchResults(isSearching ? items : NO_ITEMS, searchText, getSearchText);
+  const hasField = isSearching || items.length >= MIN_SEARCHABLE_ITEM_COUNT;
   return {
-    matches,
+    matches: isSearching ? results : items,
     isSearching,
     searchField: hasField ? <SearchField label={label} value={searchText} onChange={setSearchText} /> : null,
   };

@@ -24,7 +24,9 @@ import {useListSearch} from '../Fundraising/useListSearch';
 import {openReceiptPdf} from '../Orders/ReceiptScreen';
 import {RefundButton} from './RefundButton';
 
-const SEARCHED_FIELDS = ['payerName', 'payerEmail'] as const;
+function getSearchText({payerName, payerEmail}: Contribution): string {
+  return [payerName, payerEmail].join(' ');
+}
 
 interface ContributionProps {
   contribution: Contribution;
@@ -123,7 +125,7 @@ export function ContributionList({fundraising, purpose, emptyState, children}: C
   }, [refetch, raisedCents]);
   const {matches, searchField, isSearching} = useListSearch(
     query.data?.items,
-    SEARCHED_FIELDS,
+    getSearchText,
     'Search by name or email',
   );
   const [selectedId, setSelectedId] = useState<string | null>(null);

@@ -24,18 +24,17 @@ export const ITEM_STATUS_CHIPS: Record<AuctionItem['status'], ChipProps> = {
 };
 
 const FILTER_STATUSES = ['open', 'awaiting_payment', 'paid'] as const;
-const SEARCHED_FIELDS = ['title', 'highBidderName'] as const;
+
+function getSearchText({title, highBidderName}: AuctionItem): string {
+  return [title, highBidderName].join(' ');
+}
 
 export function ManageAuctionTab({fundraising: {event}, header}: FundraisingTabProps) {
   const navigation = useAppNavigation();
   const query = useAuctionItems(event.id);
   const hasItems = Boolean(query.data?.items.length);
   const [filterStatus, setFilterStatus] = useState<AuctionItem['status'] | null>(null);
-  const {matches, searchField} = useListSearch(
-    query.data?.items,
-    SEARCHED_FIELDS,
-    'Search by item or bidder',
-  );
+  const {matches, searchField} = useListSearch(query.data?.items, getSearchText, 'Search by item or bidder');
   return (
     <ManageTabScreen
       event={event}

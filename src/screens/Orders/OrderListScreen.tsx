@@ -1,5 +1,4 @@
 import Receipt from 'lucide-react-native/icons/receipt';
-import {joinDetails} from '../../../domain/text';
 import {formatDate} from '../../../domain/time';
 import {useOrders} from '../../api/orders';
 import {useReceipts} from '../../api/receipts';
@@ -8,7 +7,7 @@ import {ErrorBanner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {ItemList} from '../../components/ItemList';
-import {Row} from '../../components/Layout';
+import {Column, Row} from '../../components/Layout';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {EmptyState, LoadingState} from '../../components/StateViews';
@@ -20,14 +19,15 @@ function PurchaseCard({item}: {item: PurchaseHistoryItem}) {
   return (
     <Card variant="outlined" onPress={() => item.openScreen(navigation)}>
       <Row align="flex-start">
-        <AppText variant="bodyMedium" grow>
-          {item.event.title}
-        </AppText>
+        <Column gap="none" grow>
+          <AppText variant="bodyMedium">{item.event.title}</AppText>
+          <AppText variant="detail">{item.description}</AppText>
+        </Column>
         <AppText variant="bodyBold">{item.amountText}</AppText>
       </Row>
       <Row>
         <AppText variant="detail" color="textMuted" grow>
-          {joinDetails(item.description, formatDate(item.date, item.event.timezone))}
+          {formatDate(item.date, item.event.timezone)}
         </AppText>
         <Chip {...item.chip} />
       </Row>

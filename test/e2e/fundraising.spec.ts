@@ -1,0 +1,144 @@
+import {expect, test} from '../support/fixtures';
+import {createFundraiser} from '../support/fundraising';
+
+async function openFundraiser({api, createDevice}) {
+  const {event, organizer} = await createFundraiser(api);
+  const organizerApp = await createDevice();
+  await organizerApp.signIn(organizer, `events/${event.id}/manage`);
+  await organizerApp.tapButton('Fundraising');
+  return {event, organizer, organizerApp, guest: await api.createUser()};
+}
+
+test('a declined and retried donation ends in a receipt, which the organizer exports and refunds', async ({
+  app,
+  api,
+  createDevice,
+}) => {
+  const {event, organizerApp, guest} = await openFundraiser({api, createDevice});
+  await organizerApp.tapButton('Set up giving');
+  await organizerApp.getField('Goal').fill('5,000');
+  await organizerApp.tapButton('Save');
+  await organizerApp.tapButton('Record cash or check');
+  await organizerApp.getField('Amount').fill('40');
+  await organizerApp.getField('Donor’s name').fill('Ruth Hartley');
+  await organizerApp.tapButton('Record gift');
+  await expect(organizerApp.getButton(/Ruth Hartley/)).toBeVisible();
+
+  await app.signIn(guest, `e/${event.code}`);
+  await app.tapButton('Give');
+  await app.getField('Or enter any amount').fill('1,000.00');
+  await app.getField('Note to the organizers').fill('For the river');
+  await app.tapButton('Donate $1,000');
+  await app.submitCard('decline');
+  await expect(app.getText(/^Payment declined/)).toBeVisible();
+  await app.tapButton('Donate $1,000');
+  await app.submitCard();
+  await expect(app.getText('Thank you!')).toBeVisible();
+  await app.tapButton('Done');
+  await expect(app.getText('$1,040 raised of $5,000')).toBeVisible();
+  await app.openLink('orders');
+  await app.tapButton(/Gift to Clearwater Alliance/);
+  await expect(app.getText('Receipt R-00002')).toBeVisible();
+  const [pdfResponse] = await Promise.all([
+    app.page.waitForResponse(/receipt\.pdf/),
+    app.tapButton('View PDF'),
+  ]);
+  expect(pdfResponse.headers()['content-type']).toBe('application/pdf');
+
+  await organizerApp.resumeApp();
+  await organizerApp.tapButton(/Maya Okafor/);
+  await expect(organizerApp.getText('“For the river”')).toBeVisible();
+  await organizerApp.tapButton('Refund $1,000.00');
+  await organizerApp.confirmDialog('Refund');
+  await expect(organizerApp.getText('$40 raised of $5,000')).toBeVisible();
+  await organizerApp.tapButton('Close');
+  await organizerApp.tapButton('Fundraising options');
+  const [download] = await Promise.all([
+    organizerApp.page.waitForEvent('download'),
+    organizerApp.tapButton(/^Export/),
+  ]);
+  expect(download.suggestedFilename()).toBe('Watershed Summit fundraising.csv');
+});
+
+test('acceptance check 9: over a $100 high bid, $105 is rejected and $110 leads, wins and is paid', async ({
+  app,
+  api,
+  createDevice,
+}) => {
+  const {event, organizer, organizerApp, guest} = await openFundraiser({api, createDevice});
+  await organizerApp.openTab('Auction');
+  await organizerApp.tapButton('Add an item');
+  for (const [label, text] of Object.entries({
+    Title: 'Lake cabin',
+    'Starting bid': '80',
+    'Bids go up by': '10',
+    'Fair market value': '60',
+  })) {
+    await organizerApp.getField(label).fill(text);
+  }
+  await organizerApp.tapButton('Save item');
+  await organizerApp.tapButton(/Lake cabin/);
+
+  await app.signIn(guest, `events/${event.id}/give/auction`);
+  await expect(app.getButton('Bid $80')).toBeVisible();
+  const [item] = (await organizer.get(`/events/${event.id}/auction-items`)).items;
+  await (await api.createUser('Ben Ito')).post('/bids', {itemId: item.id, amountCents: 10_000});
+  await expect(app.getButton('Bid $110')).toBeVisible();
+  await app.tapButton(/Lake cabin/);
+  await app.getField('Your bid').fill('105');
+  await app.tapButton('Bid $105');
+  await expect(app.getText('The minimum bid is $110.')).toBeVisible();
+  await app.getField('Your bid').fill('110');
+  await app.tapButton('Bid $110');
+  await app.confirmDialog('Place bid');
+  await expect(app.getText('Winning')).toBeVisible();
+
+  await organizerApp.tapButton('Close bidding now');
+  await organizerApp.confirmDialog('Close bidding');
+  await expect(organizerApp.getText('Unpaid')).toBeVisible();
+  await app.resumeApp();
+  await app.tapButton('Pay $110');
+  await app.submitCard();
+  await expect(app.getText('Receipt R-00001')).toBeVisible();
+  await expect(app.getText('$50.00')).toBeVisible();
+  await organizerApp.resumeApp();
+  await expect(organizerApp.getText('Paid')).toBeVisible();
+});
+
+test('a raffle shows its rules, sells 2 tickets through a pending payment, and reveals the winner', async ({
+  app,
+  api,
+  createDevice,
+}) => {
+  const {event, organizerApp, guest} = await openFundraiser({api, createDevice});
+  await organizerApp.openTab('Raffle');
+  await organizerApp.tapButton('Set up a raffle');
+  await organizerApp.getField('Prize').fill('Dinner for two');
+  await organizerApp.getField('Price per ticket').fill('5');
+  await organizerApp.getField('Rules').fill('Adults only.');
+  await organizerApp.tapButton('Open the raffle');
+  await expect(organizerApp.getText(/^Confirm that this raffle is lawful/)).toBeVisible();
+  await organizerApp.page.getByRole('checkbox').click();
+  await organizerApp.tapButton('Open the raffle');
+  await expect(organizerApp.getText('On sale')).toBeVisible();
+
+  await app.signIn(guest, `events/${event.id}/give/raffle`);
+  await expect(app.getText('Adults only.')).toBeVisible();
+  await app.tapButton('Increase tickets');
+  await app.tapButton('Buy 2 tickets for $10');
+  await app.submitCard('pending');
+  await expect(app.getText('Payment pending')).toBeVisible();
+  await api.post('/dev/payments/pending', {outcome: 'succeed'});
+  await expect(app.getText('Receipt R-00001')).toBeVisible();
+  await expect(app.getText('None')).toBeVisible();
+  await app.tapButton('Done');
+  await expect(app.getText('001–002')).toBeVisible();
+
+  await organizerApp.resumeApp();
+  await organizerApp.tapButton('Start the draw');
+  await organizerApp.tapButton('Draw the winner');
+  await organizerApp.confirmDialog('Draw');
+  await expect(organizerApp.getText('Maya Okafor')).toBeVisible();
+  await app.resumeApp();
+  await expect(app.getText('You won!')).toBeVisible();
+});
