@@ -92,6 +92,15 @@ describe('bidding', () => {
     expect((await sendChanges({valueCents: 0})).status).toBe(422);
     expect((await sendChanges({closesAt: await api.getTime(-60)})).status).toBe(422);
   });
+
+  test('changing the currency to JPY turns a $100 start price into ¥100, and answers 409 after a bid', async () => {
+    const {organizer, event, sendBid, getItem} = await createAuction(api);
+    await organizer.request('patch', `/tiers/${event.tiers[0].id}`, {priceCents: 10_000});
+    await organizer.request('patch', `/events/${event.id}`, {currency: 'JPY'});
+    expect(await getItem()).toMatchObject({startCents: 100, incrementCents: 10, valueCents: 60});
+    await sendBid(organizer, 100);
+    expect((await organizer.send('patch', `/events/${event.id}`, {currency: 'USD'})).status).toBe(409);
+  });
 });
 
 describe('closing', () => {

@@ -62,11 +62,21 @@ export function scaleCatalogAmounts(
   eventId: string,
   factor: number,
 ): Promise<{name: string; priceCents: number}[]> {
+  const scaleAmount = (amount: Sql) => sql`least(ceil(${amount} * ${factor}::numeric), ${MAX_AMOUNT_CENTS})`;
   const scaleColumn = (column: Sql) =>
-    sql`${column} = CASE WHEN ${column} IS NOT NULL THEN least(ceil(${column} * ${factor}::numeric), ${MAX_AMOUNT_CENTS}) END`;
+    sql`${column} = CASE WHEN ${column} IS NOT NULL THEN ${scaleAmount(column)} END`;
   return queryRows(
     db,
     sql`WITH promo_update AS (UPDATE promo_codes SET ${scaleColumn(sql`amount_off_cents`)}, version = version + 1
+          WHERE event_id = ${eventId}),
+        auction_update AS (
+          UPDATE auction_items
+          SET ${scaleColumn(sql`start_cents`)}, ${scaleColumn(sql`increment_cents`)}, ${scaleColumn(sql`value_cents`)}
+          WHERE event_id = ${eventId}),
+        raffle_update AS (UPDATE raffles SET ${scaleColumn(sql`price_cents`)} WHERE event_id = ${eventId}),
+        fundraising_update AS (
+          UPDATE fundraising_settings SET ${scaleColumn(sql`goal_cents`)}, suggested_amounts_cents =
+            ARRAY(SELECT ${scaleAmount(sql`amount`)} FROM unnest(suggested_amounts_cents) AS amount)
           WHERE event_id = ${eventId})
         UPDATE ticket_tiers SET ${scaleColumn(sql`price_cents`)}, ${scaleColumn(sql`goods_value_cents`)}, version = version + 1
         WHERE event_id = ${eventId} AND NOT is_archived RETURNING name, price_cents`,

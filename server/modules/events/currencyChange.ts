@@ -18,7 +18,7 @@ export async function changeCatalogCurrency(
   if (await hasSales(db, eventId)) {
     throw new ConflictError(
       'currency_fixed',
-      'The currency can’t change after the first registration or payment.',
+      'The currency can’t change after the first registration, bid or payment.',
     );
   }
   const {exponent, minimumChargeCents} = CURRENCIES[to];

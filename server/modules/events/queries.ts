@@ -99,7 +99,8 @@ export async function updateEventRow(
 export async function hasSales(db: Database, eventId: string): Promise<boolean> {
   const rowCount = await executeStatement(
     db,
-    sql`SELECT FROM orders WHERE event_id = ${eventId} UNION ALL SELECT FROM payments WHERE event_id = ${eventId} LIMIT 1`,
+    sql`SELECT FROM orders WHERE event_id = ${eventId} UNION ALL SELECT FROM payments WHERE event_id = ${eventId}
+        UNION ALL SELECT FROM auction_items WHERE event_id = ${eventId} AND bid_count > 0 LIMIT 1`,
   );
   return rowCount > 0;
 }
