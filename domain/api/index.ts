@@ -1,3 +1,4 @@
+import {accountDeletionRoutes} from './accountDeletion';
 import {accountRoutes} from './accounts';
 import {auctionRoutes} from './auctions';
 import {cfpRoutes} from './callForPapers';
@@ -40,6 +41,7 @@ import {walletRoutes} from './wallet';
 
 /** Every route declaration, by area and operation name. The server refuses to start unless it handles exactly these. */
 export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
+  accountDeletion: accountDeletionRoutes,
   accounts: accountRoutes,
   auctions: auctionRoutes,
   callForPapers: cfpRoutes,

@@ -1,4 +1,5 @@
 import type {ServerModule} from '../module';
+import {accountDeletionModule} from './accountDeletion';
 import {accountsModule} from './accounts';
 import {auctionsModule} from './auctions';
 import {callForPapersModule} from './callForPapers';
@@ -68,4 +69,5 @@ export const serverModules: readonly ServerModule[] = [
   payoutsModule,
   broadcastsModule,
   postsModule,
+  accountDeletionModule,
 ];

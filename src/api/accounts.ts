@@ -1,3 +1,4 @@
+import {accountDeletionRoutes} from '../../domain/api/accountDeletion';
 import {accountRoutes} from '../../domain/api/accounts';
 import {oauthRoutes} from '../../domain/api/oauth';
 import {systemRoutes} from '../../domain/api/system';
@@ -11,6 +12,7 @@ export const accountApi = baseApi.injectEndpoints({
     signInWithApple: defineMutation(build, oauthRoutes.signInWithApple),
     signInWithGoogle: defineMutation(build, oauthRoutes.signInWithGoogle),
     redeemClaimLink: defineMutation(build, accountRoutes.redeemClaimLink, [...CACHE_TAGS]),
+    deleteAccount: defineMutation(build, accountDeletionRoutes.deleteAccount),
     getProfile: defineQuery(build, accountRoutes.getProfile, {tags: ['Profile']}),
     updateProfile: defineMutation(build, accountRoutes.updateProfile, ['Profile']),
   }),

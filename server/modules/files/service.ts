@@ -6,7 +6,7 @@ import type {StoredImage} from '../../../domain/api/files';
 import {MAX_IMAGE_PIXELS} from '../../../domain/limits';
 import type {AppContext} from '../../context';
 import {TooLargeError, ValidationError} from '../../http/errors';
-import {findFile, insertFile, type FileMetadata, type FileRecord} from './queries';
+import {deleteUnreferencedFile, findFile, insertFile, type FileMetadata, type FileRecord} from './queries';
 
 const ACCEPTED_IMAGE_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 const MAX_IMAGE_EDGE = 2400;
@@ -27,6 +27,13 @@ export async function storeFile(
 
 export async function readFileContent(context: AppContext, fileId: string): Promise<Buffer> {
   return buffer(await context.fileStorage.openFile(fileId));
+}
+
+/** Must not run in a transaction. */
+export async function deleteFileIfUnused({db, fileStorage}: AppContext, fileId: string): Promise<void> {
+  if (await deleteUnreferencedFile(db, fileId)) {
+    await fileStorage.deleteFile(fileId);
+  }
 }
 
 /** Stores `source`, a path or bytes, as an upright PNG or JPEG without metadata. */

@@ -5,6 +5,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mic from 'lucide-react-native/icons/mic';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Shield from 'lucide-react-native/icons/shield';
+import Trash from 'lucide-react-native/icons/trash';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import {accountApi} from '../../api/accounts';
 import {AppText} from '../../components/AppText';
@@ -83,6 +84,12 @@ export function ProfileScreen() {
       {termsUrl && <ListRow icon={FileText} title="Terms" onPress={() => openUrl(termsUrl)} />}
       {privacyUrl && <ListRow icon={Shield} title="Privacy Policy" onPress={() => openUrl(privacyUrl)} />}
       <ListRow icon={LogOut} title="Sign out" onPress={signOutAction.run} />
+      <ListRow
+        icon={Trash}
+        tone="danger"
+        title="Delete account"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </Screen>
   );
 }
