@@ -12,7 +12,7 @@ export function findSourceEvent(
   );
 }
 
-/** Copies tiers, promo codes, questions, the map, rooms and tracks. Deadlines keep their distance from the start. */
+/** Copies tiers, promo codes, questions, the survey, the map, rooms and tracks. Deadlines keep their distance from the start. */
 export async function copyEventSetup(db: Database, sourceEventId: string, eventId: string): Promise<void> {
   const startOffset = sql`((SELECT starts_at FROM events WHERE id = ${eventId})
     - (SELECT starts_at FROM events WHERE id = ${sourceEventId}))`;
@@ -31,6 +31,9 @@ export async function copyEventSetup(db: Database, sourceEventId: string, eventI
           INSERT INTO custom_fields (id, event_id, position, label, type, scope, required, options)
           SELECT gen_random_uuid(), ${eventId}, position, label, type, scope, required, options
           FROM custom_fields WHERE event_id = ${sourceEventId} AND NOT is_archived),
+        survey_copy AS (
+          INSERT INTO surveys (event_id, questions, credit_hours, version)
+          SELECT ${eventId}, questions, credit_hours, 1 FROM surveys WHERE event_id = ${sourceEventId}),
         room_copies AS (
           INSERT INTO rooms (id, event_id, position, name, map_x, map_y)
           SELECT gen_random_uuid(), ${eventId}, position, name, map_x, map_y

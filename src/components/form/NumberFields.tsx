@@ -46,6 +46,17 @@ export function IntegerField(props: NumericFieldProps) {
   return <ParsedNumberField inputMode="numeric" {...props} parseText={parseInteger} formatValue={String} />;
 }
 
+export function DecimalField(props: NumericFieldProps) {
+  return (
+    <ParsedNumberField
+      inputMode="decimal"
+      {...props}
+      parseText={text => (/^\d*[.,]?\d{0,2}$/.test(text.trim()) ? Number(text.replace(',', '.')) : null)}
+      formatValue={value => String(value).replace('.', DECIMAL_SEPARATOR)}
+    />
+  );
+}
+
 /** The user types major units, such as "20" or "20.00"; the value is in minor units. */
 export function MoneyField({currency, ...props}: NumericFieldProps & {currency: Currency}) {
   return (

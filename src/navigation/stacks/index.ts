@@ -10,6 +10,7 @@ import {messagingScreens} from './messaging';
 import {profileScreens} from './profile';
 import {programEditorScreens} from './programEditor';
 import {registrationScreens} from './registration';
+import {reportScreens} from './reports';
 import {speakerPortalScreens} from './speakerPortal';
 import {ticketScreens} from './tickets';
 
@@ -27,5 +28,6 @@ export const signedInScreens = [
   ...messagingScreens,
   ...profileScreens,
   ...registrationScreens,
+  ...reportScreens,
   ...ticketScreens,
 ];

@@ -8,12 +8,14 @@ import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
+import {useJoinOnlineEvent} from './useJoinOnlineEvent';
 
 /** The phone's own maps app handles these schemes. */
 const MAP_SEARCH_PREFIX = Platform.select({ios: 'maps:?q=', android: 'geo:0,0?q='});
 
 export function EventFacts({event}: {event: EventDetail}) {
   const openUrl = useOpenUrl();
+  const joinOnlineEvent = useJoinOnlineEvent(event.id);
   const {venue, address, joinUrl} = event;
   return (
     <Card>
@@ -38,8 +40,12 @@ export function EventFacts({event}: {event: EventDetail}) {
         <ListRow
           icon={Video}
           title={joinUrl ? 'Join online' : 'Online event'}
-          subtitle={joinUrl ?? 'The join link appears here once you have a ticket'}
-          onPress={joinUrl ? () => openUrl(joinUrl) : undefined}
+          subtitle={
+            event.viewerHoldsTicket
+              ? 'Joining here during the event checks you in'
+              : (joinUrl ?? 'The join link appears here once you have a ticket')
+          }
+          onPress={joinUrl ? () => joinOnlineEvent(joinUrl) : undefined}
         />
       )}
     </Card>

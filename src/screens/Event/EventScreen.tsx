@@ -18,6 +18,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
 import {recordRecentEvent} from '../../store/recentEvents';
 import {EventSpeakerLink} from '../SpeakerPortal/SpeakerPortalCard';
+import {SurveyLinkCard} from '../Survey/SurveyLinkCard';
 import {EventFacts} from './EventFacts';
 import {EventShortcuts} from './EventShortcuts';
 import {TierPriceList} from './TierPriceList';
@@ -59,6 +60,7 @@ function EventContent({event, onRefresh}: {event: EventDetail; onRefresh(): unkn
         chip={{label: EVENT_KIND_LABELS[event.kind]}}
       />
       {statusBanner && <Banner {...statusBanner} />}
+      {event.viewerHoldsTicket && <SurveyLinkCard event={event} />}
       <EventFacts event={event} />
       <EventShortcuts event={event} />
       <EventSpeakerLink eventId={event.id} />

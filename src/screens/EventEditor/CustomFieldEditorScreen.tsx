@@ -12,6 +12,7 @@ import {eventEditorApi} from '../../api/eventEditor';
 import {useEvent} from '../../api/events';
 import {ChipField} from '../../components/form/ChipField';
 import {SwitchField} from '../../components/form/ChoiceFields';
+import {ChoiceListField} from '../../components/form/ChoiceListField';
 import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {TextField} from '../../components/form/TextField';
@@ -86,16 +87,7 @@ function CustomFieldForm({event, fieldId}: {event: EventDetail; fieldId?: string
       </FormField>
       {type === 'choice' && (
         <FormField form={form} name="options">
-          {field => (
-            <TextField
-              multiline
-              label="Choices"
-              hint="One on each line."
-              error={field.error ?? form.formState.errors.options?.find?.(Boolean)?.message}
-              value={field.value.join('\n')}
-              onChange={text => field.onChange(text.split('\n'))}
-            />
-          )}
+          {field => <ChoiceListField {...field} itemErrors={form.formState.errors.options} />}
         </FormField>
       )}
       <FormField form={form} name="scope">

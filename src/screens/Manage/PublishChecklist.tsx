@@ -19,6 +19,7 @@ import {showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
+import {PlanLimitRow} from '../Plan/PlanRows';
 import {useCanManageOrganization} from './useOrganizerOrganizations';
 
 function ChecklistRow({isComplete, icon, ...rowProps}: ListRowProps & {isComplete: boolean}) {
@@ -29,7 +30,7 @@ function ChecklistRow({isComplete, icon, ...rowProps}: ListRowProps & {isComplet
 export function PublishChecklist({event}: {event: EventDetail}) {
   const navigation = useAppNavigation();
   const [publishEvent] = eventEditorApi.usePublishEventMutation();
-  const canSetUpPayouts = useCanManageOrganization(event.orgId);
+  const canManageOrganization = useCanManageOrganization(event.orgId);
   const {id: eventId, orgId, tiers, customFields, acceptsCards} = event;
   const hasEnded = Date.parse(event.endsAt) <= useCurrentTime();
   const hasTiers = tiers.length > 0;
@@ -77,9 +78,9 @@ export function PublishChecklist({event}: {event: EventDetail}) {
           subtitle={
             acceptsCards
               ? 'Ready for card payments'
-              : `Needed to sell paid tickets.${canSetUpPayouts ? '' : ' Ask an owner.'}`
+              : `Needed to sell paid tickets.${canManageOrganization ? '' : ' Ask an owner.'}`
           }
-          onPress={canSetUpPayouts ? () => navigation.navigate('Payouts', {orgId}) : undefined}
+          onPress={canManageOrganization ? () => navigation.navigate('Payouts', {orgId}) : undefined}
         />
       )}
       <ChecklistRow
@@ -89,6 +90,7 @@ export function PublishChecklist({event}: {event: EventDetail}) {
         subtitle={customFields.length > 0 ? formatCount(customFields.length, 'question') : 'Optional'}
         onPress={() => navigation.navigate('CustomFieldList', {eventId})}
       />
+      {canManageOrganization && <PlanLimitRow orgId={orgId} onOpen={publication.clearError} />}
       <SubmitButton
         action={publication}
         icon={Rocket}

@@ -6,6 +6,7 @@ import {fundraisingTool} from '../FundraisingAdmin/fundraisingTool';
 import {programTool, speakersTool} from '../ProgramEditor/programEditorTools';
 import {shareEventTool, ticketSetupTool} from '../EventEditor/eventEditorTools';
 import {registrationsTool} from '../Registrations/registrationTools';
+import {reportsTool, surveyTool} from '../Reports/reportTools';
 import type {EventTool} from './types';
 
 /** The dashboard's tools, in display order. Each is defined beside its screens. */
@@ -23,4 +24,6 @@ export const EVENT_TOOLS: readonly EventTool[] = [
   fundraisingTool,
   feedTool,
   broadcastTool,
+  surveyTool,
+  reportsTool,
 ];

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {Organization} from '../../../domain/api/organizations';
+import {PlanRow} from '../Plan/PlanRows';
 import {DetailsRow, PayoutsRow, TeamRow} from './SettingsRows';
 
 /** The `ListRow`s of the organization screen, in display order. Each is defined beside the screen that it opens. */
@@ -8,4 +9,5 @@ export const ORGANIZATION_ROWS: readonly ComponentType<{organization: Organizati
   DetailsRow,
   TeamRow,
   PayoutsRow,
+  PlanRow,
 ];
