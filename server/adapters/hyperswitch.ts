@@ -148,7 +148,12 @@ export function createPaymentProcessor(settings: PaymentRouterSettings): Payment
         profile_name: name,
         enable_payment_response_hash: true,
         payment_response_hash_key: signingKey,
-        webhook_details: {webhook_url: callbackUrl},
+        // Null lists leave the events unfiltered.
+        webhook_details: {
+          webhook_url: callbackUrl,
+          payment_statuses_enabled: null,
+          refund_statuses_enabled: null,
+        },
       });
       return z.object({profile_id: z.string()}).parse(profile).profile_id;
     },

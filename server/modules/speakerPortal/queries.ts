@@ -61,7 +61,3 @@ export function findSessionSlides(
         WHERE session_id = ${sessionId} AND speaker_id = ${speakerId}`,
   );
 }
-
-export async function deleteFileRow(db: Database, fileId: string): Promise<void> {
-  await executeStatement(db, sql`DELETE FROM files WHERE id = ${fileId}`);
-}

@@ -8,7 +8,7 @@ import {defineJob, enqueueJob} from '../../jobs/job';
 import {storeFile} from '../files/service';
 import {editProgramEntity} from '../program/service';
 import {updateSession} from '../program/sessions';
-import {deleteFileRow, findSessionSlides, type SpeakerSessionKey} from './queries';
+import {findSessionSlides, type SpeakerSessionKey} from './queries';
 
 export const deleteSlidesFileJob = defineJob('delete_slides_file');
 
@@ -52,9 +52,4 @@ export async function uploadSlides(
     byteCount: file.byteCount,
   });
   return setSessionSlides(context, key, id);
-}
-
-export async function deleteSlidesFile({db, fileStorage}: AppContext, fileId: string): Promise<void> {
-  await deleteFileRow(db, fileId);
-  await fileStorage.deleteFile(fileId);
 }
