@@ -9,6 +9,7 @@ export const PREVIEW_SETTINGS = {
   network: ['online', 'slow', 'stalled', 'offline'],
   notifications: ['granted', 'undetermined', 'denied'],
   payment: ['succeed', 'decline', 'pending'],
+  wallet: ['installed', 'missing'],
 } as const;
 
 export type PreviewSettingName = keyof typeof PREVIEW_SETTINGS;

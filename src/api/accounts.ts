@@ -6,7 +6,7 @@ import {baseApi, CACHE_TAGS, defineMutation, defineQuery} from './baseApi';
 
 export const accountApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getConfig: defineQuery(build, systemRoutes.getConfig),
+    getConfig: defineQuery(build, systemRoutes.getConfig, {isStored: true}),
     requestEmailSignIn: defineMutation(build, accountRoutes.requestEmailSignIn),
     verifyEmailSignIn: defineMutation(build, accountRoutes.verifyEmailSignIn),
     signInWithApple: defineMutation(build, oauthRoutes.signInWithApple),

@@ -92,3 +92,13 @@ export function shareDownload(
   return async (dispatch, _getState, {services}) =>
     services.files.shareFile(await dispatch(downloadFile(route, urlArguments, fileName)));
 }
+
+/** Downloads a file and opens it in the app for its type, or in the share sheet when there is none. */
+export function openDownload(...downloadArguments: Parameters<typeof downloadFile>): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {services: {files}}) => {
+    const file = await dispatch(downloadFile(...downloadArguments));
+    if (!(await files.openFile(file))) {
+      await files.shareFile(file);
+    }
+  };
+}

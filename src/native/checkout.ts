@@ -3,7 +3,7 @@ import {AppState, Linking} from 'react-native';
 import {APP_LINK_PREFIX, PAYMENT_RETURN_PATH} from '../../domain/appLinks';
 import type {CheckoutPresenter} from '../services/payments';
 
-function waitForForeground(): Promise<void> {
+export function waitForForeground(): Promise<void> {
   return new Promise(resolve => {
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active') {

@@ -13,6 +13,7 @@ import {NativeDateTimePicker} from './NativeDateTimePicker';
 import {NativeImageView} from './NativeImageView';
 import {nativePdf} from './pdf';
 import {createNativePush} from './push';
+import {nativeWallet} from './wallet';
 
 export function createNativeServices(serverUrl = appConfig.serverUrl): AppServices {
   return {
@@ -30,6 +31,7 @@ export function createNativeServices(serverUrl = appConfig.serverUrl): AppServic
     pdf: nativePdf,
     push: createNativePush(serverUrl),
     secureStorage: keychainStorage,
+    wallet: nativeWallet,
     DateTimePicker: NativeDateTimePicker,
     ImageView: NativeImageView,
   };

@@ -1,4 +1,5 @@
 import {errorCodes, isErrorWithCode, keepLocalCopy, pick, types} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {launchImageLibrary} from 'react-native-image-picker';
 import Share from 'react-native-share';
@@ -97,6 +98,21 @@ export const nativeFiles: FileService = {
   async writeTextFile(fileName, text) {
     await BlobUtil.fs.writeFile(getCachePath(fileName), text, 'utf8');
     return convertPathToUri(getCachePath(fileName));
+  },
+
+  async openFile({uri, mimeType}) {
+    const path = convertUriToPath(uri);
+    try {
+      await (Platform.OS === 'ios'
+        ? BlobUtil.ios.openDocument(path)
+        : BlobUtil.android.actionViewIntent(path, mimeType));
+      return true;
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === 'ENOAPP') {
+        return false;
+      }
+      throw error;
+    }
   },
 
   async shareFile({uri, mimeType}) {

@@ -9,6 +9,7 @@ import type {CheckoutPresenter} from './payments';
 import type {PdfService} from './pdf';
 import type {PushService} from './push';
 import type {DateTimePickerProps, ImageViewProps} from './views';
+import type {WalletService} from './wallet';
 
 /** Everything that needs a phone. An entry point supplies the implementations. */
 export interface AppServices {
@@ -27,6 +28,7 @@ export interface AppServices {
   pdf: PdfService;
   push: PushService;
   secureStorage: SecureStorage;
+  wallet: WalletService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   ImageView: ComponentType<ImageViewProps>;
 }

@@ -4,6 +4,7 @@ import {isOrderOpen} from '../../domain/orderTransitions';
 import {baseApi} from '../api/baseApi';
 import {eventApi} from '../api/events';
 import {useOrders} from '../api/orders';
+import {useServerConfig} from '../api/serverConfig';
 import {ticketApi, useTickets} from '../api/tickets';
 import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
@@ -28,6 +29,7 @@ export function useTicketSync(): void {
   const hasReachedServer = useAppSelector(state => selectTicketQuery(state).data !== undefined);
   const previousOrderStates = useRef<string>(undefined);
   useTickets(IDLE_POLLING_MS);
+  useServerConfig();
 
   useEffect(() => {
     setPollingInterval(getOrderPollingInterval(orders ?? []));

@@ -1,4 +1,5 @@
 import type {AppServices} from '../../../src/services/types';
+import {browserWallet} from '../wallet/browserWallet';
 import {createFakeBillingGateway} from '../../shared/fakeBillingGateway';
 import {canvasBadgeRasterizer, fakeBadgePrinter} from './badges';
 import {browserCamera} from './camera';
@@ -30,6 +31,7 @@ export function createBrowserServices(): AppServices {
     pdf: browserPdf,
     push: createBrowserPush(),
     secureStorage: browserSecureStorage,
+    wallet: browserWallet,
     DateTimePicker: BrowserDateTimePicker,
     ImageView: BrowserImageView,
   };

@@ -45,6 +45,8 @@ export const browserFiles: FileService = {
 
   writeTextFile: async (_fileName, text) => URL.createObjectURL(new Blob([text])),
 
+  openFile: file => browserFiles.shareFile(file).then(() => true),
+
   shareFile: async ({uri, name}) =>
     Object.assign(document.createElement('a'), {href: uri, download: name}).click(),
 };

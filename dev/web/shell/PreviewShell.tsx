@@ -8,6 +8,7 @@ import {EmailSection} from './EmailSection';
 import {LoginSection} from './LoginSection';
 import {PaymentSection} from './PaymentSection';
 import {SmsSection} from './SmsSection';
+import {WalletSection} from './WalletSection';
 import './shell.css';
 
 const DEVICES = ['phone', 'tablet'] as const;
@@ -41,6 +42,7 @@ export function PreviewShell() {
         <CheckInSection />
         <ClockSection />
         <EmailSection />
+        <WalletSection />
         <SmsSection />
       </aside>
     </div>

@@ -11,7 +11,7 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
 import {NotificationBell} from '../Notifications/NotificationBell';
 import {TicketListCard} from './TicketListCard';
-import {buildTicketListItems, type TicketPeriod} from './ticketListItems';
+import {buildTicketListItems, flattenTicketList, type TicketPeriod} from './ticketListItems';
 
 const PERIOD_OPTIONS = [
   {value: 'upcoming', label: 'Upcoming'},
@@ -39,8 +39,8 @@ export function MyTicketsScreen() {
   const [period, setPeriod] = useState<TicketPeriod>('upcoming');
   return (
     <Screen variant="tab" title="My Tickets" layout="fill" headerRight={<NotificationBell />}>
-      <QueryView query={ticketsQuery}>
-        {({items: tickets}) => (
+      <QueryView query={{...ticketsQuery, data: ticketsQuery.data && flattenTicketList(ticketsQuery.data)}}>
+        {tickets => (
           <ItemList
             data={buildTicketListItems(tickets, ordersQuery.data?.items ?? [], period, currentTimeMs)}
             keyExtractor={item => item.key}

@@ -1,9 +1,10 @@
 import Ban from 'lucide-react-native/icons/ban';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Line} from 'react-native-svg';
-import type {Ticket} from '../../../domain/api/tickets';
+import {isHeldTicket, type ListedTicket} from '../../../domain/api/tickets';
 import {formatTicketCode} from '../../../domain/codes';
 import {formatDateTime} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
@@ -17,6 +18,8 @@ import {TICKET_STATUS_CHIPS} from '../../components/statusChips';
 import {colors, radii, shadows, spacing} from '../../constants/theme';
 
 const MAX_QR_SIZE = 272;
+/** The QR code with its two lines of text, so that every page has the same height. */
+const BODY_HEIGHT = MAX_QR_SIZE + 46;
 const NOTCH_RADIUS = 13;
 
 function PerforationLine({width}: {width: number}) {
@@ -38,7 +41,62 @@ function PerforationLine({width}: {width: number}) {
   );
 }
 
-export function TicketCard({ticket, width, isStored}: {ticket: Ticket; width: number; isStored: boolean}) {
+interface TicketCardProps {
+  ticket: ListedTicket;
+  width: number;
+  isStored: boolean;
+}
+
+/** The part below the perforation: the QR code, or why there is none. */
+function TicketCardBody({ticket, width, isStored}: TicketCardProps) {
+  const isEventCancelled = ticket.event.status === 'cancelled';
+  if (ticket.status === 'void' || isEventCancelled) {
+    return (
+      <View style={styles.notice}>
+        <StatusMessage
+          icon={Ban}
+          tone="danger"
+          title="No longer valid"
+          message={isEventCancelled ? 'The event was cancelled.' : 'This ticket was cancelled or refunded.'}
+        />
+      </View>
+    );
+  }
+  if (!isHeldTicket(ticket)) {
+    return (
+      <Column gap="xs" style={styles.notice}>
+        <StatusMessage
+          icon={MailCheck}
+          title="Sent to your guest"
+          message={ticket.recipientEmail ? 'Their QR code went to' : 'They have since closed their account.'}
+        />
+        <AppText selectable variant="bodyMedium" align="center">
+          {ticket.recipientEmail}
+        </AppText>
+      </Column>
+    );
+  }
+  return (
+    <Column align="center" gap="none">
+      <QrCodeImage
+        value={ticket.qrToken}
+        size={Math.min(MAX_QR_SIZE, width)}
+        label={`QR code for ${ticket.holderName}`}
+      />
+      <AppText selectable variant="bodyBold" style={styles.code}>
+        {formatTicketCode(ticket.code)}
+      </AppText>
+      <Row gap="xs" style={styles.storageNotice}>
+        <Icon icon={isStored ? CloudOff : TriangleAlert} size={16} color="textMuted" />
+        <AppText variant="detail" color="textMuted" style={styles.storageText}>
+          {isStored ? 'Saved on this phone. Works offline.' : 'Not saved on this phone. Free up some space.'}
+        </AppText>
+      </Row>
+    </Column>
+  );
+}
+
+export function TicketCard({ticket, width, isStored}: TicketCardProps) {
   const {event} = ticket;
   return (
     <View style={[styles.card, {width}]}>
@@ -55,42 +113,10 @@ export function TicketCard({ticket, width, isStored}: {ticket: Ticket; width: nu
             {ticket.tierName}
           </AppText>
         </Column>
-        <Chip {...TICKET_STATUS_CHIPS[ticket.status]} />
+        <Chip {...TICKET_STATUS_CHIPS[event.status === 'cancelled' ? 'void' : ticket.status]} />
       </Row>
       <PerforationLine width={width} />
-      {ticket.status === 'void' ? (
-        <View style={styles.voidNotice}>
-          <StatusMessage
-            icon={Ban}
-            tone="danger"
-            title="No longer valid"
-            message={
-              event.status === 'cancelled'
-                ? 'The event was cancelled.'
-                : 'This ticket was cancelled or refunded.'
-            }
-          />
-        </View>
-      ) : (
-        <Column align="center" gap="none">
-          <QrCodeImage
-            value={ticket.qrToken}
-            size={Math.min(MAX_QR_SIZE, width)}
-            label={`QR code for ${ticket.holderName}`}
-          />
-          <AppText selectable variant="bodyBold" style={styles.code}>
-            {formatTicketCode(ticket.code)}
-          </AppText>
-          <Row gap="xs" style={styles.storageNotice}>
-            <Icon icon={isStored ? CloudOff : TriangleAlert} size={16} color="textMuted" />
-            <AppText variant="detail" color="textMuted" style={styles.storageText}>
-              {isStored
-                ? 'Saved on this phone. Works offline.'
-                : 'Not saved on this phone. Free up some space.'}
-            </AppText>
-          </Row>
-        </Column>
-      )}
+      <TicketCardBody ticket={ticket} width={width} isStored={isStored} />
     </View>
   );
 }
@@ -107,5 +133,5 @@ const styles = StyleSheet.create({
   code: {letterSpacing: 3},
   storageNotice: {maxWidth: '90%', marginTop: spacing.xxs},
   storageText: {flexShrink: 1},
-  voidNotice: {padding: spacing.xl},
+  notice: {minHeight: BODY_HEIGHT, justifyContent: 'center', padding: spacing.xl},
 });

@@ -1,6 +1,7 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
+import Send from 'lucide-react-native/icons/send';
 import type {Order} from '../../../domain/api/orders';
-import type {Ticket} from '../../../domain/api/tickets';
+import {isHeldTicket, type ListedTicket} from '../../../domain/api/tickets';
 import {formatMoney} from '../../../domain/money';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {formatEventHours, formatEventProximity} from '../../../domain/time';
@@ -27,17 +28,23 @@ function OpenOrderSummary({order}: {order: Order}) {
   );
 }
 
-function HeldTicketsSummary({event, tickets}: Pick<Ticket, 'event'> & {tickets: Ticket[]}) {
+function TicketsSummary({event, tickets}: Pick<ListedTicket, 'event'> & {tickets: ListedTicket[]}) {
+  const transferredCount = tickets.filter(ticket => !isHeldTicket(ticket)).length;
   const tierNames = [...new Set(tickets.map(ticket => ticket.tierName))].join(', ');
   return (
     <ListRow
       title={joinDetails(formatCount(tickets.length, 'ticket'), tierNames)}
-      subtitle={formatEventHours(event)}
+      subtitle={
+        formatEventHours(event) +
+        (transferredCount > 0
+          ? `\n${formatCount(transferredCount, 'sent to a guest', 'sent to guests')}`
+          : '')
+      }
       trailing={
         tickets[0]?.status === 'void' ? (
           <Chip {...TICKET_STATUS_CHIPS.void} />
         ) : (
-          <IconTile icon={QrCode} tone="primary" />
+          <IconTile icon={transferredCount === tickets.length ? Send : QrCode} tone="primary" />
         )
       }
     />
@@ -61,7 +68,7 @@ export function TicketListCard({item}: {item: TicketListItem}) {
       {'order' in item ? (
         <OpenOrderSummary order={item.order} />
       ) : (
-        <HeldTicketsSummary event={event} tickets={item.tickets} />
+        <TicketsSummary event={event} tickets={item.tickets} />
       )}
     </EventSummaryCard>
   );

@@ -1,13 +1,13 @@
 import {useRef} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import type {Ticket} from '../../../domain/api/tickets';
+import type {ListedTicket, Ticket} from '../../../domain/api/tickets';
 import {Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {colors, radii, SCREEN_GUTTER, sizes, spacing} from '../../constants/theme';
 import {TicketCard} from './TicketCard';
 
 interface TicketPagerProps {
-  tickets: Ticket[];
+  tickets: ListedTicket[];
   storedTickets: readonly Ticket[];
   pageIndex: number;
   onPageChange(pageIndex: number): void;
@@ -35,7 +35,9 @@ export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: T
               <TicketCard
                 ticket={ticket}
                 width={pageWidth - 2 * SCREEN_GUTTER}
-                isStored={storedTickets.some(({qrToken}) => qrToken === ticket.qrToken)}
+                isStored={storedTickets.some(
+                  ({id, revision}) => id === ticket.id && revision === ticket.revision,
+                )}
               />
             )}
           </View>

@@ -1,16 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Receipt from 'lucide-react-native/icons/receipt';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import {useEffect, useState} from 'react';
-import type {Ticket} from '../../../domain/api/tickets';
+import {isHeldTicket, type ListedTicket, type Ticket} from '../../../domain/api/tickets';
 import {isEventOpen} from '../../../domain/availability';
 import {useTickets} from '../../api/tickets';
 import {IconButton} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {MenuSheet} from '../../components/Sheet';
@@ -19,35 +18,75 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/context';
 import {useAppSelector} from '../../store/hooks';
-import {selectEventTickets} from './ticketListItems';
+import {HeldTicketActions} from './HeldTicketActions';
+import {TicketEventLinks} from './TicketEventLinks';
+import {flattenTicketList, selectEventTickets} from './ticketListItems';
 import {TicketPager} from './TicketPager';
+import {TransferredTicketActions} from './transfers/TransferredTicketActions';
 
-/** Keeps the display bright and awake while the screen is in front, so that a scanner can read it. */
-function useScannableDisplay(): void {
+/** Keeps the display bright and awake while a QR code is in front, so that a scanner can read it. */
+function useScannableDisplay(hasQrCode: boolean): void {
   const {display} = useServices();
   const isForeground = useAppSelector(state => state.device.isForeground);
-  const isVisible = useIsFocused() && isForeground;
+  const isVisible = useIsFocused() && isForeground && hasQrCode;
   useEffect(() => (isVisible ? display.maximizeBrightness() : undefined), [display, isVisible]);
   useEffect(() => (isVisible ? display.preventSleep() : undefined), [display, isVisible]);
 }
 
-interface TicketContentProps {
-  tickets: Ticket[];
-  storedTickets: readonly Ticket[];
-  initialOrderId?: string;
-}
-
-function TicketContent({tickets, storedTickets, initialOrderId}: TicketContentProps) {
+function TicketMenu({ticket, onClose}: {ticket: ListedTicket; onClose(): void}) {
   const navigation = useAppNavigation();
   const currentTimeMs = useCurrentTime();
-  const [requestedIndex, setRequestedIndex] = useState(() =>
-    tickets.findIndex(({orderId}) => orderId === initialOrderId),
+  const {id: ticketId, event, eventId, orderId} = ticket;
+  const isOwnOrder = ticket.isHeldByBuyer || !isHeldTicket(ticket);
+  return (
+    <MenuSheet
+      title="Ticket options"
+      onClose={onClose}
+      items={[
+        {
+          icon: Calendar,
+          title: 'Event page',
+          onPress: () => navigation.navigate('Event', {idOrCode: eventId}, {pop: true}),
+        },
+        ticket.status === 'valid' && {
+          icon: Pencil,
+          title: 'Edit name',
+          onPress: () => navigation.navigate('TicketHolderName', {ticketId}),
+        },
+        isEventOpen(event, currentTimeMs) && {
+          icon: TicketPlus,
+          title: 'Add more tickets',
+          onPress: () =>
+            navigation.navigate('Registration', {eventId, previousOrderId: isOwnOrder ? orderId : undefined}),
+        },
+        isOwnOrder && {
+          icon: Receipt,
+          title: 'Order and receipt',
+          onPress: () => navigation.navigate('Order', {orderId}),
+        },
+      ]}
+    />
+  );
+}
+
+interface TicketContentProps {
+  tickets: ListedTicket[];
+  storedTickets: readonly Ticket[];
+  initialOrderId?: string;
+  onRefresh(): unknown;
+}
+
+function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: TicketContentProps) {
+  const [selectedTicketId, setSelectedTicketId] = useState(
+    () => (tickets.find(({orderId}) => orderId === initialOrderId) ?? tickets[0])?.id,
   );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  useScannableDisplay();
-
-  const pageIndex = Math.max(0, Math.min(requestedIndex, tickets.length - 1));
+  const pageIndex = Math.max(
+    0,
+    tickets.findIndex(({id}) => id === selectedTicketId),
+  );
   const ticket = tickets[pageIndex];
+  useScannableDisplay(ticket !== undefined && isHeldTicket(ticket) && ticket.status !== 'void');
   if (!ticket) {
     return (
       <Screen title="Ticket">
@@ -60,45 +99,28 @@ function TicketContent({tickets, storedTickets, initialOrderId}: TicketContentPr
     );
   }
 
-  const {event, eventId, orderId} = ticket;
   return (
     <Screen
       variant="ticket"
       title={tickets.length > 1 ? `Ticket ${pageIndex + 1} of ${tickets.length}` : 'Ticket'}
       hasOfflineNotice={false}
+      onRefresh={onRefresh}
       headerRight={<IconButton icon={Ellipsis} label="Ticket options" onPress={() => setIsMenuOpen(true)} />}>
       <TicketPager
+        // A transfer reorders the pages, and the pager scrolls to `pageIndex` when it mounts.
+        key={tickets.map(({id}) => id).join()}
         tickets={tickets}
         storedTickets={storedTickets}
         pageIndex={pageIndex}
-        onPageChange={setRequestedIndex}
+        onPageChange={index => setSelectedTicketId((tickets[index] ?? ticket).id)}
       />
-      <Card variant="outlined">
-        <ListRow
-          icon={Calendar}
-          title="Event details"
-          subtitle={event.venue}
-          onPress={() => navigation.navigate('Event', {idOrCode: eventId}, {pop: true})}
-        />
-      </Card>
-      {isMenuOpen && (
-        <MenuSheet
-          title="Ticket options"
-          onClose={() => setIsMenuOpen(false)}
-          items={[
-            isEventOpen(event, currentTimeMs) && {
-              icon: TicketPlus,
-              title: 'Add more tickets',
-              onPress: () => navigation.navigate('Registration', {eventId, previousOrderId: orderId}),
-            },
-            ticket.isHeldByBuyer && {
-              icon: Receipt,
-              title: 'Order and receipt',
-              onPress: () => navigation.navigate('Order', {orderId}),
-            },
-          ]}
-        />
+      {isHeldTicket(ticket) ? (
+        <HeldTicketActions ticket={ticket} heldTickets={tickets.filter(isHeldTicket)} />
+      ) : (
+        <TransferredTicketActions ticket={ticket} />
       )}
+      <TicketEventLinks event={ticket.event} />
+      {isMenuOpen && <TicketMenu ticket={ticket} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
 }
@@ -106,7 +128,7 @@ function TicketContent({tickets, storedTickets, initialOrderId}: TicketContentPr
 export function TicketScreen({route}: ScreenProps<'Ticket'>) {
   const {eventId, orderId} = route.params;
   const query = useTickets();
-  const tickets = query.data && selectEventTickets(query.data.items, eventId);
+  const tickets = query.data && selectEventTickets(flattenTicketList(query.data), eventId);
   // The stored list predates a ticket that was issued a moment ago.
   const hasRequestedTicket = tickets?.some(ticket => !orderId || ticket.orderId === orderId);
   const isAwaitingTicket = tickets?.length === 0 && (query.isFetching || Boolean(query.error));
@@ -118,6 +140,7 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>) {
           tickets={eventTickets}
           storedTickets={query.storedData?.items ?? []}
           initialOrderId={orderId}
+          onRefresh={query.refetch}
         />
       )}
     </QueryView>

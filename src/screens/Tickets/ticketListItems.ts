@@ -1,15 +1,22 @@
 import type {EventSummary} from '../../../domain/api/events';
 import type {Order} from '../../../domain/api/orders';
-import type {Ticket} from '../../../domain/api/tickets';
+import type {ListedTicket, TicketList} from '../../../domain/api/tickets';
 import {isOrderOpen} from '../../../domain/orderTransitions';
 
 export type TicketPeriod = 'upcoming' | 'past';
 
 /** One card: an open order, or all of an event's tickets. */
-export type TicketListItem = {key: string; event: EventSummary} & ({order: Order} | {tickets: Ticket[]});
+export type TicketListItem = {key: string; event: EventSummary} & (
+  {order: Order} | {tickets: ListedTicket[]}
+);
+
+/** Held tickets come first, so that a QR code is always one tap away. */
+export function flattenTicketList({items, transferredItems}: TicketList): ListedTicket[] {
+  return [...items, ...transferredItems];
+}
 
 /** Void tickets are shown only when the event has no other. */
-export function selectEventTickets(tickets: readonly Ticket[], eventId: string): Ticket[] {
+export function selectEventTickets(tickets: readonly ListedTicket[], eventId: string): ListedTicket[] {
   const eventTickets = tickets.filter(ticket => ticket.eventId === eventId);
   const usableTickets = eventTickets.filter(ticket => ticket.status !== 'void');
   return usableTickets.length > 0 ? usableTickets : eventTickets;
@@ -22,7 +29,7 @@ function getPeriod(item: TicketListItem, currentTimeMs: number): TicketPeriod {
 
 /** Upcoming items come soonest first, past items latest first. */
 export function buildTicketListItems(
-  tickets: readonly Ticket[],
+  tickets: readonly ListedTicket[],
   orders: readonly Order[],
   period: TicketPeriod,
   currentTimeMs: number,
