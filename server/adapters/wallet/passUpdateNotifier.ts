@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {connect, type ClientHttp2Session} from 'node:http2';
 import {text} from 'node:stream/consumers';
 import type {PassCertificate} from './passCertificate';
@@ -41,17 +40,16 @@ export function createPassUpdateNotifier(
       sharedSession = openSession();
     }
     const session = sharedSession;
-    const signal = AbortSignal.timeout(timeoutMs);
     const stream = session.request(
       {':method': 'POST', ':path': `/3/device/${pushToken}`, 'apns-topic': certificate.passTypeIdentifier},
-      {signal},
+      {signal: AbortSignal.timeout(timeoutMs)},
     );
+    // Stays 0 when the connection closes before a response.
+    let status = 0;
+    stream.once('response', headers => (status = headers[':status'] ?? 0));
     try {
-      const [[headers], body] = await Promise.all([
-        once(stream.end('{}'), 'response', {signal}),
-        text(stream),
-      ]);
-      return {status: headers[':status'], body};
+      const body = await text(stream.end('{}'));
+      return {status, body};
     } catch (error) {
       session.destroy();
       throw error;
