@@ -148,11 +148,11 @@ export function createPaymentProcessor(settings: PaymentRouterSettings): Payment
         profile_name: name,
         enable_payment_response_hash: true,
         payment_response_hash_key: signingKey,
-        // Null lists leave the events unfiltered.
+        // Empty lists select the router's default events.
         webhook_details: {
           webhook_url: callbackUrl,
-          payment_statuses_enabled: null,
-          refund_statuses_enabled: null,
+          payment_statuses_enabled: [],
+          refund_statuses_enabled: [],
         },
       });
       return z.object({profile_id: z.string()}).parse(profile).profile_id;

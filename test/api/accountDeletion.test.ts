@@ -1,0 +1,93 @@
+import {expect, test, vi} from 'vitest';
+import {encryptText} from '../../server/crypto';
+import {startTestServer} from '../support/apiServer';
+import {DAY_SECONDS} from '../support/TestApi';
+
+const {api, app, url, queryDatabase, waitForJobs} = await startTestServer();
+
+async function listTablesContaining(texts) {
+  const tables = await queryDatabase("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
+  const matches = await Promise.all(
+    tables.map(({tablename}) =>
+      queryDatabase(
+        `SELECT '${tablename}' AS name FROM ${tablename} AS entry WHERE entry::text LIKE ANY ($1) LIMIT 1`,
+        [texts.map(text => `%${text}%`)],
+      ),
+    ),
+  );
+  return matches.flat().map(row => row.name);
+}
+
+test('DELETE /me leaves no name, address, phone or answer in any table and keeps the revenue', async () => {
+  const {organizer, organization, event, orderInput} = await api.createEvent();
+  const field = await organizer.post(`/events/${event.id}/custom-fields`, {label: 'Allergies', type: 'text'});
+  const member = await api.createUser('Quillon Varga');
+  const {id, name, email} = member.user;
+  await member.request('patch', '/me', {phone: '+12025550188'});
+  await api.buyTickets(member, {...orderInput, answers: {[field.id]: 'Private answer'}});
+  await member.post('/orders', orderInput);
+  await api.decidePayment(
+    (await member.post('/donations', {eventId: event.id, amountCents: 5000, note: 'Private note'}))
+      .paymentIntentId,
+  );
+  await organizer.request('put', `/events/${event.id}/cfp`, {
+    deadline: await api.getTime(DAY_SECONDS),
+    criteria: [{name: 'Fit', maxScore: 5}],
+  });
+  await member.post(`/events/${event.id}/abstracts`, {title: 'Private title', body: 'Private body'});
+  await organizer.post(`/events/${event.id}/speakers`, {name, email});
+  await organizer.post(`/orgs/${organization.id}/memberships`, {email, role: 'staff'});
+  const {tickets} = await api.buyTickets(organizer, {...orderInput, holderNames: [name]});
+  await organizer.post(`/tickets/${tickets[0].id}/transfer`, {email, holderName: name});
+  await member.get(`/tickets/${tickets[0].id}/pass`);
+  const personalTexts = [id, name, email, '2025550188', 'Private '];
+  expect(await listTablesContaining(personalTexts)).toEqual(
+    expect.arrayContaining(['orders', 'payments', 'tickets']),
+  );
+
+  await member.request('delete', '/me');
+  await api.advanceClock(0);
+  await waitForJobs();
+  expect(await listTablesContaining(personalTexts)).toEqual([]);
+  expect((await member.send('get', '/me')).status).toBe(401);
+  expect((await organizer.get(`/events/${event.id}/report`)).revenue.netCents).toBe(9000);
+  expect((await api.get(`/events/${event.id}`)).sold).toBe(2);
+});
+
+test('DELETE /me revokes the stored Apple refresh token', async () => {
+  const member = await api.createUser();
+  await queryDatabase("INSERT INTO identities VALUES ('apple', 'subject-1', $1, $2)", [
+    member.user.id,
+    encryptText(app.context.config, 'refresh-1'),
+  ]);
+  const revokeToken = vi.spyOn(app.context.identityProviders.apple, 'revokeToken');
+  await member.request('delete', '/me');
+  await waitForJobs();
+  expect(revokeToken).toHaveBeenCalledExactlyOnceWith('refresh-1');
+  expect(revokeToken).toHaveResolved();
+});
+
+test('DELETE /me answers 409 for the only owner of an organization with an upcoming event', async () => {
+  const {organizer} = await api.createEvent();
+  expect(await organizer.send('delete', '/me')).toMatchObject({
+    status: 409,
+    body: {error: {code: 'last_owner'}},
+  });
+});
+
+test('POST /delete-account deletes the account only with the emailed code', async () => {
+  const member = await api.createUser();
+  const submitForm = async fields =>
+    (
+      await fetch(`${url}/delete-account`, {
+        method: 'POST',
+        body: new URLSearchParams({email: member.user.email, ...fields}),
+      })
+    ).status;
+  const getProfileStatus = async () => (await member.send('get', '/me')).status;
+  expect([await submitForm({}), await submitForm({code: 'wrong'}), await getProfileStatus()]).toEqual([
+    200, 422, 200,
+  ]);
+  const {subject} = await api.waitForEmail(member.user.email);
+  expect([await submitForm({code: subject.slice(0, 6)}), await getProfileStatus()]).toEqual([200, 401]);
+});
