@@ -20,6 +20,7 @@ const managedEventSchema = eventSummarySchema.extend({
   roles: rolesSchema,
   /** Tickets that are not void. */
   ticketCount: z.int(),
+  pendingApprovalCount: z.int(),
 });
 export type ManagedEvent = z.infer<typeof managedEventSchema>;
 

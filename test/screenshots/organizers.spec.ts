@@ -11,6 +11,7 @@ test('screens from a new account to a published event pass axe', async ({app, ap
   await app.getField('Title').fill('Seed Swap and Supper');
   await captureScreen('manage-new-event');
   await app.tapButton('Create draft');
+  await expect(app.getText(/^Enter a venue/)).toBeInViewport();
   await captureScreen('manage-new-event-invalid');
   await app.getField('Venue').fill('Grange Hall');
   await page.getByRole('switch').scrollIntoViewIfNeeded();

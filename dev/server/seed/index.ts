@@ -5,6 +5,7 @@ import {seedCheckIns} from './checkIns';
 import {seedEvents} from './events';
 import {seedFundraising} from './fundraising';
 import {seedMessaging} from './messaging';
+import {seedOrganizerWork} from './organizers';
 import {seedProgram} from './program';
 import {seedRegistrations} from './registrations';
 import {createSeedAccounts, type SeedContext} from './seedContext';
@@ -12,6 +13,7 @@ import {createSeedAccounts, type SeedContext} from './seedContext';
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   // In order: later steps may rely on the attendees and their tickets.
   seedRegistrations,
+  seedOrganizerWork,
   seedCheckIns,
   seedFundraising,
   seedProgram,

@@ -1,7 +1,11 @@
 import type {EventStatistics, ManagedEvent, ManagedOrganization} from '../../../domain/api/management';
-import {queryRow, queryRows, queryValues, sql, type Database} from '../../db/query';
+import {queryRow, queryRows, queryValues, sql, type Database, type Sql} from '../../db/query';
 import {selectRoles} from '../../http/authorization';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
+
+function selectPendingApprovalCount(eventId: Sql): Sql {
+  return sql`(SELECT count(*) FROM orders WHERE event_id = ${eventId} AND orders.status = 'pending_approval')`;
+}
 
 export function listManagedOrganizations(db: Database, userId: string): Promise<ManagedOrganization[]> {
   return queryRows(
@@ -18,7 +22,8 @@ export function listManagedEvents(db: Database, userId: string): Promise<Managed
   return queryValues(
     db,
     sql`SELECT ${EVENT_SUMMARY_JSON}::jsonb || jsonb_build_object('roles', viewer.roles, 'ticketCount',
-          (SELECT count(*) FROM tickets WHERE event_id = events.id AND tickets.status <> 'void'))
+          (SELECT count(*) FROM tickets WHERE event_id = events.id AND tickets.status <> 'void'),
+          'pendingApprovalCount', ${selectPendingApprovalCount(sql`events.id`)})
         FROM events
           JOIN organizations ON organizations.id = events.org_id
           CROSS JOIN LATERAL (SELECT ${selectRoles(userId, sql`events.org_id`, sql`events.id`)} AS roles) AS viewer
@@ -35,8 +40,7 @@ export function getEventStatistics(db: Database, eventId: string): Promise<Event
           SELECT id, amount_cents FROM payments
           WHERE event_id = ${eventId} AND purpose = 'order' AND status = 'succeeded')
         SELECT count(*) AS ticket_count, count(*) FILTER (WHERE status = 'checked_in') AS checked_in_count,
-          (SELECT count(*) FROM orders WHERE event_id = ${eventId} AND status = 'pending_approval')
-            AS pending_approval_count,
+          ${selectPendingApprovalCount(sql`${eventId}`)} AS pending_approval_count,
           (SELECT json_build_object(
              'netCents', (SELECT coalesce(sum(amount_cents), 0) FROM order_payments) - coalesce(sum(amount_cents), 0),
              'failedRefundCount', count(*) FILTER (WHERE status = 'failed'))

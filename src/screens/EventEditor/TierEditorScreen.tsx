@@ -32,7 +32,10 @@ function TierForm({event, tierId}: {event: EventDetail; tierId?: string}) {
   const [updateTier] = eventEditorApi.useUpdateTierMutation();
   const [archiveTier] = eventEditorApi.useArchiveTierMutation();
   const form = useForm({resolver: zodResolver(tierFormSchema), defaultValues: tier ?? NEW_TIER_VALUES});
-  const isPaid = useWatch({control: form.control, name: 'priceCents'}) > 0;
+  const [priceCents, goodsValueCents] = useWatch({
+    control: form.control,
+    name: ['priceCents', 'goodsValueCents'],
+  });
   return (
     <EntityFormScreen
       form={form}
@@ -88,7 +91,7 @@ function TierForm({event, tierId}: {event: EventDetail; tierId?: string}) {
       <FormField form={form} name="description">
         {field => <TextField {...field} isOptional label="Description" placeholder="What’s included" />}
       </FormField>
-      {isPaid && (
+      {(priceCents > 0 || goodsValueCents !== null) && (
         <FormField form={form} name="goodsValueCents">
           {field => (
             <MoneyField

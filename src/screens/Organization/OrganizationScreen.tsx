@@ -1,5 +1,4 @@
 import {ORGANIZATION_TYPE_LABELS} from '../../../domain/api/organizations';
-import {joinDetails} from '../../../domain/text';
 import {useOrganization} from '../../api/organizations';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
@@ -23,7 +22,7 @@ export function OrganizationScreen({route}: ScreenProps<'Organization'>) {
                 <Column gap="none" grow>
                   <AppText variant="title">{organization.name}</AppText>
                   <AppText variant="detail" color="textMuted">
-                    {joinDetails(ORGANIZATION_TYPE_LABELS[organization.type], organization.contactEmail)}
+                    {ORGANIZATION_TYPE_LABELS[organization.type]}
                   </AppText>
                 </Column>
               </Row>

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useEffect, useState} from 'react';
+import {useDeferredValue, useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {
   MAX_SEARCH_LENGTH,
@@ -14,9 +14,6 @@ import {FilterChip} from '../../components/Chip';
 import {OptionSheet} from '../../components/form/SelectField';
 import {SearchField} from '../../components/form/TextField';
 import {SCREEN_GUTTER, spacing} from '../../constants/theme';
-import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-
-const SEARCH_DELAY_MS = 150;
 
 interface RegistrationFiltersProps {
   filter: RegistrationFilter;
@@ -31,10 +28,10 @@ function sumCounts(counts: readonly RegistrationCount[], {status, tierId}: Regis
     .reduce((sum, row) => sum + row.count, 0);
 }
 
-/** Holds the typed text itself, so that a keystroke does not render the list. */
+/** Holds the typed text itself, so that a keystroke shows before the list renders. */
 function RegistrationSearchField({onChange}: Pick<RegistrationFiltersProps, 'onChange'>) {
   const [text, setText] = useState('');
-  const search = useDebouncedValue(text.trim(), SEARCH_DELAY_MS) || undefined;
+  const search = useDeferredValue(text.trim()) || undefined;
   useEffect(() => onChange({search}), [onChange, search]);
   return (
     <SearchField

@@ -5,9 +5,14 @@ import {registrationApi} from '../../api/registrations';
 /** The loaded pages for the current filter, and which of their rows are selected. */
 export function useRegistrationList(eventId: string) {
   const [filter, setFilter] = useState<RegistrationFilter>({});
+  const [requestedFilter, setRequestedFilter] = useState(filter);
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());
   const {data, currentData, error, isFetching, hasNextPage, fetchNextPage, refetch} =
-    registrationApi.useListRegistrationsInfiniteQuery({eventId, ...filter});
+    registrationApi.useListRegistrationsInfiniteQuery({eventId, ...requestedFilter});
+  // One request at a time: what is typed during a request goes into the next one.
+  if (requestedFilter !== filter && !isFetching) {
+    setRequestedFilter(filter);
+  }
   // The previous filter's rows stay while the next ones load, but not after that request has failed.
   const pages = (error ? currentData : data)?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);

@@ -9,7 +9,6 @@ import {formatDateTime} from '../../../domain/time';
 import {organizationApi} from '../../api/organizations';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
-import {Chip} from '../../components/Chip';
 import {HistoryEntry} from '../../components/HistoryEntry';
 import {ItemList} from '../../components/ItemList';
 import {ListRow} from '../../components/ListRow';
@@ -34,8 +33,11 @@ function MemberRow({member}: {member: TeamMember}) {
     <ListRow
       leading={<Avatar name={name} />}
       title={isCurrentUser ? `${name} (you)` : name}
-      subtitle={joinDetails(ROLE_LABELS[member.role], member.eventTitle ?? 'All events')}
-      trailing={!member.hasSignedIn && <Chip label="Invited" tone="info" />}
+      subtitle={joinDetails(
+        !member.hasSignedIn && 'Invited',
+        ROLE_LABELS[member.role],
+        member.eventTitle ?? 'All events',
+      )}
       onPress={() => navigation.navigate('TeamMember', {orgId: member.orgId, membershipId: member.id})}
     />
   );
