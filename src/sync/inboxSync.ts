@@ -20,7 +20,7 @@ const TAGS_BY_KIND: Record<NotificationKind, CacheTag[]> = {
   refund: ['Order', 'Ticket', 'Event', 'Payment', 'Fundraising', 'Sponsor'],
   ticket: ['Ticket', 'Order', 'Event'],
   event: ['Event', 'Ticket', 'Order', 'Program'],
-  session: ['Program'],
+  session: ['Program', 'Cfp'],
   post: ['Post'],
   broadcast: [],
   team: ['Organization', 'Event', 'Cfp', 'Program', 'Sponsor'],

@@ -3,8 +3,6 @@ import {selectPendingNotifications, type PushPermission, type PushService} from 
 export const CANNED_MESSAGES = {
   connected: {kind: null},
   post: {kind: 'post'},
-  order: {kind: 'order'},
-  session: {kind: 'session'},
 };
 
 /** Records what the app displays and schedules, and emits canned messages. */

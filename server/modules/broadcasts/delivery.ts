@@ -2,6 +2,7 @@ import type {Broadcast} from '../../../domain/api/broadcasts';
 import type {EventSummary} from '../../../domain/api/events';
 import {formatBroadcastMessage} from '../../../domain/broadcasts';
 import {normalizePhoneNumber} from '../../../domain/phone';
+import {splitSmsSegments} from '../../../domain/sms';
 import {BULK_CONNECTION_COUNT} from '../../adapters/emailSender';
 import {RecipientRejectedError} from '../../adapters/recipientRejectedError';
 import type {AppContext} from '../../context';
@@ -78,18 +79,22 @@ async function attemptDelivery(
   }
 }
 
+/** An SMS counts once for each segment, so that a batch finishes within its lease at a throttled carrier. */
+function calculateBatchSize(event: EventSummary, broadcast: Broadcast): number {
+  const segmentCount =
+    broadcast.channel === 'sms'
+      ? splitSmsSegments(formatBroadcastMessage(event, broadcast).text).segments.length
+      : 1;
+  return Math.ceil(DELIVERY_BATCH_SIZE / segmentCount);
+}
+
 async function deliverBatches(context: AppContext, broadcast: Broadcast, deadlineMs: number): Promise<void> {
   const {db, clock} = context;
   const event = await getEventSummary(db, broadcast.eventId);
   const sendMessage = await createMessageSender(context, event, broadcast);
+  const batchSize = calculateBatchSize(event, broadcast);
   do {
-    const deliveries = await claimDeliveries(
-      db,
-      event,
-      broadcast,
-      DELIVERY_BATCH_SIZE,
-      clock.getCurrentTime(),
-    );
+    const deliveries = await claimDeliveries(db, event, broadcast, batchSize, clock.getCurrentTime());
     if (deliveries.length === 0) {
       // The lock makes the statement see the deliveries of a retry that commits at the same time.
       return runInTransaction(context, async transaction => {

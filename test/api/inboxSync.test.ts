@@ -1,0 +1,89 @@
+import {expect, onTestFinished, test} from 'vitest';
+import {postApi} from '../../src/api/posts';
+import {endAuthSession, startAuthSession} from '../../src/store/authThunks';
+import {createAppStore} from '../../src/store/store';
+import {createInboxSync, fetchInboxInBackground} from '../../src/sync/inboxSync';
+import {startTestServer} from '../support/apiServer';
+import {CANNED_MESSAGES, FakePushService} from '../support/FakePushService';
+import {createFreeEvent, registerAttendee} from '../support/messaging';
+import {waitUntil} from '../support/waitUntil';
+
+const {api, url} = await startTestServer();
+
+async function createSignedInDevice() {
+  const {organizer, event, orderInput} = await createFreeEvent(api);
+  const attendee = await registerAttendee(api, orderInput);
+  const values = new Map();
+  const storage = {
+    getItem: async key => values.get(key) ?? null,
+    getAllKeys: async () => [...values.keys()],
+    setItem: async (key, value) => values.set(key, value),
+    setMany: async entries => Object.entries(entries).forEach(entry => values.set(...entry)),
+    removeItem: async key => values.delete(key),
+    removeMany: async keys => keys.forEach(key => values.delete(key)),
+  };
+  const push = new FakePushService();
+  const createStore = () => createAppStore({serverUrl: url, push, secureStorage: storage}, storage);
+  const store = createStore();
+  await store.dispatch(startAuthSession({token: attendee.token, user: attendee.user}));
+  const createPost = body => organizer.post(`/events/${event.id}/posts`, {body});
+  const runBackgroundFetch = () => createStore().dispatch(fetchInboxInBackground());
+  await createPost('Before sign-in');
+  await runBackgroundFetch();
+  return {
+    attendee,
+    push,
+    store,
+    inboxSync: store.dispatch(createInboxSync()),
+    createPost,
+    runBackgroundFetch,
+  };
+}
+
+test('concurrent background and foreground syncs display each new notification once', async () => {
+  const {attendee, push, inboxSync, createPost, runBackgroundFetch} = await createSignedInDevice();
+  await createPost('First');
+  await createPost('Second');
+  await attendee.post('/posts/read', {ids: [(await createPost('Read on another device')).id]});
+  const {items} = await attendee.get('/notifications');
+  await Promise.all([
+    runBackgroundFetch(),
+    runBackgroundFetch(),
+    inboxSync.handleInbox(items),
+    inboxSync.handleInbox(items),
+  ]);
+  expect(push.displayedNotifications.map(({body}) => body)).toEqual(['First', 'Second']);
+});
+
+test('fetchInboxInBackground displays five new notifications as one summary', async () => {
+  const {push, createPost, runBackgroundFetch} = await createSignedInDevice();
+  await Promise.all(['1', '2', '3', '4', '5'].map(createPost));
+  await runBackgroundFetch();
+  expect(push.displayedNotifications).toMatchObject([
+    {title: '5 new notifications', linkPath: 'notifications'},
+  ]);
+});
+
+test.each(Object.keys(CANNED_MESSAGES))(
+  'the stream message "%s" refetches an open feed',
+  async messageName => {
+    const {attendee, push, store, inboxSync, createPost} = await createSignedInDevice();
+    const {listPosts} = postApi.endpoints;
+    onTestFinished(inboxSync.openStream(attendee.token));
+    await store.dispatch(listPosts.initiate({}));
+    await createPost('Live');
+    await push.emitMessage(CANNED_MESSAGES[messageName]);
+    const getPosts = () => listPosts.select({})(store.getState()).data.pages[0].items;
+    await waitUntil(() => getPosts().length === 2);
+    expect(getPosts()[0].body).toBe('Live');
+  },
+);
+
+test('endAuthSession clears scheduled notifications, and a later background fetch displays nothing', async () => {
+  const {push, store, createPost, runBackgroundFetch} = await createSignedInDevice();
+  await push.schedule([{id: 'reminder', title: 'Keynote', body: '', linkPath: '', fireAtMs: Infinity}]);
+  await store.dispatch(endAuthSession({hasExpired: false}));
+  await createPost('After sign-out');
+  await runBackgroundFetch();
+  expect([push.scheduledNotifications, push.displayedNotifications]).toEqual([[], []]);
+});
