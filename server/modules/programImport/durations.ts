@@ -11,6 +11,7 @@ export function parseDurationMinutes(
   defaultUnit: 'minute' | 'hour' = 'minute',
 ): number | undefined {
   const text = cell
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/\s/g, '')
     .replace(',', '.')

@@ -98,7 +98,7 @@ export function parseXml(bytes: Buffer, event: EventPeriod): ParsedProgram {
       title,
       startsAt: start.toISOString(),
       endsAt: start.add(durationMinutes, 'minutes').toISOString(),
-      description: [...new Set(paragraphs)].join('\n\n'),
+      description: [...new Set(paragraphs)].filter(Boolean).join('\n\n'),
       roomName: getText(element, 'room') || getText(room, '@name'),
       trackName: getText(element, 'track'),
       speakerNames: persons && getChildren(persons, 'person').map(person => getText(person) ?? ''),

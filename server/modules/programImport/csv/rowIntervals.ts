@@ -19,9 +19,12 @@ interface Endpoint {
   time?: ClockTime & {text: string};
 }
 
+function normalizeCell(cell = ''): string {
+  return normalizeLine(cell.slice(0, MAX_CELL_LENGTH).normalize('NFKC'));
+}
+
 function readEndpoint(source: string, dateCell = '', timeCell = ''): Endpoint {
-  const splitCell = (cell: string, part: 'date' | 'time') =>
-    splitDateTime(normalizeLine(cell.slice(0, MAX_CELL_LENGTH)), part);
+  const splitCell = (cell: string, part: 'date' | 'time') => splitDateTime(normalizeCell(cell), part);
   const dateParts = splitCell(dateCell, 'date');
   const {date = dateParts.date, time: text = dateParts.time} = splitCell(timeCell, 'time');
   const time = text ? parseClockTime(text) : undefined;
@@ -35,9 +38,7 @@ function readEndpoint(source: string, dateCell = '', timeCell = ''): Endpoint {
 }
 
 function readEndpoints(row: TableRow): {row: TableRow; start: Endpoint; end: Endpoint} {
-  const range = row.end
-    ? undefined
-    : splitTimeRange(normalizeLine(row.start?.slice(0, MAX_CELL_LENGTH) ?? ''));
+  const range = row.end ? undefined : splitTimeRange(normalizeCell(row.start));
   const [startCell, endCell] = range ?? [row.start, row.end];
   return {
     row,

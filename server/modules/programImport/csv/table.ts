@@ -48,7 +48,7 @@ function findHeader(text: string) {
   );
 }
 
-/** Returns the rows under the header, without empty rows, repeated headers, section headings and footnotes. */
+/** Returns the rows under the header, without empty rows, repeated headers, section headings, totals and footnotes. */
 export function readTable(text: string): {rows: TableRow[]; warnings: string[]} {
   const header = findHeader(text);
   const records = readRecords(text.trimEnd(), {delimiter: header.delimiter, to: MAX_ROW_COUNT + 1});
@@ -72,7 +72,9 @@ export function readTable(text: string): {rows: TableRow[]; warnings: string[]} 
     for (const [columnName, index] of Object.entries(header.columnIndexes)) {
       row[columnName as ColumnName] = index === undefined ? undefined : (cells[index] ?? '').trim();
     }
-    if (filledCells.length === 1 && (!row.title || cells.length === 1)) {
+    const isTotalRow =
+      /^(grand )?totals?:?$/i.test(filledCells[0]?.trim() ?? '') && !/\d/.test(row.start ?? row.date ?? '');
+    if (isTotalRow || (filledCells.length === 1 && (!row.title || cells.length === 1))) {
       warnings.push(`${row.source}: ${quoteValue(filledCells.join())} isn’t a session, so it was skipped.`);
     } else if (cells.slice(header.cells.length).some(cell => cell.trim())) {
       throw new ImportError(
