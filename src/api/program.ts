@@ -74,6 +74,10 @@ export const programApi = baseApi.injectEndpoints({
   }),
 });
 
+export function refetchProgram(eventId: string) {
+  return programApi.endpoints.getProgram.initiate(eventId, {subscribe: false, forceRefetch: true});
+}
+
 const indexesByEventId = new Map<string, ProgramIndex>();
 
 /** Every caller gets the same index for one version of a program. */

@@ -10,8 +10,16 @@ export function useIsSplitLayout(): boolean {
 }
 
 /** `list` beside `detail` on a tablet, and only `list` on a phone. For a `Screen` with `layout="fill"` and `width="wide"`. */
-export function SplitView({list, detail}: {list: ReactNode; detail: ReactNode}) {
-  const isSplit = useIsSplitLayout();
+export function SplitView({
+  list,
+  detail,
+  isListOnly,
+}: {
+  list: ReactNode;
+  detail: ReactNode;
+  isListOnly?: boolean;
+}) {
+  const isSplit = useIsSplitLayout() && !isListOnly;
   return (
     <View style={styles.container}>
       <View style={isSplit ? styles.listPane : styles.fill}>{list}</View>

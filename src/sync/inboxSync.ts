@@ -9,7 +9,9 @@ import type {LocalNotification} from '../services/push';
 import {getCurrentUserStorage, restoreAuthSession} from '../store/authThunks';
 import type {AppThunk} from '../store/dependencies';
 import type {RecordFormat} from '../store/recordStorage';
+import type {ScheduleThunk} from '../store/scheduleThunks';
 import {advanceInboxCursor, type InboxCursor} from './inboxCursor';
+import {refreshSessionReminders} from './sessionReminders';
 
 const MAX_INDIVIDUAL_NOTIFICATIONS = 4;
 
@@ -97,12 +99,13 @@ export function createInboxSync(): AppThunk<{
 }
 
 /** The whole task of a background fetch, for a new store. */
-export function fetchInboxInBackground(): AppThunk<Promise<void>> {
+export function fetchInboxInBackground(): ScheduleThunk {
   return async (dispatch, getState) => {
     await dispatch(restoreAuthSession());
     if (getState().auth.authSession) {
       const {data} = await dispatch(sendRequest({route: notificationRoutes.listNotifications}));
       await dispatch(displayNewNotifications((data as {items: InboxNotification[]}).items));
+      await dispatch(refreshSessionReminders());
     }
   };
 }

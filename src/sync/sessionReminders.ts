@@ -1,6 +1,6 @@
 import type {Program} from '../../domain/api/program';
 import {buildReminders} from '../../domain/schedule/reminders';
-import {getProgramIndex, programApi, selectStoredProgram} from '../api/program';
+import {getProgramIndex, refetchProgram, selectStoredProgram} from '../api/program';
 import {syncSchedule} from '../api/schedule';
 import {
   selectScheduledEventIds,
@@ -44,11 +44,7 @@ export function reconcileSchedule(): ScheduleThunk {
 export function refreshSessionReminders(): ScheduleThunk {
   return async (dispatch, getState) => {
     await dispatch(syncSchedule());
-    await Promise.all(
-      selectScheduledEventIds(getState()).map(eventId =>
-        dispatch(programApi.endpoints.getProgram.initiate(eventId, {subscribe: false, forceRefetch: true})),
-      ),
-    );
+    await Promise.all(selectScheduledEventIds(getState()).map(eventId => dispatch(refetchProgram(eventId))));
     await dispatch(reconcileSchedule());
   };
 }

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {GridBlock} from '../../../domain/program/gridLayout';
 import type {IndexedSession} from '../../../domain/program/programIndex';
+import {formatTimeRange} from '../../../domain/program/sessionText';
 import {colors, spacing, typography} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Touchable} from '../Touchable';
@@ -18,13 +19,13 @@ interface RoomGridBlockProps {
 
 export const RoomGridBlock = memo(
   ({block: {session, laneIndex, top, height}, laneWidth, isInSchedule, onPress}: RoomGridBlockProps) => {
-    const {title, startText, endText, room, track, isCancelled} = session;
+    const {title, room, track, isCancelled} = session;
     const lineCount = Math.max(
       1,
       Math.floor((height - BLOCK_GAP - 2 * spacing.xxs) / typography.caption.lineHeight),
     );
     const hasTimeLine = lineCount >= 3;
-    const timeText = isCancelled ? 'Cancelled' : `${startText} – ${endText}`;
+    const timeText = isCancelled ? 'Cancelled' : formatTimeRange(session);
     return (
       <Touchable
         aria-label={[title, timeText, room?.name, isInSchedule && 'in My Schedule']

@@ -8,6 +8,7 @@ import {eventEditorScreens} from './eventEditor';
 import {managementScreens} from './management';
 import {messagingScreens} from './messaging';
 import {profileScreens} from './profile';
+import {programScreens} from './program';
 import {programEditorScreens} from './programEditor';
 import {registrationScreens} from './registration';
 import {reportScreens} from './reports';
@@ -27,6 +28,7 @@ export const signedInScreens = [
   ...checkInScreens,
   ...messagingScreens,
   ...profileScreens,
+  ...programScreens,
   ...registrationScreens,
   ...reportScreens,
   ...ticketScreens,

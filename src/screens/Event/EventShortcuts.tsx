@@ -1,5 +1,7 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
+import MapIcon from 'lucide-react-native/icons/map';
 import {StyleSheet} from 'react-native';
 import type {EventDetail} from '../../../domain/api/events';
 import {AppText} from '../../components/AppText';
@@ -18,6 +20,18 @@ export interface EventShortcut {
 }
 
 const EVENT_SHORTCUTS: EventShortcut[] = [
+  {
+    label: 'Program',
+    icon: CalendarDays,
+    isVisible: event => event.features.includes('program'),
+    openScreen: (navigation, eventId) => navigation.navigate('Program', {eventId}),
+  },
+  {
+    label: 'Map',
+    icon: MapIcon,
+    isVisible: event => event.features.includes('map'),
+    openScreen: (navigation, eventId) => navigation.navigate('VenueMap', {eventId}),
+  },
   {
     label: 'Give',
     icon: Heart,

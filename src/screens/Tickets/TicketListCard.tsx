@@ -5,6 +5,7 @@ import {isHeldTicket, type ListedTicket} from '../../../domain/api/tickets';
 import {formatMoney} from '../../../domain/money';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {formatEventHours, formatEventProximity} from '../../../domain/time';
+import {selectStoredProgram} from '../../api/program';
 import {AppText} from '../../components/AppText';
 import {Chip} from '../../components/Chip';
 import {EventSummaryCard} from '../../components/EventSummaryCard';
@@ -14,6 +15,9 @@ import {ListRow} from '../../components/ListRow';
 import {getOrderChip, TICKET_STATUS_CHIPS} from '../../components/statusChips';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
+import {useAppSelector} from '../../store/hooks';
+import {ProgramLinks} from '../Program/ProgramLinks';
+import {useNextSessionText} from '../Program/useNextSessionText';
 import type {TicketListItem} from './ticketListItems';
 
 function OpenOrderSummary({order}: {order: Order}) {
@@ -30,12 +34,13 @@ function OpenOrderSummary({order}: {order: Order}) {
 
 function TicketsSummary({event, tickets}: Pick<ListedTicket, 'event'> & {tickets: ListedTicket[]}) {
   const transferredCount = tickets.filter(ticket => !isHeldTicket(ticket)).length;
+  const nextSessionText = useNextSessionText(event.id);
   const tierNames = [...new Set(tickets.map(ticket => ticket.tierName))].join(', ');
   return (
     <ListRow
       title={joinDetails(formatCount(tickets.length, 'ticket'), tierNames)}
       subtitle={
-        formatEventHours(event) +
+        (nextSessionText ?? formatEventHours(event)) +
         (transferredCount > 0
           ? `\n${formatCount(transferredCount, 'sent to a guest', 'sent to guests')}`
           : '')
@@ -56,20 +61,25 @@ export function TicketListCard({item}: {item: TicketListItem}) {
   const {event} = item;
   const proximity = formatEventProximity(event, useCurrentTime());
   const label = event.status === 'cancelled' ? 'Cancelled' : proximity;
+  const program = useAppSelector(state => selectStoredProgram(state, event.id));
+  const hasProgram = program && program.sessions.length > 0 && event.status !== 'cancelled';
   return (
-    <EventSummaryCard
-      event={event}
-      chip={label ? {label} : null}
-      onPress={() =>
-        'order' in item
-          ? navigation.navigate('Order', {orderId: item.order.id})
-          : navigation.navigate('Ticket', {eventId: event.id})
-      }>
-      {'order' in item ? (
-        <OpenOrderSummary order={item.order} />
-      ) : (
-        <TicketsSummary event={event} tickets={item.tickets} />
-      )}
-    </EventSummaryCard>
+    <>
+      <EventSummaryCard
+        event={event}
+        chip={label ? {label} : null}
+        onPress={() =>
+          'order' in item
+            ? navigation.navigate('Order', {orderId: item.order.id})
+            : navigation.navigate('Ticket', {eventId: event.id})
+        }>
+        {'order' in item ? (
+          <OpenOrderSummary order={item.order} />
+        ) : (
+          <TicketsSummary event={event} tickets={item.tickets} />
+        )}
+      </EventSummaryCard>
+      {hasProgram && 'tickets' in item && <ProgramLinks program={program} />}
+    </>
   );
 }

@@ -1,0 +1,164 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {useCallback, useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  findInitialDay,
+  type IndexedSession,
+  type ProgramDay,
+  type ProgramIndex,
+} from '../../../domain/program/programIndex';
+import {getSearchText} from '../../../domain/program/search';
+import {describeForeignZone} from '../../../domain/program/sessionText';
+import {useProgram} from '../../api/program';
+import {scheduleApi} from '../../api/schedule';
+import {Banner} from '../../components/Banner';
+import {IconButton} from '../../components/Button';
+import {SearchField} from '../../components/form/TextField';
+import {Column} from '../../components/Layout';
+import {DayTabs} from '../../components/program/DayTabs';
+import {QueryView} from '../../components/QueryView';
+import {Screen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {SplitView, useIsSplitLayout} from '../../components/SplitView';
+import {EmptyState} from '../../components/StateViews';
+import {SCREEN_GUTTER} from '../../constants/theme';
+import type {ScreenProps} from '../../navigation/types';
+import {CalendarExportSheet} from './CalendarExportSheet';
+import {useCurrentInstant, useScheduledSessions} from './programContext';
+import {ProgramProvider} from './ProgramProvider';
+import {ScheduleTimeline} from './ScheduleTimeline';
+import {SessionBrowser} from './SessionBrowser';
+import {SessionPane} from './SessionScreen';
+
+type ProgramTab = 'program' | 'schedule';
+
+interface ProgramViewProps {
+  index: ProgramIndex;
+  tab: ProgramTab;
+  onChangeTab(tab: ProgramTab): void;
+}
+
+function ProgramTabs({index, tab, onChangeTab}: ProgramViewProps) {
+  const scheduledCount = useScheduledSessions(index).length;
+  return (
+    <SegmentedControl
+      options={[
+        {value: 'program', label: 'All sessions'},
+        {value: 'schedule', label: scheduledCount > 0 ? `My Schedule · ${scheduledCount}` : 'My Schedule'},
+      ]}
+      value={tab}
+      onChange={onChangeTab}
+    />
+  );
+}
+
+function ProgramSearchField({
+  index,
+  query,
+  onChange,
+}: {
+  index: ProgramIndex;
+  query: string;
+  onChange(query: string): void;
+}) {
+  useEffect(() => {
+    const timer = setTimeout(() => index.sessions.forEach(getSearchText), 50);
+    return () => clearTimeout(timer);
+  }, [index]);
+  return <SearchField autoFocus label="Search sessions and speakers" value={query} onChange={onChange} />;
+}
+
+function useSelectedDay(index: ProgramIndex): [ProgramDay | undefined, (dayKey: string) => void] {
+  const initialDay = findInitialDay(index, useCurrentInstant());
+  const [dayKey, setDayKey] = useState(initialDay?.key);
+  return [index.days.find(day => day.key === dayKey) ?? initialDay, setDayKey];
+}
+
+function ProgramView({index, tab, onChangeTab}: ProgramViewProps) {
+  const [day, setDayKey] = useSelectedDay(index);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [prefersGrid, setPrefersGrid] = useState(false);
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const [selectedSessionId, setSelectedSessionId] = useState<string>();
+  const selectSession = useCallback((session: IndexedSession) => setSelectedSessionId(session.id), []);
+  const isSchedule = tab === 'schedule';
+  const isSearching = !isSchedule && searchText !== null;
+  const query = isSearching ? searchText.trim() : '';
+  const isGrid = prefersGrid && !isSchedule && !query;
+  const hasSessionPane = useIsSplitLayout() && !isGrid;
+
+  if (!day) {
+    return (
+      <Screen title="Program">
+        <EmptyState
+          icon={CalendarDays}
+          title="No sessions yet"
+          message="The organizers haven’t published the program. Check back closer to the event."
+        />
+      </Screen>
+    );
+  }
+  const headerButton = isSchedule ? (
+    <IconButton icon={CalendarPlus} label="Add to calendar" onPress={() => setIsExportOpen(true)} />
+  ) : (
+    <IconButton
+      icon={isSearching ? X : Search}
+      label={isSearching ? 'Close search' : 'Search'}
+      onPress={() => setSearchText(isSearching ? null : '')}
+    />
+  );
+  const list = (
+    <Column gap="xs" grow>
+      <Column gap="xs" style={styles.gutter}>
+        {index.event.status === 'cancelled' && (
+          <Banner tone="danger" message="This event has been cancelled." />
+        )}
+        {isSearching ? (
+          <ProgramSearchField index={index} query={searchText} onChange={setSearchText} />
+        ) : (
+          <ProgramTabs index={index} tab={tab} onChangeTab={onChangeTab} />
+        )}
+      </Column>
+      {!query && <DayTabs days={index.days} selectedKey={day.key} onSelect={setDayKey} />}
+      {isSchedule ? (
+        <ScheduleTimeline key={day.key} day={day} onBrowse={() => onChangeTab('program')} />
+      ) : (
+        <SessionBrowser day={day} query={query} isGrid={isGrid} onChangeIsGrid={setPrefersGrid} />
+      )}
+    </Column>
+  );
+  return (
+    <ProgramProvider index={index} onOpenSession={hasSessionPane ? selectSession : undefined}>
+      <Screen
+        title="Program"
+        subtitle={describeForeignZone(index)}
+        layout="fill"
+        width={isGrid ? 'full' : 'wide'}
+        headerRight={headerButton}>
+        <SplitView
+          list={list}
+          detail={<SessionPane sessionId={selectedSessionId} />}
+          isListOnly={!hasSessionPane}
+        />
+      </Screen>
+      {isExportOpen && <CalendarExportSheet onClose={() => setIsExportOpen(false)} />}
+    </ProgramProvider>
+  );
+}
+
+export function ProgramScreen({route, navigation}: ScreenProps<'Program'>) {
+  const {eventId, tab = 'program'} = route.params;
+  scheduleApi.endpoints.syncSchedule.useQuerySubscription();
+  return (
+    <QueryView query={useProgram(eventId)} screenTitle="Program">
+      {index => (
+        <ProgramView index={index} tab={tab} onChangeTab={nextTab => navigation.setParams({tab: nextTab})} />
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({gutter: {paddingHorizontal: SCREEN_GUTTER}});

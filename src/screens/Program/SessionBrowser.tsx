@@ -1,0 +1,158 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import List from 'lucide-react-native/icons/list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {memo, useMemo, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {groupByKeys} from '../../../domain/collections';
+import type {IndexedSession, ProgramDay} from '../../../domain/program/programIndex';
+import {filterSessions} from '../../../domain/program/search';
+import {formatCount} from '../../../domain/text';
+import {FilterChip} from '../../components/Chip';
+import {OptionSheet} from '../../components/form/SelectField';
+import {Column} from '../../components/Layout';
+import {RoomGrid} from '../../components/program/RoomGrid';
+import {EmptyState} from '../../components/StateViews';
+import {SCREEN_GUTTER, spacing} from '../../constants/theme';
+import {useAppSelector} from '../../store/hooks';
+import {selectScheduledSessionIds} from '../../store/scheduleSlice';
+import {useProgramContext} from './programContext';
+import {SessionList} from './SessionList';
+
+interface FacetFilterProps {
+  facet: 'track' | 'room';
+  value: string | null;
+  onChange(id: string | null): void;
+}
+
+/** Offers only the tracks or rooms that have sessions, and renders nothing when that leaves no choice. */
+const FacetFilter = memo(({facet, value, onChange}: FacetFilterProps) => {
+  const {index} = useProgramContext();
+  const [isOpen, setIsOpen] = useState(false);
+  const groups = useMemo(() => [...groupByKeys(index.sessions, session => [session[facet]])], [index, facet]);
+  const allLabel = `All ${facet}s`;
+  const selectedName = groups.find(([{id}]) => id === value)?.[0].name;
+  const listOptions = () =>
+    groups
+      .map(([{id, name}, sessions]) => ({
+        value: id,
+        label: name,
+        description: formatCount(sessions.length, 'session'),
+      }))
+      .sort((left, right) => left.label.localeCompare(right.label));
+  return groups.length < 2 && !value ? null : (
+    <View style={styles.facet}>
+      <FilterChip
+        label={selectedName ?? allLabel}
+        isSelected={selectedName ? true : undefined}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={`Choose a ${facet}`}
+          options={[{value: null, label: allLabel}, ...listOptions()]}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+});
+
+function SessionGrid({sessions}: {sessions: readonly IndexedSession[]}) {
+  const {index, openSession} = useProgramContext();
+  const scheduledSessionIds = useAppSelector(selectScheduledSessionIds);
+  return (
+    <RoomGrid
+      sessions={sessions}
+      rooms={index.rooms}
+      timezone={index.event.timezone}
+      scheduledSessionIds={scheduledSessionIds}
+      onPressSession={openSession}
+    />
+  );
+}
+
+interface SessionBrowserProps {
+  day: ProgramDay;
+  /** Searches every day when it is not empty. */
+  query: string;
+  isGrid: boolean;
+  onChangeIsGrid(isGrid: boolean): void;
+}
+
+/** The "All sessions" tab: filters above the list or the grid. */
+export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: SessionBrowserProps) => {
+  const {index} = useProgramContext();
+  const [trackId, setTrackId] = useState<string | null>(null);
+  const [roomId, setRoomId] = useState<string | null>(null);
+  const sessions = useMemo(
+    () => filterSessions(query ? index.sessions : day.sessions, {query, trackId, roomId}),
+    [index, day, query, trackId, roomId],
+  );
+  const hasSeveralRooms = useMemo(
+    () => groupByKeys(index.sessions, session => [session.roomId]).size > 1,
+    [index],
+  );
+  const selectionKey = [day.key, trackId, roomId].join();
+  const clearFilters = () => {
+    setTrackId(null);
+    setRoomId(null);
+  };
+  const results = isGrid ? (
+    <SessionGrid key={selectionKey} sessions={sessions} />
+  ) : (
+    <SessionList key={selectionKey} sessions={sessions} query={query} />
+  );
+  return (
+    <Column gap="xxs" grow>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.filterBar}
+        contentContainerStyle={styles.filters}>
+        <FacetFilter facet="track" value={trackId} onChange={setTrackId} />
+        <FacetFilter facet="room" value={roomId} onChange={setRoomId} />
+        {(hasSeveralRooms || isGrid) && !query && (
+          <View style={styles.viewToggle}>
+            <FilterChip
+              label={isGrid ? 'List' : 'Grid'}
+              icon={isGrid ? List : Columns3}
+              onPress={() => onChangeIsGrid(!isGrid)}
+            />
+          </View>
+        )}
+      </ScrollView>
+      {sessions.length > 0 ? (
+        results
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <EmptyState
+            icon={SearchX}
+            title="No sessions found"
+            message={
+              query
+                ? `Nothing matches “${query}”. Try a speaker’s name or a shorter word.`
+                : 'Nothing on this day matches your filters.'
+            }
+            action={
+              (trackId ?? roomId)
+                ? {label: 'Clear filters', variant: 'secondary', onPress: clearFilters}
+                : undefined
+            }
+          />
+        </ScrollView>
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  filterBar: {flexGrow: 0, flexShrink: 0},
+  filters: {flexGrow: 1, gap: spacing.xs, paddingHorizontal: SCREEN_GUTTER},
+  facet: {maxWidth: 170},
+  viewToggle: {marginLeft: 'auto'},
+});

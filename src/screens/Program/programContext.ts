@@ -1,0 +1,34 @@
+import {createContext, useContext} from 'react';
+import type {IndexedSession, ProgramIndex} from '../../../domain/program/programIndex';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useAppSelector} from '../../store/hooks';
+import {selectScheduledSessions} from '../../store/scheduleSlice';
+
+export interface ProgramContextValue {
+  index: ProgramIndex;
+  openSession(session: IndexedSession): void;
+  addToSchedule(session: IndexedSession): void;
+  removeFromSchedule(sessions: readonly IndexedSession[]): void;
+  /** Asks the user which of the overlapping `sessions` to keep. */
+  resolveConflict(sessions: readonly IndexedSession[]): void;
+  refreshProgram(): Promise<unknown>;
+}
+
+export const ProgramContext = createContext<ProgramContextValue | null>(null);
+
+export function useProgramContext(): ProgramContextValue {
+  const value = useContext(ProgramContext);
+  if (!value) {
+    throw new Error('useProgramContext was called outside a ProgramProvider');
+  }
+  return value;
+}
+
+export function useScheduledSessions(index: ProgramIndex): IndexedSession[] {
+  return useAppSelector(state => selectScheduledSessions(state, index));
+}
+
+/** The server's time in the format of a session's times, with which it compares as a string. */
+export function useCurrentInstant(): string {
+  return new Date(useCurrentTime()).toISOString();
+}

@@ -1,0 +1,55 @@
+import {getSeedTime} from '../../dev/server/seed/seedContext';
+import {TEST_LOGINS} from '../../dev/shared/testLogins';
+import {expect, test} from '../support/screenshotFixtures';
+
+// The test advances the clock, so it has a server of its own.
+test.use({serverEnvironment: {SEED: 'true', SCENARIO: 'program'}});
+
+test('program, schedule and map screens pass axe', async ({app, api, page, captureScreen}) => {
+  await api.advanceClock(
+    Math.round((Date.parse(getSeedTime(1, '09:41')) - Date.parse(await api.getTime())) / 1000),
+  );
+  const attendee = await api.signIn(TEST_LOGINS.attendee);
+  const owner = await api.signIn(TEST_LOGINS.owner);
+  const {sessions, rooms} = await api.get(`/events/${(await api.get('/events/SUMMIT')).id}/program`);
+  const tapRow = name => page.getByRole('button', {name}).first().click();
+  await app.signIn(attendee);
+  await expect(page.getByText('Next: Public comments')).toBeVisible();
+  await captureScreen('program-ticket-card');
+  await app.tapButton('Program');
+  await page.getByRole('checkbox', {name: 'Star Spotting harmful algae'}).click();
+  await captureScreen('program-conflict');
+  await app.tapButton('Close');
+  await captureScreen('program-list');
+  await app.tapButton('Grid');
+  await captureScreen('program-grid');
+  await app.tapButton('List');
+  await app.tapButton('Search');
+  await app.getField('Search sessions and speakers').fill('sorensen');
+  await captureScreen('program-search');
+  await app.tapButton('Close search');
+  await app.openTab('My Schedule');
+  await captureScreen('program-schedule');
+  await tapRow('sessions fit');
+  await captureScreen('program-free-interval');
+  await app.tapButton('Close');
+  await app.tapButton('Add to calendar');
+  await captureScreen('program-calendar');
+  await app.tapButton('Close');
+
+  const updateSession = (title, changes) =>
+    owner.request('patch', `/sessions/${sessions.find(session => session.title === title).id}`, changes);
+  await updateSession('Mapping culverts with a phone', {roomId: rooms.at(-1).id});
+  await updateSession('Closing: one promise each', {isCancelled: true});
+  await app.resumeApp();
+  await tapRow('2 sessions changed');
+  await captureScreen('program-changes');
+  await app.tapButton('Got it');
+  await tapRow('Spotting harmful algae');
+  await captureScreen('program-session');
+  await tapRow('Show on the map');
+  await captureScreen('program-map');
+  await app.tapButton('All rooms');
+  await app.tapButton('Zoom in');
+  await captureScreen('program-map-rooms');
+});
