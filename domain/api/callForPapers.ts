@@ -44,10 +44,15 @@ export const cfpSchema = z.object({
 });
 export type Cfp = z.infer<typeof cfpSchema>;
 
+const DEADLINE_MESSAGE = 'Choose a deadline.';
+
 export const cfpInputSchema = z.object({
   description: createTextSchema(5000).optional(),
   /** A date without a time means the end of that day in the event's time zone. */
-  deadline: z.union([timestampSchema, z.iso.date().regex(/^2[01]/)], 'Choose a deadline.'),
+  deadline: z.union(
+    [z.iso.date(DEADLINE_MESSAGE).regex(/^2[01]/, DEADLINE_MESSAGE), timestampSchema],
+    DEADLINE_MESSAGE,
+  ),
   criteria: criteriaSchema,
 });
 export type CfpInput = z.infer<typeof cfpInputSchema>;

@@ -104,6 +104,14 @@ describe('slides', () => {
     expect(await getSlidesUrl()).toBeNull();
   });
 
+  test('DELETE session deletes its slides file', async () => {
+    const {organizer, speakerClient, slidesPath, session} = await createSpeakerEvent(api);
+    const {slidesUrl} = await speakerClient.request('put', slidesPath, buildFileForm(PDF_HEADER));
+    await organizer.request('delete', `/sessions/${session.id}`);
+    await waitForJobs();
+    expect((await api.send('get', slidesUrl)).status).toBe(404);
+  });
+
   test('PUT slides answers 404 for a session that is not the speaker’s, and to an outsider', async () => {
     const {speakerClient, slidesPath, session, addSession} = await createSpeakerEvent(api);
     const otherSession = await addSession('Another talk', 60, 90);
@@ -154,6 +162,16 @@ describe('invitations', () => {
     const {organizer, speaker, redeemLink} = await inviteNewAddress();
     await organizer.request('patch', `/speakers/${speaker.id}`, {email: generateEmail()});
     expect((await redeemLink(await api.createUser())).status).toBe(404);
+  });
+
+  test('PATCH session emails an invited speaker about a new room but not about a new title', async () => {
+    const {speaker, session, lakeview, updateSession} = await createSpeakerEvent(api);
+    await updateSession(session, {title: 'Renamed'});
+    await updateSession(session, {roomId: lakeview.id});
+    await waitForJobs();
+    expect(
+      (await api.listEmails(speaker.email)).filter(({subject}) => subject.endsWith('has changed')),
+    ).toHaveLength(1);
   });
 
   test('POST speaker-reminders reaches only speakers with missing materials, once in 24 hours', async () => {

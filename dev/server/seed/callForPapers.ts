@@ -19,7 +19,7 @@ const ABSTRACTS = [
     title: 'Beavers as stormwater engineers',
     scores: [
       [5, 5, 4],
-      [5, 4, 5],
+      [5, 5, 5],
       [4, 5, 5],
     ],
     comment: 'Real numbers and a story people will retell.',
@@ -29,7 +29,7 @@ const ABSTRACTS = [
     title: 'Teaching teens to run a sampling crew',
     scores: [
       [5, 4, 4],
-      [4, 4, 5],
+      [4, 3, 5],
     ],
     comment: 'Useful to every group that is short of volunteers.',
     body: 'Half of our 22 monitoring sites are now run by high school students, who train their own successors. Their duplicate samples agree as closely as the adults’.\n\nYou’ll leave with our four-week training plan and the permission form that our insurer accepted.',

@@ -6,6 +6,7 @@ import type {StoredImage} from '../../../domain/api/files';
 import {MAX_IMAGE_PIXELS} from '../../../domain/limits';
 import type {AppContext} from '../../context';
 import {TooLargeError, ValidationError} from '../../http/errors';
+import {defineJob} from '../../jobs/job';
 import {deleteUnreferencedFile, findFile, insertFile, type FileMetadata, type FileRecord} from './queries';
 
 const ACCEPTED_IMAGE_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
@@ -78,3 +79,6 @@ export async function assertStoredImages(
     }
   }
 }
+
+/** Enqueue it in the transaction that removes the last reference to the file. */
+export const deleteFileJob = defineJob('delete_file');

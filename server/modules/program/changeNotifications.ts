@@ -10,7 +10,7 @@ import {formatDateTime, formatDay, formatTime, formatZonedTime} from '../../../d
 import type {AppContext, Transaction} from '../../context';
 import {getEventSummary} from '../events/queries';
 import {sendNotification} from '../notifications/service';
-import {findProgramEntity, groupScheduleOwners, type RecipientGroup} from './queries';
+import {findProgramEntity, groupScheduleOwners, listSpeakerUserIds, type RecipientGroup} from './queries';
 
 export interface SessionEdit {
   previous: Session;
@@ -39,16 +39,39 @@ async function describeEdit(
   };
 }
 
-/** The users to notify of `edits`. A correction to a session that has ended notifies nobody. */
-export async function listChangeRecipients(
-  {db, clock}: AppContext,
-  edits: readonly SessionEdit[],
-): Promise<RecipientGroup[]> {
+function listNotifiableSessionIds({clock}: AppContext, edits: readonly SessionEdit[]): string[] {
   const now = clock.getCurrentTime().toISOString();
-  const sessionIds = edits
+  return edits
     .filter(({previous, current}) => shouldNotifyOfChange(previous, current, now))
     .map(({current}) => current.id);
-  return sessionIds.length > 0 ? groupScheduleOwners(db, sessionIds) : [];
+}
+
+/** The users who have a session of `edits` in their schedule and are notified of its change. */
+export async function listChangeRecipients(
+  context: AppContext,
+  edits: readonly SessionEdit[],
+): Promise<RecipientGroup[]> {
+  const sessionIds = listNotifiableSessionIds(context, edits);
+  return sessionIds.length > 0 ? groupScheduleOwners(context.db, sessionIds) : [];
+}
+
+async function notifySpeakers(
+  transaction: Transaction,
+  event: EventSummary,
+  edits: readonly SessionEdit[],
+): Promise<void> {
+  const userIds = await listSpeakerUserIds(transaction.db, listNotifiableSessionIds(transaction, edits));
+  if (userIds.length > 0) {
+    await sendNotification(transaction, {
+      userIds,
+      eventId: event.id,
+      kind: 'session',
+      title: `Your talk at ${event.title} has changed`,
+      body: 'The organizers changed the time, room or status of a session where you speak. See it under Profile › My talks.',
+      linkPath: 'talks',
+      includeEmail: true,
+    });
+  }
 }
 
 /** Sends each affected user one notification, however many of their sessions `edits` changes. */
@@ -58,6 +81,7 @@ export async function notifySessionChanges(
   edits: readonly SessionEdit[],
 ): Promise<void> {
   const event = await getEventSummary(transaction.db, eventId);
+  await notifySpeakers(transaction, event, edits);
   for (const {userIds, sessionCount, sessionId} of await listChangeRecipients(transaction, edits)) {
     const edit = edits.find(({current}) => current.id === sessionId);
     const content = edit

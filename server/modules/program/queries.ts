@@ -197,3 +197,11 @@ export function groupScheduleOwners(db: Database, sessionIds: readonly string[])
         GROUP BY session_count, session_id`,
   );
 }
+
+export function listSpeakerUserIds(db: Database, sessionIds: readonly string[]): Promise<string[]> {
+  return queryValues(
+    db,
+    sql`SELECT user_id FROM session_speakers JOIN speakers ON speakers.id = speaker_id
+        WHERE session_id = ANY(${sessionIds}) AND user_id IS NOT NULL`,
+  );
+}

@@ -1,3 +1,4 @@
+import {getFileId} from '../../../domain/api/files';
 import {
   MAX_SESSIONS_PER_EVENT,
   type Session,
@@ -10,6 +11,8 @@ import type {AppContext} from '../../context';
 import {mapConstraintErrors} from '../../db/query';
 import {TooLargeError, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
+import {enqueueJob} from '../../jobs/job';
+import {deleteFileJob} from '../files/service';
 import {notifySessionChanges} from './changeNotifications';
 import {
   countProgramRows,
@@ -83,5 +86,9 @@ export function deleteSession(context: AppContext, sessionId: string): Promise<v
       {previous, current: {...previous, isCancelled: true}},
     ]);
     await deleteProgramRow(transaction.db, 'sessions', sessionId);
+    const slidesFileId = getFileId(previous.slidesUrl);
+    if (slidesFileId) {
+      await enqueueJob(transaction.db, deleteFileJob, {id: slidesFileId});
+    }
   });
 }

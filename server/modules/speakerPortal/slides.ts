@@ -4,13 +4,11 @@ import type {Session} from '../../../domain/api/program';
 import type {AppContext} from '../../context';
 import {requireFound, ValidationError} from '../../http/errors';
 import type {UploadedFile} from '../../http/upload';
-import {defineJob, enqueueJob} from '../../jobs/job';
-import {storeFile} from '../files/service';
+import {enqueueJob} from '../../jobs/job';
+import {deleteFileJob, storeFile} from '../files/service';
 import {editProgramEntity} from '../program/service';
 import {updateSession} from '../program/sessions';
 import {findSessionSlides, type SpeakerSessionKey} from './queries';
-
-export const deleteSlidesFileJob = defineJob('delete_slides_file');
 
 async function assertPdfContent({path}: UploadedFile): Promise<void> {
   if (!/^\s*%PDF-\d/.test(await text(createReadStream(path, {end: 1023})))) {
@@ -32,7 +30,7 @@ export function setSessionSlides(
   return editProgramEntity(context, 'sessions', key.sessionId, async transaction => {
     const previousFileId = await getSlidesFileId(transaction, key);
     if (previousFileId) {
-      await enqueueJob(transaction.db, deleteSlidesFileJob, {id: previousFileId});
+      await enqueueJob(transaction.db, deleteFileJob, {id: previousFileId});
     }
     return updateSession(transaction, key.sessionId, {slidesFileId});
   });

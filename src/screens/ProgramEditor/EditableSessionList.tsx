@@ -75,7 +75,13 @@ export function EditableSessionList({program, day, onPressSession, onRefresh}: E
           ) : null
         }
       />
-      {menuSession && <SessionMenu session={menuSession} onClose={() => setMenuSession(undefined)} />}
+      {menuSession && (
+        <SessionMenu
+          duplicateNavigation="push"
+          session={menuSession}
+          onClose={() => setMenuSession(undefined)}
+        />
+      )}
     </>
   );
 }

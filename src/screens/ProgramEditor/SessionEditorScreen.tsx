@@ -17,7 +17,12 @@ export function SessionEditorScreen({route: {params}}: ScreenProps<'SessionEdito
             {abstract => <SessionForm program={program} params={params} abstract={abstract} />}
           </QueryView>
         ) : (
-          <SessionForm program={program} params={params} />
+          // The stored program can predate the session; the key then reloads the form when it arrives.
+          <SessionForm
+            key={program.sessionsById.get(params.sessionId ?? '')?.id}
+            program={program}
+            params={params}
+          />
         )
       }
     </QueryView>

@@ -22,6 +22,7 @@ import {showToast} from '../../components/toast';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAppNavigation, type ScreenParams} from '../../navigation/types';
+import {pickChangedFields} from '../../utils/pickChangedFields';
 import {ResourceField} from './ResourceField';
 import {RoomSheet} from './RoomSheet';
 import {buildInterval, buildSessionFormValues} from './sessionFormValues';
@@ -46,17 +47,11 @@ export function SessionForm({program, params, abstract}: SessionFormProps) {
   const [updateSession] = programEditorApi.useUpdateSessionMutation();
   const [scheduleAbstract] = cfpApi.useScheduleAbstractMutation();
   const {data: management} = programEditorApi.useGetProgramManagementQuery({params: {id: eventId}});
-  const defaultValues = buildSessionFormValues(program, params, abstract);
-  // Untouched fields follow the server, so that saving does not undo another organizer's edit.
   const form = useForm({
     resolver: zodResolver(sessionInputSchema),
-    defaultValues,
-    values: session && defaultValues,
-    resetOptions: {keepDirtyValues: true},
+    defaultValues: buildSessionFormValues(program, params, abstract),
   });
-  const disableGuard = useDiscardGuard(
-    Object.keys(form.formState.dirtyFields).length > 0 && form.formState.isDirty,
-  );
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
   const [startsAt, endsAt, roomId = null, speakerIds = []] = useWatch({
     control: form.control,
     name: ['startsAt', 'endsAt', 'roomId', 'speakerIds'],
@@ -81,7 +76,7 @@ export function SessionForm({program, params, abstract}: SessionFormProps) {
       return scheduleAbstract({params: {id: abstract.id}, body});
     }
     return sessionId
-      ? updateSession({params: {id: sessionId}, body})
+      ? updateSession({params: {id: sessionId}, body: pickChangedFields(body, form.formState.defaultValues)})
       : createSession({params: {id: eventId}, body});
   };
   const submission = useFormSubmit(form, async body => {
@@ -176,7 +171,12 @@ export function SessionForm({program, params, abstract}: SessionFormProps) {
         {field => <TextField {...field} multiline isOptional label="Description" />}
       </FormField>
       {session && isMenuOpen && (
-        <SessionMenu session={session} onClose={() => setIsMenuOpen(false)} onChanged={closeForm} />
+        <SessionMenu
+          duplicateNavigation="replace"
+          session={session}
+          onClose={() => setIsMenuOpen(false)}
+          onChanged={closeForm}
+        />
       )}
     </Screen>
   );

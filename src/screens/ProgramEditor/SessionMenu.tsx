@@ -13,12 +13,14 @@ import {useAudienceText} from './useAudienceText';
 
 interface SessionMenuProps {
   session: Session;
+  /** `replace` puts the duplicate's form in the position of the current screen. */
+  duplicateNavigation: 'push' | 'replace';
   onClose(): void;
   /** Called after the session was cancelled, reinstated or deleted. */
   onChanged?(): void;
 }
 
-export function SessionMenu({session, onClose, onChanged}: SessionMenuProps) {
+export function SessionMenu({session, duplicateNavigation, onClose, onChanged}: SessionMenuProps) {
   const navigation = useAppNavigation();
   const {id, eventId, title, isCancelled} = session;
   const [updateSession] = programEditorApi.useUpdateSessionMutation();
@@ -43,7 +45,7 @@ export function SessionMenu({session, onClose, onChanged}: SessionMenuProps) {
         {
           title: 'Duplicate',
           icon: Copy,
-          onPress: () => navigation.push('SessionEditor', {eventId, sourceSessionId: id}),
+          onPress: () => navigation[duplicateNavigation]('SessionEditor', {eventId, sourceSessionId: id}),
         },
         {
           title: `${statusVerb} session`,

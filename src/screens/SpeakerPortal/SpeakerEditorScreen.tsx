@@ -18,6 +18,7 @@ import {showToast} from '../../components/toast';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAppNavigation, type ScreenParams, type ScreenProps} from '../../navigation/types';
+import {pickChangedFields} from '../../utils/pickChangedFields';
 
 const SCREEN_TITLE = 'Bio and photo';
 
@@ -42,7 +43,12 @@ function SpeakerForm({
 
   const submission = useFormSubmit(form, async body => {
     const {id} = await (
-      speaker ? updateSpeaker({params: {id: speaker.id}, body}) : createSpeaker({params: {id: eventId}, body})
+      speaker
+        ? updateSpeaker({
+            params: {id: speaker.id},
+            body: pickChangedFields(body, form.formState.defaultValues),
+          })
+        : createSpeaker({params: {id: eventId}, body})
     ).unwrap();
     if (hasNewEmail && shouldInvite) {
       await inviteSpeaker({params: {id}})
