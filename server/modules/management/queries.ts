@@ -42,7 +42,8 @@ export function getEventStatistics(db: Database, eventId: string): Promise<Event
         SELECT count(*) AS ticket_count, count(*) FILTER (WHERE status = 'checked_in') AS checked_in_count,
           ${selectPendingApprovalCount(sql`${eventId}`)} AS pending_approval_count,
           (SELECT json_build_object(
-             'netCents', (SELECT coalesce(sum(amount_cents), 0) FROM order_payments) - coalesce(sum(amount_cents), 0),
+             'netCents', (SELECT coalesce(sum(amount_cents), 0) FROM order_payments)
+               - coalesce(sum(amount_cents) FILTER (WHERE status <> 'failed'), 0),
              'failedRefundCount', count(*) FILTER (WHERE status = 'failed'))
            FROM refunds WHERE payment_id IN (SELECT id FROM order_payments)) AS ticket_sales
         FROM tickets WHERE event_id = ${eventId} AND status <> 'void'`,

@@ -1,6 +1,7 @@
 import {buildEventUrl} from '../../../domain/codes';
 import type {AppContext} from '../../context';
 import {renderCalendar} from '../../templates/calendar';
+import {buildPersonalJoinUrl} from '../events/joinLinks';
 import {getVisibleEvent} from '../events/service';
 
 /** Holds no ticket code or token, since calendars are often shared. */
@@ -12,7 +13,7 @@ export async function renderEventCalendar(
   const event = await getVisibleEvent(context, eventId, viewerId);
   const url = buildEventUrl(context.config.publicUrl, event.code);
   const paragraphs = [
-    event.joinUrl && `Join online: ${event.joinUrl}`,
+    event.joinUrl && `Join online: ${buildPersonalJoinUrl(context.config, eventId, viewerId)}`,
     event.description,
     `Hosted by ${event.organizationName}\n${url}`,
   ];
