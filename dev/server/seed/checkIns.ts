@@ -20,7 +20,11 @@ async function seedArrivals(
   const checkIns = [...tickets, ...tickets.slice(0, 1)].map((ticket, index) => ({
     id: randomUUID(),
     ticketId: ticket.id,
-    at: addSeconds(openingTimeMs, (3000 * index) / tickets.length).toISOString(),
+    // The inverse cosine makes arrivals peak in the middle of the period.
+    at: addSeconds(
+      openingTimeMs,
+      (3000 * Math.acos(1 - (2 * index) / tickets.length)) / Math.PI,
+    ).toISOString(),
     deviceId: 'seed',
     method: SCAN_METHODS[index % SCAN_METHODS.length],
   }));

@@ -6,6 +6,7 @@ import {seedEvents} from './events';
 import {seedFundraising} from './fundraising';
 import {seedMessaging} from './messaging';
 import {seedOrganizerWork} from './organizers';
+import {seedPastEventSales, seedSurveyResponses} from './pastEvent';
 import {seedProgram} from './program';
 import {seedRegistrations} from './registrations';
 import {createSeedAccounts, type SeedContext} from './seedContext';
@@ -14,7 +15,9 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   // In order: later steps may rely on the attendees and their tickets.
   seedRegistrations,
   seedOrganizerWork,
+  seedPastEventSales,
   seedCheckIns,
+  seedSurveyResponses,
   seedFundraising,
   seedProgram,
   seedCallForPapers,
