@@ -1,8 +1,10 @@
+import Award from 'lucide-react-native/icons/award';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Send from 'lucide-react-native/icons/send';
 import type {Order} from '../../../domain/api/orders';
 import {isHeldTicket, type ListedTicket} from '../../../domain/api/tickets';
 import {formatMoney} from '../../../domain/money';
+import {isSurveyOpen} from '../../../domain/surveys';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {formatEventHours, formatEventProximity} from '../../../domain/time';
 import {selectStoredProgram} from '../../api/program';
@@ -35,12 +37,16 @@ function OpenOrderSummary({order}: {order: Order}) {
 function TicketsSummary({event, tickets}: Pick<ListedTicket, 'event'> & {tickets: ListedTicket[]}) {
   const transferredCount = tickets.filter(ticket => !isHeldTicket(ticket)).length;
   const nextSessionText = useNextSessionText(event.id);
+  const hasSurvey =
+    isSurveyOpen(event, useCurrentTime()) &&
+    tickets.some(ticket => isHeldTicket(ticket) && ticket.status !== 'void');
+  const heldTicketIcon = hasSurvey ? Award : QrCode;
   const tierNames = [...new Set(tickets.map(ticket => ticket.tierName))].join(', ');
   return (
     <ListRow
       title={joinDetails(formatCount(tickets.length, 'ticket'), tierNames)}
       subtitle={
-        (nextSessionText ?? formatEventHours(event)) +
+        (hasSurvey ? 'Survey and certificate' : (nextSessionText ?? formatEventHours(event))) +
         (transferredCount > 0
           ? `\n${formatCount(transferredCount, 'sent to a guest', 'sent to guests')}`
           : '')
@@ -49,7 +55,7 @@ function TicketsSummary({event, tickets}: Pick<ListedTicket, 'event'> & {tickets
         tickets[0]?.status === 'void' ? (
           <Chip {...TICKET_STATUS_CHIPS.void} />
         ) : (
-          <IconTile icon={transferredCount === tickets.length ? Send : QrCode} tone="primary" />
+          <IconTile icon={transferredCount === tickets.length ? Send : heldTicketIcon} tone="primary" />
         )
       }
     />

@@ -18,6 +18,7 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/context';
 import {useAppSelector} from '../../store/hooks';
+import {SurveyLinkCard} from '../Survey/SurveyLinkCard';
 import {HeldTicketActions} from './HeldTicketActions';
 import {TicketEventLinks} from './TicketEventLinks';
 import {flattenTicketList, selectEventTickets} from './ticketListItems';
@@ -106,6 +107,9 @@ function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: Tick
       hasOfflineNotice={false}
       onRefresh={onRefresh}
       headerRight={<IconButton icon={Ellipsis} label="Ticket options" onPress={() => setIsMenuOpen(true)} />}>
+      {tickets.filter(isHeldTicket).some(({status}) => status !== 'void') && (
+        <SurveyLinkCard event={ticket.event} />
+      )}
       <TicketPager
         // A transfer reorders the pages, and the pager scrolls to `pageIndex` when it mounts.
         key={tickets.map(({id}) => id).join()}
