@@ -5,8 +5,6 @@ import {organizationSchema} from './organizations';
 import {createRequiredTextSchema, timestampSchema} from './primitives';
 import {defineRoute} from './route';
 
-export const PLAN_LIMIT_ERROR_CODE = 'plan_limit';
-
 export const subscriptionStatusSchema = z.enum(['trial', 'active', 'expired']);
 export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;
 

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {ORDER_STATUSES} from '../orderTransitions';
 import {requireOrganizer} from './access';
 import {eventSummarySchema} from './events';
-import {paymentMethodSchema, type PaymentPurpose} from './payments';
+import {paymentMethodSchema, paymentPurposeSchema, type PaymentPurpose} from './payments';
 import {idSchema, timestampSchema} from './primitives';
 import {defineRoute} from './route';
 import {answerTotalSchema, surveyResultsSchema} from './surveys';
@@ -14,7 +14,6 @@ export const REVENUE_SOURCE_LABELS: Record<PaymentPurpose, string> = {
   sponsorship: 'Sponsors',
   raffle: 'Raffle',
 };
-export const REVENUE_SOURCES = Object.keys(REVENUE_SOURCE_LABELS) as PaymentPurpose[];
 
 const revenueTotalsSchema = z.object({
   paymentCount: z.int(),
@@ -42,7 +41,7 @@ const eventReportSchema = z.object({
   /** From 0 to 1; null when there are no tickets. */
   checkInRate: z.number().nullable(),
   revenue: revenueTotalsSchema.extend({
-    bySource: z.array(revenueTotalsSchema.extend({source: z.enum(REVENUE_SOURCES)})),
+    bySource: z.array(revenueTotalsSchema.extend({source: paymentPurposeSchema})),
     byMethod: z.array(revenueTotalsSchema.extend({method: paymentMethodSchema})),
   }),
   /** Tickets by day of issue in the event's time zone; days without any are omitted. */

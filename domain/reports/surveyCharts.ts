@@ -34,7 +34,7 @@ export function buildQuestionChart({
     rows: (answerCount > 0 ? totals : []).map(total => ({
       label: type === 'rating' ? formatCount(Number(total.label), 'star') : total.label,
       value: total.count,
-      valueText: `${formatNumber(total.count)} · ${formatPercent(total.count / answerCount)}`,
+      valueText: `${formatNumber(total.count)} (${formatPercent(total.count / answerCount)})`,
     })),
   };
 }

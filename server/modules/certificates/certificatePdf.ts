@@ -13,13 +13,14 @@ const FOOTER_Y = 452;
 const SEAL_POINT_COUNT = 48;
 
 /** Centers `text` on the page's vertical axis and around `centerY`. */
-function drawCenteredText(document: PdfDocument, text: string, centerY: number, style: TextStyle): void {
-  const box = {
-    ...style,
-    x: TEXT_MARGIN,
-    width: document.page.width - 2 * TEXT_MARGIN,
-    align: 'center' as const,
-  };
+function drawCenteredText(
+  document: PdfDocument,
+  text: string,
+  centerY: number,
+  style: TextStyle & {width?: number},
+): void {
+  const {width = document.page.width - 2 * TEXT_MARGIN} = style;
+  const box = {...style, x: (document.page.width - width) / 2, width, align: 'center' as const};
   drawText(document, text, {...box, y: centerY - measureTextHeight(document, text, box) / 2});
 }
 
@@ -59,12 +60,16 @@ function drawSeal(document: PdfDocument, creditHours: number | null): void {
   }
   document.restore();
   if (creditHours !== null) {
-    const style = {x: centerX - 27, width: 54, weight: 'bold', align: 'center'} as const;
-    drawText(document, String(creditHours), {...style, y: centerY - 26, size: 22, minSize: 12, maxLines: 1});
-    drawText(document, creditHours === 1 ? 'CREDIT\nHOUR' : 'CREDIT\nHOURS', {
-      ...style,
-      y: centerY + 3,
+    drawCenteredText(document, String(creditHours), centerY - 9, {
+      width: 50,
+      size: 22,
+      minSize: 12,
+      maxLines: 1,
+      weight: 'bold',
+    });
+    drawCenteredText(document, creditHours === 1 ? 'CREDIT\nHOUR' : 'CREDIT\nHOURS', centerY + 13, {
       size: 7,
+      weight: 'bold',
       color: colors.textAccent,
     });
   }

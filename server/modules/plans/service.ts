@@ -1,4 +1,4 @@
-import {PLAN_LIMIT_ERROR_CODE, type Plan} from '../../../domain/api/plans';
+import type {Plan} from '../../../domain/api/plans';
 import {isDiscountEligible, listPlanProducts, PLAN_CONFIGURATION} from '../../../domain/plans';
 import {DAY_MS} from '../../../domain/time';
 import type {AppContext, Transaction} from '../../context';
@@ -84,7 +84,7 @@ export async function enforceEventLimit(
   if (plan === 'free' && upcomingEventCount > Math.max(previousCount, freeEventLimit)) {
     const remedy = trialEndsAt ? 'Move to the Paid plan' : `Start your free ${trialDays}-day trial`;
     throw new ConflictError(
-      PLAN_LIMIT_ERROR_CODE,
+      'plan_limit',
       `The Free plan covers ${freeEventLimit} upcoming published events, and you have ${previousCount}. ${remedy} to add this one now, or wait until you have fewer than ${freeEventLimit}.`,
     );
   }

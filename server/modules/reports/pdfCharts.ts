@@ -25,15 +25,15 @@ export interface Bounds {
 
 const CARD_PADDING = 12;
 const CARD_GAP = 7;
-const BAR_ROW_HEIGHT = 21;
+const BAR_ROW_HEIGHT = 23;
 const MAX_BAR_ROWS = 6;
-const PLOT_HEIGHTS = {ring: 104, area: 104, columns: 96};
+const PLOT_HEIGHTS = {ring: 116, area: 136, columns: 136};
 const CAPTION_STYLE = {size: 8, color: colors.textMuted};
 const HEADLINE_STYLE = {size: 11, weight: 'bold', align: 'right'} as const;
 
 function drawRing(document: PdfDocument, {fraction, legend}: RingChart, {x, y, width, height}: Bounds): void {
   const radius = 48;
-  const centerY = y + height / 2 + 6;
+  const centerY = y + height / 2;
   document
     .save()
     .translate(x + radius, centerY)
@@ -161,9 +161,9 @@ export function layOutChartCard(document: PdfDocument, fullChart: ReportChart, w
   const fullPlotHeight =
     chart.kind === 'bars' ? chart.rows.length * BAR_ROW_HEIGHT : PLOT_HEIGHTS[chart.kind];
   const plotHeight = hasChartData(chart) ? fullPlotHeight : 0;
-  const captionOffset = plotOffset + plotHeight + (plotHeight && caption ? CARD_GAP : 0);
+  const captionHeight = caption ? measureTextHeight(document, caption, captionBox) : 0;
   return {
-    height: captionOffset + (caption ? measureTextHeight(document, caption, captionBox) : 0) + CARD_PADDING,
+    height: plotOffset + plotHeight + (plotHeight && caption ? CARD_GAP : 0) + captionHeight + CARD_PADDING,
     drawCard({x: cardX, y, height}: Omit<Bounds, 'width'>): void {
       const x = cardX + CARD_PADDING;
       document
@@ -173,7 +173,11 @@ export function layOutChartCard(document: PdfDocument, fullChart: ReportChart, w
       drawText(document, title, {...titleBox, x, y: y + CARD_PADDING});
       drawText(document, headline, {...HEADLINE_STYLE, x, y: y + CARD_PADDING, width: innerWidth});
       drawPlot(document, chart, {x, y: y + plotOffset, width: innerWidth, height: plotHeight});
-      drawText(document, caption, {...captionBox, x, y: y + captionOffset});
+      drawText(document, caption, {
+        ...captionBox,
+        x,
+        y: y + (plotHeight ? height - CARD_PADDING - captionHeight : plotOffset),
+      });
     },
   };
 }

@@ -27,33 +27,41 @@ import {layOutChartCard} from './pdfCharts';
 import {appendSummary} from './pdfSummary';
 
 const MAX_PAGE_COUNT = 3;
+const COLUMN_COUNT = 2;
 const GRID_GAP = 12;
+const NOTE_HEIGHT = 22;
 /** Kept free on the last page for a section's heading and the note about omitted charts. */
 const RESERVED_HEIGHT = 76;
 const NOTE_STYLE = {size: 9, color: colors.textMuted};
 
-/** Draws `charts` two to a row, under `heading` and `note`. Returns how many did not fit within the page limit. */
+function layOutChartRows(document: PdfDocument, charts: readonly ReportChart[]) {
+  return Array.from({length: Math.ceil(charts.length / COLUMN_COUNT)}, (_, rowIndex) => {
+    const rowCharts = charts.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT);
+    const width = (CONTENT_WIDTH + GRID_GAP) / rowCharts.length - GRID_GAP;
+    const cards = rowCharts.map(chart => layOutChartCard(document, chart, width));
+    return {cards, width, height: Math.max(...cards.map(card => card.height))};
+  });
+}
+
+/** Draws `charts` under `heading` and `note`. Returns how many did not fit within the page limit. */
 function appendChartGrid(
   document: PdfDocument,
   charts: readonly ReportChart[],
   heading?: string,
   note?: string,
 ): number {
-  for (let index = 0; index < charts.length; index += 2) {
-    const rowCharts = charts.slice(index, index + 2);
-    const width = (CONTENT_WIDTH + GRID_GAP) / rowCharts.length - GRID_GAP;
-    const cards = rowCharts.map(chart => layOutChartCard(document, chart, width));
-    const height = Math.max(...cards.map(card => card.height));
-    if (
-      document.bufferedPageRange().count === MAX_PAGE_COUNT &&
-      document.y + height + RESERVED_HEIGHT > document.page.maxY()
-    ) {
-      return charts.length - index;
+  const rows = layOutChartRows(document, charts);
+  for (const [rowIndex, {cards, width, height}] of rows.entries()) {
+    const isLastPage = document.bufferedPageRange().count === MAX_PAGE_COUNT;
+    if (isLastPage && document.y + height + RESERVED_HEIGHT > document.page.maxY()) {
+      return charts.length - rowIndex * COLUMN_COUNT;
     }
-    if (index === 0 && heading) {
-      appendHeading(document, heading, height + (note ? 22 : 0));
+    if (rowIndex === 0 && heading) {
+      // While another page is available, a section's first two rows stay together.
+      const secondRowHeight = rows[1] && !isLastPage ? rows[1].height + GRID_GAP : 0;
+      appendHeading(document, heading, height + secondRowHeight + (note ? NOTE_HEIGHT : 0));
     }
-    if (index === 0 && note) {
+    if (rowIndex === 0 && note) {
       appendText(document, note, NOTE_STYLE);
     }
     ensureSpace(document, height);
@@ -116,7 +124,7 @@ export function renderReportPdf(report: EventReport, letterhead: Letterhead): Pr
     document => {
       appendText(document, event.title, {
         size: 26,
-        minSize: 13,
+        minSize: 11,
         maxLines: 2,
         weight: 'bold',
         marginBottom: 2,

@@ -1,5 +1,5 @@
-import {paymentMethodSchema} from '../../../domain/api/payments';
-import {REVENUE_SOURCES, type EventReport, type RevenueTotals} from '../../../domain/api/reports';
+import {paymentMethodSchema, paymentPurposeSchema} from '../../../domain/api/payments';
+import {type EventReport, type RevenueTotals} from '../../../domain/api/reports';
 import {DAY_MINUTES, groupArrivals, groupSamples} from '../../../domain/reports/timeSeries';
 import {sumBy} from '../../../domain/sumBy';
 import {completeAnswerTotals} from '../../../domain/surveys';
@@ -33,10 +33,12 @@ function summarizeRevenue(groups: readonly RevenueGroup[]): EventReport['revenue
   const hasPayments = ({paymentCount}: RevenueTotals) => paymentCount > 0;
   return {
     ...sumRevenue(groups),
-    bySource: REVENUE_SOURCES.map(source => ({
-      source,
-      ...sumRevenue(groups.filter(group => group.source === source)),
-    })).filter(hasPayments),
+    bySource: paymentPurposeSchema.options
+      .map(source => ({
+        source,
+        ...sumRevenue(groups.filter(group => group.source === source)),
+      }))
+      .filter(hasPayments),
     byMethod: paymentMethodSchema.options
       .map(method => ({method, ...sumRevenue(groups.filter(group => group.method === method))}))
       .filter(hasPayments),
