@@ -71,6 +71,13 @@ const contributionSchema = z.object({
 });
 export type Contribution = z.infer<typeof contributionSchema>;
 
+const contributionFilterSchema = z.object({
+  purpose: contributionPurposeSchema.optional(),
+  /** Returns only this many of the newest. */
+  limit: z.coerce.number<number>().int().min(1).max(1000).optional(),
+});
+export type ContributionFilter = z.infer<typeof contributionFilterSchema>;
+
 export const fundraisingRoutes = {
   getFundraising: defineRoute({
     method: 'get',
@@ -92,7 +99,7 @@ export const fundraisingRoutes = {
     path: '/events/:id/contributions',
     summary: 'List an event’s donation, auction and raffle payments, newest first',
     access: requireOrganizer('event'),
-    query: z.object({purpose: contributionPurposeSchema.optional()}),
+    query: contributionFilterSchema,
     response: createListSchema(contributionSchema),
   }),
   exportContributions: defineRoute({

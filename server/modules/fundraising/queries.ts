@@ -1,6 +1,6 @@
 import type {
   Contribution,
-  ContributionPurpose,
+  ContributionFilter,
   Fundraising,
   FundraisingSettings,
 } from '../../../domain/api/fundraising';
@@ -43,10 +43,13 @@ export function getContribution(db: Database, paymentId: string): Promise<Contri
 export function listContributions(
   db: Database,
   eventId: string,
-  purpose?: ContributionPurpose,
+  {purpose, limit}: ContributionFilter = {},
 ): Promise<Contribution[]> {
   const condition = sql`payments.event_id = ${eventId} ${purpose ? sql`AND purpose = ${purpose}` : empty}`;
-  return queryRows(db, sql`${selectContributions(condition)} ORDER BY succeeded_at DESC`);
+  return queryRows(
+    db,
+    sql`${selectContributions(condition)} ORDER BY succeeded_at DESC, payments.id LIMIT ${limit ?? null}`,
+  );
 }
 
 export function findSettings(db: Database, eventId: string): Promise<FundraisingSettings | undefined> {

@@ -20,7 +20,7 @@ export const routes = [
   }),
 
   handleRoute(fundraisingRoutes.listContributions, async ({context, params, query}) => ({
-    items: await listContributions(context.db, params.id, query.purpose),
+    items: await listContributions(context.db, params.id, query),
   })),
 
   handleRoute(fundraisingRoutes.exportContributions, async ({context, params, response}) => {

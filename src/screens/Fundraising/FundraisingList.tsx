@@ -8,7 +8,7 @@ import {SCREEN_GUTTER, spacing} from '../../constants/theme';
 
 type FundraisingListProps<Item> = Pick<
   ComponentProps<typeof ItemList<Item>>,
-  'data' | 'renderItem' | 'keyExtractor'
+  'data' | 'renderItem' | 'keyExtractor' | 'onEndReached'
 > & {
   query: QueryState<unknown>;
   /** Shown once `query` has answered, when `data` is empty. */

@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import type {EventSummary} from '../../../domain/api/events';
 import type {Contribution, ContributionPurpose, Fundraising} from '../../../domain/api/fundraising';
 import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
@@ -8,7 +8,6 @@ import {formatMoney, formatShortMoney} from '../../../domain/money';
 import {REFUND_STATUS_LABELS} from '../../../domain/receipts';
 import {joinDetails} from '../../../domain/text';
 import {formatDateTime, formatDay} from '../../../domain/time';
-import {fundraisingApi} from '../../api/fundraising';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
@@ -20,13 +19,9 @@ import {Sheet} from '../../components/Sheet';
 import {EmptyState} from '../../components/StateViews';
 import {useAppNavigation} from '../../navigation/types';
 import {FundraisingList} from '../Fundraising/FundraisingList';
-import {useListSearch} from '../Fundraising/useListSearch';
 import {openReceiptPdf} from '../Orders/ReceiptScreen';
 import {RefundButton} from './RefundButton';
-
-function getSearchText({payerName, payerEmail}: Contribution): string {
-  return [payerName, payerEmail].join(' ');
-}
+import {useContributions} from './useContributions';
 
 interface ContributionProps {
   contribution: Contribution;
@@ -116,18 +111,7 @@ interface ContributionListProps {
 
 export function ContributionList({fundraising, purpose, emptyState, children}: ContributionListProps) {
   const {event} = fundraising;
-  const query = fundraisingApi.useListContributionsQuery({params: {id: event.id}, query: {purpose}});
-  // The polled total shows that the list has changed, which spares polling the list itself.
-  const {refetch} = query;
-  const raisedCents = fundraising.raisedCentsByPurpose[purpose];
-  useEffect(() => {
-    refetch();
-  }, [refetch, raisedCents]);
-  const {matches, searchField, isSearching} = useListSearch(
-    query.data?.items,
-    getSearchText,
-    'Search by name or email',
-  );
+  const {query, matches, searchField, isSearching, loadAll} = useContributions(fundraising, purpose);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedContribution = selectedId && matches.find(({paymentId}) => paymentId === selectedId);
   return (
@@ -135,6 +119,7 @@ export function ContributionList({fundraising, purpose, emptyState, children}: C
       <FundraisingList
         query={query}
         data={matches}
+        onEndReached={loadAll}
         keyExtractor={contribution => contribution.paymentId}
         renderItem={({item}) => (
           <ContributionRow contribution={item} event={event} onPress={() => setSelectedId(item.paymentId)} />
