@@ -1,6 +1,15 @@
 import {readFileSync} from 'node:fs';
 import {create, type Font} from 'fontkit';
 
+declare global {
+  namespace PDFKit.Mixins {
+    interface PDFFont {
+      /** pdfkit accepts a parsed font; its type declarations lack this overload. */
+      font(font: Font, size: number): this;
+    }
+  }
+}
+
 export type FontWeight = 'regular' | 'bold';
 
 const WEIGHT_NAMES = {regular: '400Regular', bold: '700Bold'};
@@ -17,25 +26,22 @@ const FONT_FAMILIES = [
   {packageName: 'noto-sans-kr', filePrefix: 'NotoSansKR', pattern: /[\p{scx=Hangul}\p{sc=Han}]/u},
 ];
 
-const fontFiles = new Map<string, {content: Buffer; font: Font}>();
+/** Documents share parsed fonts: decoding a font's layout tables takes longer than drawing a page. */
+const fonts = new Map<string, Font>();
 
-function loadFontFile({packageName, filePrefix}: (typeof FONT_FAMILIES)[number], weight: FontWeight) {
+function loadFont({packageName, filePrefix}: (typeof FONT_FAMILIES)[number], weight: FontWeight) {
   const modulePath = `@expo-google-fonts/${packageName}/${WEIGHT_NAMES[weight]}/${filePrefix}_${WEIGHT_NAMES[weight]}.ttf`;
-  let fontFile = fontFiles.get(modulePath);
-  if (!fontFile) {
-    const content = readFileSync(require.resolve(modulePath));
-    fontFile = {content, font: create(content) as Font};
-    fontFiles.set(modulePath, fontFile);
-  }
-  return fontFile;
+  const font = fonts.get(modulePath) ?? (create(readFileSync(require.resolve(modulePath))) as Font);
+  fonts.set(modulePath, font);
+  return font;
 }
 
-/** Returns the first font file that has a glyph for the base character of `grapheme`. */
-export function findFontFile(grapheme: string, weight: FontWeight): Buffer | undefined {
+/** Returns the first font that has a glyph for the base character of `grapheme`. */
+export function findFont(grapheme: string, weight: FontWeight): Font | undefined {
   const family = FONT_FAMILIES.find(
     candidate =>
       candidate.pattern.test(grapheme) &&
-      loadFontFile(candidate, weight).font.hasGlyphForCodePoint(grapheme.codePointAt(0) ?? 0),
+      loadFont(candidate, weight).hasGlyphForCodePoint(grapheme.codePointAt(0) ?? 0),
   );
-  return family && loadFontFile(family, weight).content;
+  return family && loadFont(family, weight);
 }

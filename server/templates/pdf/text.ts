@@ -34,7 +34,7 @@ function measureRun(
   run: TextRun,
   {size = DEFAULT_FONT_SIZE, characterSpacing}: TextStyle,
 ): number {
-  return document.font(run.fontFile, size).widthOfString(run.text, {characterSpacing});
+  return document.font(run.font, size).widthOfString(run.text, {characterSpacing});
 }
 
 export function measureTextWidth(document: PdfDocument, line: string, style: TextStyle): number {
@@ -128,7 +128,7 @@ export function drawText(document: PdfDocument, text: string, box: TextBox): num
       box.x + (box.width - measureTextWidth(document, line, style)) * {left: 0, center: 0.5, right: 1}[align];
     for (const run of splitTextRuns(line, weight, direction)) {
       document
-        .font(run.fontFile, size)
+        .font(run.font, size)
         .text(run.text, x, baselineY, {lineBreak: false, baseline: 'alphabetic', characterSpacing});
       x += measureRun(document, run, style);
     }

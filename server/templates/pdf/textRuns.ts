@@ -1,9 +1,10 @@
 import createBidi from 'bidi-js';
-import {findFontFile, type FontWeight} from './fonts';
+import type {Font} from 'fontkit';
+import {findFont, type FontWeight} from './fonts';
 
 export interface TextRun {
   text: string;
-  fontFile: Buffer;
+  font: Font;
 }
 
 export type TextDirection = 'ltr' | 'rtl';
@@ -27,21 +28,21 @@ export function splitTextRuns(line: string, weight: FontWeight, direction?: Text
   for (const {segment, index} of graphemeSegmenter.segment(line)) {
     const level = embedding.levels[index] ?? 0;
     const grapheme = (level % 2 === 1 && bidi.getMirroredCharacter(segment)) || segment;
-    const text = findFontFile(grapheme, weight) ? grapheme : REPLACEMENT_CHARACTER;
-    const fontFile = findFontFile(text, weight);
+    const text = findFont(grapheme, weight) ? grapheme : REPLACEMENT_CHARACTER;
+    const font = findFont(text, weight);
     const lastRun = runs.at(-1);
-    if (lastRun && lastRun.fontFile === fontFile && lastRun.level === level) {
+    if (lastRun && lastRun.font === font && lastRun.level === level) {
       lastRun.text += text;
-    } else if (fontFile) {
-      runs.push({text, fontFile, level, startIndex: index});
+    } else if (font) {
+      runs.push({text, font, level, startIndex: index});
     }
   }
   const visualOrder = bidi.getReorderedIndices(line, embedding);
   return runs
     .sort((left, right) => visualOrder.indexOf(left.startIndex) - visualOrder.indexOf(right.startIndex))
-    .map(({text, fontFile, level}) => {
+    .map(({text, font, level}) => {
       // fontkit reverses exactly the runs in Arabic script, which includes their digits and excludes punctuation.
       const needsReversal = /\p{sc=Arabic}/u.test(text) !== (level % 2 === 1);
-      return {fontFile, text: needsReversal ? splitGraphemes(text).reverse().join('') : text};
+      return {font, text: needsReversal ? splitGraphemes(text).reverse().join('') : text};
     });
 }
