@@ -1,5 +1,6 @@
+import sharp from 'sharp';
 import {expect, test} from '../support/fixtures';
-import {createFundraiser} from '../support/fundraising';
+import {createAuction, createFundraiser} from '../support/fundraising';
 
 async function openFundraiser({api, createDevice}) {
   const {event, organizer} = await createFundraiser(api);
@@ -123,9 +124,10 @@ test('a raffle shows its rules, sells 2 tickets through a pending payment, and r
   await expect(organizerApp.getText('On sale')).toBeVisible();
 
   await app.signIn(guest, `events/${event.id}/give/raffle`);
-  await expect(app.getText('Adults only.')).toBeVisible();
   await app.tapButton('Increase tickets');
   await app.tapButton('Buy 2 tickets for $10');
+  await expect(app.page.getByRole('dialog').getByText('Adults only.')).toBeInViewport();
+  await app.tapButton('Accept and pay $10');
   await app.submitCard('pending');
   await expect(app.getText('Payment pending')).toBeVisible();
   await api.post('/dev/payments/pending', {outcome: 'succeed'});
@@ -141,4 +143,45 @@ test('a raffle shows its rules, sells 2 tickets through a pending payment, and r
   await expect(organizerApp.getText('Maya Okafor')).toBeVisible();
   await app.resumeApp();
   await expect(app.getText('You won!')).toBeVisible();
+});
+
+test('an organizer adds a photo, voids a mistyped bid, offers the item to the next bidder and records a check', async ({
+  app,
+  api,
+}) => {
+  const {event, organizer, sendBid, getItem, closeItem} = await createAuction(api);
+  for (const [name, amountCents] of Object.entries({
+    'Ana Cruz': 10_000,
+    'Ben Ito': 11_000,
+    'Cy Bell': 1_200_000,
+  })) {
+    await sendBid(await api.createUser(name), amountCents);
+  }
+  await app.signIn(organizer, `events/${event.id}/manage/fundraising`);
+  await app.openTab('Auction');
+  await app.tapButton(/Lake cabin/);
+  await app.tapButton('Edit item');
+  const buffer = await sharp({create: {width: 80, height: 60, channels: 3, background: 'teal'}})
+    .png()
+    .toBuffer();
+  await app.pickFile('Add a picture', {name: 'cabin.png', mimeType: 'image/png', buffer});
+  await expect(app.getButton('Replace')).toBeVisible();
+  await app.tapButton('Save item');
+  await app.getButton('Void').first().click();
+  await app.confirmDialog('Void bid');
+  await expect(app.getText('Voided')).toBeVisible();
+  await closeItem();
+  await app.resumeApp();
+  await app.tapButton('Offer to the next bidder');
+  await expect(app.getText('Offer it to Ana Cruz for $100.00?')).toBeVisible();
+  await app.confirmDialog('Offer it');
+  await expect(app.getButton('Release the item')).toBeVisible();
+  await app.tapButton('Record check');
+  await app.confirmDialog('Record payment');
+  await expect(app.getButton('View receipt')).toBeVisible();
+  expect(await getItem()).toMatchObject({
+    status: 'paid',
+    highBidderName: 'Ana Cruz',
+    photoUrl: expect.any(String),
+  });
 });

@@ -31,6 +31,9 @@ test('giving and receipt screens pass axe', async ({app, api, captureScreen, cap
   await app.openTab('Raffle');
   await app.tapButton('Increase tickets');
   await captureScreen('give-raffle');
+  await app.tapButton('Buy 2 tickets for $20');
+  await captureScreen('give-raffle-rules');
+  await app.tapButton('Close');
   await app.openLink('orders');
   await expect(app.getButton(/5 raffle tickets/)).toBeVisible();
   await captureScreen('give-receipt-list');

@@ -14,11 +14,13 @@ import {formatCount} from '../../../domain/text';
 import {fundraisingApi, useRaffle} from '../../api/fundraising';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {Section} from '../../components/Card';
 import {Chip} from '../../components/Chip';
-import {Column, Row} from '../../components/Layout';
+import {Row} from '../../components/Layout';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
+import {Sheet} from '../../components/Sheet';
 import {StatusMessage} from '../../components/StateViews';
 import {Stepper} from '../../components/Stepper';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -33,9 +35,22 @@ interface RaffleViewProps {
   fundraising: Fundraising;
 }
 
+function RaffleRules({raffle, fundraising}: RaffleViewProps) {
+  const {organizationName} = fundraising.event;
+  return (
+    <>
+      <AppText variant="detail">{raffle.rules}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {`${organizationName} runs this raffle. Every ticket has the same chance. Apple and Google are not sponsors and are not involved in any way.`}
+      </AppText>
+    </>
+  );
+}
+
 function TicketPurchaseFooter({raffle, fundraising}: RaffleViewProps) {
   const navigation = useAppNavigation();
   const [ticketCount, setTicketCount] = useState(1);
+  const [isRulesSheetOpen, setIsRulesSheetOpen] = useState(false);
   const [createEntry] = fundraisingApi.useCreateRaffleEntryMutation();
   const payEntry = usePurchasePayment(
     async (count: number) =>
@@ -44,6 +59,7 @@ function TicketPurchaseFooter({raffle, fundraising}: RaffleViewProps) {
   const payment = useAsyncAction(async () => {
     const paymentId = await payEntry(ticketCount);
     if (paymentId) {
+      setIsRulesSheetOpen(false);
       navigation.navigate('Receipt', {paymentId});
     }
   }, 'inline');
@@ -51,12 +67,9 @@ function TicketPurchaseFooter({raffle, fundraising}: RaffleViewProps) {
   return (
     <>
       <Row>
-        <Column gap="none" grow>
-          <AppText variant="bodyMedium">Tickets</AppText>
-          <AppText variant="caption" color="textMuted">
-            By buying, you accept the rules.
-          </AppText>
-        </Column>
+        <AppText variant="bodyMedium" grow>
+          How many tickets?
+        </AppText>
         <Stepper
           label="tickets"
           value={ticketCount}
@@ -65,12 +78,25 @@ function TicketPurchaseFooter({raffle, fundraising}: RaffleViewProps) {
           onChange={setTicketCount}
         />
       </Row>
-      <CardPaymentButton
-        fundraising={fundraising}
-        action={payment}
+      <Button
         icon={Ticket}
         label={`Buy ${formatCount(ticketCount, 'ticket')} for ${totalText}`}
+        onPress={() => setIsRulesSheetOpen(true)}
       />
+      {isRulesSheetOpen && (
+        <Sheet
+          title="Raffle rules"
+          onClose={() => setIsRulesSheetOpen(false)}
+          footer={
+            <CardPaymentButton
+              fundraising={fundraising}
+              action={payment}
+              label={`Accept and pay ${totalText}`}
+            />
+          }>
+          <RaffleRules raffle={raffle} fundraising={fundraising} />
+        </Sheet>
+      )}
     </>
   );
 }
@@ -96,7 +122,7 @@ function DrawResult({raffle: {winningNumber, winnerEntryId, viewerEntries}, fund
 }
 
 function RaffleDetails({raffle, fundraising}: RaffleViewProps) {
-  const {currency, organizationName} = fundraising.event;
+  const {currency} = fundraising.event;
   return (
     <>
       <DrawResult raffle={raffle} fundraising={fundraising} />
@@ -110,10 +136,7 @@ function RaffleDetails({raffle, fundraising}: RaffleViewProps) {
         </Row>
       )}
       <Section title="Rules">
-        <AppText variant="detail">{raffle.rules}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {`${organizationName} runs this raffle. Every ticket has the same chance. Apple and Google are not sponsors and are not involved in any way.`}
-        </AppText>
+        <RaffleRules raffle={raffle} fundraising={fundraising} />
       </Section>
     </>
   );

@@ -25,7 +25,8 @@ function ManageTabs({fundraising}: {fundraising: Fundraising}) {
   const [purpose, setPurpose] = useState<ContributionPurpose>('donation');
   const {currency, orgId} = fundraising.event;
   const totals = TABS.map(
-    ({value, label}) => `${label} ${formatShortMoney(fundraising.raisedCentsByPurpose[value], currency)}`,
+    ({value, label}) =>
+      `${label}\u00a0${formatShortMoney(fundraising.raisedCentsByPurpose[value], currency)}`,
   );
   const Tab = TAB_COMPONENTS[purpose];
   const header = (
