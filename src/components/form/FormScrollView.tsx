@@ -1,4 +1,4 @@
-import {createContext, useCallback, useRef, type RefObject} from 'react';
+import {createContext, useCallback, useRef} from 'react';
 import {ScrollView, type ScrollViewProps, type View} from 'react-native';
 import {spacing} from '../../constants/theme';
 
@@ -7,9 +7,11 @@ export const ScrollToFieldContext = createContext<((field: View) => void) | null
 
 const REQUEST_WINDOW_MS = 60;
 
+/** Both renderers implement `getInnerViewRef`, which the typings omit; react-native-web has no `innerViewRef` prop. */
+type ScrollViewHandle = ScrollView & {getInnerViewRef(): View | null};
+
 export function FormScrollView(props: ScrollViewProps) {
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollViewHandle>(null);
   const requestedOffsets = useRef<number[]>([]);
 
   const scrollToField = useCallback((field: View) => {
@@ -17,8 +19,9 @@ export function FormScrollView(props: ScrollViewProps) {
       scrollRef.current?.scrollTo({
         y: Math.max(0, Math.min(...requestedOffsets.current.splice(0)) - spacing.xxl),
       });
-    if (contentRef.current) {
-      field.measureLayout(contentRef.current, (_left, top) => {
+    const contentView = scrollRef.current?.getInnerViewRef();
+    if (contentView) {
+      field.measureLayout(contentView, (_left, top) => {
         if (requestedOffsets.current.push(top) === 1) {
           setTimeout(scrollToTopmostField, REQUEST_WINDOW_MS);
         }
@@ -28,13 +31,7 @@ export function FormScrollView(props: ScrollViewProps) {
 
   return (
     <ScrollToFieldContext value={scrollToField}>
-      <ScrollView
-        ref={scrollRef}
-        innerViewRef={contentRef as RefObject<View>}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        {...props}
-      />
+      <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" {...props} />
     </ScrollToFieldContext>
   );
 }
