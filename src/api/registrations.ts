@@ -5,7 +5,6 @@ import {
   type RegistrationFilter,
   type RegistrationPage,
 } from '../../domain/api/registrations';
-import {ticketRoutes} from '../../domain/api/tickets';
 import {baseApi, defineMutation, defineQuery, type CacheTag} from './baseApi';
 
 const ORDER_CHANGE_TAGS: CacheTag[] = ['Order', 'Ticket', 'Event', 'Payment'];
@@ -35,6 +34,5 @@ export const registrationApi = baseApi.injectEndpoints({
     refundOrder: defineMutation(build, orderRoutes.refundOrder, ORDER_CHANGE_TAGS),
     retryRefund: defineMutation(build, payoutRoutes.retryRefund, ['Order', 'Payment']),
     resendConfirmation: defineMutation(build, registrationRoutes.resendConfirmation, ['Order']),
-    correctHolderName: defineMutation(build, ticketRoutes.updateTicket, ['Order', 'Ticket']),
   }),
 });

@@ -218,7 +218,7 @@ test('a cash registration added in the app is found without accents, renamed and
   await app.getField(/^Search/).fill('zak lukasz');
   await app.tapButton(/^Łukasz Żak 1 ×/);
   await app.tapButton(/^Correct the name/);
-  await app.getField('Name on ticket').fill('Zoë Żak');
+  await app.getField('Name on the ticket').fill('Zoë Żak');
   await app.tapButton(/^Save/);
   await expect(app.getText('Zoë Żak')).toBeVisible();
   await app.tapButton('Back');

@@ -8,6 +8,7 @@ import {
 import {OrganizationScreen} from '../../screens/Organization/OrganizationScreen';
 import {PayoutsScreen} from '../../screens/Organization/PayoutsScreen';
 import {AddRegistrationScreen} from '../../screens/Registrations/AddRegistrationScreen';
+import {NameCorrectionScreen} from '../../screens/Registrations/NameCorrectionScreen';
 import {RegistrationDetailScreen} from '../../screens/Registrations/RegistrationDetailScreen';
 import {RegistrationListScreen} from '../../screens/Registrations/RegistrationListScreen';
 import {TeamMemberScreen} from '../../screens/Team/TeamMemberScreen';
@@ -21,6 +22,7 @@ declare module '../types' {
     ShareEvent: {eventId: string};
     RegistrationList: {eventId: string};
     RegistrationDetail: {orderId: string};
+    NameCorrection: {ticketId: string; holderName: string};
     AddRegistration: {eventId: string};
     NewOrganization: undefined;
     Organization: {orgId: string};
@@ -38,6 +40,7 @@ export const managementScreens = [
   defineScreen('ShareEvent', ShareEventScreen),
   defineScreen('RegistrationList', RegistrationListScreen, {linkPath: 'events/:eventId/registrations'}),
   defineScreen('RegistrationDetail', RegistrationDetailScreen),
+  defineScreen('NameCorrection', NameCorrectionScreen),
   defineScreen('AddRegistration', AddRegistrationScreen),
   defineScreen('NewOrganization', NewOrganizationScreen),
   defineScreen('Organization', OrganizationScreen, {linkPath: 'orgs/:orgId'}),

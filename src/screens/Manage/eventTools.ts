@@ -14,9 +14,7 @@ import type {EventTool} from './types';
 export const EVENT_TOOLS: readonly EventTool[] = [
   checkInTool,
   registrationsTool,
-  scanLogTool,
   ticketSetupTool,
-  shareEventTool,
   programTool,
   cfpTool,
   reviewTool,
@@ -26,4 +24,6 @@ export const EVENT_TOOLS: readonly EventTool[] = [
   broadcastTool,
   surveyTool,
   reportsTool,
+  scanLogTool,
+  shareEventTool,
 ];

@@ -15,7 +15,11 @@ import {useListedTicket} from './useListedTicket';
 
 const SCREEN_TITLE = 'Edit name';
 
-function HolderNameForm({ticket: {id, holderName}}: {ticket: ListedTicket}) {
+export function HolderNameForm({
+  ticket: {id, holderName},
+}: {
+  ticket: Pick<ListedTicket, 'id' | 'holderName'>;
+}) {
   const navigation = useAppNavigation();
   const [updateHolderName] = transferApi.useUpdateHolderNameMutation();
   const form = useForm({resolver: zodResolver(ticketUpdateSchema), defaultValues: {holderName}});
