@@ -244,7 +244,7 @@ test('an invitation accepted under another address opens the Manage tab with sta
   await staffApp.tapButton('Accept');
   await staffApp.tapButton(/Watershed Summit/);
   await expect(staffApp.getText('Checked in')).toBeVisible();
-  await expect(staffApp.getText(/Ticket revenue|Registrations/)).toHaveCount(0);
+  await expect(staffApp.getText(/Ticket sales|Registrations/)).toHaveCount(0);
   await staffApp.tapButton('Back');
 
   await app.resumeApp();

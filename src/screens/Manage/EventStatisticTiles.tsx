@@ -26,7 +26,7 @@ export function EventStatisticTiles({event, isOrganizer}: {event: EventDetail; i
       {isOrganizer ? (
         <StatTile
           icon={Banknote}
-          label="Ticket revenue"
+          label="Ticket sales"
           value={
             data?.ticketSales ? formatShortMoney(data.ticketSales.netCents, event.currency) : UNKNOWN_VALUE
           }

@@ -57,7 +57,6 @@ function RegistrationList({event}: {event: EventDetail}) {
     ) : (
       <Row>
         <Button
-          grow
           variant="secondary"
           icon={Download}
           label="Export CSV"

@@ -54,7 +54,7 @@ export const RegistrationRow = memo(
               {joinDetails(`${qty} × ${tierName}`, formatPrice(totalCents, currency))}
             </AppText>
           </Column>
-          <Chip label={label} tone={tone} />
+          {!isSelectable && <Chip label={label} tone={tone} />}
         </Touchable>
       </View>
     );
