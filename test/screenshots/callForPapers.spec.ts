@@ -83,4 +83,22 @@ test('program editor screens pass axe', async ({app, api, page, captureScreen}) 
   }
   await app.tapButton(/^Policy/);
   await captureScreen('program-editor-track');
+  await app.tapButton('Close');
+  await app.tapButton('Back');
+  await app.tapButton('Speakers');
+  await app.tapButton(/^Elena Marsh/);
+  await app.getText('Remove speaker').scrollIntoViewIfNeeded();
+  await captureScreen('speaker-administration');
+  await app.tapButton('Back');
+  await app.tapButton('Back');
+  await app.tapButton('Import');
+  const date = (await api.get('/events/SUMMIT')).startsAt.slice(0, 10);
+  const csv = `Title,Date,Start,End,Room\nCanoe clinic,${date},09:15,10:00,Main Hall\nFive-minute wins,${date},17:00,17:45,Main Hall`;
+  await app.pickFile('Choose a file', {
+    name: 'Summit program.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv),
+  });
+  await expect(app.getButton('Apply import')).toBeVisible();
+  await captureScreen('program-editor-dry-run');
 });
