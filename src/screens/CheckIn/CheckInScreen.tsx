@@ -30,10 +30,17 @@ export function CheckInScreen({navigation, route: {params}}: ScreenProps<'CheckI
   const station = useCheckInStation(params.eventId);
   const retry = useAsyncAction(station.syncCheckIns);
 
-  const checkInWalkIn = useEffectEvent((ticketId: string) => station.checkInTicket(ticketId, 'walk_in'));
+  const checkInWalkIns = useEffectEvent(async (ticketIds: readonly string[]) => {
+    for (const ticketId of ticketIds) {
+      // Stopping leaves the failure on the screen.
+      if ((await station.checkInTicket(ticketId, 'walk_in')).kind === 'unsaved') {
+        return;
+      }
+    }
+  });
   useEffect(() => {
     if (params.walkInTicketIds) {
-      params.walkInTicketIds.forEach(ticketId => checkInWalkIn(ticketId));
+      checkInWalkIns(params.walkInTicketIds);
       navigation.setParams({walkInTicketIds: undefined});
     }
   }, [navigation, params.walkInTicketIds]);

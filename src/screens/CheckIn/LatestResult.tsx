@@ -1,5 +1,5 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -9,18 +9,21 @@ import {ScanResultCard} from '../../components/scanner/ScanResultCard';
 import {colors, radii, spacing} from '../../constants/theme';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {BadgeStatus} from '../Badges/BadgeStatus';
-import {completeScanResult, describeScanResult} from './describeScan';
+import {describeScanResult} from './describeScan';
 import type {StationProps} from './useCheckInStation';
 import {useUndoCheckIn} from './useUndoCheckIn';
 
+/** An old green result could be taken for that of the next guest. */
+const RESULT_TIMEOUT_MS = 30_000;
+
 export function LatestResult({station, header}: StationProps) {
-  const {result, store} = station;
+  const {result, initialResult} = station;
   const currentTimeMs = useCurrentTime();
   const undo = useUndoCheckIn(station);
   const description =
     result &&
     describeScanResult(
-      completeScanResult(result, result.ticket && store.getTicket(result.ticket.id)),
+      result,
       header,
       currentTimeMs,
     );
@@ -30,7 +33,13 @@ export function LatestResult({station, header}: StationProps) {
     if (announcement) {
       AccessibilityInfo.announceForAccessibility(announcement);
     }
-  }, [announcement, result]);
+  }, [announcement, initialResult]);
+
+  const clearResult = useEffectEvent(station.clearResult);
+  useEffect(() => {
+    const timer = setTimeout(() => initialResult?.kind !== 'unsaved' && clearResult(), RESULT_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [initialResult]);
 
   if (!description) {
     return (

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scannerControl,
   },
   search: {flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md},
-  tile: {flexGrow: 1, minWidth: 52, gap: spacing.xxs, paddingHorizontal: spacing.xxs, paddingVertical: 10},
+  tile: {flexGrow: 1, flexBasis: 60, gap: spacing.xxs, paddingHorizontal: spacing.xxs, paddingVertical: 10},
 });

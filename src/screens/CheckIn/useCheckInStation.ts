@@ -9,7 +9,7 @@ import {getCheckInSynchronizer} from '../../sync/checkIn/checkInThunks';
 import type {TicketCacheHeader} from '../../sync/checkIn/TicketCache';
 import {usePeriodicThunk} from '../../sync/checkIn/useCheckInSync';
 import {useBadgePrintQueue} from '../Badges/useBadgePrintQueue';
-import {getTierName, RESULT_TONES} from './describeScan';
+import {completeScanResult, getTierName, RESULT_TONES} from './describeScan';
 
 const POLLING_INTERVAL_MS = 2500;
 const SEARCH_INDEX_BATCH_SIZE = 500;
@@ -76,7 +76,7 @@ export function useCheckInStation(eventId: string) {
         printBadge(ticket.id);
       }
       await syncCheckIns();
-      if (needsBadge && !ticket.code) {
+      if (needsBadge && !ticket.code && store.getTicket(ticket.id).status === 'checked_in') {
         printBadge(ticket.id);
       }
     }, 50);
@@ -86,7 +86,9 @@ export function useCheckInStation(eventId: string) {
   return {
     ...state,
     store,
-    result,
+    /** Changes identity only with a new scan. */
+    initialResult: result,
+    result: result && completeScanResult(result, result.ticket && store.getTicket(result.ticket.id)),
     syncCheckIns,
     printBadge,
     clearResult: () => setResult(null),

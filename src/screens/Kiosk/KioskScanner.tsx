@@ -41,8 +41,7 @@ export function KioskScanner({station, header, onSearch}: StationProps & {onSear
         onScan={text => station.scanCode(text, 'kiosk_scan')}
         style={styles.viewport}
       />
-      <ScrollView
-        style={isLandscape ? styles.landscapePanel : styles.panel}
+      <Column style={isLandscape ? styles.landscapePanel : styles.panel}><ScrollView tabIndex={0}
         contentContainerStyle={styles.panelContent}>
         <Column
           role="status"
@@ -67,8 +66,7 @@ export function KioskScanner({station, header, onSearch}: StationProps & {onSear
         {result?.kind === 'admitted' && (
           <BadgeStatus ticketId={result.ticket.id} hidesSuccess onPrint={station.printBadge} />
         )}
-        <Button icon={Search} label="Find my name" onPress={onSearch} />
-      </ScrollView>
+        </ScrollView><Button icon={Search} label="Find my name" onPress={onSearch} /></Column>
     </View>
   );
 }
@@ -77,7 +75,7 @@ const styles = StyleSheet.create({
   content: {flex: 1, gap: spacing.md, paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.md},
   landscapeContent: {flexDirection: 'row'},
   viewport: {borderRadius: radii.sheet},
-  panel: {flexGrow: 0, maxHeight: '70%'},
+  panel: {maxHeight: '70%'},
   landscapePanel: {flex: 1},
   panelContent: {flexGrow: 1, gap: spacing.sm},
   message: {flexGrow: 1, padding: spacing.md, borderRadius: radii.sheet},

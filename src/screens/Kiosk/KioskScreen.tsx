@@ -37,7 +37,7 @@ function Kiosk({eventId}: {eventId: string}) {
   useEffect(() => {
     const timer = setTimeout(() => returnToScanner(), IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [viewName, station.result, activityCount]);
+  }, [viewName, station.initialResult, activityCount]);
 
   const renderView = () => {
     if (viewName === 'pin') {
