@@ -54,3 +54,8 @@ export function verifyTicketSignature(
 ): boolean {
   return ed25519.verify(signature, payload, publicKey, {zip215: false});
 }
+
+/** Builds the curve's lookup table, which the first verification would otherwise wait for. */
+export function prepareSignatureVerification(): void {
+  ed25519.Point.BASE.multiply(BigInt(2));
+}

@@ -1,7 +1,7 @@
 import {presentQrCode} from '../support/camera';
 import {createCheckInScenario} from '../support/checkInScenario';
 import {expect, test} from '../support/fixtures';
-import {enterKioskPin, startKiosk} from '../support/kiosk';
+import {enterKioskPin, fillNewPin, startKiosk} from '../support/kiosk';
 
 async function openKiosk(app, api) {
   const scenario = await createCheckInScenario(api, ['Jonas Lindqvist', 'Ana de la Cruz']);
@@ -47,4 +47,25 @@ test('a kiosk welcomes a scanned guest, finds only a nearly full name, and retur
   await app.getField('Your first and last name').fill('jonas');
   await page.clock.pauseAt((await page.evaluate('Date.now()')) + 10_000);
   await expect(page.locator('[data-camera=front]')).toBeVisible();
+});
+
+test('a locked kiosk accepts the PIN that an owner resets on the Team screen', async ({app, api, page, createDevice}) => {
+  const {organizer, organization, staff, event} = await openKiosk(app, api);
+  const getPinHash = async () => (await staff.get(`/events/${event.id}/tickets`)).staffPinHash;
+  await expect.poll(getPinHash).not.toBeNull();
+  const ownerApp = await createDevice();
+  await ownerApp.signIn(organizer);
+  await ownerApp.openTab('Manage');
+  await ownerApp.getButton(new RegExp(`^${organization.name}`)).click();
+  await ownerApp.tapButton(/^Team/);
+  await ownerApp.tapButton(new RegExp(staff.user.name));
+  await ownerApp.tapButton('Reset kiosk PIN');
+  await fillNewPin(ownerApp, '975310');
+  await ownerApp.tapButton('Reset PIN');
+  await expect(ownerApp.getField('New PIN')).toBeHidden();
+
+  await page.waitForFunction(pinHash => JSON.stringify(localStorage).includes(pinHash), await getPinHash());
+  await app.tapButton('Exit kiosk');
+  await enterKioskPin(app, '975310');
+  await expect(page.getByRole('tab', {name: 'Profile'})).toBeVisible();
 });

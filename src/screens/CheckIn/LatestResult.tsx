@@ -1,5 +1,5 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -17,7 +17,7 @@ import {useUndoCheckIn} from './useUndoCheckIn';
 const RESULT_TIMEOUT_MS = 30_000;
 
 export function LatestResult({station, header}: StationProps) {
-  const {result, initialResult} = station;
+  const {result, latestResult, store} = station;
   const currentTimeMs = useCurrentTime();
   const undo = useUndoCheckIn(station);
   const description =
@@ -33,13 +33,12 @@ export function LatestResult({station, header}: StationProps) {
     if (announcement) {
       AccessibilityInfo.announceForAccessibility(announcement);
     }
-  }, [announcement, initialResult]);
+  }, [announcement, latestResult]);
 
-  const clearResult = useEffectEvent(station.clearResult);
   useEffect(() => {
-    const timer = setTimeout(() => initialResult?.kind !== 'unsaved' && clearResult(), RESULT_TIMEOUT_MS);
+    const timer = setTimeout(() => latestResult?.kind !== 'unsaved' && store.clearResult(), RESULT_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [initialResult]);
+  }, [latestResult, store]);
 
   if (!description) {
     return (

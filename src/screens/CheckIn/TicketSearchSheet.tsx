@@ -1,6 +1,6 @@
 import Printer from 'lucide-react-native/icons/printer';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import type {StaffTicket} from '../../../domain/api/checkIns';
 import {searchTickets} from '../../../domain/checkIn/ticketSearch';
 import {formatTicketCode} from '../../../domain/codes';
@@ -9,14 +9,16 @@ import {AppText} from '../../components/AppText';
 import {Button, IconButton} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {SearchField} from '../../components/form/TextField';
-import {ItemList} from '../../components/ItemList';
 import {Column, Row} from '../../components/Layout';
 import {Sheet} from '../../components/Sheet';
-import {SCREEN_GUTTER} from '../../constants/theme';
+import {SCREEN_GUTTER, spacing} from '../../constants/theme';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {BadgeStatus} from '../Badges/BadgeStatus';
 import {formatScanTime, getTierName} from './describeScan';
 import type {StationProps} from './useCheckInStation';
+
+/** About one screen of rows, so that a keystroke renders no more than is visible. */
+const INITIAL_ROW_COUNT = 8;
 
 function getBuyerName({buyerName, holderName}: StaffTicket): string {
   return buyerName ?? holderName;
@@ -35,8 +37,11 @@ function describeMatches(query: string, shownCount: number, matchCount: number):
 
 export function TicketSearchSheet({station, header, onClose}: StationProps & {onClose(): void}) {
   const [query, setQuery] = useState('');
+  const [expandedQuery, setExpandedQuery] = useState('');
   const currentTimeMs = useCurrentTime();
   const {tickets, matchCount} = searchTickets(station.store.cache.entries.values(), query);
+
+  const shownTickets = query === expandedQuery ? tickets : tickets.slice(0, INITIAL_ROW_COUNT);
 
   /** The sheet stays open while others of the same buyer are still to be checked in. */
   const checkInMatch = async (match: StaffTicket) => {
@@ -50,11 +55,11 @@ export function TicketSearchSheet({station, header, onClose}: StationProps & {on
     }
   };
 
-  const renderMatch = ({item}: {item: StaffTicket}) => {
+  const renderMatch = (item: StaffTicket, index: number) => {
     const {status, checkedInAt} = station.store.getTicket(item.id);
     const isCheckedIn = status === 'checked_in' && checkedInAt !== null;
     return (
-      <Column gap="xxs">
+      <Column key={index} gap="xxs">
         <Row>
           <Column gap="none" grow>
             <AppText variant="bodyMedium">{item.holderName}</AppText>
@@ -100,9 +105,12 @@ export function TicketSearchSheet({station, header, onClose}: StationProps & {on
           {describeMatches(query, tickets.length, matchCount)}
         </AppText>
       </Column>
-      <ItemList data={tickets} keyExtractor={ticket => ticket.id} renderItem={renderMatch} />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.matches}>
+{shownTickets.map(renderMatch)}
+{shownTickets.length < tickets.length && <Button variant="text" label="Show more" onPress={() => setExpandedQuery(query)} />}
+</ScrollView>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({header: {paddingHorizontal: SCREEN_GUTTER}});
+const styles = StyleSheet.create({header: {paddingHorizontal: SCREEN_GUTTER}, matches: {gap: spacing.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.md}});

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
 import type {CheckInMethod} from '../../../domain/api/checkIns';
 import {getSearchText} from '../../../domain/checkIn/ticketSearch';
+import {prepareSignatureVerification} from '../../../domain/ticketToken';
 import {SCAN_TONES} from '../../components/scanner/scanTones';
 import {useServices} from '../../services/context';
 import {useAppDispatch} from '../../store/hooks';
@@ -22,13 +23,14 @@ export interface StationProps {
   header: TicketCacheHeader;
 }
 
-/** Builds the search texts in batches between frames, so that the first keystroke does not have to. */
-function startSearchIndexing({cache}: CheckInStore): () => void {
+/** Does the one-time work of searching and verifying between frames, ahead of the first keystroke and scan. */
+function startPrecomputation({cache}: CheckInStore): () => void {
   const entries = [...cache.entries.values()];
   const timer = setInterval(() => {
     entries.splice(-SEARCH_INDEX_BATCH_SIZE).forEach(getSearchText);
     if (entries.length === 0) {
       clearInterval(timer);
+      prepareSignatureVerification();
     }
   }, 16);
   return () => clearInterval(timer);
@@ -42,7 +44,7 @@ export function useCheckInStation(eventId: string) {
   const [synchronizer] = useState(() => dispatch(getCheckInSynchronizer(eventId)));
   const {store} = synchronizer;
   const state = useSyncExternalStore(store.subscribe, store.getState);
-  const [result, setResult] = useState<ScanResult | null>(null);
+  const result = state.latestResult;
   const hasTickets = state.header !== null;
 
   const syncCheckIns = useCallback(() => synchronizer.syncCheckIns(), [synchronizer]);
@@ -50,7 +52,8 @@ export function useCheckInStation(eventId: string) {
     useCallback(() => syncCheckIns, [syncCheckIns]),
     POLLING_INTERVAL_MS,
   );
-  useEffect(() => (hasTickets ? startSearchIndexing(store) : undefined), [hasTickets, store]);
+  useEffect(() => (hasTickets ? startPrecomputation(store) : undefined), [hasTickets, store]);
+  useEffect(() => store.clearResult, [store]);
   useEffect(() => display.preventSleep(), [display]);
 
   const printBadge = (ticketId: string) => {
@@ -67,7 +70,6 @@ export function useCheckInStation(eventId: string) {
 
   const presentResult = (newResult: ScanResult) => {
     const {kind, ticket} = newResult;
-    setResult(newResult);
     camera.playVibration(SCAN_TONES[RESULT_TONES[kind]].vibrationPattern);
     // Deferred, so that the result is drawn first.
     setTimeout(async () => {
@@ -86,12 +88,9 @@ export function useCheckInStation(eventId: string) {
   return {
     ...state,
     store,
-    /** Changes identity only with a new scan. */
-    initialResult: result,
     result: result && completeScanResult(result, result.ticket && store.getTicket(result.ticket.id)),
     syncCheckIns,
     printBadge,
-    clearResult: () => setResult(null),
     scanCode: (text: string, method: CheckInMethod) => store.scanCode(text, method).then(presentResult),
     checkInTicket: (ticketId: string, method: CheckInMethod) =>
       store.checkInTicket(ticketId, method).then(presentResult),

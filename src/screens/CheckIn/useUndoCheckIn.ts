@@ -2,10 +2,10 @@ import {showToast} from '../../components/toast';
 import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
 import type {CheckInStation} from './useCheckInStation';
 
-export function useUndoCheckIn({store, clearResult, syncCheckIns}: CheckInStation): AsyncAction<[string]> {
+export function useUndoCheckIn({store, syncCheckIns}: CheckInStation): AsyncAction<[string]> {
   return useAsyncAction(async ticketId => {
     await store.undoCheckIn(ticketId);
-    clearResult();
+    store.clearResult();
     syncCheckIns().then(() => {
       if (
         store.getTicket(ticketId).checkedInAt &&

@@ -28,7 +28,7 @@ function Kiosk({eventId}: {eventId: string}) {
   const [activityCount, recordActivity] = useReducer((count: number) => count + 1, 0);
 
   const showView = (newViewName: typeof viewName) => {
-    station.clearResult();
+    station.store.clearResult();
     setViewName(newViewName);
   };
   const returnToScanner = useEffectEvent(() => showView('scanner'));
@@ -37,7 +37,7 @@ function Kiosk({eventId}: {eventId: string}) {
   useEffect(() => {
     const timer = setTimeout(() => returnToScanner(), IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [viewName, station.initialResult, activityCount]);
+  }, [viewName, station.latestResult, activityCount]);
 
   const renderView = () => {
     if (viewName === 'pin') {

@@ -35,6 +35,8 @@ export interface CheckInState {
   unreadableItemCount: number;
   /** This device's scans, newest first. */
   recentScans: RecentScan[];
+  /** As it was decided; it changes only with a new scan. */
+  latestResult?: ScanResult;
   syncError?: unknown;
 }
 
@@ -160,6 +162,8 @@ export class CheckInStore extends ObservableState<CheckInState> implements Ticke
     this.publishState();
   }
 
+  readonly clearResult = (): void => this.updateState({latestResult: undefined});
+
   publishState(changes?: Partial<CheckInState>): void {
     const counts = {...this.cache.statusCounts};
     for (const ticketId of this.queue.itemsByTicketId.keys()) {
@@ -179,7 +183,7 @@ export class CheckInStore extends ObservableState<CheckInState> implements Ticke
 
   private async storeDecision(decision: ScanDecision, method: CheckInMethod): Promise<ScanResult> {
     if (decision.kind !== 'admitted' && decision.kind !== 'duplicate') {
-      return decision;
+      return this.publishResult(decision);
     }
     const {kind: outcome, ticket} = decision;
     const {deviceId, ...scan} = {...this.createItemFields(ticket.id), method};
@@ -187,12 +191,17 @@ export class CheckInStore extends ObservableState<CheckInState> implements Ticke
       await this.queue.addItem({...scan, kind: 'scan', deviceId, revision: ticket.revision});
     } catch (error) {
       console.warn(error);
-      return {kind: 'unsaved', ticket};
+      return this.publishResult({kind: 'unsaved', ticket});
     }
     this.saveRecentScans(
       [{...scan, outcome}, ...this.getState().recentScans].slice(0, MAX_RECENT_SCAN_COUNT),
     );
-    return decision;
+    return this.publishResult(decision);
+  }
+
+  private publishResult(latestResult: ScanResult): ScanResult {
+    this.updateState({latestResult});
+    return latestResult;
   }
 
   /** A time is never before the last sync, so a clock that was reset while offline cannot produce the earliest scan. */
