@@ -4,6 +4,7 @@ import {openLinkPath} from '../navigation/linkRequests';
 import {idSchema} from '../../domain/api/primitives';
 import {useServices} from '../services/context';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {selectIsKioskActive} from '../store/kioskSlice';
 import {createInboxSync} from './inboxSync';
 
 const RETRY_INTERVAL_MS = 10_000;
@@ -20,7 +21,9 @@ export function useNotificationSync(): void {
     {pollingInterval: error && isActive ? RETRY_INTERVAL_MS : 0},
   );
   const [markRead] = notificationApi.useMarkNotificationsReadMutation();
-  const notifications = data?.pages[0]?.items;
+  const isKioskActive = useAppSelector(selectIsKioskActive);
+  // A kiosk faces guests, so the user's own notifications wait until it is exited.
+  const notifications = isKioskActive ? undefined : data?.pages[0]?.items;
 
   useEffect(
     () => (authToken && isActive ? inboxSync.openStream(authToken) : undefined),
@@ -37,10 +40,10 @@ export function useNotificationSync(): void {
     () =>
       push.onPress(({id, linkPath}) => {
         openLinkPath(linkPath);
-        if (idSchema.safeParse(id).success) {
+        if (!isKioskActive && idSchema.safeParse(id).success) {
           markRead({body: {ids: [id]}});
         }
       }),
-    [push, markRead],
+    [push, markRead, isKioskActive],
   );
 }

@@ -20,8 +20,19 @@ function setPreviewSetting(app, name, value) {
   }, `turnout_${name}=${value}; path=/`);
 }
 
-test('acceptance check 7: a second scan of a ticket is amber with the first check-in time', async ({app, api, page}) => {
-  const {tickets: [ticket, otherTicket], result, getTicket, uploadItems, listLog, event} = await openScanner(app, api, ['Jonas Lindqvist', 'Ana de la Cruz']);
+test('acceptance check 7: a second scan of a ticket is amber with the first check-in time', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {
+    tickets: [ticket, otherTicket],
+    result,
+    getTicket,
+    uploadItems,
+    listLog,
+    event,
+  } = await openScanner(app, api, ['Jonas Lindqvist', 'Ana de la Cruz']);
   const vibrationPatterns = new Set();
   const scanCode = async (text, expectedText, expectedColor) => {
     await presentQrCode(page, text);
@@ -29,7 +40,12 @@ test('acceptance check 7: a second scan of a ticket is amber with the first chec
     await expect(result).toHaveCSS('background-color', expectedColor);
     vibrationPatterns.add(await page.locator('html').getAttribute('data-vibration'));
   };
-  const scanDuplicate = ({qrToken, holderName}, at) => scanCode(qrToken, new RegExp(`Already checked in at ${formatTime(at, event.timezone)}.*${holderName}`), 'rgb(255, 197, 61)');
+  const scanDuplicate = ({qrToken, holderName}, at) =>
+    scanCode(
+      qrToken,
+      new RegExp(`Already checked in at ${formatTime(at, event.timezone)}.*${holderName}`),
+      'rgb(255, 197, 61)',
+    );
 
   await scanCode('hello', 'Not a ticket', 'rgb(198, 40, 40)');
   await scanCode(ticket.qrToken, 'Checked inJonas Lindqvist', 'rgb(46, 125, 50)');
@@ -43,7 +59,11 @@ test('acceptance check 7: a second scan of a ticket is amber with the first chec
   await expect.poll(() => listLog('duplicates')).toHaveLength(2);
 });
 
-test('the scanner admits a ticket sold after the last sync while the server does not answer, and undoes it', async ({app, api, page}) => {
+test('the scanner admits a ticket sold after the last sync while the server does not answer, and undoes it', async ({
+  app,
+  api,
+  page,
+}) => {
   const {buyTickets, result} = await openScanner(app, api);
   const stalledRoutes = [];
   await page.route(/\/checkins\/batch|\/tickets\?cursor/, route => stalledRoutes.push(route));
@@ -61,7 +81,11 @@ test('the scanner admits a ticket sold after the last sync while the server does
   await expect(app.getText('0 of 2 in')).toBeVisible();
 });
 
-test('the scanner without camera access offers settings, search and walk-in registration', async ({app, api, page}) => {
+test('the scanner without camera access offers settings, search and walk-in registration', async ({
+  app,
+  api,
+  page,
+}) => {
   const {result, listLog} = await openScanner(app, api, ['Łukasz Żak']);
   await setPreviewSetting(app, 'camera', 'denied');
   await expect(app.getButton('Open settings')).toBeVisible();
@@ -81,7 +105,11 @@ test('the scanner without camera access offers settings, search and walk-in regi
   await expect(page.locator('[data-camera=back]')).toHaveAttribute('data-torch', 'true');
 });
 
-test('a code in 30 frames prints one badge on the remembered printer, and a failed print can be retried', async ({app, api, page}) => {
+test('a code in 30 frames prints one badge on the remembered printer, and a failed print can be retried', async ({
+  app,
+  api,
+  page,
+}) => {
   const badges = await collectPrintedBadges(page);
   const {tickets, listLog} = await openScanner(app, api, ['Łukasz Żak', '王小明', 'ليلى حسن']);
   await presentQrCode(page, tickets[0].qrToken);
@@ -105,6 +133,10 @@ test('a code in 30 frames prints one badge on the remembered printer, and a fail
   await setPreviewSetting(app, 'printer', 'ready');
   await app.tapButton('Badge not printed — retry');
   await expect.poll(() => badges.length).toBe(3);
-  expect((await Promise.all(badges.map(decodeQrCode))).map(({data}) => data)).toEqual(['TEST0000', tickets[1].code, tickets[2].code]);
+  expect((await Promise.all(badges.map(decodeQrCode))).map(({data}) => data)).toEqual([
+    'TEST0000',
+    tickets[1].code,
+    tickets[2].code,
+  ]);
   await expect.poll(listLog).toHaveLength(3);
 });

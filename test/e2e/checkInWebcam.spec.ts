@@ -10,18 +10,43 @@ import {expect, test} from '../support/fixtures';
 const VIDEO_PATH = path.join(tmpdir(), `turnout-webcam-${process.pid}.y4m`);
 
 test.use({
-  launchOptions: getLaunchOptions(['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', `--use-file-for-fake-video-capture=${VIDEO_PATH}`]),
+  launchOptions: getLaunchOptions([
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
+  ]),
 });
 test.afterEach(() => rm(VIDEO_PATH, {force: true}));
 
 /** One 640 × 480 frame, which Chromium loops as its webcam. */
 async function writeQrVideo(text) {
-  const luma = await sharp(await QRCode.toBuffer(text)).resize(640, 480, {fit: 'contain', background: 'gray'}).extractChannel(0).raw().toBuffer();
-  await writeFile(VIDEO_PATH, ['YUV4MPEG2 W640 H480 F10:1 Ip A1:1 C420jpeg\nFRAME\n', luma, Buffer.alloc(luma.length / 2, 128)]);
+  const luma = await sharp(await QRCode.toBuffer(text))
+    .resize(640, 480, {fit: 'contain', background: 'gray'})
+    .extractChannel(0)
+    .raw()
+    .toBuffer();
+  await writeFile(VIDEO_PATH, [
+    'YUV4MPEG2 W640 H480 F10:1 Ip A1:1 C420jpeg\nFRAME\n',
+    luma,
+    Buffer.alloc(luma.length / 2, 128),
+  ]);
 }
 
-test('acceptance check 6: a ticket in the webcam of an offline scanner is green and queued, and checked in after reconnecting', async ({app, api, page, context, createDevice}) => {
-  const {staff, buyer, event, tickets: [ticket], getTicket, listLog} = await createCheckInScenario(api);
+test('acceptance check 6: a ticket in the webcam of an offline scanner is green and queued, and checked in after reconnecting', async ({
+  app,
+  api,
+  page,
+  context,
+  createDevice,
+}) => {
+  const {
+    staff,
+    buyer,
+    event,
+    tickets: [ticket],
+    getTicket,
+    listLog,
+  } = await createCheckInScenario(api);
   await writeQrVideo(ticket.qrToken);
   const openScanner = async () => {
     await app.openTab('Manage');

@@ -10,9 +10,20 @@ async function openKiosk(app, api) {
   return scenario;
 }
 
-test('acceptance check 8: a kiosk ignores back, links, a restart and a wrong PIN, and exits offline with the right one', async ({app, api, page, context}) => {
+test('acceptance check 8: a kiosk ignores back, links, a restart and a wrong PIN, and exits offline with the right one', async ({
+  app,
+  api,
+  page,
+  context,
+}) => {
   await openKiosk(app, api);
-  const escapeAttempts = [() => page.goBack(), () => page.goBack(), () => page.keyboard.press('Escape'), () => page.reload(), () => app.openLink('orders')];
+  const escapeAttempts = [
+    () => page.goBack(),
+    () => page.goBack(),
+    () => page.keyboard.press('Escape'),
+    () => page.reload(),
+    () => app.openLink('orders'),
+  ];
   for (const attemptEscape of escapeAttempts) {
     await attemptEscape();
     await expect(page.getByRole('button')).toHaveText(['', 'Find my name']);
@@ -27,7 +38,11 @@ test('acceptance check 8: a kiosk ignores back, links, a restart and a wrong PIN
   await expect(app.getButton('Back')).toHaveCount(0);
 });
 
-test('a kiosk welcomes a scanned guest, finds only a nearly full name, and returns to the scanner when idle', async ({app, api, page}) => {
+test('a kiosk welcomes a scanned guest, finds only a nearly full name, and returns to the scanner when idle', async ({
+  app,
+  api,
+  page,
+}) => {
   await page.clock.install();
   const {tickets, listLog} = await openKiosk(app, api);
   await presentQrCode(page, tickets[0].qrToken);
@@ -41,7 +56,9 @@ test('a kiosk welcomes a scanned guest, finds only a nearly full name, and retur
   await app.getField('Your first and last name').fill('ana cruz');
   await app.tapButton('Check me in');
   await expect(app.getText('Welcome, Ana de la Cruz!')).toBeVisible();
-  await expect.poll(async () => (await listLog()).map(({method}) => method)).toEqual(['kiosk_name', 'kiosk_scan']);
+  await expect
+    .poll(async () => (await listLog()).map(({method}) => method))
+    .toEqual(['kiosk_name', 'kiosk_scan']);
 
   await app.tapButton('Find my name');
   await app.getField('Your first and last name').fill('jonas');
@@ -49,7 +66,12 @@ test('a kiosk welcomes a scanned guest, finds only a nearly full name, and retur
   await expect(page.locator('[data-camera=front]')).toBeVisible();
 });
 
-test('a locked kiosk accepts the PIN that an owner resets on the Team screen', async ({app, api, page, createDevice}) => {
+test('a locked kiosk accepts the PIN that an owner resets on the Team screen', async ({
+  app,
+  api,
+  page,
+  createDevice,
+}) => {
   const {organizer, organization, staff, event} = await openKiosk(app, api);
   const getPinHash = async () => (await staff.get(`/events/${event.id}/tickets`)).staffPinHash;
   await expect.poll(getPinHash).not.toBeNull();

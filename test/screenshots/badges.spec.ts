@@ -18,7 +18,10 @@ const BADGE_CASES = [
 
 test('badges in four scripts decode on every printer language and paper size', async ({app, api, page}) => {
   const badges = await collectPrintedBadges(page);
-  const {staff, event, tickets} = await createCheckInScenario(api, BADGE_CASES.map(([holderName]) => holderName));
+  const {staff, event, tickets} = await createCheckInScenario(
+    api,
+    BADGE_CASES.map(([holderName]) => holderName),
+  );
   await mkdir(OUTPUT_DIRECTORY, {recursive: true});
   await app.signIn(staff, `check-in/${event.id}`);
   await app.tapButton('Pair printer');

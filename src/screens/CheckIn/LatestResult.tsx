@@ -20,13 +20,7 @@ export function LatestResult({station, header}: StationProps) {
   const {result, latestResult, store} = station;
   const currentTimeMs = useCurrentTime();
   const undo = useUndoCheckIn(station);
-  const description =
-    result &&
-    describeScanResult(
-      result,
-      header,
-      currentTimeMs,
-    );
+  const description = result && describeScanResult(result, header, currentTimeMs);
   const announcement = description && `${description.status}. ${description.title}`;
 
   useEffect(() => {
@@ -36,7 +30,10 @@ export function LatestResult({station, header}: StationProps) {
   }, [announcement, latestResult]);
 
   useEffect(() => {
-    const timer = setTimeout(() => latestResult?.kind !== 'unsaved' && store.clearResult(), RESULT_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => latestResult?.kind !== 'unsaved' && store.clearResult(),
+      RESULT_TIMEOUT_MS,
+    );
     return () => clearTimeout(timer);
   }, [latestResult, store]);
 

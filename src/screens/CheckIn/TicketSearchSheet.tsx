@@ -106,11 +106,16 @@ export function TicketSearchSheet({station, header, onClose}: StationProps & {on
         </AppText>
       </Column>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.matches}>
-{shownTickets.map(renderMatch)}
-{shownTickets.length < tickets.length && <Button variant="text" label="Show more" onPress={() => setExpandedQuery(query)} />}
-</ScrollView>
+        {shownTickets.map(renderMatch)}
+        {shownTickets.length < tickets.length && (
+          <Button variant="text" label="Show more" onPress={() => setExpandedQuery(query)} />
+        )}
+      </ScrollView>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({header: {paddingHorizontal: SCREEN_GUTTER}, matches: {gap: spacing.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.md}});
+const styles = StyleSheet.create({
+  header: {paddingHorizontal: SCREEN_GUTTER},
+  matches: {gap: spacing.md, paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.md},
+});

@@ -7,6 +7,7 @@ const POLLING_INTERVAL_MS = 4000;
 export function useCheckInPolling(eventId: string): number {
   const isFocused = useIsFocused();
   const {data} = ticketApi.endpoints.listTickets.useQueryState();
-  const awaitsCheckIn = data?.items.some(ticket => ticket.eventId === eventId && ticket.status === 'valid') ?? true;
+  const awaitsCheckIn =
+    data?.items.some(ticket => ticket.eventId === eventId && ticket.status === 'valid') ?? true;
   return isFocused && awaitsCheckIn ? POLLING_INTERVAL_MS : 0;
 }

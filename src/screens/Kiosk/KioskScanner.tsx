@@ -41,32 +41,34 @@ export function KioskScanner({station, header, onSearch}: StationProps & {onSear
         onScan={text => station.scanCode(text, 'kiosk_scan')}
         style={styles.viewport}
       />
-      <Column style={isLandscape ? styles.landscapePanel : styles.panel}><ScrollView tabIndex={0}
-        contentContainerStyle={styles.panelContent}>
-        <Column
-          role="status"
-          aria-live="polite"
-          aria-label="Scan result"
-          align="center"
-          justify="center"
-          gap="xs"
-          style={[styles.message, isTablet && styles.tabletMessage, {backgroundColor: colors[background]}]}>
-          {icon && <Icon icon={icon} size={isTablet ? 72 : 40} color={foreground} />}
-          <AppText
-            variant={title.length > 40 ? 'title' : 'headline'}
-            color={foreground}
+      <Column style={isLandscape ? styles.landscapePanel : styles.panel}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.panelContent}>
+          <Column
+            role="status"
+            aria-live="polite"
+            aria-label="Scan result"
             align="center"
-            style={isTablet && styles.tabletTitle}>
-            {title}
-          </AppText>
-          <AppText color={foreground} align="center" style={isTablet && styles.tabletText}>
-            {message}
-          </AppText>
-        </Column>
-        {result?.kind === 'admitted' && (
-          <BadgeStatus ticketId={result.ticket.id} hidesSuccess onPrint={station.printBadge} />
-        )}
-        </ScrollView><Button icon={Search} label="Find my name" onPress={onSearch} /></Column>
+            justify="center"
+            gap="xs"
+            style={[styles.message, isTablet && styles.tabletMessage, {backgroundColor: colors[background]}]}>
+            {icon && <Icon icon={icon} size={isTablet ? 72 : 40} color={foreground} />}
+            <AppText
+              variant={title.length > 40 ? 'title' : 'headline'}
+              color={foreground}
+              align="center"
+              style={isTablet && styles.tabletTitle}>
+              {title}
+            </AppText>
+            <AppText color={foreground} align="center" style={isTablet && styles.tabletText}>
+              {message}
+            </AppText>
+          </Column>
+          {result?.kind === 'admitted' && (
+            <BadgeStatus ticketId={result.ticket.id} hidesSuccess onPrint={station.printBadge} />
+          )}
+        </ScrollView>
+        <Button icon={Search} label="Find my name" onPress={onSearch} />
+      </Column>
     </View>
   );
 }

@@ -43,7 +43,13 @@ export function StaffPinResetButton(props: StaffPinResetProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Button isCompact variant="secondary" icon={KeyRound} label="Reset kiosk PIN" onPress={() => setIsSheetOpen(true)} />
+      <Button
+        isCompact
+        variant="secondary"
+        icon={KeyRound}
+        label="Reset kiosk PIN"
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && <StaffPinResetSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

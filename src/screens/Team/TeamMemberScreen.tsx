@@ -8,7 +8,7 @@ import {
   type MembershipInput,
 } from '../../../domain/api/organizations';
 import type {TeamMember} from '../../../domain/api/team';
-import {ROLES} from '../../../domain/roles';
+import {CHECK_IN_ROLES, ROLES} from '../../../domain/roles';
 import {formatDate} from '../../../domain/time';
 import {useManagementOverview} from '../../api/management';
 import {organizationApi} from '../../api/organizations';
@@ -27,6 +27,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useEditedItem} from '../../hooks/useEditedItem';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useCurrentUser} from '../../store/hooks';
+import {StaffPinResetButton} from '../Kiosk/StaffPinResetButton';
 import {getMemberName} from './describeTeam';
 
 const TITLE = 'Team member';
@@ -110,6 +111,11 @@ function MemberForm({
               onPress={() => resendAction.run(member)}
             />
           )}
+          {member.hasSignedIn &&
+            CHECK_IN_ROLES.includes(member.role) &&
+            grantableRoles.includes(member.role) && (
+              <StaffPinResetButton orgId={orgId} userId={member.userId} memberName={getMemberName(member)} />
+            )}
         </Card>
       ) : (
         <FormField form={form} name="email">

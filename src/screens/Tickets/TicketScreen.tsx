@@ -18,6 +18,7 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/context';
 import {useAppSelector} from '../../store/hooks';
+import {useCheckInPolling} from '../CheckIn/useCheckInPolling';
 import {SurveyLinkCard} from '../Survey/SurveyLinkCard';
 import {HeldTicketActions} from './HeldTicketActions';
 import {TicketEventLinks} from './TicketEventLinks';
@@ -131,7 +132,7 @@ function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: Tick
 
 export function TicketScreen({route}: ScreenProps<'Ticket'>) {
   const {eventId, orderId} = route.params;
-  const query = useTickets();
+  const query = useTickets(useCheckInPolling(eventId));
   const tickets = query.data && selectEventTickets(flattenTicketList(query.data), eventId);
   // The stored list predates a ticket that was issued a moment ago.
   const hasRequestedTicket = tickets?.some(ticket => !orderId || ticket.orderId === orderId);
