@@ -52,6 +52,14 @@ test('a device follows register, event moved, signal, fetch, 304, refund, voided
   expect((await device.listChangedPasses(document)).status).toBe(204);
 });
 
+/** Returns the function that commits the change. */
+async function startVenueChange(event) {
+  const client = await app.context.pool.connect();
+  await client.query('BEGIN');
+  await client.query("UPDATE events SET venue = 'Town Hall' WHERE id = $1", [event.id]);
+  return () => client.query('COMMIT').then(() => client.release());
+}
+
 describe('pass change detection', () => {
   const TABLE_NAMES = {
     event: 'events',
@@ -102,14 +110,23 @@ describe('pass change detection', () => {
     expect(wallet.notifier.countSignals(device.pushToken)).toBe(1);
   });
 
+  test('a change that commits during registration sends a signal', async () => {
+    const {event, document} = await issuePass();
+    const device = new WalletDevice(randomUUID());
+    const commitChange = await startVenueChange(event);
+    const registration = device.registerPass(document);
+    await expect.poll(async () => (await device.listChangedPasses(document)).status).toBe(200);
+    await commitChange();
+    await registration;
+    await runDueJobs();
+    expect(wallet.notifier.countSignals(device.pushToken)).toBe(1);
+  });
+
   test('a change that commits after a listing is in the next listing', async () => {
     const {device, document, event} = await installPass();
-    const client = await app.context.pool.connect();
-    await client.query('BEGIN');
-    await client.query("UPDATE events SET venue = 'Town Hall' WHERE id = $1", [event.id]);
+    const commitChange = await startVenueChange(event);
     const {lastUpdated} = (await device.listChangedPasses(document)).body;
-    await client.query('COMMIT');
-    client.release();
+    await commitChange();
     expect((await device.listChangedPasses(document, lastUpdated)).body.serialNumbers).toEqual([
       document.serialNumber,
     ]);

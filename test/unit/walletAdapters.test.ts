@@ -93,7 +93,7 @@ describe('loadWalletAdapters', () => {
 });
 
 describe('PassUpdateNotifier', () => {
-  async function startPushServer(handleRequest, timeoutMs = undefined) {
+  async function startPushServer(handleRequest, settings = {}) {
     const tlsOptions = {
       cert: input.certificate,
       key: input.privateKey,
@@ -106,7 +106,7 @@ describe('PassUpdateNotifier', () => {
     const notifier = createPassUpdateNotifier(certificate, {
       origin,
       rootCertificate: certificate.intermediatePem,
-      timeoutMs,
+      ...settings,
     });
     onTestFinished(() => {
       notifier.close();
@@ -163,9 +163,15 @@ describe('PassUpdateNotifier', () => {
   ])('rejects on %s and reconnects for the next signal', async (_description, failRequest) => {
     const notifier = await startPushServer(
       (request, response) => (request.url.endsWith('a1') ? failRequest(request) : response.end()),
-      2000,
+      {timeoutMs: 2000, reconnectDelayMs: 0},
     );
     await expect(notifier.notifyDevice('a1')).rejects.toThrow();
     expect(await notifier.notifyDevice('b2')).toBe('accepted');
+  });
+
+  test('rejects without a request during the reconnect delay after a timeout', async () => {
+    const notifier = await startPushServer(() => undefined, {timeoutMs: 50});
+    await expect(notifier.notifyDevice('a1')).rejects.toThrow('aborted');
+    await expect(notifier.notifyDevice('b2')).rejects.toThrow('suspended');
   });
 });

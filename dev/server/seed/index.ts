@@ -10,10 +10,12 @@ import {seedPastEventSales, seedSurveyResponses} from './pastEvent';
 import {seedProgram} from './program';
 import {seedRegistrations} from './registrations';
 import {createSeedAccounts, type SeedContext} from './seedContext';
+import {seedTransfers} from './transfers';
 
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   // In order: later steps may rely on the attendees and their tickets.
   seedRegistrations,
+  seedTransfers,
   seedOrganizerWork,
   seedPastEventSales,
   seedCheckIns,

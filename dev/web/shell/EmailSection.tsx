@@ -1,7 +1,9 @@
 import {useState, type SyntheticEvent} from 'react';
+import {PASS_MEDIA_TYPE} from '../../../domain/api/wallet';
 import {parseLinkPath} from '../../../domain/appLinks';
 import type {ReceivedEmail} from '../../shared/previewSettings';
 import {SystemSheet} from '../services/systemSheet';
+import {browserWallet} from '../wallet/browserWallet';
 import {openInApp} from './appFrame';
 import {PanelSection} from './controls';
 import {usePolledResource} from './usePolledResource';
@@ -20,6 +22,13 @@ export function EmailSection() {
         event.preventDefault();
         setOpenEmail(null);
         openInApp(parseLinkPath(link.href));
+      } else if (link?.pathname.startsWith('/passes/')) {
+        event.preventDefault();
+        setOpenEmail(null);
+        // A link that no longer works answers with a page that says why.
+        browserWallet
+          .addPass({uri: link.href, name: 'ticket.pkpass', mimeType: PASS_MEDIA_TYPE})
+          .catch(() => window.open(link.href));
       } else {
         link?.setAttribute('target', '_blank');
       }

@@ -15,14 +15,17 @@ interface NotifierSettings {
   /** Replaces the trusted root certificates. */
   rootCertificate?: string;
   timeoutMs?: number;
+  /** How long calls fail at once after a connection error, so that timeouts do not occupy the job queue. */
+  reconnectDelayMs?: number;
 }
 
 /** Sends Wallet's update signal: an empty push over HTTP/2, authenticated by the pass certificate. */
 export function createPassUpdateNotifier(
   certificate: PassCertificate,
-  {origin, rootCertificate, timeoutMs = 10_000}: NotifierSettings,
+  {origin, rootCertificate, timeoutMs = 5000, reconnectDelayMs = 30_000}: NotifierSettings,
 ): PassUpdateNotifier {
   let sharedSession: ClientHttp2Session | undefined;
+  let reconnectAtMs = 0;
 
   function openSession(): ClientHttp2Session {
     const session = connect(origin, {
@@ -36,6 +39,9 @@ export function createPassUpdateNotifier(
   }
 
   async function sendPush(pushToken: string): Promise<{status: number; body: string}> {
+    if (performance.now() < reconnectAtMs) {
+      throw new Error(`pass update signals are suspended after a connection error: origin=${origin}`);
+    }
     if (!sharedSession || sharedSession.closed || sharedSession.destroyed) {
       sharedSession = openSession();
     }
@@ -51,6 +57,7 @@ export function createPassUpdateNotifier(
       const body = await text(stream.end('{}'));
       return {status, body};
     } catch (error) {
+      reconnectAtMs = performance.now() + reconnectDelayMs;
       session.destroy();
       throw error;
     }

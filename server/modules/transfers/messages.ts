@@ -82,6 +82,10 @@ export function notifyVoidedTransfer(context: AppContext, transferId: string): P
       return;
     }
     const event = await getEventSummary(transaction.db, transfer.eventId);
+    // An event's cancellation is announced to every holder.
+    if (event.status === 'cancelled') {
+      return;
+    }
     await sendNotification(transaction, {
       userIds: [transfer.recipientUserId],
       eventId: event.id,

@@ -4,6 +4,7 @@ import {
   executeStatement,
   queryRow,
   queryRows,
+  queryValues,
   sql,
   type Database,
   type Sql,
@@ -38,6 +39,15 @@ export async function insertRegistration(
   );
   const insert = sql`INSERT INTO wallet_registrations ${buildInsertValues(registration)} ON CONFLICT DO NOTHING`;
   return (await executeStatement(db, insert)) > 0;
+}
+
+/** Returns once every open transaction that updated the ticket or its event has ended. */
+export async function waitForPendingUpdates(db: Database, ticketId: string): Promise<void> {
+  const [eventId] = await queryValues<string>(
+    db,
+    sql`SELECT event_id FROM tickets WHERE id = ${ticketId} FOR SHARE`,
+  );
+  await executeStatement(db, sql`SELECT FROM events WHERE id = ${eventId} FOR SHARE`);
 }
 
 function buildKeyCondition({deviceIdentifier, serialNumber}: RegistrationKey): Sql {

@@ -10,6 +10,7 @@ import {
   insertRegistration,
   listChangedRegistrations,
   scheduleSignal,
+  waitForPendingUpdates,
   type RegistrationKey,
 } from './registrationQueries';
 
@@ -50,7 +51,8 @@ export async function registerDevice(
   await consumeRateLimit(context, `wallet registration ${serialNumber}`, REGISTRATION_RATE_LIMIT);
   const ticket = requireFound(await findIssuedPass(db, serialNumber));
   const isNew = await insertRegistration(db, ticket.id, {deviceIdentifier, serialNumber, pushToken});
-  // The file that the device added may predate a change.
+  // The file that the device added may predate a change whose trigger ran before this registration existed.
+  await waitForPendingUpdates(db, ticket.id);
   if ((await prepareIssuedPass(context, serialNumber)).version > 1) {
     await scheduleSignal(db, {deviceIdentifier, serialNumber}, clock.getCurrentTime());
   }

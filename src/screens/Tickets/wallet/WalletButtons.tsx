@@ -22,6 +22,9 @@ export function WalletButtons({passTypeIdentifier, ticket, tickets}: WalletButto
   const isMissing = missingTickets.includes(ticket);
   return (
     <Column aria-live="polite">
+      {outcome?.ticketId === ticket.id && (
+        <Banner {...describeOutcome(outcome)} icon={outcome.result === 'added' ? CircleCheck : undefined} />
+      )}
       <Row align="stretch">
         <Button
           grow
@@ -39,9 +42,6 @@ export function WalletButtons({passTypeIdentifier, ticket, tickets}: WalletButto
           />
         )}
       </Row>
-      {outcome?.ticketId === ticket.id && (
-        <Banner {...describeOutcome(outcome)} icon={outcome.result === 'added' ? CircleCheck : undefined} />
-      )}
     </Column>
   );
 }
