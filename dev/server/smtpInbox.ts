@@ -1,6 +1,5 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
-import {buffer} from 'node:stream/consumers';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import type {Stoppable} from '../../server/process';
@@ -54,7 +53,10 @@ export async function startSmtpInbox(port = 0): Promise<SmtpInbox> {
     disableReverseLookup: true,
     closeTimeout: 1,
     onData(stream, session, callback) {
-      buffer(stream).then(source => {
+      const chunks: Buffer[] = [];
+      stream.on('data', chunk => chunks.push(chunk));
+      stream.on('end', () => {
+        const source = Buffer.concat(chunks);
         entries.push(
           ...session.envelope.rcptTo.map(({address}) => ({
             id: ++receivedCount,
@@ -64,7 +66,7 @@ export async function startSmtpInbox(port = 0): Promise<SmtpInbox> {
         );
         entries.splice(0, entries.length - MAX_RETAINED_EMAILS);
         callback();
-      }, callback);
+      });
     },
   });
   // A sender that is killed resets its connection.

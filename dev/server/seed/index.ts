@@ -15,6 +15,7 @@ import {seedTransfers} from './transfers';
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   // In order: later steps may rely on the attendees and their tickets.
   seedRegistrations,
+  seedMessaging,
   seedTransfers,
   seedOrganizerWork,
   seedPastEventSales,
@@ -23,7 +24,6 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedFundraising,
   seedProgram,
   seedCallForPapers,
-  seedMessaging,
 ];
 
 /** Fills a new database with sample data, through the API and dated from today. */

@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Post} from '../../../domain/api/posts';
 import {joinDetails} from '../../../domain/text';
@@ -22,7 +23,7 @@ interface PostCardProps {
   onOpenMenu(post: Post): void;
 }
 
-export function PostCard({post, title, isNew, currentTimeMs, onOpenMenu}: PostCardProps) {
+export const PostCard = memo(({post, title, isNew, currentTimeMs, onOpenMenu}: PostCardProps) => {
   const navigation = useAppNavigation();
   return (
     <Card variant="outlined">
@@ -51,6 +52,6 @@ export function PostCard({post, title, isNew, currentTimeMs, onOpenMenu}: PostCa
       <LinkedText text={post.body} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({source: {flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center'}});

@@ -10,6 +10,7 @@ import Star from 'lucide-react-native/icons/star';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
+import {memo} from 'react';
 import type {InboxNotification, NotificationKind} from '../../../domain/api/notifications';
 import {formatElapsedTime} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
@@ -40,7 +41,7 @@ interface NotificationCardProps {
   currentTimeMs: number;
 }
 
-export function NotificationCard({notification, isNew, currentTimeMs}: NotificationCardProps) {
+export const NotificationCard = memo(({notification, isNew, currentTimeMs}: NotificationCardProps) => {
   const {kind, title, body, linkPath, createdAt} = notification;
   // A broadcast has no screen of its own.
   const isBroadcast = kind === 'broadcast';
@@ -67,4 +68,4 @@ export function NotificationCard({notification, isNew, currentTimeMs}: Notificat
       </Row>
     </Card>
   );
-}
+});
