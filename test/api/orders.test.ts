@@ -54,7 +54,7 @@ describe('capacity', () => {
     const {organizer, orderInput} = await api.createEvent({tier: {capacity: 1}});
     const buyer = await api.createUser();
     const {order} = await api.buyTickets(buyer, orderInput);
-    expect((await buyer.send('post', `/orders/${order.id}/cancel`)).status).toBe(403);
+    expect((await buyer.send('post', `/orders/${order.id}/cancel`)).status).toBe(409);
     expect(await organizer.post(`/orders/${order.id}/cancel`)).toMatchObject({
       status: 'refunded',
       refunds: [{amountCents: 2000}],

@@ -5,7 +5,7 @@ import {calculateRefundShare} from '../../../domain/pricing';
 import {formatCount} from '../../../domain/text';
 import type {AppContext, Transaction} from '../../context';
 import {runInTransaction} from '../../db/transaction';
-import {ConflictError, ForbiddenError} from '../../http/errors';
+import {ConflictError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {findFulfilledPayment} from '../payments/queries';
 import {getRefundableCents, requestRefund} from '../payments/refunds';
@@ -74,7 +74,7 @@ export async function refundOrder(
 
 async function assertBuyerCanCancel({db}: Transaction, order: OrderRecord): Promise<void> {
   if (order.status === 'paid') {
-    throw new ForbiddenError('To cancel a paid registration, ask the organizer for a refund.');
+    throw new ConflictError('order_paid', 'To cancel a paid registration, ask the organizer for a refund.');
   }
   if ((await listOrderTickets(db, order.id)).some(ticket => ticket.status === 'checked_in')) {
     throw new ConflictError('ticket_checked_in', 'A registration can’t be cancelled after check-in.');
