@@ -60,6 +60,7 @@ test('dashboard and registration screens pass axe', async ({app, api, page, capt
   await app.openTab('Manage');
   await captureScreen('manage-tab');
   await app.openLink(`${getEventPath('gala')}/manage`);
+  await expect(app.getText(/^\$[\d,]+$/)).toBeVisible();
   await captureScreen('manage-event');
   await app.openLink(`${getEventPath('conference')}/edit`);
   await captureScreen('manage-editor');
