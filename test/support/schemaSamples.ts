@@ -11,7 +11,6 @@ const SAMPLES_BY_FIELD = {
   pin: '1234',
   amountOffCents: null,
   version: 1,
-  cursor: '1',
   role: 'staff',
 };
 
@@ -26,6 +25,7 @@ async function buildSample(schema, fieldName, entitySet) {
     const: constant,
     properties = {},
     items,
+    pattern,
     minimum = 0,
     maximum = Infinity,
   } = (schema.anyOf ?? schema.oneOf)?.[0] ?? schema;
@@ -52,7 +52,7 @@ async function buildSample(schema, fieldName, entitySet) {
       if (/^at$|At$|End$|deadline/.test(fieldName)) {
         return new Date(Date.now() + (fieldName === 'endsAt' ? 31 : 30) * DAY_MS).toISOString();
       }
-      return constant ?? options?.[0] ?? (/email/i.test(fieldName) ? generateEmail() : 'text');
+      return constant ?? options?.[0] ?? (/email/i.test(fieldName) ? generateEmail() : ['text', '1', ''].find(text => new RegExp(pattern).test(text)) ?? 'text');
   }
 }
 
