@@ -46,7 +46,7 @@
 }
 .pass-front :is(dd, strong) {
   overflow: hidden;
-  font-size: 17px;
+  font-size: min(17px, 4.4vw);
   line-height: 1.3;
   text-overflow: ellipsis;
   white-space: nowrap;

@@ -17,6 +17,7 @@ export function createPassSigner(certificate: PassCertificate): PassSigner {
     minThreads: 1,
     maxThreads: 2,
     idleTimeout: 60_000,
+    resourceLimits: {maxYoungGenerationSizeMb: 4},
   });
   return {
     signPass: async files => Buffer.from(await pool.run({files, certificate})),
