@@ -65,6 +65,17 @@ test('POST /events/:id/sessions returns 422 for another event’s room or speake
   expect((await getProgram()).sessions).toEqual([]);
 });
 
+test('POST /events/:id/sessions saves Friday 23:30 to 00:30 with 60 minutes', async () => {
+  const {addSession} = await createProgramEvent(api, {
+    startsAt: '2099-03-13T23:30:00-05:00',
+    endsAt: '2099-03-14T02:00:00-05:00',
+  });
+  expect(await addSession('Late', 0, 60)).toMatchObject({
+    startsAt: '2099-03-14T04:30:00.000Z',
+    endsAt: '2099-03-14T05:30:00.000Z',
+  });
+});
+
 test('DELETE /rooms/:id keeps the room’s sessions, with roomId null', async () => {
   const {organizer, mainHall, addSession, getProgram} = await createProgramEvent(api);
   await addSession('Keynote', 0, 60);

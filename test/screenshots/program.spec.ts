@@ -1,5 +1,6 @@
 import {getSeedTime} from '../../dev/server/seed/seedContext';
 import {TEST_LOGINS} from '../../dev/shared/testLogins';
+import {createProgramEvent} from '../support/programFactories';
 import {expect, test} from '../support/screenshotFixtures';
 
 // The test advances the clock, so it has a server of its own.
@@ -52,4 +53,25 @@ test('program, schedule and map screens pass axe', async ({app, api, page, captu
   await app.tapButton('All rooms');
   await app.tapButton('Zoom in');
   await captureScreen('program-map-rooms');
+});
+
+test('empty, small and offline program screens pass axe', async ({app, api, context, captureScreen}) => {
+  const {event, addSession} = await createProgramEvent(api, {
+    startsAt: '2099-03-11T18:00:00Z',
+    endsAt: '2099-03-11T20:00:00Z',
+  });
+  await app.signIn(await api.createUser(), `events/${event.id}/program`);
+  await expect(app.getText('No sessions yet')).toBeVisible();
+  await captureScreen('program-empty');
+  await addSession('Welcome and minutes', 0, 15);
+  await addSession('Choosing this season’s cleanup sites', 15, 60);
+  await app.resumeApp();
+  await expect(app.getText('Welcome and minutes')).toBeVisible();
+  await context.setOffline(true);
+  await captureScreen('program-small');
+  await app.openTab('My Schedule');
+  await captureScreen('program-schedule-empty');
+  await app.openLink(`events/${event.id}/map`);
+  await expect(app.getText('Lakeview')).toBeVisible();
+  await captureScreen('program-rooms');
 });

@@ -45,6 +45,10 @@ test('buildProgramIndex shows 2024-04-06T07:00Z in Europe/Vienna as 9:00 AM', ()
   expect(sessions.map(session => session.startText)).toEqual(['8:00 AM', '9:00 AM']);
 });
 
+test('buildProgramIndex shows 01:00Z in Asia/Singapore as 9:00 AM', () => {
+  expect(buildIndex('Asia/Singapore', [['Talk', '2027-03-11T01:00']]).sessions[0].startText).toBe('9:00 AM');
+});
+
 test('buildProgramIndex names the zone of an hour that occurs twice', () => {
   const {sessions} = buildIndex('America/Chicago', [['Hackathon', '2027-11-07T06:30']]);
   expect(sessions[0]).toMatchObject({startText: '1:30 AM CDT', endText: '1:30 AM CST', dayKey: '2027-11-06'});

@@ -8,6 +8,7 @@ import type {UserClient} from '../../shared/apiClient';
 import {drawFloorPlan, SEED_ROOMS} from './floorPlan';
 import {ATTENDEE_SCHEDULE_TITLES, SESSION_ROWS, SPEAKER_ROWS, TRACK_NAMES} from './programDefinition';
 import {getSeedTime, type SeedContext} from './seedContext';
+import {drawSpeakerPortrait} from './speakerPortraits';
 
 async function seedFloorPlan({context, logins: {owner}, events}: SeedContext): Promise<void> {
   const image = await storeImage(context, await drawFloorPlan(), owner.user.id);
@@ -27,12 +28,14 @@ function seedSessions({context, logins, events: {conference}}: SeedContext): Pro
     for (const name of TRACK_NAMES) {
       idsByName.set(name, (await createTrack(transaction, conference.id, {name})).id);
     }
-    for (const [name = '', affiliation, bio] of SPEAKER_ROWS) {
+    for (const [index, [name = '', affiliation, bio]] of SPEAKER_ROWS.entries()) {
+      const photo = await storeImage(transaction, await drawSpeakerPortrait(index), logins.owner.user.id);
       const user = name === logins.speaker.user.name ? logins.speaker.user : undefined;
       const speaker = await createSpeaker(transaction, conference.id, {
         name,
         affiliation,
         bio,
+        photoFileId: photo.id,
         userId: user?.id,
         email: user?.email,
       });

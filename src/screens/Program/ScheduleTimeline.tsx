@@ -50,7 +50,7 @@ export const ScheduleTimeline = memo(({day, onBrowse}: {day: ProgramDay; onBrows
             action={{label: 'Browse sessions', onPress: onBrowse}}
           />
         }
-        initialScrollIndex={currentEntryIndex > 0 ? currentEntryIndex : undefined}
+        initialScrollIndex={Math.max(0, currentEntryIndex)}
         onRefresh={refreshProgram}
       />
       {openInterval && (

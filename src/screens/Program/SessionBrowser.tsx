@@ -3,11 +3,12 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import List from 'lucide-react-native/icons/list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {memo, useMemo, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {groupByKeys} from '../../../domain/collections';
 import type {IndexedSession, ProgramDay} from '../../../domain/program/programIndex';
 import {filterSessions} from '../../../domain/program/search';
 import {formatCount} from '../../../domain/text';
+import {IconButton} from '../../components/Button';
 import {FilterChip} from '../../components/Chip';
 import {OptionSheet} from '../../components/form/SelectField';
 import {Column} from '../../components/Layout';
@@ -18,6 +19,9 @@ import {useAppSelector} from '../../store/hooks';
 import {selectScheduledSessionIds} from '../../store/scheduleSlice';
 import {useProgramContext} from './programContext';
 import {SessionList} from './SessionList';
+
+/** The narrowest window in which both filters and the labelled view toggle fit on one line. */
+const MIN_LABELLED_TOGGLE_WIDTH = 360;
 
 interface FacetFilterProps {
   facet: 'track' | 'room';
@@ -96,7 +100,10 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
     () => groupByKeys(index.sessions, session => [session.roomId]).size > 1,
     [index],
   );
-  const selectionKey = [day.key, trackId, roomId].join();
+  const selectionKey = [day.key, query, trackId, roomId].join();
+  const hasFilter = trackId !== null || roomId !== null;
+  const ViewToggle =
+    useWindowDimensions().width < MIN_LABELLED_TOGGLE_WIDTH || hasFilter ? IconButton : FilterChip;
   const clearFilters = () => {
     setTrackId(null);
     setRoomId(null);
@@ -104,7 +111,7 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
   const results = isGrid ? (
     <SessionGrid key={selectionKey} sessions={sessions} />
   ) : (
-    <SessionList key={selectionKey} sessions={sessions} query={query} />
+    <SessionList sessions={sessions} selectionKey={selectionKey} isSearchResult={query !== ''} />
   );
   return (
     <Column gap="xxs" grow>
@@ -118,7 +125,7 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
         <FacetFilter facet="room" value={roomId} onChange={setRoomId} />
         {(hasSeveralRooms || isGrid) && !query && (
           <View style={styles.viewToggle}>
-            <FilterChip
+            <ViewToggle
               label={isGrid ? 'List' : 'Grid'}
               icon={isGrid ? List : Columns3}
               onPress={() => onChangeIsGrid(!isGrid)}
@@ -139,9 +146,7 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
                 : 'Nothing on this day matches your filters.'
             }
             action={
-              (trackId ?? roomId)
-                ? {label: 'Clear filters', variant: 'secondary', onPress: clearFilters}
-                : undefined
+              hasFilter ? {label: 'Clear filters', variant: 'secondary', onPress: clearFilters} : undefined
             }
           />
         </ScrollView>

@@ -25,8 +25,10 @@ const DRAW_DISTANCE = 120;
 
 interface SessionListProps {
   sessions: readonly IndexedSession[];
-  /** Search results span all days: their headings name the day, and each `query` starts at the top. */
-  query: string;
+  /** The list returns to its start, or to the current time, whenever this changes. */
+  selectionKey: string;
+  /** Search results span all days, so their headings name the day. */
+  isSearchResult: boolean;
 }
 
 function getRowKey({type, session}: SessionListRow): string {
@@ -37,44 +39,35 @@ function getRowType({type}: SessionListRow): string {
   return type;
 }
 
-/** Sessions grouped by start. It opens at the current time, so give it a `key` per day and filter. */
-export const SessionList = memo(({sessions, query}: SessionListProps) => {
+export const SessionList = memo(({sessions, selectionKey, isSearchResult}: SessionListProps) => {
   const {index, refreshProgram} = useProgramContext();
   const {timezone} = index.event;
   const now = useCurrentInstant();
   const listRef = useRef<FlashListRef<SessionListRow>>(null);
-  const [isNowVisible, setIsNowVisible] = useState(true);
+  const [scrolledAwayKey, setScrolledAwayKey] = useState<string>();
   const rows = useMemo(() => buildSessionListRows(sessions), [sessions]);
   const headingIndexes = useMemo(
     () => rows.flatMap((row, rowIndex) => (row.type === 'heading' ? rowIndex : [])),
     [rows],
   );
-  const isSearchResult = query !== '';
   const isToday = !isSearchResult && sessions[0]?.dayKey === getProgramDayKey(now, timezone);
   const currentRowIndex = isToday ? findCurrentRowIndex(rows, now) : -1;
 
-  const [initialRowIndex] = useState(currentRowIndex > 0 ? currentRowIndex : undefined);
-
-  const previousQuery = useRef(query);
+  // Today's list mounts afresh at the current time. Any other recycles its cards, which is quicker.
+  const listKey = isToday ? selectionKey : undefined;
   useLayoutEffect(() => {
-    if (previousQuery.current === query) {
-      return;
-    }
-    previousQuery.current = query;
-    if (currentRowIndex > 0) {
-      listRef.current?.scrollToIndex({index: currentRowIndex});
-    } else {
+    if (!isToday) {
       listRef.current?.scrollToTop({animated: false});
     }
-  }, [currentRowIndex, query]);
+  }, [isToday, selectionKey]);
 
   const updateNowVisibility = () => {
     const currentStart = rows[currentRowIndex]?.session.startsAt;
     const range = currentStart ? listRef.current?.computeVisibleIndices() : undefined;
-    setIsNowVisible(
+    const isNowVisible =
       !range ||
-        rows.slice(range.startIndex, range.endIndex + 1).some(row => row.session.startsAt === currentStart),
-    );
+      rows.slice(range.startIndex, range.endIndex + 1).some(row => row.session.startsAt === currentStart);
+    setScrolledAwayKey(isNowVisible ? undefined : selectionKey);
   };
 
   const renderRow = useCallback<ListRenderItem<SessionListRow>>(
@@ -98,6 +91,7 @@ export const SessionList = memo(({sessions, query}: SessionListProps) => {
   return (
     <View style={styles.container}>
       <ItemList
+        key={listKey}
         ref={listRef}
         data={rows}
         renderItem={renderRow}
@@ -106,12 +100,12 @@ export const SessionList = memo(({sessions, query}: SessionListProps) => {
         stickyHeaderIndices={headingIndexes}
         ItemSeparatorComponent={null}
         contentContainerStyle={styles.content}
-        initialScrollIndex={initialRowIndex}
+        initialScrollIndex={Math.max(0, currentRowIndex)}
         drawDistance={DRAW_DISTANCE}
         onScroll={updateNowVisibility}
         onRefresh={refreshProgram}
       />
-      {currentRowIndex >= 0 && !isNowVisible && (
+      {currentRowIndex >= 0 && scrolledAwayKey === selectionKey && (
         <View style={styles.nowButton}>
           <Button
             isCompact

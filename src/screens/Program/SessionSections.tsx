@@ -1,4 +1,6 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Speaker} from '../../../domain/api/program';
 import type {IndexedSession} from '../../../domain/program/programIndex';
 import {joinDetails} from '../../../domain/text';
 import {formatDay} from '../../../domain/time';
@@ -7,6 +9,8 @@ import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {Card, Section} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
+import {RemoteImage} from '../../components/RemoteImage';
+import {radii} from '../../constants/theme';
 import {useProgramContext} from './programContext';
 import {SchedulableSessionCard} from './SchedulableSessionCard';
 import {SessionSheet} from './SessionSheet';
@@ -46,6 +50,16 @@ export function RelatedSessions({title, sessions, formatDetails}: RelatedSession
   );
 }
 
+/** The photo lies over the initials, which therefore show when it cannot load. */
+function SpeakerPhoto({speaker: {name, photoUrl}}: {speaker: Speaker}) {
+  return (
+    <View style={styles.photo}>
+      <Avatar name={name} size={56} />
+      {photoUrl ? <RemoteImage url={photoUrl} style={StyleSheet.absoluteFill} /> : null}
+    </View>
+  );
+}
+
 export function SpeakerSection({session: {id, speakers, speakerIds}}: {session: IndexedSession}) {
   const {index} = useProgramContext();
   const otherSessions = index.sessions.filter(
@@ -58,7 +72,7 @@ export function SpeakerSection({session: {id, speakers, speakerIds}}: {session: 
         {speakers.map(speaker => (
           <Card key={speaker.id} variant="outlined">
             <ListRow
-              leading={<Avatar name={speaker.name} imageUrl={speaker.photoUrl} size={56} />}
+              leading={<SpeakerPhoto speaker={speaker} />}
               title={speaker.name}
               subtitle={speaker.affiliation}
             />
@@ -76,3 +90,5 @@ export function SpeakerSection({session: {id, speakers, speakerIds}}: {session: 
     </>
   );
 }
+
+const styles = StyleSheet.create({photo: {overflow: 'hidden', borderRadius: radii.round}});

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {containsInstant, getDurationMs} from '../../../domain/program/intervals';
 import type {IndexedSession} from '../../../domain/program/programIndex';
@@ -67,44 +67,46 @@ function describeNextSession({startsAt}: IndexedSession, now: string): string {
   );
 }
 
-export function TimelineSessionRow({
-  entry: {session, conflictGroup},
-  now,
-  isNext,
-}: {
-  entry: TimelineSession<IndexedSession>;
-  now: string;
-  isNext: boolean;
-}) {
-  const details = joinDetails(`Until ${splitTimeText(session.endText)[0]}`, session.room?.name);
-  const card =
-    !session.isCancelled && containsInstant(session, now) ? (
-      <RunningSessionCard session={session} details={details} now={now} />
-    ) : (
-      <SchedulableSessionCard
-        session={session}
-        details={details}
-        highlight={isNext && !session.isCancelled ? describeNextSession(session, now) : undefined}
-        isConflictHidden={conflictGroup !== null}
-      />
+export const TimelineSessionRow = memo(
+  ({
+    entry: {session, conflictGroup},
+    now,
+    isNext,
+  }: {
+    entry: TimelineSession<IndexedSession>;
+    now: string;
+    isNext: boolean;
+  }) => {
+    const details = joinDetails(`Until ${splitTimeText(session.endText)[0]}`, session.room?.name);
+    const card =
+      !session.isCancelled && containsInstant(session, now) ? (
+        <RunningSessionCard session={session} details={details} now={now} />
+      ) : (
+        <SchedulableSessionCard
+          session={session}
+          details={details}
+          highlight={isNext && !session.isCancelled ? describeNextSession(session, now) : undefined}
+          isConflictHidden={conflictGroup !== null}
+        />
+      );
+    if (!conflictGroup) {
+      return <TimelineRow timeText={session.startText}>{card}</TimelineRow>;
+    }
+    const previousSession = conflictGroup[conflictGroup.indexOf(session) - 1];
+    const isLast = conflictGroup.at(-1) === session;
+    return (
+      <TimelineRow
+        timeText={previousSession?.startsAt === session.startsAt ? '' : session.startText}
+        hasGapBelow={isLast}>
+        <View
+          style={[styles.conflict, !previousSession && styles.conflictTop, isLast && styles.conflictBottom]}>
+          {!previousSession && <ConflictHeading sessions={conflictGroup} />}
+          {card}
+        </View>
+      </TimelineRow>
     );
-  if (!conflictGroup) {
-    return <TimelineRow timeText={session.startText}>{card}</TimelineRow>;
-  }
-  const previousSession = conflictGroup[conflictGroup.indexOf(session) - 1];
-  const isLast = conflictGroup.at(-1) === session;
-  return (
-    <TimelineRow
-      timeText={previousSession?.startsAt === session.startsAt ? '' : session.startText}
-      hasGapBelow={isLast}>
-      <View
-        style={[styles.conflict, !previousSession && styles.conflictTop, isLast && styles.conflictBottom]}>
-        {!previousSession && <ConflictHeading sessions={conflictGroup} />}
-        {card}
-      </View>
-    </TimelineRow>
-  );
-}
+  },
+);
 
 export function FreeIntervalRow({
   interval,

@@ -31,7 +31,11 @@ function VenueMapView({eventId, roomId: initialRoomId, dayKey}: ScreenParams['Ve
 
   if (!mapImage) {
     return (
-      <Screen title="Rooms" subtitle={subtitle} layout="fill">
+      <Screen
+        title="Rooms"
+        subtitle={subtitle}
+        layout="fill"
+        onBack={room && roomId !== initialRoomId ? () => setRoomId(undefined) : undefined}>
         {rooms.length > 0 ? (
           panel
         ) : (
