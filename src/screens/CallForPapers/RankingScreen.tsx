@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Search from 'lucide-react-native/icons/search';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {decisionRoutes, type RankedAbstract} from '../../../domain/api/decisions';
 import {DECISION_LABELS, hasUnsentDecision} from '../../../domain/callForPapers';
@@ -176,6 +176,9 @@ function getSearchText({title, authorName}: RankedAbstract): string {
   return `${title} ${authorName}`;
 }
 
+/** A refetch that returns the same rows does not render the list again. */
+const MemoizedRanking = memo(Ranking);
+
 export function RankingScreen({route}: ScreenProps<'Ranking'>) {
   const {eventId} = route.params;
   const query = cfpApi.useGetRankingQuery({params: {id: eventId}});
@@ -183,7 +186,7 @@ export function RankingScreen({route}: ScreenProps<'Ranking'>) {
     <QueryView query={query} screenTitle="Ranking">
       {({items}) =>
         items.length > 0 ? (
-          <Ranking eventId={eventId} abstracts={items} onRefresh={query.refetch} />
+          <MemoizedRanking eventId={eventId} abstracts={items} onRefresh={query.refetch} />
         ) : (
           <Screen title="Ranking" onRefresh={query.refetch}>
             <EmptyState
