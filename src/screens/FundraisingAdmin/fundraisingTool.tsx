@@ -6,10 +6,11 @@ import {Chip} from '../../components/Chip';
 import type {EventTool} from '../Manage/types';
 
 function UnpaidItemBadge({event}: {event: EventDetail}) {
-  const {data} = fundraisingApi.useListAuctionItemsQuery(
-    {params: {id: event.id}},
-    {skip: !event.features.includes('fundraising')},
-  );
+  const request = {params: {id: event.id}};
+  const options = {skip: !event.features.includes('fundraising')};
+  const {data} = fundraisingApi.useListAuctionItemsQuery(request, options);
+  // Preloads the totals, which the screen needs before it requests its list.
+  fundraisingApi.endpoints.getFundraising.useQuerySubscription(request, options);
   const unpaidCount = data?.items.filter(item => item.status === 'awaiting_payment').length;
   return unpaidCount ? <Chip tone="warning" label={`${unpaidCount} unpaid`} /> : null;
 }
