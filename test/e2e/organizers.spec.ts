@@ -256,3 +256,28 @@ test('an invitation accepted under another address opens the Manage tab with sta
   await staffApp.resumeApp();
   await expect(staffApp.page.getByRole('tab', {name: 'Manage'})).toHaveCount(0);
 });
+
+test('the registration list loads the oldest of 101 orders on scrolling to its end', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {organizer, event, tier} = await api.createEvent();
+  const addRegistration = buyerName =>
+    organizer.post(`/events/${event.id}/registrations`, {
+      tierId: tier.id,
+      qty: 1,
+      buyerName,
+      paymentMethod: 'complimentary',
+    });
+  await addRegistration('Ana Díaz');
+  await Promise.all(Array.from({length: 100}, () => addRegistration('Guest')));
+  await app.signIn(organizer, `events/${event.id}/registrations`);
+  await app.getText('Guest').first().hover();
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 10_000);
+      return app.getText('Ana Díaz').count();
+    })
+    .toBe(1);
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {EventDetail} from '../../../domain/api/events';
 import {CHECK_IN_ROLES, hasAnyRole, ORGANIZER_ROLES} from '../../../domain/roles';
 import {joinDetails} from '../../../domain/text';
@@ -16,7 +17,7 @@ import {PayoutNotice} from './PayoutNotice';
 import {PublishChecklist} from './PublishChecklist';
 
 /** An event's dashboard: its figures and the tools of the viewer's roles. */
-export function EventOverview({event}: {event: EventDetail}) {
+export const EventOverview = memo(({event}: {event: EventDetail}) => {
   const navigation = useAppNavigation();
   const currentTimeMs = useCurrentTime();
   const isOrganizer = hasAnyRole(event.viewerRoles, ORGANIZER_ROLES);
@@ -55,4 +56,4 @@ export function EventOverview({event}: {event: EventDetail}) {
       </Column>
     </Column>
   );
-}
+});

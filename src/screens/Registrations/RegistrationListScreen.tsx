@@ -1,16 +1,14 @@
 import Download from 'lucide-react-native/icons/download';
-import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import {useCallback, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {memo, useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {EventDetail} from '../../../domain/api/events';
 import {registrationRoutes, type RegistrationSummary} from '../../../domain/api/registrations';
 import {useEvent} from '../../api/events';
 import {shareDownload} from '../../api/fileTransfers';
 import {Button} from '../../components/Button';
 import {OptionRow} from '../../components/form/ChoiceFields';
-import {ItemList} from '../../components/ItemList';
 import {Row} from '../../components/Layout';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
@@ -23,12 +21,12 @@ import {useAppDispatch} from '../../store/hooks';
 import {ApprovalButtons} from './ApprovalButtons';
 import {RegistrationDetailPane} from './RegistrationDetailScreen';
 import {RegistrationFilters} from './RegistrationFilters';
-import {RegistrationRow} from './RegistrationRow';
+import {RegistrationRows} from './RegistrationRows';
 import {useRegistrationList} from './useRegistrationList';
 
 const TITLE = 'Registrations';
 
-function RegistrationList({event}: {event: EventDetail}) {
+const RegistrationList = memo(({event}: {event: EventDetail}) => {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const isSplit = useIsSplitLayout();
@@ -72,61 +70,31 @@ function RegistrationList({event}: {event: EventDetail}) {
         />
       </Row>
     );
-  const emptyState = Object.values(filter).some(Boolean) ? (
-    <EmptyState
-      icon={Search}
-      title="Nothing here"
-      message="No registrations match. Try another search or filter."
-    />
-  ) : (
-    <EmptyState
-      icon={Users}
-      title="No registrations yet"
-      message="Share your event, and people appear here as they register."
-      action={{
-        label: 'Share event',
-        variant: 'secondary',
-        onPress: () => navigation.navigate('ShareEvent', {eventId: event.id}),
-      }}
-    />
-  );
   const renderList = (items: RegistrationSummary[]) => (
-    <ItemList
-      data={items}
-      keyExtractor={({id}) => id}
-      renderItem={({item}) => (
-        <RegistrationRow
-          registration={item}
-          currency={event.currency}
-          isActive={item.id === activeOrderId}
-          isSelected={isSelectable ? list.checkedIds.has(item.id) : undefined}
-          onOpen={openRegistration}
-          onToggle={list.toggleSelection}
-        />
-      )}
-      contentContainerStyle={undefined}
-      ItemSeparatorComponent={null}
-      ListHeaderComponentStyle={styles.listHeader}
-      ListHeaderComponent={
-        isSelectable && items.length > 0 ? (
+    <>
+      {isSelectable && items.length > 0 && (
+        <View style={styles.listHeader}>
           <OptionRow
             role="checkbox"
             label={list.hasNextPage ? `Select the first ${items.length}` : 'Select all'}
             isChecked={list.isAllSelected}
             onPress={list.toggleAll}
           />
-        ) : null
-      }
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        list.hasNextPage ? (
-          <Button variant="text" label="Show more" isLoading={query.isFetching} onPress={list.loadNextPage} />
-        ) : null
-      }
-      onEndReached={list.loadNextPage}
-      onEndReachedThreshold={2}
-      onRefresh={query.refetch}
-    />
+        </View>
+      )}
+      <RegistrationRows
+        event={event}
+        items={items}
+        isFiltered={Object.values(filter).some(Boolean)}
+        hasNextPage={list.hasNextPage}
+        activeOrderId={activeOrderId}
+        checkedIds={isSelectable ? list.checkedIds : undefined}
+        onOpen={openRegistration}
+        onToggle={list.toggleSelection}
+        onLoadNextPage={list.loadNextPage}
+        onRefresh={query.refetch}
+      />
+    </>
   );
   return (
     <Screen
@@ -161,7 +129,7 @@ function RegistrationList({event}: {event: EventDetail}) {
       />
     </Screen>
   );
-}
+});
 
 export function RegistrationListScreen({route}: ScreenProps<'RegistrationList'>) {
   return (

@@ -1,13 +1,15 @@
 import {useCallback, useMemo, useState} from 'react';
 import type {RegistrationFilter} from '../../../domain/api/registrations';
 import {registrationApi} from '../../api/registrations';
+import {useAppDispatch} from '../../store/hooks';
 
 /** The loaded pages for the current filter, and which of their rows are selected. */
 export function useRegistrationList(eventId: string) {
+  const dispatch = useAppDispatch();
   const [filter, setFilter] = useState<RegistrationFilter>({});
   const [requestedFilter, setRequestedFilter] = useState(filter);
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());
-  const {data, currentData, error, isFetching, hasNextPage, fetchNextPage, refetch} =
+  const {data, currentData, error, isFetching, hasNextPage, refetch} =
     registrationApi.useListRegistrationsInfiniteQuery({eventId, ...requestedFilter});
   // One request at a time: what is typed during a request goes into the next one.
   if (requestedFilter !== filter && !isFetching) {
@@ -20,6 +22,17 @@ export function useRegistrationList(eventId: string) {
   const selectedIds = pendingIds.filter(id => checkedIds.has(id));
   const isAllSelected = selectedIds.length === pendingIds.length;
 
+  // The hook's own `fetchNextPage` changes with every query state, which would render the rows again.
+  const loadNextPage = useCallback(
+    () =>
+      dispatch(
+        registrationApi.endpoints.listRegistrations.initiate(
+          {eventId, ...requestedFilter},
+          {direction: 'forward', subscribe: false},
+        ),
+      ),
+    [dispatch, eventId, requestedFilter],
+  );
   const changeFilter = useCallback(
     (changes: RegistrationFilter) =>
       setFilter(previous => {
@@ -43,7 +56,7 @@ export function useRegistrationList(eventId: string) {
     filter,
     changeFilter,
     hasNextPage,
-    loadNextPage: () => hasNextPage && !isFetching && fetchNextPage(),
+    loadNextPage,
     checkedIds,
     selectedIds,
     isAllSelected,
