@@ -1,24 +1,19 @@
+import {memo} from 'react';
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, tones, type ColorName, type Tone} from '../constants/theme';
 
 export type IconComponent = LucideIcon;
 
-export function Icon({
-  icon: Glyph,
-  size = 20,
-  color = 'text',
-}: {
-  icon: IconComponent;
-  size?: number;
-  color?: ColorName;
-}) {
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  );
-}
+export const Icon = memo(
+  ({icon: Glyph, size = 20, color = 'text'}: {icon: IconComponent; size?: number; color?: ColorName}) => {
+    return (
+      <View aria-hidden>
+        <Glyph size={size} color={colors[color]} />
+      </View>
+    );
+  },
+);
 
 export function IconTile({
   icon,

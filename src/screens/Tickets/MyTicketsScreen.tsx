@@ -1,5 +1,5 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useOrders} from '../../api/orders';
 import {useTickets} from '../../api/tickets';
 import {ItemList} from '../../components/ItemList';
@@ -37,18 +37,26 @@ export function MyTicketsScreen() {
   const ordersQuery = useOrders();
   const currentTimeMs = useCurrentTime();
   const [period, setPeriod] = useState<TicketPeriod>('upcoming');
+  const tickets = useMemo(
+    () => ticketsQuery.data && flattenTicketList(ticketsQuery.data),
+    [ticketsQuery.data],
+  );
+  const items = useMemo(
+    () => buildTicketListItems(tickets ?? [], ordersQuery.data?.items ?? [], period, currentTimeMs),
+    [tickets, ordersQuery.data, period, currentTimeMs],
+  );
   return (
     <Screen variant="tab" title="My Tickets" layout="fill" headerRight={<NotificationBell />}>
-      <QueryView query={{...ticketsQuery, data: ticketsQuery.data && flattenTicketList(ticketsQuery.data)}}>
-        {tickets => (
+      <QueryView query={{...ticketsQuery, data: tickets}}>
+        {({length: ticketCount}) => (
           <ItemList
-            data={buildTicketListItems(tickets, ordersQuery.data?.items ?? [], period, currentTimeMs)}
+            data={items}
             keyExtractor={item => item.key}
             renderItem={({item}) => <TicketListCard item={item} />}
             ListHeaderComponent={
               <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
             }
-            ListEmptyComponent={<EmptyTicketList period={period} hasAnyTicket={tickets.length > 0} />}
+            ListEmptyComponent={<EmptyTicketList period={period} hasAnyTicket={ticketCount > 0} />}
             onRefresh={() => Promise.all([ticketsQuery.refetch(), ordersQuery.refetch()])}
           />
         )}

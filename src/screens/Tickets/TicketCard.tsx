@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Ban from 'lucide-react-native/icons/ban';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -96,7 +97,7 @@ function TicketCardBody({ticket, width, isStored}: TicketCardProps) {
   );
 }
 
-export function TicketCard({ticket, width, isStored}: TicketCardProps) {
+export const TicketCard = memo(({ticket, width, isStored}: TicketCardProps) => {
   const {event} = ticket;
   return (
     <View style={[styles.card, {width}]}>
@@ -119,7 +120,7 @@ export function TicketCard({ticket, width, isStored}: TicketCardProps) {
       <TicketCardBody ticket={ticket} width={width} isStored={isStored} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Award from 'lucide-react-native/icons/award';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Send from 'lucide-react-native/icons/send';
@@ -62,7 +63,7 @@ function TicketsSummary({event, tickets}: Pick<ListedTicket, 'event'> & {tickets
   );
 }
 
-export function TicketListCard({item}: {item: TicketListItem}) {
+export const TicketListCard = memo(({item}: {item: TicketListItem}) => {
   const navigation = useAppNavigation();
   const {event} = item;
   const proximity = formatEventProximity(event, useCurrentTime());
@@ -88,4 +89,4 @@ export function TicketListCard({item}: {item: TicketListItem}) {
       {hasProgram && 'tickets' in item && <ProgramLinks program={program} />}
     </>
   );
-}
+});

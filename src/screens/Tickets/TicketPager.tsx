@@ -4,6 +4,7 @@ import type {ListedTicket, Ticket} from '../../../domain/api/tickets';
 import {Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {colors, radii, SCREEN_GUTTER, sizes, spacing} from '../../constants/theme';
+import {useHasPainted} from '../../hooks/useHasPainted';
 import {TicketCard} from './TicketCard';
 
 interface TicketPagerProps {
@@ -15,6 +16,7 @@ interface TicketPagerProps {
 
 export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: TicketPagerProps) {
   const scrollRef = useRef<ScrollView>(null);
+  const neighborCount = useHasPainted() ? 1 : 0;
   const pageWidth = Math.min(useWindowDimensions().width, sizes.narrowContent);
   const scrollToPage = (index: number, animated: boolean) =>
     scrollRef.current?.scrollTo({x: index * pageWidth, animated});
@@ -31,7 +33,7 @@ export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: T
         onScroll={({nativeEvent}) => onPageChange(Math.round(nativeEvent.contentOffset.x / pageWidth))}>
         {tickets.map((ticket, index) => (
           <View key={ticket.id} aria-hidden={index !== pageIndex} style={[styles.page, {width: pageWidth}]}>
-            {Math.abs(index - pageIndex) <= 1 && (
+            {Math.abs(index - pageIndex) <= neighborCount && (
               <TicketCard
                 ticket={ticket}
                 width={pageWidth - 2 * SCREEN_GUTTER}

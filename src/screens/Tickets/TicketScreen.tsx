@@ -15,6 +15,7 @@ import {Screen} from '../../components/Screen';
 import {MenuSheet} from '../../components/Sheet';
 import {EmptyState} from '../../components/StateViews';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useHasPainted} from '../../hooks/useHasPainted';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/context';
 import {useAppSelector} from '../../store/hooks';
@@ -82,6 +83,7 @@ function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: Tick
   const [selectedTicketId, setSelectedTicketId] = useState(
     () => (tickets.find(({orderId}) => orderId === initialOrderId) ?? tickets[0])?.id,
   );
+  const hasPainted = useHasPainted();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const pageIndex = Math.max(
     0,
@@ -119,12 +121,16 @@ function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: Tick
         pageIndex={pageIndex}
         onPageChange={index => setSelectedTicketId((tickets[index] ?? ticket).id)}
       />
-      {isHeldTicket(ticket) ? (
-        <HeldTicketActions ticket={ticket} heldTickets={tickets.filter(isHeldTicket)} />
-      ) : (
-        <TransferredTicketActions ticket={ticket} />
+      {hasPainted && (
+        <>
+          {isHeldTicket(ticket) ? (
+            <HeldTicketActions ticket={ticket} heldTickets={tickets.filter(isHeldTicket)} />
+          ) : (
+            <TransferredTicketActions ticket={ticket} />
+          )}
+          <TicketEventLinks event={ticket.event} />
+        </>
       )}
-      <TicketEventLinks event={ticket.event} />
       {isMenuOpen && <TicketMenu ticket={ticket} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
