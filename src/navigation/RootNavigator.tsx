@@ -2,9 +2,13 @@ import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@rea
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState} from 'react';
 import {StatusBar} from 'react-native';
+import {orderRoutes} from '../../domain/api/orders';
+import {ticketRoutes} from '../../domain/api/tickets';
+import {STORED_RESPONSE_RECORD} from '../api/baseApi';
 import {colors} from '../constants/theme';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {restoreKioskState} from '../store/kioskThunks';
+import {loadLocalRecord} from '../store/localRecordsSlice';
 import type {RootState} from '../store/store';
 import {BackgroundSync} from '../sync/BackgroundSync';
 import {signedInScreens} from './stacks';
@@ -27,20 +31,22 @@ function selectScreens({auth, kiosk}: RootState): readonly ScreenDefinition[] {
   return auth.authSession.user.name ? signedInScreens : onboardingScreens;
 }
 
-/** Null until the AuthSession and the kiosk state are restored, so that a restarted kiosk shows no other screen. */
+/** Null until stored state is read, so that the first frame has the tickets, or the kiosk and no other screen. */
 function useScreens(): readonly ScreenDefinition[] | null {
   const dispatch = useAppDispatch();
   const isAuthRestored = useAppSelector(state => state.auth.isRestored);
   const screens = useAppSelector(selectScreens);
-  const [isKioskRestored, setIsKioskRestored] = useState(false);
+  const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
     if (isAuthRestored) {
-      dispatch(restoreKioskState())
-        .catch(console.warn)
-        .finally(() => setIsKioskRestored(true));
+      const storedRoutes = [ticketRoutes.listTickets, orderRoutes.listOrders];
+      Promise.all([
+        dispatch(restoreKioskState()).catch(console.warn),
+        ...storedRoutes.map(({path}) => dispatch(loadLocalRecord(STORED_RESPONSE_RECORD, path))),
+      ]).finally(() => setIsRestored(true));
     }
   }, [dispatch, isAuthRestored]);
-  return isKioskRestored ? screens : null;
+  return isRestored ? screens : null;
 }
 
 /** A screen is identified by its ID parameters, so that opening it for another entity mounts it afresh. */

@@ -1,3 +1,4 @@
+import {useHasPainted} from '../hooks/useHasPainted';
 import {useCheckInSync} from './checkIn/useCheckInSync';
 import {useNotificationSync} from './useNotificationSync';
 import {useProfileSync} from './useProfileSync';
@@ -5,8 +6,7 @@ import {useProgramSync} from './useProgramSync';
 import {usePushRegistration} from './usePushRegistration';
 import {useTicketSync} from './useTicketSync';
 
-/** Runs the work that continues on every screen while a user is signed in. */
-export function BackgroundSync() {
+function SyncEffects() {
   useCheckInSync();
   useNotificationSync();
   useProfileSync();
@@ -14,4 +14,9 @@ export function BackgroundSync() {
   useProgramSync();
   useTicketSync();
   return null;
+}
+
+/** Runs, from the second frame on, the work that continues on every screen while a user is signed in. */
+export function BackgroundSync() {
+  return useHasPainted() ? <SyncEffects /> : null;
 }

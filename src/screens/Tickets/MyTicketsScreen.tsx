@@ -1,5 +1,5 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import {useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {useOrders} from '../../api/orders';
 import {useTickets} from '../../api/tickets';
 import {ItemList} from '../../components/ItemList';
@@ -11,7 +11,12 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
 import {NotificationBell} from '../Notifications/NotificationBell';
 import {TicketListCard} from './TicketListCard';
-import {buildTicketListItems, flattenTicketList, type TicketPeriod} from './ticketListItems';
+import {
+  buildTicketListItems,
+  flattenTicketList,
+  type TicketListItem,
+  type TicketPeriod,
+} from './ticketListItems';
 
 const PERIOD_OPTIONS = [
   {value: 'upcoming', label: 'Upcoming'},
@@ -32,6 +37,27 @@ function EmptyTicketList({period, hasAnyTicket}: {period: TicketPeriod; hasAnyTi
   );
 }
 
+interface TicketListProps {
+  items: TicketListItem[];
+  period: TicketPeriod;
+  hasAnyTicket: boolean;
+  onPeriodChange(period: TicketPeriod): void;
+  onRefresh(): unknown;
+}
+
+const TicketList = memo(({items, period, hasAnyTicket, onPeriodChange, onRefresh}: TicketListProps) => (
+  <ItemList
+    data={items}
+    keyExtractor={item => item.key}
+    renderItem={({item}) => <TicketListCard item={item} />}
+    ListHeaderComponent={
+      <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={onPeriodChange} />
+    }
+    ListEmptyComponent={<EmptyTicketList period={period} hasAnyTicket={hasAnyTicket} />}
+    onRefresh={onRefresh}
+  />
+));
+
 export function MyTicketsScreen() {
   const ticketsQuery = useTickets();
   const ordersQuery = useOrders();
@@ -45,19 +71,21 @@ export function MyTicketsScreen() {
     () => buildTicketListItems(tickets ?? [], ordersQuery.data?.items ?? [], period, currentTimeMs),
     [tickets, ordersQuery.data, period, currentTimeMs],
   );
+  const [refetchTickets, refetchOrders] = [ticketsQuery.refetch, ordersQuery.refetch];
+  const refresh = useCallback(
+    () => Promise.all([refetchTickets(), refetchOrders()]),
+    [refetchTickets, refetchOrders],
+  );
   return (
     <Screen variant="tab" title="My Tickets" layout="fill" headerRight={<NotificationBell />}>
       <QueryView query={{...ticketsQuery, data: tickets}}>
-        {({length: ticketCount}) => (
-          <ItemList
-            data={items}
-            keyExtractor={item => item.key}
-            renderItem={({item}) => <TicketListCard item={item} />}
-            ListHeaderComponent={
-              <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
-            }
-            ListEmptyComponent={<EmptyTicketList period={period} hasAnyTicket={ticketCount > 0} />}
-            onRefresh={() => Promise.all([ticketsQuery.refetch(), ordersQuery.refetch()])}
+        {({length}) => (
+          <TicketList
+            items={items}
+            period={period}
+            hasAnyTicket={length > 0}
+            onPeriodChange={setPeriod}
+            onRefresh={refresh}
           />
         )}
       </QueryView>
