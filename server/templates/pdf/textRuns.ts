@@ -11,10 +11,11 @@ export type TextDirection = 'ltr' | 'rtl';
 
 const REPLACEMENT_CHARACTER = '\ufffd';
 const bidi = createBidi();
-const graphemeSegmenter = new Intl.Segmenter('en', {granularity: 'grapheme'});
+/** A character with its combining marks. Each `Intl.Segmenter` call would allocate a native break iterator. */
+const GRAPHEME_PATTERN = /.[\p{M}\u200c]*/gsu;
 
 export function splitGraphemes(text: string): string[] {
-  return Array.from(graphemeSegmenter.segment(text), ({segment}) => segment);
+  return text.match(GRAPHEME_PATTERN) ?? [];
 }
 
 export function detectDirection(paragraph: string): TextDirection {
@@ -25,7 +26,7 @@ export function detectDirection(paragraph: string): TextDirection {
 export function splitTextRuns(line: string, weight: FontWeight, direction?: TextDirection): TextRun[] {
   const embedding = bidi.getEmbeddingLevels(line, direction);
   const runs: (TextRun & {startIndex: number; level: number})[] = [];
-  for (const {segment, index} of graphemeSegmenter.segment(line)) {
+  for (const {0: segment, index} of line.matchAll(GRAPHEME_PATTERN)) {
     const level = embedding.levels[index] ?? 0;
     const grapheme = (level % 2 === 1 && bidi.getMirroredCharacter(segment)) || segment;
     const text = findFont(grapheme, weight) ? grapheme : REPLACEMENT_CHARACTER;
