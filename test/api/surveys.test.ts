@@ -87,13 +87,13 @@ test('survey results hold totals and every comment, and nothing that identifies 
   );
 
   await queryDatabase(
-    'INSERT INTO survey_answers (event_id, question_id, value) SELECT $1, $2, generate_series(1, 120)',
+    'INSERT INTO survey_answers (event_id, question_id, value) SELECT $1, $2, generate_series(1, 70)',
     [event.id, COMMENT_ID],
   );
   const commentsPath = `${eventPath}/survey/questions/${COMMENT_ID}/comments`;
   const firstPage = await organizer.get(commentsPath);
   const lastPage = await organizer.get(`${commentsPath}?cursor=${firstPage.nextCursor}`);
-  expect(new Set([...firstPage.items, ...lastPage.items].map(({text}) => text)).size).toBe(121);
+  expect(new Set([...firstPage.items, ...lastPage.items].map(({text}) => text)).size).toBe(71);
   expect(lastPage.nextCursor).toBeUndefined();
 });
 

@@ -79,6 +79,11 @@ test('acceptance check 12: 10 tickets with 7 checked in show a 70% check-in rate
   expect(String(await downloadFile(app, 'Export transactions (CSV)'))).toContain(
     `Card,200,,USD,${intent.id}`,
   );
+  await app.page.context().setOffline(true);
+  await app.tapButton('Back');
+  await app.tapButton('Reports');
+  await expect(app.getText(/^These figures are from/)).toBeVisible();
+  await expect(app.getText('70%')).toBeVisible();
 });
 
 test('a fourth event is refused on the free plan, and publishes after starting the trial from the refusal', async ({

@@ -5,7 +5,7 @@ import type {Database} from '../../db/query';
 import {countResponses, getSurveyDefinition, listAnswerTotals, listComments} from './queries';
 
 const PREVIEW_COMMENT_COUNT = 3;
-const COMMENT_PAGE_SIZE = 100;
+const COMMENT_PAGE_SIZE = 50;
 
 async function buildQuestionResult(
   db: Database,
