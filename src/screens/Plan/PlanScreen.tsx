@@ -5,7 +5,7 @@ import {PLAN_CONFIGURATION} from '../../../domain/plans';
 import {usePlan} from '../../api/plans';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {Card, Section} from '../../components/Card';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {ProgressBar} from '../../components/ProgressBar';
@@ -90,7 +90,9 @@ function PlanContent({orgId, plan, onRefresh}: {orgId: string; plan: Plan; onRef
     <Screen title="Plan" footer={footer} onRefresh={onRefresh}>
       <CurrentPlanCard plan={plan} />
       {!isSubscribed && (
-        <ProductPicker products={plan.products} selectedPeriod={period} onSelect={setPeriod} />
+        <Section title="Go unlimited with Paid">
+          <ProductPicker products={plan.products} selectedPeriod={period} onSelect={setPeriod} />
+        </Section>
       )}
       {(isSubscribed ? plan.subscription?.source === 'operator' : !hasStoreBilling) && (
         <OperatorContactCard

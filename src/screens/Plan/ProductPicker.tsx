@@ -7,7 +7,7 @@ import {Touchable} from '../../components/Touchable';
 import {colors, radii, spacing} from '../../constants/theme';
 import {formatPlanPrice} from './describePlan';
 
-const PERIOD_LABELS = {month: 'Paid monthly', year: 'Paid yearly'};
+const PERIOD_LABELS = {month: 'Monthly', year: 'Yearly'};
 
 interface ProductPickerProps {
   products: readonly PlanProduct[];

@@ -13,7 +13,7 @@ import {showToast} from '../../components/toast';
 import type {ScreenProps} from '../../navigation/types';
 import {QuestionListField} from './QuestionListField';
 
-const SCREEN_TITLE = 'Survey and certificate';
+const SCREEN_TITLE = 'Edit survey';
 
 function SurveyEditorForm({survey}: {survey: Survey}) {
   const {event, questions, creditHours, version, answeredQuestionIds} = survey;
