@@ -37,8 +37,14 @@ test('DELETE /me leaves no name, address, phone or answer in any table and keeps
   await member.post(`/events/${event.id}/abstracts`, {title: 'Private title', body: 'Private body'});
   await organizer.post(`/events/${event.id}/speakers`, {name, email});
   await organizer.post(`/orgs/${organization.id}/memberships`, {email, role: 'staff'});
-  const {tickets} = await api.buyTickets(organizer, {...orderInput, holderNames: [name]});
-  await organizer.post(`/tickets/${tickets[0].id}/transfer`, {email, holderName: name});
+  const {order, tickets} = await api.buyTickets(organizer, {
+    ...orderInput,
+    qty: 3,
+    holderNames: [name, 'Ana Cruz', name],
+  });
+  for (const ticket of [tickets[0], tickets[2]]) {
+    await organizer.post(`/tickets/${ticket.id}/transfer`, {email, holderName: name});
+  }
   await member.get(`/tickets/${tickets[0].id}/pass`);
   const personalTexts = [id, name, email, '2025550188', 'Private '];
   expect(await listTablesContaining(personalTexts)).toEqual(
@@ -50,8 +56,13 @@ test('DELETE /me leaves no name, address, phone or answer in any table and keeps
   await waitForJobs();
   expect(await listTablesContaining(personalTexts)).toEqual([]);
   expect((await member.send('get', '/me')).status).toBe(401);
-  expect((await organizer.get(`/events/${event.id}/report`)).revenue.netCents).toBe(9000);
-  expect((await api.get(`/events/${event.id}`)).sold).toBe(2);
+  expect((await organizer.get(`/events/${event.id}/report`)).revenue.netCents).toBe(13_000);
+  expect((await api.get(`/events/${event.id}`)).sold).toBe(4);
+  expect((await organizer.get(`/orders/${order.id}`)).holderNames).toEqual([
+    'Deleted account',
+    'Ana Cruz',
+    'Deleted account',
+  ]);
 });
 
 test('DELETE /me revokes the stored Apple refresh token', async () => {

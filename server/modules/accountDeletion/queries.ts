@@ -54,9 +54,13 @@ export function listUserFileIds(db: Database, userId: string): Promise<string[]>
 /** Clears the personal data in rows that outlive the user, then deletes the user, which cascades to the rest. */
 export async function anonymizeAndDeleteUser(db: Database, {id, email}: User): Promise<void> {
   const statements = [
-    sql`UPDATE orders SET holder_names[position + 1] = ${ANONYMOUS_NAME},
-          ticket_answers = jsonb_set(ticket_answers, ARRAY[position::text], '{}')
-        FROM tickets WHERE tickets.order_id = orders.id AND holder_user_id = ${id}`,
+    sql`UPDATE orders SET (holder_names, ticket_answers) = (
+          SELECT array_agg(CASE WHEN holder_user_id = ${id} THEN ${ANONYMOUS_NAME}
+                             ELSE holder_names[position + 1] END ORDER BY position),
+                 jsonb_agg(CASE WHEN holder_user_id = ${id} THEN '{}'
+                             ELSE coalesce(ticket_answers -> position, '{}') END ORDER BY position)
+          FROM tickets WHERE order_id = orders.id)
+        WHERE id IN (SELECT order_id FROM tickets WHERE holder_user_id = ${id})`,
     sql`UPDATE tickets SET holder_name = ${ANONYMOUS_NAME} WHERE holder_user_id = ${id}`,
     sql`UPDATE orders SET buyer_name = ${ANONYMOUS_NAME}, buyer_email = NULL, answers = '{}',
           holder_names = array_fill(${ANONYMOUS_NAME}::text, ARRAY[qty]),
