@@ -2,6 +2,7 @@ import {createHash} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {ApiClient} from '../../dev/shared/apiClient';
 import {createLogger} from '../../server/logger';
+import {buildAuthSessionCleanup} from '../../server/modules/accounts/queries';
 import {startTestServer} from '../support/apiServer';
 import {DAY_SECONDS, generateEmail} from '../support/TestApi';
 
@@ -91,6 +92,16 @@ test('an AuthSession expires after 90 idle days unless it was used or its user h
   expect(await Promise.all(users.map(async user => (await user.send('get', '/me')).status))).toEqual([
     401, 200, 200,
   ]);
+});
+
+test('buildAuthSessionCleanup keeps an expired AuthSession expired after its user gets a ticket', async () => {
+  const idleDevice = await api.createUser();
+  await api.advanceClock(91 * DAY_SECONDS);
+  const newDevice = await api.signIn(idleDevice.user);
+  const {text, values} = buildAuthSessionCleanup(new Date(await api.getTime()));
+  await queryDatabase(text, values);
+  await api.buyTickets(newDevice, (await api.createEvent()).orderInput);
+  expect((await idleDevice.send('get', '/tickets')).status).toBe(401);
 });
 
 describe.each(['apple', 'google'])('sign-in with %s', provider => {

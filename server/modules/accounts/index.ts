@@ -1,10 +1,10 @@
 import type {ServerModule} from '../../module';
 import {buildOauthFlowCleanup} from './oauthQueries';
 import {oauthHandlers} from './oauthRoutes';
-import {buildChallengeCleanup} from './queries';
+import {buildAuthSessionCleanup, buildChallengeCleanup} from './queries';
 import {routes} from './routes';
 
 export const accountsModule: ServerModule = {
   routes: [...routes, ...oauthHandlers],
-  cleanupStatements: [buildChallengeCleanup, buildOauthFlowCleanup],
+  cleanupStatements: [buildAuthSessionCleanup, buildChallengeCleanup, buildOauthFlowCleanup],
 };

@@ -55,17 +55,26 @@ export function findAuthSessions(
   );
 }
 
-/** Returns false, changing nothing, when the session was idle for 90 days and its user has no upcoming ticket. */
+/** A session is active for 90 days from its last use, and while its user holds an upcoming ticket. */
+function buildActiveSessionCondition(now: Date): Sql {
+  return sql`(last_used_at > ${now}::timestamptz - interval '90 days' OR EXISTS (
+    SELECT FROM tickets JOIN events ON events.id = tickets.event_id
+    WHERE holder_user_id = auth_sessions.user_id AND tickets.status <> 'void' AND events.ends_at > ${now}))`;
+}
+
+/** Returns false, changing nothing, when the session has expired. */
 export async function extendAuthSession(db: Database, tokenHash: Buffer, now: Date): Promise<boolean> {
   const rowCount = await executeStatement(
     db,
     sql`UPDATE auth_sessions SET last_used_at = ${now}
-        WHERE token_hash = ${tokenHash}
-          AND (last_used_at > ${now}::timestamptz - interval '90 days' OR EXISTS (
-            SELECT FROM tickets JOIN events ON events.id = tickets.event_id
-            WHERE holder_user_id = auth_sessions.user_id AND tickets.status <> 'void' AND events.ends_at > ${now}))`,
+        WHERE token_hash = ${tokenHash} AND ${buildActiveSessionCondition(now)}`,
   );
   return rowCount > 0;
+}
+
+/** An expired session that stayed stored would become active again with its user's next ticket. */
+export function buildAuthSessionCleanup(now: Date): Sql {
+  return sql`DELETE FROM auth_sessions WHERE NOT ${buildActiveSessionCondition(now)}`;
 }
 
 export async function deleteAuthSession(db: Database, tokenHash: Buffer): Promise<void> {
