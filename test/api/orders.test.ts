@@ -188,6 +188,17 @@ describe('approval', () => {
     expect((await api.waitForEmail(buyer.user.email, /approved/)).text).toContain('Pay $20.00');
   });
 
+  test('approving an order on a paid tier after the event’s end gets 409', async () => {
+    const {organizer, orderInput} = await api.createEvent({
+      requiresApproval: true,
+      startsAt: await api.getTime(),
+      endsAt: await api.getTime(3600),
+    });
+    const order = await (await api.createUser()).post('/orders', orderInput);
+    await api.advanceClock(3600);
+    expect((await organizer.send('post', `/orders/${order.id}/approve`)).status).toBe(409);
+  });
+
   test('rejecting an order releases its seat and notifies the buyer with the reason', async () => {
     const {organizer, buyer, order, event} = await createPendingOrder(0);
     await organizer.post(`/orders/${order.id}/reject`, {reason: 'Members <b>only</b>'});

@@ -1,3 +1,4 @@
+import {isEventOpen} from '../../../domain/availability';
 import {formatMoney} from '../../../domain/money';
 import {APPROVED_RESERVATION_SECONDS, getApprovedOrderStatus} from '../../../domain/orderTransitions';
 import {addSeconds, formatDateTime} from '../../../domain/time';
@@ -22,11 +23,13 @@ export function approveOrder(context: AppContext, orderId: string, decision: Ord
     if (order.event.status === 'cancelled') {
       throw new RegistrationClosedError();
     }
+    const now = context.clock.getCurrentTime();
     const status = getApprovedOrderStatus(order.totalCents);
+    if (status === 'awaiting_payment' && !isEventOpen(order.event, now.getTime())) {
+      throw new RegistrationClosedError('This event has ended, so the registration can no longer be paid.');
+    }
     const expiresAt =
-      status === 'awaiting_payment'
-        ? addSeconds(context.clock.getCurrentTime(), APPROVED_RESERVATION_SECONDS).toISOString()
-        : null;
+      status === 'awaiting_payment' ? addSeconds(now, APPROVED_RESERVATION_SECONDS).toISOString() : null;
     await transitionOrder(transaction, order, status, decision, {expiresAt});
     await notifyBuyer(transaction, order, decision, {
       kind: 'order',
