@@ -11,7 +11,7 @@ import {
   type Database,
   type Sql,
 } from '../db/query';
-import {runInTransaction} from '../db/transaction';
+import {acquireAdvisoryLock, runInTransaction} from '../db/transaction';
 import {ValidationError} from './errors';
 
 const HEADER_NAME = 'Idempotency-Key';
@@ -92,4 +92,24 @@ export function createEntityOnce(
     await create(transaction, entityId);
     return entityId;
   });
+}
+
+/** As `createEntityOnce`, for a request that can be answered with an existing entity: `resolve` returns the ID. */
+export async function resolveEntityOnce(
+  transaction: Transaction,
+  idempotencyKey: IdempotencyKey | null,
+  resolve: () => Promise<string>,
+): Promise<string> {
+  if (!idempotencyKey) {
+    return resolve();
+  }
+  const {db, clock} = transaction;
+  await acquireAdvisoryLock(transaction, `idempotency ${idempotencyKey.userId} ${idempotencyKey.key}`);
+  const existingId = await findIdempotentEntityId(db, idempotencyKey);
+  if (existingId) {
+    return existingId;
+  }
+  const entityId = await resolve();
+  await executeStatement(db, buildIdempotencyInsert(idempotencyKey, entityId, clock.getCurrentTime()));
+  return entityId;
 }

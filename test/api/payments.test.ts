@@ -1,8 +1,8 @@
-import {describe, expect, test} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 import {startTestServer} from '../support/apiServer';
 import {decodeQrCode} from '../support/decodeQrCode';
 
-const {api, processor, queryDatabase, waitForJobs} = await startTestServer();
+const {api, app, processor, queryDatabase, waitForJobs} = await startTestServer();
 
 async function startCheckout({qty = 1, ...eventOptions} = {}) {
   const scenario = await api.createEvent(eventOptions);
@@ -53,6 +53,18 @@ describe('payment intents', () => {
       expect(await getOrder()).toMatchObject({status: 'paid', paymentIntentId: secondIntent.id});
     },
   );
+
+  test('POST /payments/intents with a repeated key returns the declined intent, or 422 for another order', async () => {
+    const buyer = await api.createUser();
+    const {orderInput} = await api.createEvent();
+    const orders = [await buyer.post('/orders', orderInput), await buyer.post('/orders', orderInput)];
+    const createIntent = order =>
+      buyer.send('post', '/payments/intents', {orderId: order.id}, {'Idempotency-Key': 'key-1'});
+    const {body: intent} = await createIntent(orders[0]);
+    await api.decidePayment(intent.id, 'decline');
+    expect((await createIntent(orders[0])).body).toMatchObject({id: intent.id, status: 'failed'});
+    expect((await createIntent(orders[1])).status).toBe(422);
+  });
 
   test('POST /payments/intents after an unreported success returns that payment', async () => {
     const {buyer, order, intent} = await startCheckout();
@@ -163,6 +175,26 @@ describe('callbacks', () => {
     ]);
     expect([await getTicketStatuses(), await listRefundedAmounts(intent)]).toEqual([[], [2000]]);
     expect((await buyer.get('/notifications')).items).toMatchObject([{kind: 'refund'}]);
+  });
+
+  test('an expired order whose payment succeeded without a callback sends the processor no cancellation', async () => {
+    const {intent, getTicketStatuses} = await startCheckout();
+    const cancelPayment = vi.spyOn(app.context.paymentProcessor, 'cancelPayment');
+    await api.decidePayment(intent.id, 'succeed', {callbackCount: 0});
+    await advanceMinutes(16);
+    expect(await getTicketStatuses()).toEqual(['valid']);
+    expect(cancelPayment).not.toHaveBeenCalledWith(intent.id);
+  });
+
+  test('a success after expiry is refunded when the buyer has deleted their account', async () => {
+    const {buyer, event, intent} = await startCheckout();
+    await advanceMinutes(16);
+    await buyer.request('delete', '/me');
+    await api.decidePayment(intent.id);
+    expect([(await api.get(`/events/${event.id}`)).sold, await listRefundedAmounts(intent)]).toEqual([
+      0,
+      [2000],
+    ]);
   });
 
   test('a second successful payment for a paid order is refunded', async () => {

@@ -3,8 +3,9 @@ import {isEventOpen} from '../../../domain/availability';
 import type {AppContext, Transaction} from '../../context';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError} from '../../http/errors';
+import type {IdempotencyKey} from '../../http/idempotency';
 import {defineJob} from '../../jobs/job';
-import {startCardPayment} from '../payments/checkout';
+import {startCardPayment, type PayablePurchaseLoader} from '../payments/checkout';
 import {findUndecidedPayment} from '../payments/queries';
 import {reconcilePayment} from '../payments/reconciliation';
 import type {PaymentHandler, Purchase} from '../payments/types';
@@ -31,21 +32,35 @@ export function buildOrderPurchase(order: OrderRecord): Purchase {
   };
 }
 
-export function createOrderPaymentIntent(context: AppContext, orderId: string): Promise<PaymentIntent> {
-  return startCardPayment(context, orderId, async ({db, clock}) => {
-    const order = await getOrderRecord(db, orderId);
-    const now = clock.getCurrentTime();
-    if (order.status === 'pending_approval' || order.status === 'confirmed') {
-      throw new ConflictError('order_not_payable', 'This registration has no payment due.');
-    }
-    if (!order.expiresAt || new Date(order.expiresAt) <= now) {
-      throw new ConflictError('reservation_ended', 'This reservation has ended. Please register again.');
-    }
-    if (!isEventOpen(order.event, now.getTime())) {
-      throw new RegistrationClosedError();
-    }
-    return {...buildOrderPurchase(order), expiresAt: new Date(order.expiresAt)};
-  });
+async function loadPayableOrder(
+  {db, clock}: Transaction,
+  orderId: string,
+): ReturnType<PayablePurchaseLoader> {
+  const order = await getOrderRecord(db, orderId);
+  const now = clock.getCurrentTime();
+  if (order.status === 'pending_approval' || order.status === 'confirmed') {
+    throw new ConflictError('order_not_payable', 'This registration has no payment due.');
+  }
+  if (!order.expiresAt || new Date(order.expiresAt) <= now) {
+    throw new ConflictError('reservation_ended', 'This reservation has ended. Please register again.');
+  }
+  if (!isEventOpen(order.event, now.getTime())) {
+    throw new RegistrationClosedError();
+  }
+  return {...buildOrderPurchase(order), expiresAt: new Date(order.expiresAt)};
+}
+
+export function createOrderPaymentIntent(
+  context: AppContext,
+  orderId: string,
+  idempotencyKey: IdempotencyKey | null,
+): Promise<PaymentIntent> {
+  return startCardPayment(
+    context,
+    orderId,
+    transaction => loadPayableOrder(transaction, orderId),
+    idempotencyKey,
+  );
 }
 
 export const orderPaymentHandler: PaymentHandler<Transaction> = {
@@ -56,7 +71,8 @@ export const orderPaymentHandler: PaymentHandler<Transaction> = {
         ? order.event.status === 'published'
         : order.cancellationReason === 'expired' &&
           isEventOpen(order.event, transaction.clock.getCurrentTime().getTime());
-    if (!isPayable) {
+    // Without `userId` the buyer has deleted their account, and nobody would receive the tickets.
+    if (!isPayable || !order.userId) {
       throw new RegistrationClosedError();
     }
     // An expired order reserves again here, which throws when its seats or promo use are gone.

@@ -47,7 +47,7 @@ export const routes = [
     return getOrder(context.db, params.id);
   }),
 
-  handleRoute(orderRoutes.createPaymentIntent, ({context, body}) =>
-    createOrderPaymentIntent(context, body.orderId),
+  handleRoute(orderRoutes.createPaymentIntent, ({context, body, idempotencyKey}) =>
+    createOrderPaymentIntent(context, body.orderId, idempotencyKey),
   ),
 ];

@@ -1,9 +1,16 @@
 import {paymentIntentSchema, paymentRoutes, type PaymentIntent} from '../../../domain/api/payments';
 import type {AppContext, Transaction} from '../../context';
 import {runInTransaction} from '../../db/transaction';
+import {resolveEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {getOrganization} from '../organizations/queries';
 import {CardsUnavailableError, lockPurchase, requireProcessor} from './purchases';
-import {findFulfilledPayment, findUndecidedPayment, insertPayment, updatePayment} from './queries';
+import {
+  findFulfilledPayment,
+  findUndecidedPayment,
+  getPayment,
+  insertPayment,
+  updatePayment,
+} from './queries';
 import {getNextReconciliationTime, reconcilePayment} from './reconciliation';
 import type {PaymentRecord, Purchase} from './types';
 
@@ -16,7 +23,6 @@ async function findOrInsertCardPayment(
   loadPurchase: PayablePurchaseLoader,
 ): Promise<PaymentRecord> {
   const {db, clock} = transaction;
-  await lockPurchase(transaction, purchaseId);
   const fulfilledPayment = await findFulfilledPayment(db, purchaseId);
   if (fulfilledPayment) {
     return fulfilledPayment;
@@ -46,6 +52,7 @@ export async function startCardPayment(
   context: AppContext,
   purchaseId: string,
   loadPurchase: PayablePurchaseLoader,
+  idempotencyKey: IdempotencyKey | null = null,
 ): Promise<PaymentIntent> {
   const processor = requireProcessor(context);
   const previousPayment = await findUndecidedPayment(context.db, purchaseId);
@@ -53,9 +60,15 @@ export async function startCardPayment(
     // Its callback may have been lost.
     await reconcilePayment(context, previousPayment.id);
   }
-  const payment = await runInTransaction(context, transaction =>
-    findOrInsertCardPayment(transaction, purchaseId, loadPurchase),
-  );
+  const payment = await runInTransaction(context, async transaction => {
+    await lockPurchase(transaction, purchaseId);
+    const paymentId = await resolveEntityOnce(
+      transaction,
+      idempotencyKey,
+      async () => (await findOrInsertCardPayment(transaction, purchaseId, loadPurchase)).id,
+    );
+    return getPayment(transaction.db, paymentId);
+  });
   if (payment.status !== 'open' || payment.checkoutUrl) {
     return paymentIntentSchema.parse(payment);
   }

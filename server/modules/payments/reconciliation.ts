@@ -111,25 +111,28 @@ async function applyProcessorState(
 }
 
 /**
- * Asks the processor for the payment's state and applies it, first cancelling a payment that is past its
- * `expiresAt`. This is the only way in which a card payment succeeds.
+ * Cancels an expired payment only after the processor reported it undecided: a cancellation is final there,
+ * and would hide a charge that the card network has approved but not yet reported.
  */
+async function fetchProcessorState(context: AppContext, payment: PaymentRecord): Promise<ProcessorPayment> {
+  const processor = requireProcessor(context);
+  const isExpired = new Date(payment.expiresAt ?? 0) <= context.clock.getCurrentTime();
+  let state = await processor.findPayment(payment.id);
+  if (state && isExpired && isUndecided(state.status)) {
+    await processor.cancelPayment(payment.id);
+    state = await processor.findPayment(payment.id);
+  }
+  // The processor lacks a payment whose creation request was lost or is still in flight.
+  return state ?? {...payment, status: isExpired ? 'cancelled' : 'open', refunds: []};
+}
+
+/** Asks the processor for the payment's state and applies it. This is the only way in which a card payment succeeds. */
 export async function reconcilePayment(context: AppContext, paymentId: string): Promise<PaymentRecord> {
   const payment = await getPayment(context.db, paymentId);
   if (payment.method !== 'card') {
     return payment;
   }
-  const processor = requireProcessor(context);
-  const isExpired = new Date(payment.expiresAt ?? 0) <= context.clock.getCurrentTime();
-  if (isExpired && isUndecided(payment.status)) {
-    await processor.cancelPayment(paymentId);
-  }
-  // The processor lacks a payment whose creation request was lost or is still in flight.
-  const state = (await processor.findPayment(paymentId)) ?? {
-    ...payment,
-    status: isExpired ? 'cancelled' : 'open',
-    refunds: [],
-  };
+  const state = await fetchProcessorState(context, payment);
   return runInTransaction(context, transaction => applyProcessorState(transaction, payment, state));
 }
 

@@ -1,3 +1,4 @@
+import {sumBy} from '../../../domain/sumBy';
 import type {ProcessorRefund} from '../../adapters/paymentProcessor';
 import type {AppContext, Transaction} from '../../context';
 import {sql, type Database} from '../../db/query';
@@ -18,7 +19,7 @@ import type {PaymentRecord} from './types';
 export const submitRefundJob = defineJob('submit_refund');
 
 function sumAmounts(refunds: readonly RefundRecord[]): number {
-  return refunds.reduce((sum, refund) => sum + refund.amountCents, 0);
+  return sumBy(refunds, refund => refund.amountCents);
 }
 
 /** Pending and failed refunds are owed, so they count as refunded here. */
