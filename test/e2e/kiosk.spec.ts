@@ -76,10 +76,7 @@ test('a locked kiosk accepts the PIN that an owner resets on the Team screen', a
   const getPinHash = async () => (await staff.get(`/events/${event.id}/tickets`)).staffPinHash;
   await expect.poll(getPinHash).not.toBeNull();
   const ownerApp = await createDevice();
-  await ownerApp.signIn(organizer);
-  await ownerApp.openTab('Manage');
-  await ownerApp.getButton(new RegExp(`^${organization.name}`)).click();
-  await ownerApp.tapButton(/^Team/);
+  await ownerApp.signIn(organizer, `orgs/${organization.id}/team`);
   await ownerApp.tapButton(new RegExp(staff.user.name));
   await ownerApp.tapButton('Reset kiosk PIN');
   await fillNewPin(ownerApp, '975310');

@@ -38,3 +38,18 @@ test('badges in four scripts decode on every printer language and paper size', a
     await app.tapButton('Forget');
   }
 });
+
+test('the dev panel holds a chosen ticket up to the camera and shows the printed badge', async ({app, api, page}) => {
+  const {staff, event, tickets} = await createCheckInScenario(api);
+  await app.signIn(staff, `check-in/${event.id}`);
+  await app.tapButton('Pair printer');
+  await app.tapButton('Zebra ZD421');
+  await app.getText('Connected').waitFor();
+  await page.setViewportSize({width: 1280, height: 900});
+  await page.goto(`${app.serverUrl}/app/#check-in/${event.id}`);
+  await page.frameLocator('#app-frame').getByText('Ready to scan').waitFor();
+  await page.getByRole('combobox', {name: 'Ticket'}).selectOption(tickets[0].id);
+  await app.tapButton('Show ticket');
+  await expect(page.getByAltText('Printed badge')).toBeVisible();
+  await page.screenshot({path: `${OUTPUT_DIRECTORY}/dev-panel.png`});
+});

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import jsQR from 'jsqr';
+import sharp from 'sharp';
 import {expect, test} from 'vitest';
+import {ready as zplRendererReady} from 'zpl-renderer-js';
 import {convertBitmapToRgba, decodePrintJob} from '../../dev/shared/decodePrintJob';
 import {PAPER_SIZES, renderBadgeBitmap, splitIntoLines} from '../../src/printing/badgeBitmap';
 import {BadgePrintQueue} from '../../src/printing/BadgePrintQueue';
@@ -85,6 +87,15 @@ test.each(Object.keys(PRINTER_LANGUAGES))(
     );
   },
 );
+
+test('encodeBitmap returns ZPL that zpl-renderer-js draws dot for dot', async () => {
+  const bitmap = await renderBadgeBitmap(blankRasterizer, CONTENT, 'label3x2');
+  const job = Buffer.from(PRINTER_LANGUAGES.zpl.encodeBitmap(bitmap)).toString();
+  const {widthMm, heightMm} = PAPER_SIZES.label3x2;
+  const png = await (await zplRendererReady).api.zplToBase64Async(job, widthMm, heightMm);
+  const pixels = await sharp(Buffer.from(png, 'base64')).toColourspace('srgb').ensureAlpha().raw().toBuffer();
+  expect(pixels.equals(Buffer.from(convertBitmapToRgba(bitmap)))).toBe(true);
+});
 
 test('splitIntoLines keeps every printable character within maxLineCount lines', () => {
   expect(splitIntoLines('Ana\nde la  Cruz Villalobos', 14, 2)).toEqual(['Ana de la', 'Cruz Villalobos']);

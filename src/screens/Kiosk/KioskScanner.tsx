@@ -31,16 +31,19 @@ export function KioskScanner({station, header, onSearch}: StationProps & {onSear
   const {title, message, background, foreground, icon} = result
     ? {...SCAN_TONES[RESULT_TONES[result.kind]], ...describeKioskResult(result, header, currentTimeMs)}
     : PROMPT;
+  // A phone on its side has no height to spare below the message.
+  const isShort = isLandscape && !isTablet;
+  const searchButton = <Button icon={Search} label="Find my name" onPress={onSearch} />;
 
   return (
     <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-      <ScannerViewport
+      <Column grow><ScannerViewport
         position="front"
         hasSettingsLink={false}
         fallbackMessage="Please find your name instead."
         onScan={text => station.scanCode(text, 'kiosk_scan')}
         style={styles.viewport}
-      />
+      />{isShort && searchButton}</Column>
       <Column style={isLandscape ? styles.landscapePanel : styles.panel}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.panelContent}>
           <Column
@@ -67,7 +70,7 @@ export function KioskScanner({station, header, onSearch}: StationProps & {onSear
             <BadgeStatus ticketId={result.ticket.id} hidesSuccess onPrint={station.printBadge} />
           )}
         </ScrollView>
-        <Button icon={Search} label="Find my name" onPress={onSearch} />
+        {!isShort && searchButton}
       </Column>
     </View>
   );
