@@ -39,7 +39,11 @@ test('badges in four scripts decode on every printer language and paper size', a
   }
 });
 
-test('the dev panel holds a chosen ticket up to the camera and shows the printed badge', async ({app, api, page}) => {
+test('the dev panel holds a chosen ticket up to the camera and shows the printed badge', async ({
+  app,
+  api,
+  page,
+}) => {
   const {staff, event, tickets} = await createCheckInScenario(api);
   await app.signIn(staff, `check-in/${event.id}`);
   await app.tapButton('Pair printer');

@@ -54,7 +54,14 @@ export function CheckInSection() {
       </button>
       <button onClick={() => presentQrCode('https://example.org/menu')}>Show another code</button>
       <SettingOptions name="printer" label="Printer" />
-      {badgeUrl && <img className="printed-badge" alt="Printed badge" src={badgeUrl} />}
+      {badgeUrl && (
+        <img
+          className="printed-badge"
+          alt="Printed badge"
+          src={badgeUrl}
+          onLoad={event => event.currentTarget.scrollIntoView({block: 'nearest'})}
+        />
+      )}
     </PanelSection>
   );
 }

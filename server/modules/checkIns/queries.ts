@@ -8,7 +8,16 @@ import type {
   TicketChanges,
 } from '../../../domain/api/checkIns';
 import type {Role} from '../../../domain/roles';
-import {empty, executeStatement, queryRow, queryRows, queryValues, sql, type Database} from '../../db/query';
+import {
+  empty,
+  executeStatement,
+  queryRow,
+  queryRows,
+  queryValues,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
 
 /** The parts of a `pg_snapshot`: transactions from `xmax` on, and those in `activeXids`, had not committed. */
@@ -66,6 +75,25 @@ export function getTicketListHeader(
   );
 }
 
+function selectStaffTickets(eventId: string, clauses: Sql): Sql {
+  return sql`SELECT id, code, holder_name,
+          (SELECT nullif(buyer_name, holder_name) FROM orders WHERE orders.id = order_id) AS buyer_name,
+          tier_id, revision, status, format_timestamp(checked_in_at) AS checked_in_at
+        FROM tickets WHERE event_id = ${eventId} ${clauses}`;
+}
+
+export function listStaffTicketPage(
+  db: Database,
+  eventId: string,
+  previousCode: string,
+  rowLimit: number,
+): Promise<StaffTicket[]> {
+  return queryRows(
+    db,
+    selectStaffTickets(eventId, sql`AND code > ${previousCode} ORDER BY code LIMIT ${rowLimit}`),
+  );
+}
+
 /** With `snapshot`, lists only the tickets written by a transaction that was not visible in it. */
 export function listStaffTickets(
   db: Database,
@@ -75,13 +103,7 @@ export function listStaffTickets(
   const changeCondition = snapshot
     ? sql`AND change_xid >= ${snapshot.xmin} AND (change_xid >= ${snapshot.xmax} OR change_xid = ANY(${snapshot.activeXids}))`
     : empty;
-  return queryRows(
-    db,
-    sql`SELECT id, code, holder_name,
-          (SELECT nullif(buyer_name, holder_name) FROM orders WHERE orders.id = order_id) AS buyer_name,
-          tier_id, revision, status, format_timestamp(checked_in_at) AS checked_in_at
-        FROM tickets WHERE event_id = ${eventId} ${changeCondition}`,
-  );
+  return queryRows(db, selectStaffTickets(eventId, changeCondition));
 }
 
 export function listLogEntries(

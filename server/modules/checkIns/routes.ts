@@ -2,10 +2,13 @@ import {checkInRoutes} from '../../../domain/api/checkIns';
 import {handleRoute} from '../../http/handler';
 import {updateStaffPinHash} from './queries';
 import {listCheckInLog, listTicketChanges, mergeCheckIns, resetStaffPin} from './service';
+import {streamTicketList} from './ticketListStream';
 
 export const routes = [
-  handleRoute(checkInRoutes.listTicketChanges, ({context, user, params, query}) =>
-    listTicketChanges(context, params.id, user.id, query.cursor),
+  handleRoute(checkInRoutes.listTicketChanges, ({context, user, params, query, response}) =>
+    query.cursor
+      ? listTicketChanges(context, params.id, user.id, query.cursor)
+      : streamTicketList(context.db, params.id, user.id, response),
   ),
 
   handleRoute(checkInRoutes.mergeCheckIns, async ({context, user, body}) => ({

@@ -37,13 +37,16 @@ export function KioskScanner({station, header, onSearch}: StationProps & {onSear
 
   return (
     <View style={[styles.content, isLandscape && styles.landscapeContent]}>
-      <Column grow><ScannerViewport
-        position="front"
-        hasSettingsLink={false}
-        fallbackMessage="Please find your name instead."
-        onScan={text => station.scanCode(text, 'kiosk_scan')}
-        style={styles.viewport}
-      />{isShort && searchButton}</Column>
+      <Column grow>
+        <ScannerViewport
+          position="front"
+          hasSettingsLink={false}
+          fallbackMessage="Please find your name instead."
+          onScan={text => station.scanCode(text, 'kiosk_scan')}
+          style={styles.viewport}
+        />
+        {isShort && searchButton}
+      </Column>
       <Column style={isLandscape ? styles.landscapePanel : styles.panel}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.panelContent}>
           <Column
