@@ -2,6 +2,7 @@ import {programRoutes} from '../../../domain/api/program';
 import {hasAnyRole, ORGANIZER_ROLES} from '../../../domain/roles';
 import {requireFound} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
+import {getCompressedProgram} from './compressedProgram';
 import {countScheduleItems, findProgramVersion, getProgramJson, listManagedSpeakers} from './queries';
 import {
   createRoom,
@@ -26,6 +27,9 @@ export const routes = [
       // Not `request.fresh`: fetch adds `Cache-Control: no-cache` to every conditional request, which that treats as stale.
       if (request.get('If-None-Match')?.includes(version)) {
         response.status(304).end();
+      } else if (request.acceptsEncodings('gzip')) {
+        const body = await getCompressedProgram(db, params.id, version);
+        response.type('json').set('Content-Encoding', 'gzip').send(body);
       } else {
         response.type('json').send(await getProgramJson(db, params.id));
       }
