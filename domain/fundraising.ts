@@ -1,6 +1,7 @@
 import type {AuctionItem} from './api/auctions';
 import {CURRENCIES, type Currency} from './currencies';
 import {formatShortMoney} from './money';
+import {sumBy} from './sumBy';
 
 export const MAX_AUCTION_ITEMS_PER_EVENT = 500;
 export const MAX_LISTED_BIDS = 200;
@@ -51,7 +52,7 @@ export interface TicketNumberRange {
 }
 
 export function countRaffleTickets(entries: readonly TicketNumberRange[]): number {
-  return entries.reduce((sum, entry) => sum + entry.count, 0);
+  return sumBy(entries, entry => entry.count);
 }
 
 /** Picks one ticket among `entries`. `generateIndex(n)` returns a uniform integer from 0 to n - 1. */

@@ -29,7 +29,7 @@ const raffleSchema = z.object({
   status: z.enum(['open', 'paused', 'drawn', 'cancelled']),
   /** True after the first sale, when the prize, price and rules can no longer change. */
   hasFixedTerms: z.boolean(),
-  /** Paid, unrefunded tickets and their entries; after the draw, those it was made from. */
+  /** Paid, unrefunded tickets of existing accounts, and their entries; after the draw, those it was made from. */
   ticketCount: z.int(),
   entryCount: z.int(),
   viewerEntries: z.array(z.object({id: idSchema, firstNumber: z.int(), count: z.int()})),

@@ -70,6 +70,15 @@ test('the draw excludes declined, pending and refunded entries, and refunds a pa
   });
 });
 
+test('the draw excludes the 100 tickets of a deleted account', async () => {
+  const {organizer, rafflePath, createEntry, drawWinner} = await createRaffle();
+  await (await createEntry(100)).buyer.request('delete', '/me');
+  expect((await organizer.get(rafflePath)).ticketCount).toBe(0);
+  expect((await organizer.send('post', `${rafflePath}/draw`)).status).toBe(409);
+  const entry = await createEntry(1);
+  expect(await drawWinner()).toMatchObject({winnerEntryId: entry.id, ticketCount: 1});
+});
+
 test('5 draws racing 5 payments pick one winner, and each payment is either in the draw or refunded', async () => {
   const {createEntry, drawWinner} = await createRaffle();
   const entries = await Promise.all(

@@ -21,13 +21,16 @@ const STATE_COLUMNS = sql`raffles.event_id, prize, price_cents, rules, last_tick
   CASE WHEN drawn_at IS NOT NULL THEN 'drawn' WHEN events.status = 'cancelled' THEN 'cancelled'
     WHEN is_on_sale THEN 'open' ELSE 'paused' END AS status`;
 
+/** The entry of a deleted account has no one to notify or to collect the prize. */
+const IS_ELIGIBLE = sql`status = 'paid' AND user_id IS NOT NULL`;
+
 export function findRaffle(db: Database, eventId: string, viewer: Viewer): Promise<Raffle | undefined> {
   return queryOptionalRow(
     db,
     sql`SELECT ${STATE_COLUMNS}, drawn_at, winner_entry_id, winning_number,
-          coalesce(drawn_ticket_count, paid.ticket_count, 0) AS ticket_count,
-          coalesce(drawn_entry_count, paid.entry_count) AS entry_count,
-          coalesce(paid.viewer_entries, '[]') AS viewer_entries,
+          coalesce(drawn_ticket_count, eligible.ticket_count, 0) AS ticket_count,
+          coalesce(drawn_entry_count, eligible.entry_count) AS entry_count,
+          coalesce(eligible.viewer_entries, '[]') AS viewer_entries,
           payer_name AS winner_name, payer_email AS winner_email, users.name AS drawn_by_name
         FROM raffles JOIN events ON events.id = raffles.event_id
           LEFT JOIN payments ON purchase_id = winner_entry_id AND is_fulfilled AND ${viewer.isOrganizer}
@@ -35,7 +38,7 @@ export function findRaffle(db: Database, eventId: string, viewer: Viewer): Promi
           (SELECT sum(count) AS ticket_count, count(*) AS entry_count,
              json_agg(json_build_object('id', id, 'firstNumber', first_number, 'count', count) ORDER BY first_number)
                FILTER (WHERE user_id = ${viewer.id}) AS viewer_entries
-           FROM raffle_entries WHERE event_id = ${eventId} AND status = 'paid') AS paid
+           FROM raffle_entries WHERE event_id = ${eventId} AND ${IS_ELIGIBLE}) AS eligible
         WHERE raffles.event_id = ${eventId}`,
   );
 }
@@ -106,14 +109,15 @@ export async function markEntryRefunded(db: Database, entryId: string): Promise<
   await executeStatement(db, sql`UPDATE raffle_entries SET status = 'refunded' WHERE id = ${entryId}`);
 }
 
-export function listPaidEntries(
+/** Waits for account deletions in progress, which update these rows. */
+export function lockEligibleEntries(
   db: Database,
   eventId: string,
 ): Promise<(TicketNumberRange & {id: string; userId: string | null})[]> {
   return queryRows(
     db,
     sql`SELECT id, user_id, first_number, count FROM raffle_entries
-        WHERE event_id = ${eventId} AND status = 'paid' ORDER BY first_number`,
+        WHERE event_id = ${eventId} AND ${IS_ELIGIBLE} ORDER BY first_number FOR SHARE`,
   );
 }
 

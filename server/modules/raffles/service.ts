@@ -7,7 +7,7 @@ import {ConflictError, requireFound} from '../../http/errors';
 import {getEventSummary, lockEvent} from '../events/queries';
 import {assertChargeableAmount, assertEventPublished, getViewer} from '../fundraising/purchases';
 import {sendNotification} from '../notifications/service';
-import {findRaffle, listPaidEntries, lockRaffle, recordDraw, upsertRaffle} from './queries';
+import {findRaffle, lockEligibleEntries, lockRaffle, recordDraw, upsertRaffle} from './queries';
 
 export const NO_RAFFLE_MESSAGE = 'This event has no raffle.';
 
@@ -58,9 +58,9 @@ export function drawRaffle(context: AppContext, eventId: string, actorId: string
       return;
     }
     assertEventPublished(event);
-    const entries = await listPaidEntries(db, eventId);
+    const entries = await lockEligibleEntries(db, eventId);
     if (entries.length === 0) {
-      throw new ConflictError('no_raffle_entries', 'No tickets have been sold yet.');
+      throw new ConflictError('no_raffle_entries', 'There are no tickets in the draw yet.');
     }
     const {entry, number} = pickWinningTicket(entries, randomInt);
     await recordDraw(db, eventId, {
