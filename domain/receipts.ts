@@ -1,6 +1,7 @@
 import {PAYMENT_METHOD_LABELS, type RefundStatus} from './api/payments';
 import type {Receipt} from './api/receipts';
 import {formatMoney} from './money';
+import {sumBy} from './sumBy';
 import {formatDate} from './time';
 
 export const REFUND_STATUS_LABELS: Record<RefundStatus, string> = {
@@ -31,10 +32,7 @@ export function formatReceiptTitle({number}: Pick<Receipt, 'number'>): string {
 
 /** The amount less every refund, whether that is settled or still owed. */
 export function calculateNetCents({amountCents, refunds}: Pick<Receipt, 'amountCents' | 'refunds'>): number {
-  return Math.max(
-    0,
-    refunds.reduce((netCents, refund) => netCents - refund.amountCents, amountCents),
-  );
+  return Math.max(0, amountCents - sumBy(refunds, refund => refund.amountCents));
 }
 
 /** The net amount above the value received. Null when the organization has no tax ID or stated no value. */
@@ -103,7 +101,7 @@ export function listReceiptDetailLines({event, ...receipt}: Receipt): ReceiptLin
   return [
     {label: 'Date', value: formatDate(receipt.date, event.timezone)},
     {label: 'From', value: receipt.payerName || (receipt.payerEmail ?? '')},
-    {label: 'To', value: event.organizationName},
+    {label: 'To', value: receipt.organizationName},
     {label: 'Tax ID', value: receipt.organizationTaxId ?? ''},
     {label: 'Event', value: event.title},
   ].filter(line => line.value);

@@ -16,6 +16,8 @@ export const receiptSchema = z.object({
   isFulfilled: z.boolean(),
   method: paymentMethodSchema,
   event: eventSummarySchema,
+  /** The name and the tax ID are those at the time of issue. */
+  organizationName: z.string(),
   organizationTaxId: z.string().nullable(),
   organizationEmail: z.string().nullable(),
   payerName: z.string(),

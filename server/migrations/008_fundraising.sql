@@ -1,8 +1,10 @@
 -- Up Migration
 
--- A succeeded payment is its own receipt once it has a number.
+-- A succeeded payment is its own receipt once it has a number. The issuer's name and tax ID are copied then.
 ALTER TABLE payments
   ADD COLUMN receipt_number integer CHECK (receipt_number IS NULL OR status = 'succeeded'),
+  ADD COLUMN issuer_name text,
+  ADD COLUMN issuer_tax_id text,
   ADD COLUMN is_receipt_email_due boolean NOT NULL DEFAULT false;
 CREATE UNIQUE INDEX payments_receipt_number ON payments (org_id, receipt_number) WHERE receipt_number IS NOT NULL;
 CREATE INDEX payments_unnumbered ON payments (org_id) WHERE status = 'succeeded' AND receipt_number IS NULL;

@@ -166,6 +166,20 @@ describe('receipts', () => {
     );
   });
 
+  test('an issued receipt keeps the name and tax ID after PATCH /orgs/:id, and the next one has the new values', async () => {
+    const {organizer, event, orderInput} = await createFundraiser(api);
+    const buyer = await api.createUser();
+    const {intent} = await api.buyTickets(buyer, orderInput);
+    const issuedText = await readReceiptText(buyer, intent.id);
+    expect(issuedText).toContain(`To ${event.organizationName} Tax ID 00-1234567`);
+    await organizer.request('patch', `/orgs/${event.orgId}`, {name: 'Harbor Trust', taxId: '00-9999999'});
+    expect(await readReceiptText(buyer, intent.id)).toBe(issuedText);
+    const nextPurchase = await api.buyTickets(buyer, orderInput);
+    expect(await readReceiptText(buyer, nextPurchase.intent.id)).toContain(
+      'To Harbor Trust Tax ID 00-9999999',
+    );
+  });
+
   test('8 parallel payments, of which 2 are declined, get the receipt numbers 1 to 6', async () => {
     const {donor, event} = await startDonation();
     const numbers = await Promise.all(

@@ -16,7 +16,8 @@ const IS_UNNUMBERED = sql`status = 'succeeded' AND receipt_number IS NULL`;
 function selectReceipts(condition: Sql): Sql {
   return sql`
     SELECT payments.id AS payment_id, receipt_number AS number, purpose, purchase_id, payments.status, is_fulfilled,
-      method, ${EVENT_SUMMARY_JSON} AS event, nullif(tax_id, '') AS organization_tax_id,
+      method, ${EVENT_SUMMARY_JSON} AS event, coalesce(issuer_name, organizations.name) AS organization_name,
+      issuer_tax_id AS organization_tax_id,
       contact_email AS organization_email, payer_name, payer_email, payments.description, amount_cents,
       payments.currency, coalesce(succeeded_at, payments.created_at) AS date,
       coalesce((SELECT unit_goods_value_cents * seat_count FROM orders WHERE orders.id = purchase_id),
@@ -48,7 +49,8 @@ export function selectUnnumberedOrgIds(): Sql {
 export function updateReceiptNumbers(db: Database, orgId: string): Promise<string[]> {
   return queryValues(
     db,
-    sql`UPDATE payments SET receipt_number = numbered.number, is_receipt_email_due = payer_email IS NOT NULL
+    sql`UPDATE payments SET receipt_number = numbered.number, is_receipt_email_due = payer_email IS NOT NULL,
+          (issuer_name, issuer_tax_id) = (SELECT name, nullif(tax_id, '') FROM organizations WHERE id = ${orgId})
         FROM (
           SELECT id, row_number() OVER (ORDER BY succeeded_at, id)
             + (SELECT coalesce(max(receipt_number), 0) FROM payments

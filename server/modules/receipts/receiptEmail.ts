@@ -25,7 +25,7 @@ export function sendReceiptEmail(context: AppContext, paymentId: string): Promis
     if (!(await claimReceiptEmail(transaction.db, paymentId)) || !receipt.payerEmail) {
       return;
     }
-    const {organizationName} = receipt.event;
+    const {organizationName} = receipt;
     const title = formatReceiptTitle(receipt);
     const taxStatement = getTaxStatement(receipt);
     const pdf = await renderReceiptPdf(transaction, receipt);

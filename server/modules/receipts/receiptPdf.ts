@@ -36,7 +36,10 @@ function appendLines(
 
 export async function renderReceiptPdf(context: AppContext, receipt: Receipt): Promise<Buffer> {
   const title = formatReceiptTitle(receipt);
-  const letterhead = await loadLetterhead(context, receipt.event.orgId);
+  const letterhead = {
+    ...(await loadLetterhead(context, receipt.event.orgId)),
+    name: receipt.organizationName,
+  };
   const taxStatement = getTaxStatement(receipt);
   return renderLetterheadPdf(
     {title, letterhead, label: receipt.purpose === 'donation' ? 'Donation receipt' : 'Receipt'},
