@@ -51,6 +51,10 @@ export class RecordStorage {
       }
       const chunkKeys = Array.from({length: Number(chunkCount) - 1}, (_, index) => `${key}#${index + 1}`);
       const chunks = chunkKeys.length > 0 ? await this.store.getMany(chunkKeys) : {};
+      if (chunkKeys.some(chunkKey => !chunks[chunkKey])) {
+        console.warn(`stored record lacks a chunk: name=${format.name}`);
+        return undefined;
+      }
       try {
         const value: unknown = JSON.parse(
           head.slice(prefix.length) + chunkKeys.map(chunkKey => chunks[chunkKey]).join(''),

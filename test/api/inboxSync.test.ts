@@ -5,6 +5,7 @@ import {createAppStore} from '../../src/store/store';
 import {createInboxSync, fetchInboxInBackground} from '../../src/sync/inboxSync';
 import {startTestServer} from '../support/apiServer';
 import {CANNED_MESSAGES, FakePushService} from '../support/FakePushService';
+import {createMemoryStorage} from '../support/memoryStorage';
 import {createFreeEvent, registerAttendee} from '../support/messaging';
 import {waitUntil} from '../support/waitUntil';
 
@@ -13,15 +14,7 @@ const {api, url} = await startTestServer();
 async function createSignedInDevice() {
   const {organizer, event, orderInput} = await createFreeEvent(api);
   const attendee = await registerAttendee(api, orderInput);
-  const values = new Map();
-  const storage = {
-    getItem: async key => values.get(key) ?? null,
-    getAllKeys: async () => [...values.keys()],
-    setItem: async (key, value) => values.set(key, value),
-    setMany: async entries => Object.entries(entries).forEach(entry => values.set(...entry)),
-    removeItem: async key => values.delete(key),
-    removeMany: async keys => keys.forEach(key => values.delete(key)),
-  };
+  const storage = createMemoryStorage();
   const push = new FakePushService();
   const createStore = () => createAppStore({serverUrl: url, push, secureStorage: storage}, storage);
   const store = createStore();
