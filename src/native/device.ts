@@ -5,22 +5,26 @@ import {BackHandler, Linking, Platform} from 'react-native';
 import Share from 'react-native-share';
 import type {ClipboardService, DisplayService, LinkService} from '../services/device';
 import {generateId} from '../utils/generateId';
+import {SerialExecutor} from '../utils/SerialExecutor';
 
 export const nativeClipboard: ClipboardService = {
   readText: () => Clipboard.getString(),
   writeText: async text => Clipboard.setString(text),
 };
 
+/** Without the ordering, a screen that replaces another would read full brightness as the value to restore. */
+const brightnessExecutor = new SerialExecutor();
+
 export const nativeDisplay: DisplayService = {
   maximizeBrightness() {
-    const previousBrightness = getBrightnessAsync().then(async brightness => {
+    const previousBrightness = brightnessExecutor.runTask(async () => {
+      const brightness = await getBrightnessAsync();
       await setBrightnessAsync(1);
       return brightness;
     });
+    const restoreBrightness = Platform.OS === 'android' ? restoreSystemBrightnessAsync : setBrightnessAsync;
     return () => {
-      previousBrightness
-        .then(Platform.OS === 'android' ? restoreSystemBrightnessAsync : setBrightnessAsync)
-        .catch(console.warn);
+      brightnessExecutor.runTask(() => previousBrightness.then(restoreBrightness)).catch(console.warn);
     };
   },
   blockBackNavigation() {
