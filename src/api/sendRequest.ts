@@ -1,4 +1,5 @@
 import {AxiosError, type AxiosResponse} from 'axios';
+import {errorResponseSchema} from '../../domain/api/primitives';
 import {buildRoutePath, type RouteDefinition, type UrlArguments} from '../../domain/api/route';
 import {SERVER_TIME_HEADER} from '../../domain/api/system';
 import {endAuthSession} from '../store/authThunks';
@@ -43,6 +44,10 @@ export function handleErrorResponse(
   token: string | undefined,
 ): AppThunk<ApiError> {
   return (dispatch, getState) => {
+    // A captive portal or a proxy can answer 401 too.
+    if (status === 401 && !errorResponseSchema.safeParse(body).success) {
+      return NETWORK_ERROR;
+    }
     if (status === 401 && token === getState().auth.authSession?.token) {
       dispatch(endAuthSession({hasExpired: true})).catch(console.warn);
     }

@@ -3,13 +3,16 @@ import type {AppServices} from '../services/types';
 import {keyValueStore} from '../store/keyValueStore';
 import {createAppStore} from '../store/store';
 import {fetchInboxInBackground} from '../sync/inboxSync';
+import {fetchTicketsInBackground} from '../sync/ticketSync';
 
 const FETCH_INTERVAL_MINUTES = 15;
 
 export function registerBackgroundFetch(services: AppServices): void {
   const finishTask = (taskId: string) => BackgroundFetch.finish(taskId);
   const runTask = async (taskId: string) => {
-    await createAppStore(services, keyValueStore).dispatch(fetchInboxInBackground()).catch(console.warn);
+    const store = createAppStore(services, keyValueStore);
+    await store.dispatch(fetchTicketsInBackground()).catch(console.warn);
+    await store.dispatch(fetchInboxInBackground()).catch(console.warn);
     finishTask(taskId);
   };
   BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) => (timeout ? finishTask : runTask)(taskId));

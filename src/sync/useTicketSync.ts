@@ -8,6 +8,7 @@ import {useServerConfig} from '../api/serverConfig';
 import {ticketApi, useTickets} from '../api/tickets';
 import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {reloadStoredTickets} from './ticketSync';
 
 const IDLE_POLLING_MS = 60_000;
 
@@ -27,9 +28,16 @@ export function useTicketSync(): void {
   const orders = useOrders(pollingInterval).data?.items;
   const eventIds = useUpcomingEventIds();
   const hasReachedServer = useAppSelector(state => selectTicketQuery(state).data !== undefined);
+  const isForeground = useAppSelector(state => state.device.isForeground);
   const previousOrderStates = useRef<string>(undefined);
   useTickets(IDLE_POLLING_MS);
   useServerConfig();
+
+  useEffect(() => {
+    if (isForeground) {
+      dispatch(reloadStoredTickets()).catch(console.warn);
+    }
+  }, [dispatch, isForeground]);
 
   useEffect(() => {
     setPollingInterval(getOrderPollingInterval(orders ?? []));
