@@ -12,12 +12,19 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before the user leaves a screen with unsaved input. Call the returned function before leaving after a save. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/**
+ * Asks before the user leaves a screen with unsaved input. Call the returned function before leaving after a
+ * save. While `onBack` is set, the system's back button and gesture call it instead of leaving.
+ */
+export function useDiscardGuard(hasUnsavedInput: boolean, onBack?: () => void): () => void {
   const navigation = useNavigation();
   const isDisabled = useRef(false);
-  usePreventRemove(hasUnsavedInput, async ({data}) => {
-    if (isDisabled.current || (await confirmDiscard())) {
+  usePreventRemove(hasUnsavedInput || onBack !== undefined, async ({data}) => {
+    if (onBack && BACK_ACTION_TYPES.includes(data.action.type)) {
+      onBack();
+    } else if (isDisabled.current || !hasUnsavedInput || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {EventDetail} from '../../../domain/api/events';
 import {formatMoney, formatPrice} from '../../../domain/money';
-import {isTransientError} from '../../api/apiError';
+import {isApiError, isTransientError} from '../../api/apiError';
 import {useEvent} from '../../api/events';
 import {orderApi, useOrders} from '../../api/orders';
 import {AppText} from '../../components/AppText';
@@ -41,7 +41,12 @@ function RegistrationForm({event, previousOrderId}: {event: EventDetail; previou
   const [createOrder] = orderApi.useCreateOrderMutation();
   const user = useCurrentUser();
   const saveProfile = useSaveProfile();
-  const disableGuard = useDiscardGuard(hasTypedDetails);
+  const showPreviousStep = () => {
+    submission.clearError();
+    setStepIndex(stepIndex - 1);
+  };
+  const onBack = stepIndex === TIER_STEP ? undefined : showPreviousStep;
+  const disableGuard = useDiscardGuard(hasTypedDetails, onBack);
   const selection = {eventId: event.id, tierId: draft.tierId, qty: draft.qty};
   const quoteState = useQuote(selection, draft.promoText);
   const {quote} = quoteState;
@@ -68,6 +73,11 @@ function RegistrationForm({event, previousOrderId}: {event: EventDetail; previou
         if (!isTransientError(error)) {
           quoteState.refetch();
         }
+        if (isApiError(error) && error.code === 'invalid_promo_code') {
+          // The refetched quote shows the refusal under the promo code field.
+          setStepIndex(TIER_STEP);
+          return;
+        }
         throw error;
       }
       disableGuard();
@@ -77,11 +87,6 @@ function RegistrationForm({event, previousOrderId}: {event: EventDetail; previou
       });
     }
   }, 'inline');
-
-  const showPreviousStep = () => {
-    submission.clearError();
-    setStepIndex(stepIndex - 1);
-  };
 
   const isSelectionRefused = Boolean(quoteState.promoError || (quoteError && !isTransientError(quoteError)));
   const footer = (
@@ -108,11 +113,7 @@ function RegistrationForm({event, previousOrderId}: {event: EventDetail; previou
 
   const stepProps = {event, draft, onChange: updateDraft};
   return (
-    <Screen
-      key={stepIndex}
-      title="Register"
-      footer={footer}
-      onBack={stepIndex === TIER_STEP ? undefined : showPreviousStep}>
+    <Screen key={stepIndex} title="Register" footer={footer} onBack={onBack}>
       <Row gap="xs" accessible role="img" aria-label={`Step ${stepIndex + 1} of ${STEP_TITLES.length}`}>
         {STEP_TITLES.map((title, index) => (
           <View key={title} style={[styles.step, index <= stepIndex && styles.reachedStep]} />
