@@ -2,8 +2,8 @@ import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import {broadcastSchema} from '../../../domain/api/broadcasts';
 import type {EventDetail} from '../../../domain/api/events';
-import {accountApi} from '../../api/accounts';
 import {useEvent} from '../../api/events';
+import {useServerConfig} from '../../api/serverConfig';
 import {AppText} from '../../components/AppText';
 import {Banner, ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -98,7 +98,7 @@ function BroadcastEditor({
   const state = useBroadcastForm(event, broadcastId, initialFields);
   const {form, values, submission, draftSubmission, testSubmission} = state;
   const isSms = values.channel === 'sms';
-  const isUnavailable = accountApi.useGetConfigQuery().data?.hasSms === false && isSms;
+  const isUnavailable = useServerConfig()?.hasSms === false && isSms;
   const footer = (
     <>
       <ErrorBanner error={!submission.error && draftSubmission.error} />

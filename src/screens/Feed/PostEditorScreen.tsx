@@ -4,10 +4,10 @@ import type {z} from 'zod';
 import type {EventSummary} from '../../../domain/api/events';
 import {postInputSchema, type PostInput} from '../../../domain/api/posts';
 import {joinDetails} from '../../../domain/text';
-import {accountApi} from '../../api/accounts';
 import {useAudienceCount} from '../../api/broadcasts';
 import {useEvent} from '../../api/events';
 import {postApi} from '../../api/posts';
+import {useServerConfig} from '../../api/serverConfig';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {SwitchField} from '../../components/form/ChoiceFields';
@@ -28,7 +28,7 @@ function DeliveryFields({
   form: UseFormReturn<z.input<typeof postInputSchema>, unknown, PostInput>;
   event: EventSummary;
 }) {
-  const hasSms = accountApi.useGetConfigQuery().data?.hasSms;
+  const hasSms = useServerConfig()?.hasSms;
   const emailCount = useAudienceCount(event.id, {channel: 'email', audience: 'all'});
   const smsCount = useAudienceCount(event.id, {channel: 'sms', audience: 'all'});
   const {body, includeEmail, includeSms} = form.watch();

@@ -1,5 +1,5 @@
-import {accountApi} from '../../api/accounts';
 import {fundraisingApi} from '../../api/fundraising';
+import {useServerConfig} from '../../api/serverConfig';
 import {requestConfirmation} from '../../components/confirmation';
 import {SwitchField} from '../../components/form/ChoiceFields';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -10,7 +10,7 @@ export function BidAlertSwitch({eventId}: {eventId: string}) {
   const navigation = useAppNavigation();
   const {phone} = useCurrentUser();
   const params = {id: eventId};
-  const hasSms = accountApi.useGetConfigQuery().data?.hasSms;
+  const hasSms = useServerConfig()?.hasSms;
   const alerts = fundraisingApi.useGetBidAlertsQuery({params}).data;
   const [saveAlerts] = fundraisingApi.useSaveBidAlertsMutation();
   const update = useAsyncAction(async (includeSms: boolean) => {

@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {NotificationPreferences} from '../../../domain/api/notifications';
-import {accountApi} from '../../api/accounts';
 import {notificationApi, useNotificationPreferences} from '../../api/notifications';
+import {useServerConfig} from '../../api/serverConfig';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Card, Section} from '../../components/Card';
@@ -104,7 +104,7 @@ function EmailSection({organizations}: NotificationPreferences) {
 }
 
 export function NotificationSettingsScreen() {
-  const {hasSms = true} = accountApi.useGetConfigQuery().data ?? {};
+  const {hasSms = true} = useServerConfig() ?? {};
   return (
     <Screen title="Notification settings">
       <PushSection />

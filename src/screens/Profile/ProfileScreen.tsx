@@ -7,7 +7,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPen from 'lucide-react-native/icons/user-pen';
-import {accountApi} from '../../api/accounts';
+import {useServerConfig} from '../../api/serverConfig';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
@@ -29,7 +29,7 @@ export function ProfileScreen() {
   const user = useCurrentUser();
   const hostEvent = useHostEvent();
   const openUrl = useOpenUrl();
-  const {termsUrl, privacyUrl} = accountApi.useGetConfigQuery().data ?? {};
+  const {termsUrl, privacyUrl} = useServerConfig() ?? {};
 
   const signOutAction = useAsyncAction(async () => {
     const hasUnsentWork = await dispatch(getCurrentUserStorage())?.hasUnsentWork();

@@ -1,5 +1,5 @@
 import type {Answers, CustomField} from '../../../domain/api/customFields';
-import {accountApi} from '../../api/accounts';
+import {useServerConfig} from '../../api/serverConfig';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {AnswerField} from '../../components/form/AnswerField';
@@ -13,7 +13,7 @@ export function DetailsStep({
   onChange,
   errors,
 }: RegistrationStepProps & {errors: Record<string, string>}) {
-  const {hasSms = true} = accountApi.useGetConfigQuery().data ?? {};
+  const {hasSms = true} = useServerConfig() ?? {};
   const renderAnswerFields = (
     scope: CustomField['scope'],
     path: string,
