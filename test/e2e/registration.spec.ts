@@ -65,6 +65,24 @@ test('the review step shows the server’s "Sold out" when the last seat goes du
   await expect(app.page.getByRole('alert')).toHaveText('Sold out');
 });
 
+test('a promo code that is used up during registration returns to its field with "Code not valid"', async ({
+  app,
+  api,
+}) => {
+  const {organizer, event, orderInput} = await openNewEvent(app, api);
+  await organizer.post(`/events/${event.id}/promo-codes`, {code: 'HALF', percentOff: 50, maxUses: 1});
+  await app.tapButton('Register');
+  await app.getField('Promo code').fill('half');
+  await expect(app.getText('50% off')).toBeVisible();
+  await app.tapButton('Continue');
+  await expect(app.getText('Who’s coming?')).toBeVisible();
+  await app.tapButton('Continue');
+  await (await api.createUser()).post('/orders', {...orderInput, promoCode: 'HALF'});
+  await app.tapButton('Pay $10.00');
+  await expect(app.getText('Code not valid')).toBeVisible();
+  await expect(app.getField('Promo code')).toBeVisible();
+});
+
 test('an order whose response times out after 15 s is not duplicated by Retry', async ({app, api, page}) => {
   const {buyer} = await openNewEvent(app, api, {tier: {priceCents: 0, capacity: 1}});
   await advanceToReview(app);
