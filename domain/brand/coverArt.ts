@@ -6,14 +6,16 @@ interface CoverPalette {
   gradientStart: string;
   gradientEnd: string;
   accent: string;
+  /** The background of text that is set below the art. */
+  shade: string;
 }
 
 export const COVER_PALETTES: Record<EventKind, CoverPalette> = {
-  conference: {gradientStart: '#0F3F5F', gradientEnd: '#1F8585', accent: '#FFC078'},
-  gala: {gradientStart: '#2E1B4E', gradientEnd: '#8A2D6B', accent: '#FFE3B3'},
-  meeting: {gradientStart: '#17463A', gradientEnd: '#4C9160', accent: '#F6E7B4'},
-  webinar: {gradientStart: '#1B2666', gradientEnd: '#3F6BD1', accent: '#BFE0FF'},
-  fundraiser: {gradientStart: '#962B2B', gradientEnd: '#F08A4B', accent: '#FFE6CF'},
+  conference: {gradientStart: '#0F3F5F', gradientEnd: '#1F8585', accent: '#FFC078', shade: '#06191E'},
+  gala: {gradientStart: '#2E1B4E', gradientEnd: '#8A2D6B', accent: '#FFE3B3', shade: '#1A0A1B'},
+  meeting: {gradientStart: '#17463A', gradientEnd: '#4C9160', accent: '#F6E7B4', shade: '#0C1C15'},
+  webinar: {gradientStart: '#1B2666', gradientEnd: '#3F6BD1', accent: '#BFE0FF', shade: '#0B132B'},
+  fundraiser: {gradientStart: '#962B2B', gradientEnd: '#F08A4B', accent: '#FFE6CF', shade: '#2E140D'},
 };
 
 function drawLandscape(accent: string): string {
@@ -21,7 +23,7 @@ function drawLandscape(accent: string): string {
     y =>
       `<path d="M0 ${y}C70 ${y - 26} 120 ${y + 20} 200 ${y}S320 ${y - 34} 400 ${y - 12}V220H0z" fill="${colors.black}" opacity=".16"/>`,
   );
-  return `<circle cx="316" cy="74" r="37" fill="${accent}"/>${hills.join('')}`;
+  return `<circle cx="316" cy="70" r="35" fill="${accent}"/>${hills.join('')}`;
 }
 
 function drawStringLights(accent: string): string {
@@ -33,7 +35,7 @@ function drawStringLights(accent: string): string {
     });
     return `<path d="M0 ${top}Q200 ${top + 100} 400 ${top}" fill="none" stroke="${accent}" opacity=".45"/>${bulbs.join('')}`;
   };
-  return drawRow(14) + drawRow(52);
+  return drawRow(6) + drawRow(38);
 }
 
 function drawSpeechBubbles(accent: string): string {
@@ -41,24 +43,25 @@ function drawSpeechBubbles(accent: string): string {
     x => `<circle cx="${x}" cy="92" r="5" fill="${colors.black}" opacity=".35"/>`,
   );
   return `<circle cx="60" cy="230" r="150" fill="${colors.black}" opacity=".1"/>
+    <g transform="translate(68 -6) scale(.8)">
     <path d="M222 34h76a20 20 0 0 1 20 20v22a20 20 0 0 1-20 20h-56l-20 16V96a20 20 0 0 1-20-20V54a20 20 0 0 1 20-20z" fill="${accent}" opacity=".28"/>
-    <path d="M288 64h64a18 18 0 0 1 18 18v20a18 18 0 0 1-18 18v15l-19-15h-45a18 18 0 0 1-18-18V82a18 18 0 0 1 18-18z" fill="${accent}"/>${dots.join('')}`;
+    <path d="M288 64h64a18 18 0 0 1 18 18v20a18 18 0 0 1-18 18v15l-19-15h-45a18 18 0 0 1-18-18V82a18 18 0 0 1 18-18z" fill="${accent}"/>${dots.join('')}</g>`;
 }
 
 function drawSignalRings(accent: string): string {
   const rings = [52, 82, 118, 160, 210].map(
     (radius, index) =>
-      `<circle cx="312" cy="82" r="${radius}" fill="none" stroke="${accent}" stroke-width="2" opacity="${0.4 - index * 0.07}"/>`,
+      `<circle cx="312" cy="75" r="${radius}" fill="none" stroke="${accent}" stroke-width="2" opacity="${0.4 - index * 0.07}"/>`,
   );
-  return `${rings.join('')}<circle cx="312" cy="82" r="30" fill="${accent}"/><path d="M304 69l22 13-22 13z" fill="${colors.black}" opacity=".55"/>`;
+  return `${rings.join('')}<circle cx="312" cy="75" r="27" fill="${accent}"/><path d="M304 62l22 13-22 13z" fill="${colors.black}" opacity=".55"/>`;
 }
 
 function drawHearts(accent: string): string {
   const hearts = [
-    {x: 316, y: 82, scale: 5.2, opacity: 1},
+    {x: 316, y: 72, scale: 4.2, opacity: 1},
     {x: 238, y: 58, scale: 2.2, opacity: 0.45},
-    {x: 376, y: 140, scale: 2.6, opacity: 0.3},
-    {x: 180, y: 96, scale: 1.4, opacity: 0.28},
+    {x: 378, y: 92, scale: 1.8, opacity: 0.3},
+    {x: 180, y: 88, scale: 1.4, opacity: 0.28},
     {x: 378, y: 36, scale: 1.2, opacity: 0.5},
   ];
   return hearts
@@ -69,6 +72,7 @@ function drawHearts(accent: string): string {
     .join('');
 }
 
+/** Bright shapes end above y = 105, where the title of the shortest cover begins. */
 const MOTIF_RENDERERS: Record<EventKind, (accent: string) => string> = {
   conference: drawLandscape,
   gala: drawStringLights,
