@@ -50,16 +50,17 @@ const EVENT_SHORTCUTS: EventShortcut[] = [
 export function EventShortcuts({event}: {event: EventDetail}) {
   const navigation = useAppNavigation();
   const shortcuts = EVENT_SHORTCUTS.filter(shortcut => shortcut.isVisible(event));
+  const isHorizontal = shortcuts.length <= 2;
   return shortcuts.length === 0 ? null : (
     <Row gap="xs" align="stretch" wrap>
       {shortcuts.map(({label, icon, openScreen}) => (
         <Card
           key={label}
           variant="outlined"
-          style={styles.shortcut}
+          style={[styles.shortcut, isHorizontal && styles.horizontalShortcut]}
           onPress={() => openScreen(navigation, event.id)}>
           <Icon icon={icon} size={22} color="textAccent" />
-          <AppText variant="label" align="center">
+          <AppText variant="label" align="center" style={!isHorizontal && styles.label}>
             {label}
           </AppText>
         </Card>
@@ -71,10 +72,12 @@ export function EventShortcuts({event}: {event: EventDetail}) {
 const styles = StyleSheet.create({
   shortcut: {
     flexGrow: 1,
-    minWidth: 60,
     alignItems: 'center',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,
   },
+  horizontalShortcut: {flexDirection: 'row', flexBasis: 0, justifyContent: 'center', gap: spacing.xs},
+  // Equal labels give equal tiles, which can still widen for large text.
+  label: {minWidth: 52},
 });
