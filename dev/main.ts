@@ -10,7 +10,11 @@ runProcess(async () => {
     async createPreview(httpServer) {
       const vite = await createServer({
         configFile: path.join(__dirname, 'web/vite.config.mts'),
-        server: {middlewareMode: true, hmr: {server: httpServer}},
+        server: {
+          middlewareMode: true,
+          hmr: {server: httpServer},
+          warmup: {clientFiles: ['./BrowserApp.tsx']},
+        },
       });
       return {handler: vite.middlewares, stop: () => vite.close()};
     },

@@ -15,6 +15,11 @@ body,
   flex-direction: column;
   overflow: hidden;
 }
+#root:empty::before {
+  content: 'Loading…';
+  margin: auto;
+  color: #666;
+}
 button,
 input {
   font: inherit;
@@ -59,7 +64,7 @@ input {
   cursor: pointer;
 }
 .system-sheet iframe {
-  height: 440px;
+  height: 520px;
   border: 0;
 }
 .system-sheet form {

@@ -30,20 +30,24 @@ export function PreviewShell() {
       </div>
       <aside aria-label="Dev panel">
         <h1>Turnout dev panel</h1>
-        <LoginSection />
-        <PanelSection title="Device">
-          <SettingOptions name="network" label="Network" />
-          <SettingOptions name="notifications" label="Push" />
-          <OptionGroup label="Size" options={DEVICES} value={device} onChange={setDevice} />
-          <button onClick={restartApp}>Restart the app</button>
-        </PanelSection>
-        <PaymentSection />
-        <BillingSection />
-        <CheckInSection />
-        <ClockSection />
-        <EmailSection />
-        <WalletSection />
-        <SmsSection />
+        <div>
+          <LoginSection />
+          <EmailSection />
+          <WalletSection />
+          <SmsSection />
+        </div>
+        <div>
+          <PanelSection title="Device">
+            <SettingOptions name="network" label="Network" />
+            <SettingOptions name="notifications" label="Push" />
+            <OptionGroup label="Size" options={DEVICES} value={device} onChange={setDevice} />
+            <button onClick={restartApp}>Restart the app</button>
+          </PanelSection>
+          <PaymentSection />
+          <ClockSection />
+          <CheckInSection />
+          <BillingSection />
+        </div>
       </aside>
     </div>
   );

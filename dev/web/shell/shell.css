@@ -1,7 +1,7 @@
 .shell {
   display: flex;
   flex: 1;
-  gap: 40px;
+  gap: 28px;
   align-items: center;
   justify-content: safe center;
   min-height: 0;
@@ -51,14 +51,18 @@
 }
 
 .shell aside {
-  flex: none;
-  width: 400px;
+  display: grid;
+  flex: 0 1 820px;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 350px), 1fr));
+  column-gap: 8px;
+  min-width: 320px;
   max-height: 100%;
   overflow-y: auto;
   font-size: 14px;
   scrollbar-width: thin;
 }
 .shell h1 {
+  grid-column: 1 / -1;
   margin: 0 0 12px;
   font-size: 20px;
 }
@@ -89,6 +93,7 @@
 }
 .options {
   display: flex;
+  flex-wrap: wrap;
   gap: 6px;
   align-items: center;
   width: 100%;
