@@ -57,6 +57,7 @@ export function SignInCodeScreen({navigation, route}: ScreenProps<'SignInCode'>)
       <OtpInput
         ref={inputRef}
         numberOfDigits={SIGN_IN_CODE_LENGTH}
+        hideStick
         focusColor={colors.textAccent}
         textInputProps={{'aria-label': 'Sign-in code', maxLength: undefined, onChangeText: changeCode}}
         theme={{

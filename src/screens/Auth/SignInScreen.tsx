@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 import {emailSignInRequestSchema} from '../../../domain/api/accounts';
 import {accountApi} from '../../api/accounts';
 import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {FormField} from '../../components/form/FormField';
 import {EMAIL_INPUT_PROPS, TextField} from '../../components/form/TextField';
 import {SubmitButton} from '../../components/SubmitButton';
@@ -16,7 +17,8 @@ import {ProviderButtons} from './ProviderButtons';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const hasExpired = useAppSelector(state => state.auth.hasExpired);
-  const {data: config} = accountApi.useGetConfigQuery();
+  // `useServerConfig` adds nothing here: responses are stored per user.
+  const {data: config, error: configError, isFetching, refetch} = accountApi.useGetConfigQuery();
   const [requestEmailSignIn] = accountApi.useRequestEmailSignInMutation();
   const form = useForm({resolver: zodResolver(emailSignInRequestSchema), defaultValues: {email: ''}});
   const submission = useFormSubmit(form, async body => {
@@ -43,6 +45,15 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         )}
       </FormField>
       <SubmitButton action={submission} label="Email me a sign-in link" />
+      {!config && configError && (
+        <Banner
+          tone="neutral"
+          message="Other ways to sign in didn’t load."
+          trailing={
+            <Button isCompact variant="secondary" label="Reload" isLoading={isFetching} onPress={refetch} />
+          }
+        />
+      )}
       {config && config.identityProviders.length > 0 && (
         <ProviderButtons providers={config.identityProviders} />
       )}
