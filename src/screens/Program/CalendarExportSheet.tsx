@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import {Platform} from 'react-native';
 import {scheduleRoutes} from '../../../domain/api/schedule';
-import {shareDownload} from '../../api/fileTransfers';
+import {openDownload} from '../../api/fileTransfers';
 import {scheduleApi, syncSchedule} from '../../api/schedule';
 import {AppText} from '../../components/AppText';
 import {ErrorBanner} from '../../components/Banner';
@@ -39,8 +39,8 @@ export function CalendarExportSheet({onClose}: {onClose(): void}) {
     await clipboard.writeText(await getSubscriptionUrl());
     showToast('Link copied');
   };
-  const shareFile = () =>
-    dispatch(shareDownload(scheduleRoutes.exportSchedule, request, `${event.title} schedule.ics`));
+  const openCalendarFile = () =>
+    dispatch(openDownload(scheduleRoutes.exportSchedule, request, `${event.title} schedule.ics`));
   const confirmRevocation = async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Turn off your calendar link?',
@@ -79,7 +79,7 @@ export function CalendarExportSheet({onClose}: {onClose(): void}) {
         icon={Download}
         title="Export a calendar file"
         subtitle="Your schedule as it is now"
-        onPress={() => action.run(shareFile)}
+        onPress={() => action.run(openCalendarFile)}
       />
       {subscription?.url ? (
         <ListRow icon={Link2Off} tone="danger" title="Turn off the link" onPress={confirmRevocation} />
