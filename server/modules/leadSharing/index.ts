@@ -1,0 +1,6 @@
+/** The holder's side of lead scanning: the notice and the opt-out. */
+export const leadSharingModule: ServerModule = {
+  routes,
+  jobs: [handleJob(announceLeadScanningJob, (context, {id}) => announceLeadScanning(context, id))],
+  dueJobs: [{job: announceLeadScanningJob, selectDueIds: selectUnannouncedEventIds}],
+};

@@ -1,0 +1,38 @@
+
+export const announceLeadScanningJob = defineJob('announce_lead_scanning');
+
+export function signOptOutToken(config: ServerConfig, eventId: string, userId: string): string {
+  return deriveSecret(config, 'lead opt-out', `${eventId}.${userId}`);
+}
+
+function buildOptOutLink(config: ServerConfig, eventId: string, userId: string): {label: string; url: string} {
+  const params = {eventId, userId, token: signOptOutToken(config, eventId, userId)};
+  return {label: 'Turn off sharing with sponsors', url: config.publicUrl + buildRoutePath(leadRoutes.getLeadOptOutPage, {params})};
+}
+
+/** The notice and opt-out link for a holder's ticket email; empty when the event has no lead scanning. */
+export async function buildLeadNoticeBlocks({db, config}: AppContext, eventId: string, holderUserId: string | null): Promise<EmailBlock[]> {
+  return holderUserId && (await getLeadSharing(db, eventId, holderUserId)).hasLeadScanning
+    ? [{type: 'footnote', text: LEAD_SHARING_NOTICE, link: buildOptOutLink(config, eventId, holderUserId)}]
+    : [];
+}
+
+/** Notifies, once per event, the holders whose ticket email predates its lead scanning. */
+export function announceLeadScanning(context: AppContext, eventId: string): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    const {db, config} = transaction;
+    if (!(await claimLeadAnnouncement(db, eventId))) {
+      return;
+    }
+    const holders = await listTicketHolders(db, eventId);
+    const title = `Sponsors may ask to scan your ticket at ${(await getEventSummary(db, eventId)).title}`;
+    const body = `${LEAD_SHARING_NOTICE} You can turn that off at any time.`;
+    const organization = await findEmailOrganization(db, eventId);
+    await sendNotification(transaction, {userIds: holders.map(({id}) => id), eventId, kind: 'ticket', title, body, linkPath: `events/${eventId}/ticket`});
+    const emails = holders.flatMap(({id, email}) => {
+      const blocks: EmailBlock[] = [{type: 'paragraph', text: body}, {type: 'button', ...buildOptOutLink(config, eventId, id)}];
+      return email ? {to: email, subject: title, heading: 'Sharing with sponsors', organization, blocks} : [];
+    });
+    await enqueueEmails(transaction, emails, {priority: 'bulk'});
+  });
+}

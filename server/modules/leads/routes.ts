@@ -1,0 +1,26 @@
+export const routes = [
+  handleRoute(leadRoutes.captureLead, ({context, user, params, body}) => captureLead(context, params.id, user.id, body)),
+
+  handleRoute(leadRoutes.listLeads, async ({context: {db}, user, params}) => {
+    await authorizeRep(db, params.id, user.id);
+    return {items: await listLeads(db, params.id)};
+  }),
+
+  handleRoute(leadRoutes.exportLeads, async request => {
+    const {db} = request.context;
+    await authorizeSponsorActor(request);
+    const {id, name, eventId} = await getSponsor(db, request.params.id);
+    const {timezone} = await getEventSummary(db, eventId);
+    sendCsv(request.response, `${name} leads.csv`, buildLeadCsvRows(await listLeads(db, id), timezone));
+  }),
+
+  handleRoute(leadRoutes.updateLeadNote, async ({context: {db}, user, params, body}) => {
+    await authorizeRep(db, params.id, user.id);
+    return updateLeadNote(db, params.id, params.leadId, body);
+  }),
+
+  handleRoute(leadRoutes.deleteLead, async ({context: {db}, user, params}) => {
+    await authorizeRep(db, params.id, user.id);
+    await deleteLead(db, params.id, params.leadId);
+  }),
+];

@@ -1,0 +1,54 @@
+export async function requestProfileReview(transaction: Transaction, sponsor: Sponsor, title: string): Promise<void> {
+  await sendNotification(transaction, {
+    userIds: await listEventOrganizerIds(transaction.db, sponsor.eventId),
+    eventId: sponsor.eventId, kind: 'fundraising', title,
+    body: 'Check their name, logo and link. They show on your event page once you accept them.',
+    linkPath: getSponsorLinkPath(sponsor), includeEmail: true,
+  });
+}
+
+/** An organizer's edit is accepted at once. Until a rep's edit is accepted, the event page keeps the earlier profile. */
+export function updateSponsorProfile(context: AppContext, {isOrganizer}: SponsorActor, sponsorId: string, profile: SponsorProfile): Promise<Sponsor> {
+  return runInTransaction(context, async transaction => {
+    const previous = await lockPaidSponsor(transaction, sponsorId);
+    await assertStoredImages(transaction, {logoFileId: profile.logoFileId});
+    await savePendingProfile(transaction.db, sponsorId, profile);
+    if (isOrganizer) {
+      await acceptProfile(transaction.db, sponsorId);
+    } else if (previous.reviewStatus !== 'pending') {
+      await requestProfileReview(transaction, previous, `${previous.name} changed its sponsor profile`);
+    }
+    return getSponsor(transaction.db, sponsorId);
+  });
+}
+
+/** Declining an edit keeps the earlier profile on the event page; declining the accepted profile hides it. */
+export function reviewSponsorProfile(context: AppContext, sponsorId: string, {isAccepted, version, reason}: ProfileReview): Promise<Sponsor> {
+  return runInTransaction(context, async transaction => {
+    const {db} = transaction;
+    const sponsor = await lockPaidSponsor(transaction, sponsorId);
+    if (sponsor.version !== version) {
+      throw new ConflictError('edit_conflict', 'The sponsor just changed this profile. Check it again.');
+    }
+    if (isAccepted) {
+      await acceptProfile(db, sponsorId);
+    } else {
+      await declineProfile(db, sponsorId, reason ?? '');
+      if (sponsor.reviewStatus !== 'pending') {
+        await clearAcceptedProfile(db, sponsorId);
+      }
+    }
+    await sendNotification(transaction, {
+      userIds: sponsor.reps.map(({userId}) => userId),
+      eventId: sponsor.eventId, kind: 'fundraising',
+      title: isAccepted ? `${sponsor.name} is on the event page` : 'Your sponsor profile needs a change',
+      body: isAccepted
+        ? 'The organizers accepted your name, logo and link.'
+        : appendOrganizerNote(`The organizers aren’t showing the latest profile of ${sponsor.name}.`, reason),
+      linkPath: getSponsorLinkPath(sponsor),
+      deduplicationKey: `sponsor-review ${sponsorId} ${version} ${isAccepted}`,
+      includeEmail: true,
+    });
+    return getSponsor(db, sponsorId);
+  });
+}

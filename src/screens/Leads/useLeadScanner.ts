@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import type {TicketReference} from '../../../domain/api/leads';
+import {parseTicketReference} from '../../../domain/leads';
+import {baseApi} from '../../api/baseApi';
+import type {ScanResultCardProps} from '../../components/scanner/ScanResultCard';
+import {SCAN_TONES} from '../../components/scanner/scanTones';
+import {useServices} from '../../services/context';
+import {useAppDispatch} from '../../store/hooks';
+import {discardCaptures, enqueueCapture, uploadCapture, type CaptureOutcome, type QueuedCapture} from '../../sync/leadQueue';
+
+export interface LeadScan {
+  ticket: TicketReference | null;
+  outcome: CaptureOutcome;
+}
+
+const UNREADABLE_OUTCOME: CaptureOutcome = {kind: 'rejected', message: 'This isn’t a ticket, pass or badge.'};
+const STORAGE_FAILURE_OUTCOME: CaptureOutcome = {kind: 'rejected', message: 'This phone couldn’t save the scan. Free up some space and scan again.'};
+
+export function describeCaptureOutcome(outcome: CaptureOutcome): ScanResultCardProps {
+  switch (outcome.kind) {
+    case 'captured': {
+      const {isNew, name, email} = outcome.lead;
+      return {tone: isNew ? 'success' : 'warning', status: isNew ? 'New lead' : 'Already a lead', title: name, detail: email ?? 'No email on this ticket. Ask, and add it as a note.'};
+    }
+    case 'queued':
+      return {tone: 'success', status: 'Saved on this phone', title: 'Scanned', detail: 'Their name appears once it syncs.'};
+    case 'rejected':
+      return {tone: 'danger', status: 'Not saved', title: 'No lead', detail: outcome.message};
+  }
+}
+
+export function useLeadScanner(sponsorId: string) {
+  const dispatch = useAppDispatch();
+  const {camera} = useServices();
+  const [latestScan, setLatestScan] = useState<LeadScan | null>(null);
+  const playFeedback = (outcome: CaptureOutcome) => camera.playVibration(SCAN_TONES[describeCaptureOutcome(outcome).tone].vibrationPattern);
+
+  const submitCapture = async (capture: QueuedCapture) => {
+    const outcome = await dispatch(uploadCapture(capture));
+    if (outcome.kind === 'captured') {
+      dispatch(baseApi.util.invalidateTags(['Sponsor']));
+    } else if (outcome.kind === 'rejected') {
+      playFeedback(outcome);
+    }
+    if (!capture.note || outcome.kind === 'rejected') {
+      // A slow response must not replace the result of a later scan.
+      setLatestScan(scan => (scan?.ticket === capture.ticket ? {...scan, outcome} : scan));
+    }
+    if (!capture.note && outcome.kind === 'rejected') {
+      await dispatch(discardCaptures([capture.id]));
+    }
+  };
+
+  return {
+    latestScan,
+    async scanCode(text: string) {
+      const ticket = parseTicketReference(text);
+      const capture = ticket && (await dispatch(enqueueCapture(sponsorId, ticket)).catch(() => null));
+      const failure = ticket ? STORAGE_FAILURE_OUTCOME : UNREADABLE_OUTCOME;
+      const outcome: CaptureOutcome = capture ? {kind: 'queued'} : failure;
+      setLatestScan({ticket, outcome});
+      playFeedback(outcome);
+      if (capture) {
+        submitCapture(capture).catch(console.warn);
+      }
+    },
+    async addNote(ticket: TicketReference, note: string) {
+      submitCapture(await dispatch(enqueueCapture(sponsorId, ticket, note))).catch(console.warn);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type {SponsorProfile} from '../../../domain/api/sponsors';
+import {formatShortMoney} from '../../../domain/money';
+import {sponsorApi} from '../../api/sponsors';
+import {Screen} from '../../components/Screen';
+import {SubmitButton} from '../../components/SubmitButton';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {usePurchasePayment} from '../../hooks/usePurchasePayment';
+import type {ScreenProps} from '../../navigation/types';
+import {PackageCard} from './PackageCard';
+import {SponsorProfileFields, useSponsorProfileForm} from './SponsorProfileFields';
+
+export function SponsorCheckoutScreen({navigation, route}: ScreenProps<'SponsorCheckout'>) {
+  const {event, sponsorPackage} = route.params;
+  const form = useSponsorProfileForm();
+  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const [createSponsor] = sponsorApi.useCreateSponsorMutation();
+  const payPackage = usePurchasePayment(async (body: SponsorProfile) => (await createSponsor({params: {id: sponsorPackage.id}, body}).unwrap()).paymentIntentId);
+  const submission = useFormSubmit(form, async profile => {
+    const paymentId = await payPackage(profile);
+    if (paymentId) {
+      disableGuard();
+      navigation.popTo('Event', {idOrCode: event.id});
+      navigation.navigate('Sponsor', {eventId: event.id});
+      navigation.navigate('Receipt', {paymentId});
+    }
+  });
+  return (
+    <Screen title="Become a sponsor" subtitle={event.title}
+      footer={<SubmitButton action={submission} icon={CreditCard} label={`Pay ${formatShortMoney(sponsorPackage.priceCents, event.currency)}`} />}>
+      <PackageCard sponsorPackage={sponsorPackage} currency={event.currency} />
+      <SponsorProfileFields form={form} />
+    </Screen>
+  );
+}
