@@ -4,7 +4,8 @@ import type {TicketReference} from './api/leads';
 import {CODE_ALPHABET, normalizeCode, TICKET_CODE_LENGTH} from './codes';
 import {parseTicketToken, type ParsedTicketToken} from './ticketToken';
 
-export const LEAD_SHARING_NOTICE = 'If you let a sponsor scan your ticket or badge, they get your name and email.';
+export const LEAD_SHARING_NOTICE =
+  'If you let a sponsor scan your ticket or badge, they get your name and email.';
 
 const TICKET_CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${TICKET_CODE_LENGTH}}$`);
 

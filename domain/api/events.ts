@@ -31,7 +31,7 @@ export const EVENT_KIND_LABELS: Record<EventKind, string> = {
 };
 
 /** Optional parts of an event, listed only once they have content. */
-export const eventFeatureSchema = z.enum(['program', 'map', 'fundraising', 'sponsors', 'cfp']);
+export const eventFeatureSchema = z.enum(['program', 'map', 'fundraising', 'cfp']);
 export type EventFeature = z.infer<typeof eventFeatureSchema>;
 
 /** What tickets, orders and lists carry of their event. */

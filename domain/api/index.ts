@@ -1,16 +1,17 @@
 import {accountDeletionRoutes} from './accountDeletion';
 import {accountRoutes} from './accounts';
 import {auctionRoutes} from './auctions';
+import {broadcastRoutes} from './broadcasts';
 import {cfpRoutes} from './callForPapers';
 import {certificateRoutes} from './certificates';
 import {checkInRoutes} from './checkIns';
-import {broadcastRoutes} from './broadcasts';
 import {customFieldRoutes} from './customFields';
 import {decisionRoutes} from './decisions';
 import {donationRoutes} from './donations';
 import {eventRoutes} from './events';
 import {fileRoutes} from './files';
 import {fundraisingRoutes} from './fundraising';
+import {leadRoutes} from './leads';
 import {managementRoutes} from './management';
 import {notificationRoutes} from './notifications';
 import {oauthRoutes} from './oauth';
@@ -19,8 +20,8 @@ import {organizationRoutes} from './organizations';
 import {paymentRoutes} from './payments';
 import {payoutRoutes} from './payouts';
 import {planRoutes} from './plans';
-import {programRoutes} from './program';
 import {postRoutes} from './posts';
+import {programRoutes} from './program';
 import {programImportRoutes} from './programImport';
 import {promoCodeRoutes} from './promoCodes';
 import {raffleRoutes} from './raffles';
@@ -29,8 +30,9 @@ import {registrationRoutes} from './registrations';
 import {reportRoutes} from './reports';
 import {reviewRoutes} from './reviews';
 import type {RouteDefinition} from './route';
-import {speakerPortalRoutes} from './speakerPortal';
 import {scheduleRoutes} from './schedule';
+import {speakerPortalRoutes} from './speakerPortal';
+import {sponsorRoutes} from './sponsors';
 import {surveyRoutes} from './surveys';
 import {systemRoutes} from './system';
 import {teamRoutes} from './team';
@@ -54,6 +56,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   events: eventRoutes,
   files: fileRoutes,
   fundraising: fundraisingRoutes,
+  leads: leadRoutes,
   management: managementRoutes,
   notifications: notificationRoutes,
   oauth: oauthRoutes,
@@ -73,6 +76,7 @@ export const routesByArea: Record<string, Record<string, RouteDefinition>> = {
   speakerPortal: speakerPortalRoutes,
   schedule: scheduleRoutes,
   reports: reportRoutes,
+  sponsors: sponsorRoutes,
   surveys: surveyRoutes,
   system: systemRoutes,
   team: teamRoutes,

@@ -22,10 +22,15 @@ const leadCaptureSchema = z.object({
 export type LeadCapture = z.infer<typeof leadCaptureSchema>;
 
 const leadSchema = z.object({
-  id: idSchema, sponsorMembershipId: idSchema.nullable(), ticketId: idSchema, name: z.string(),
+  id: idSchema,
+  sponsorMembershipId: idSchema.nullable(),
+  ticketId: idSchema,
+  name: z.string(),
   /** Null for a guest whose ticket is in someone else's account. */
   email: z.string().nullable(),
-  note: z.string(), repName: z.string().nullable(), createdAt: timestampSchema,
+  note: z.string(),
+  repName: z.string().nullable(),
+  createdAt: timestampSchema,
 });
 export type Lead = z.infer<typeof leadSchema>;
 
@@ -48,13 +53,65 @@ const OPT_OUT_PAGE = {
 } as const;
 
 export const leadRoutes = {
-  captureLead: defineRoute({method: 'post', path: '/sponsors/:id/leads', summary: 'Save the holder of a scanned ticket as a lead; a repeat returns the same lead', access: REP_ACCESS, body: leadCaptureSchema, response: capturedLeadSchema}),
-  listLeads: defineRoute({method: 'get', path: '/sponsors/:id/leads', summary: 'List a sponsor’s leads, newest first', access: REP_ACCESS, response: createListSchema(leadSchema)}),
-  exportLeads: defineRoute({method: 'get', path: '/sponsors/:id/leads.csv', summary: 'Download a sponsor’s leads', access: SPONSOR_TEAM_ACCESS, responseType: 'text/csv'}),
-  updateLeadNote: defineRoute({method: 'patch', path: '/sponsors/:id/leads/:leadId', summary: 'Replace a lead’s note; 409 when it is no longer `previousNote`', access: REP_ACCESS, body: leadNoteUpdateSchema, response: leadSchema}),
-  deleteLead: defineRoute({method: 'delete', path: '/sponsors/:id/leads/:leadId', summary: 'Delete a lead', access: REP_ACCESS}),
-  getLeadSharing: defineRoute({method: 'get', path: '/events/:id/lead-sharing', summary: 'Get whether sponsors who scan the caller’s ticket receive their name and email', access: AUTHENTICATED_ACCESS, response: leadSharingSchema}),
-  saveLeadSharing: defineRoute({method: 'put', path: '/events/:id/lead-sharing', summary: 'Turn sharing with an event’s sponsors on or off, for earlier scans too', access: AUTHENTICATED_ACCESS, body: leadSharingSchema.pick({isSharing: true}), response: leadSharingSchema}),
-  getLeadOptOutPage: defineRoute({method: 'get', summary: 'Show a page that asks whether to stop sharing with sponsors', ...OPT_OUT_PAGE}),
-  submitLeadOptOut: defineRoute({method: 'post', summary: 'Stop sharing with an event’s sponsors', ...OPT_OUT_PAGE}),
+  captureLead: defineRoute({
+    method: 'post',
+    path: '/sponsors/:id/leads',
+    summary: 'Save the holder of a scanned ticket as a lead; a repeat returns the same lead',
+    access: REP_ACCESS,
+    body: leadCaptureSchema,
+    response: capturedLeadSchema,
+  }),
+  listLeads: defineRoute({
+    method: 'get',
+    path: '/sponsors/:id/leads',
+    summary: 'List a sponsor’s leads, newest first',
+    access: REP_ACCESS,
+    response: createListSchema(leadSchema),
+  }),
+  exportLeads: defineRoute({
+    method: 'get',
+    path: '/sponsors/:id/leads.csv',
+    summary: 'Download a sponsor’s leads',
+    access: SPONSOR_TEAM_ACCESS,
+    responseType: 'text/csv',
+  }),
+  updateLeadNote: defineRoute({
+    method: 'patch',
+    path: '/sponsors/:id/leads/:leadId',
+    summary: 'Replace a lead’s note; 409 when it is no longer `previousNote`',
+    access: REP_ACCESS,
+    body: leadNoteUpdateSchema,
+    response: leadSchema,
+  }),
+  deleteLead: defineRoute({
+    method: 'delete',
+    path: '/sponsors/:id/leads/:leadId',
+    summary: 'Delete a lead',
+    access: REP_ACCESS,
+  }),
+  getLeadSharing: defineRoute({
+    method: 'get',
+    path: '/events/:id/lead-sharing',
+    summary: 'Get whether sponsors who scan the caller’s ticket receive their name and email',
+    access: AUTHENTICATED_ACCESS,
+    response: leadSharingSchema,
+  }),
+  saveLeadSharing: defineRoute({
+    method: 'put',
+    path: '/events/:id/lead-sharing',
+    summary: 'Turn sharing with an event’s sponsors on or off, for earlier scans too',
+    access: AUTHENTICATED_ACCESS,
+    body: leadSharingSchema.pick({isSharing: true}),
+    response: leadSharingSchema,
+  }),
+  getLeadOptOutPage: defineRoute({
+    method: 'get',
+    summary: 'Show a page that asks whether to stop sharing with sponsors',
+    ...OPT_OUT_PAGE,
+  }),
+  submitLeadOptOut: defineRoute({
+    method: 'post',
+    summary: 'Stop sharing with an event’s sponsors',
+    ...OPT_OUT_PAGE,
+  }),
 };

@@ -2,15 +2,17 @@ import type {ServerModule} from '../module';
 import {accountDeletionModule} from './accountDeletion';
 import {accountsModule} from './accounts';
 import {auctionsModule} from './auctions';
+import {broadcastsModule} from './broadcasts';
 import {callForPapersModule} from './callForPapers';
 import {certificatesModule} from './certificates';
 import {checkInsModule} from './checkIns';
 import {donationsModule} from './donations';
-import {broadcastsModule} from './broadcasts';
 import {eventCancellationModule} from './eventCancellation';
 import {eventsModule} from './events';
 import {filesModule} from './files';
 import {fundraisingModule} from './fundraising';
+import {leadsModule} from './leads';
+import {leadSharingModule} from './leadSharing';
 import {managementModule} from './management';
 import {notificationsModule} from './notifications';
 import {ordersModule} from './orders';
@@ -19,15 +21,16 @@ import {outboxModule} from './outbox';
 import {paymentsModule} from './payments';
 import {payoutsModule} from './payouts';
 import {plansModule} from './plans';
+import {postsModule} from './posts';
 import {programModule} from './program';
 import {programImportModule} from './programImport';
-import {reportsModule} from './reports';
-import {scheduleModule} from './schedule';
 import {rafflesModule} from './raffles';
 import {receiptsModule} from './receipts';
 import {registrationsModule} from './registrations';
+import {reportsModule} from './reports';
+import {scheduleModule} from './schedule';
 import {speakerPortalModule} from './speakerPortal';
-import {postsModule} from './posts';
+import {sponsorsModule} from './sponsors';
 import {surveysModule} from './surveys';
 import {systemModule} from './system';
 import {ticketsModule} from './tickets';
@@ -46,6 +49,7 @@ export const serverModules: readonly ServerModule[] = [
   plansModule,
   eventsModule,
   ticketsModule,
+  leadSharingModule,
   ordersModule,
   transfersModule,
   walletModule,
@@ -54,6 +58,8 @@ export const serverModules: readonly ServerModule[] = [
   donationsModule,
   auctionsModule,
   rafflesModule,
+  sponsorsModule,
+  leadsModule,
   checkInsModule,
   programModule,
   surveysModule,

@@ -27,8 +27,13 @@ export function InvitationSheet({title, hint, onInvite, onClose}: InvitationShee
     showToast('Invitation sent');
   });
   return (
-    <Sheet title={title} onClose={onClose} footer={<SubmitButton action={submission} label="Send invitation" />}>
-      <FormField form={form} name="email">{field => <TextField {...field} {...EMAIL_INPUT_PROPS} autoFocus label="Email" hint={hint} />}</FormField>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<SubmitButton action={submission} label="Send invitation" />}>
+      <FormField form={form} name="email">
+        {field => <TextField {...field} {...EMAIL_INPUT_PROPS} autoFocus label="Email" hint={hint} />}
+      </FormField>
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import {useHasPainted} from '../hooks/useHasPainted';
 import {useCheckInSync} from './checkIn/useCheckInSync';
+import {useLeadSync} from './leadQueue';
 import {useNotificationSync} from './useNotificationSync';
 import {useProfileSync} from './useProfileSync';
 import {useProgramSync} from './useProgramSync';
@@ -8,6 +9,7 @@ import {useTicketSync} from './useTicketSync';
 
 function SyncEffects() {
   useCheckInSync();
+  useLeadSync();
   useNotificationSync();
   useProfileSync();
   usePushRegistration();

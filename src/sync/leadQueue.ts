@@ -5,7 +5,7 @@ import {sendRequest} from '../api/sendRequest';
 import {getCurrentUserStorage} from '../store/authThunks';
 import type {AppThunk} from '../store/dependencies';
 import {saveLocalRecord} from '../store/localRecordsSlice';
-import {RecordStorage, type RecordFormat} from '../store/recordStorage';
+import {type RecordStorage, type RecordFormat} from '../store/recordStorage';
 import {generateId} from '../utils/generateId';
 import {SerialExecutor} from '../utils/SerialExecutor';
 import {usePeriodicThunk} from './checkIn/useCheckInSync';
@@ -22,7 +22,8 @@ export interface QueuedCapture extends LeadCapture {
   rejectionMessage?: string;
 }
 
-export type CaptureOutcome = {kind: 'captured'; lead: CapturedLead} | {kind: 'queued'} | {kind: 'rejected'; message: string};
+export type CaptureOutcome =
+  {kind: 'captured'; lead: CapturedLead} | {kind: 'queued'} | {kind: 'rejected'; message: string};
 
 export const LEAD_QUEUE_RECORD: RecordFormat<QueuedCapture[]> = {name: 'leads', kind: 'queue', version: 1};
 
@@ -30,7 +31,10 @@ const queueExecutor = new SerialExecutor();
 const uploadingIds = new Set<string>();
 
 /** Writes nothing unless `storage` still belongs to the signed-in user. */
-function updateQueue(storage: RecordStorage | undefined, transform: (captures: QueuedCapture[]) => QueuedCapture[]): AppThunk<Promise<void>> {
+function updateQueue(
+  storage: RecordStorage | undefined,
+  transform: (captures: QueuedCapture[]) => QueuedCapture[],
+): AppThunk<Promise<void>> {
   return dispatch =>
     queueExecutor.runTask(async () => {
       const captures = transform((await storage?.readRecord(LEAD_QUEUE_RECORD)) ?? []);
@@ -41,7 +45,11 @@ function updateQueue(storage: RecordStorage | undefined, transform: (captures: Q
 }
 
 /** Resolves once the capture is stored on the phone. */
-export function enqueueCapture(sponsorId: string, ticket: TicketReference, note?: string): AppThunk<Promise<QueuedCapture>> {
+export function enqueueCapture(
+  sponsorId: string,
+  ticket: TicketReference,
+  note?: string,
+): AppThunk<Promise<QueuedCapture>> {
   return async (dispatch, getState) => {
     const scannedAt = new Date(Date.now() + getState().device.serverTimeOffsetMs).toISOString();
     const capture = {id: generateId(), sponsorId, ticket, note, scannedAt};
@@ -51,7 +59,12 @@ export function enqueueCapture(sponsorId: string, ticket: TicketReference, note?
 }
 
 export function discardCaptures(captureIds: readonly string[]): AppThunk<Promise<void>> {
-  return dispatch => dispatch(updateQueue(dispatch(getCurrentUserStorage()), captures => captures.filter(({id}) => !captureIds.includes(id))));
+  return dispatch =>
+    dispatch(
+      updateQueue(dispatch(getCurrentUserStorage()), captures =>
+        captures.filter(({id}) => !captureIds.includes(id)),
+      ),
+    );
 }
 
 export function uploadCapture({id, sponsorId, ...body}: QueuedCapture): AppThunk<Promise<CaptureOutcome>> {
@@ -59,7 +72,9 @@ export function uploadCapture({id, sponsorId, ...body}: QueuedCapture): AppThunk
     const storage = dispatch(getCurrentUserStorage());
     uploadingIds.add(id);
     try {
-      const {data} = await dispatch(sendRequest({route: leadRoutes.captureLead, params: {id: sponsorId}, body}));
+      const {data} = await dispatch(
+        sendRequest({route: leadRoutes.captureLead, params: {id: sponsorId}, body}),
+      );
       await dispatch(discardCaptures([id]));
       return {kind: 'captured', lead: data as CapturedLead};
     } catch (error) {
@@ -67,7 +82,11 @@ export function uploadCapture({id, sponsorId, ...body}: QueuedCapture): AppThunk
         return {kind: 'queued'};
       }
       const {message} = error;
-      await dispatch(updateQueue(storage, captures => captures.map(capture => (capture.id === id ? {...capture, rejectionMessage: message} : capture))));
+      await dispatch(
+        updateQueue(storage, captures =>
+          captures.map(capture => (capture.id === id ? {...capture, rejectionMessage: message} : capture)),
+        ),
+      );
       return {kind: 'rejected', message};
     } finally {
       uploadingIds.delete(id);
@@ -82,7 +101,11 @@ function flushLeadQueue(): AppThunk<Promise<void>> {
     const captures = (await storage?.readRecord(LEAD_QUEUE_RECORD)) ?? [];
     let hasUploaded = false;
     for (const capture of captures.filter(({rejectionMessage}) => !rejectionMessage)) {
-      if (uploadingIds.size > 0 || storage !== dispatch(getCurrentUserStorage()) || (await dispatch(uploadCapture(capture))).kind === 'queued') {
+      if (
+        uploadingIds.size > 0 ||
+        storage !== dispatch(getCurrentUserStorage()) ||
+        (await dispatch(uploadCapture(capture))).kind === 'queued'
+      ) {
         break;
       }
       hasUploaded = true;

@@ -13,9 +13,20 @@ async function createLeadScenario(packageFields?) {
   const scenario = await createSponsorScenario(api, packageFields);
   const sponsor = await scenario.recordSponsor();
   return {
-    ...scenario, ...sponsor, ...(await scenario.registerHolder()),
-    scanCode: async (text, note?) => (await sponsor.rep.send('post', `${sponsor.sponsorPath}/leads`, {ticket: parseTicketReference(text), note})).status,
-    fetchCsv: ({token}) => fetch(`${api.serverUrl}${sponsor.sponsorPath}/leads.csv`, {headers: {Authorization: `Bearer ${token}`}}),
+    ...scenario,
+    ...sponsor,
+    ...(await scenario.registerHolder()),
+    scanCode: async (text, note?) =>
+      (
+        await sponsor.rep.send('post', `${sponsor.sponsorPath}/leads`, {
+          ticket: parseTicketReference(text),
+          note,
+        })
+      ).status,
+    fetchCsv: ({token}) =>
+      fetch(`${api.serverUrl}${sponsor.sponsorPath}/leads.csv`, {
+        headers: {Authorization: `Bearer ${token}`},
+      }),
   };
 }
 
@@ -27,10 +38,16 @@ async function readOptOutUrl(email, subjectPattern) {
 
 test('simultaneous and repeated scans of one ticket’s token and code make one lead and no check-in', async () => {
   const {holder, ticket, scanCode, listLeads} = await createLeadScenario();
-  await Promise.all([ticket.qrToken, ticket.code, formatTicketCode(ticket.code).toLowerCase()].map(text => scanCode(text, 'No demo')));
+  await Promise.all(
+    [ticket.qrToken, ticket.code, formatTicketCode(ticket.code).toLowerCase()].map(text =>
+      scanCode(text, 'No demo'),
+    ),
+  );
   await scanCode(ticket.code, 'demo');
   await scanCode(ticket.code);
-  expect(await listLeads()).toMatchObject([{name: 'Zoë Brennan', email: holder.user.email, note: 'No demo\ndemo'}]);
+  expect(await listLeads()).toMatchObject([
+    {name: 'Zoë Brennan', email: holder.user.email, note: 'No demo\ndemo'},
+  ]);
   expect((await holder.get('/tickets')).items[0].status).toBe('valid');
 });
 
@@ -43,7 +60,10 @@ test('two tickets in the buyer’s name make one lead, and a guest’s ticket ma
   for (const {qrToken} of tickets) {
     await scanCode(qrToken);
   }
-  expect(await listLeads()).toMatchObject([{name: 'Ana Cruz', email: holder.user.email}, {name: 'Sam Ortiz', email: null}]);
+  expect(await listLeads()).toMatchObject([
+    {name: 'Ana Cruz', email: holder.user.email},
+    {name: 'Sam Ortiz', email: null},
+  ]);
 });
 
 test('after a transfer, the old token and code get 409 and the earlier lead keeps the former holder', async () => {
@@ -58,11 +78,14 @@ test('another event’s ticket and a cancelled ticket get 409', async () => {
   const {holder, ticket, scanCode} = await createLeadScenario();
   const otherTicket = (await createLeadScenario()).ticket;
   await holder.post(`/orders/${ticket.orderId}/cancel`, {});
-  expect(await Promise.all([otherTicket.qrToken, otherTicket.code, ticket.qrToken].map(text => scanCode(text)))).toEqual([409, 409, 409]);
+  expect(
+    await Promise.all([otherTicket.qrToken, otherTicket.code, ticket.qrToken].map(text => scanCode(text))),
+  ).toEqual([409, 409, 409]);
 });
 
 test('the confirmation email’s opt-out hides the captured lead and refuses new scans until sharing resumes', async () => {
-  const {event, organizer, holder, ticket, scanCode, listLeads, fetchCsv, getSponsorship} = await createLeadScenario();
+  const {event, organizer, holder, ticket, scanCode, listLeads, fetchCsv, getSponsorship} =
+    await createLeadScenario();
   await scanCode(ticket.qrToken);
   const url = await readOptOutUrl(holder.user.email, /^Your ticket/);
   expect([(await fetch(url)).status, (await fetch(`${url}x`, {method: 'POST'})).status]).toEqual([200, 404]);
@@ -82,7 +105,9 @@ test('the transfer email’s opt-out still applies after another account claims 
   await holder.post(`/tickets/${ticket.id}/transfer`, {email, holderName: 'New Holder'});
   await fetch(await readOptOutUrl(email, /sent you/), {method: 'POST'});
   const recipient = await api.createUser();
-  await recipient.post('/claims', {token: /claim(?:\/|%2F)([\w-]+)/.exec((await api.waitForEmail(email, /sent you/)).text)[1]});
+  await recipient.post('/claims', {
+    token: /claim(?:\/|%2F)([\w-]+)/.exec((await api.waitForEmail(email, /sent you/)).text)[1],
+  });
   expect(await scanCode((await recipient.get('/tickets')).items[0].qrToken)).toBe(409);
 });
 
@@ -97,13 +122,15 @@ test('a package without lead scanning gets 403, and adding it emails the notice 
 });
 
 test('another sponsor of the event cannot read or change a lead, and the organizer’s CSV escapes formulas', async () => {
-  const {organizer, sponsorPath, ticket, scanCode, listLeads, fetchCsv, recordSponsor} = await createLeadScenario();
+  const {organizer, sponsorPath, ticket, scanCode, listLeads, fetchCsv, recordSponsor} =
+    await createLeadScenario();
   await scanCode(ticket.qrToken, '=1+1');
   const [{id}] = await listLeads();
   const other = await recordSponsor('Other');
   const update = {note: '', previousNote: '=1+1'};
   const responses = await Promise.all([
-    other.rep.send('get', `${sponsorPath}/leads`), fetchCsv(other.rep),
+    other.rep.send('get', `${sponsorPath}/leads`),
+    fetchCsv(other.rep),
     other.rep.send('post', `${sponsorPath}/reps`, {email: other.rep.user.email}),
     other.rep.send('patch', `${sponsorPath}/leads/${id}`, update),
     other.rep.send('patch', `${other.sponsorPath}/leads/${id}`, update),
@@ -118,7 +145,9 @@ test('a note edit with a stale previousNote gets 409 and keeps the stored note',
   const {rep, sponsorPath, ticket, scanCode, listLeads} = await createLeadScenario();
   await scanCode(ticket.code, 'Call Monday');
   const [{id}] = await listLeads();
-  expect((await rep.send('patch', `${sponsorPath}/leads/${id}`, {note: 'x', previousNote: ''})).status).toBe(409);
+  expect((await rep.send('patch', `${sponsorPath}/leads/${id}`, {note: 'x', previousNote: ''})).status).toBe(
+    409,
+  );
   expect(await listLeads()).toMatchObject([{note: 'Call Monday'}]);
 });
 

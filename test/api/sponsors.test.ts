@@ -9,22 +9,38 @@ const {api, queryDatabase} = await startTestServer();
 test('a package counts after its payment succeeds, and is listed after the organizer accepts it', async () => {
   const {organizer, packagePath, getSponsorship} = await createSponsorScenario(api);
   const buyer = await api.createUser();
-  const {id, paymentIntentId} = await buyer.post(`${packagePath}/sponsors`, {name: 'Acme', websiteUrl: ' acme.example '});
+  const {id, paymentIntentId} = await buyer.post(`${packagePath}/sponsors`, {
+    name: 'Acme',
+    websiteUrl: ' acme.example ',
+  });
   expect(await getSponsorship()).toMatchObject({sponsors: [], packages: [{soldCount: 0}]});
   await api.decidePayment(paymentIntentId);
-  expect(await getSponsorship(buyer)).toMatchObject({listings: [], packages: [{soldCount: 1}], sponsors: [{id, reps: [{userId: buyer.user.id, isPayer: true}]}]});
+  expect(await getSponsorship(buyer)).toMatchObject({
+    listings: [],
+    packages: [{soldCount: 1}],
+    sponsors: [{id, reps: [{userId: buyer.user.id, isPayer: true}]}],
+  });
   expect(await listNotificationTitles(organizer)).toContain('Acme is sponsoring Watershed Summit');
   await organizer.post(`/sponsors/${id}/review`, {isAccepted: true, version: 1});
-  expect(await getSponsorship(await api.createUser())).toMatchObject({sponsors: [], listings: [{name: 'Acme', websiteUrl: 'https://acme.example'}]});
+  expect(await getSponsorship(await api.createUser())).toMatchObject({
+    sponsors: [],
+    listings: [{name: 'Acme', websiteUrl: 'https://acme.example'}],
+  });
 });
 
 test('of three simultaneous payments for the last package, one counts and two are refunded', async () => {
   const {event, packagePath, getSponsorship} = await createSponsorScenario(api, {quantity: 1});
   const buyer = await api.createUser();
-  const purchases = await Promise.all(['A', 'B', 'C'].map(name => buyer.post(`${packagePath}/sponsors`, {name})));
+  const purchases = await Promise.all(
+    ['A', 'B', 'C'].map(name => buyer.post(`${packagePath}/sponsors`, {name})),
+  );
   await Promise.all(purchases.map(({paymentIntentId}) => api.decidePayment(paymentIntentId)));
   expect((await getSponsorship()).sponsors).toHaveLength(1);
-  expect(await queryDatabase('SELECT FROM refunds JOIN payments ON payments.id = payment_id WHERE event_id = $1', [event.id])).toHaveLength(2);
+  expect(
+    await queryDatabase('SELECT FROM refunds JOIN payments ON payments.id = payment_id WHERE event_id = $1', [
+      event.id,
+    ]),
+  ).toHaveLength(2);
   expect((await buyer.send('post', `${packagePath}/sponsors`, {name: 'D'})).status).toBe(409);
 });
 
@@ -42,10 +58,13 @@ test('a rep’s edit is not listed until its own version is accepted, and a hidd
   expect(await submitReview(false, 2)).toEqual([200, undefined]);
 });
 
-test.each(['data:text/html,a.b', 'ftp://acme.example', 'acme', 'https://bank.example@acme.example'])('a profile with websiteUrl %s gets 422', async websiteUrl => {
-  const {rep, sponsorPath} = await (await createSponsorScenario(api)).recordSponsor();
-  expect((await rep.send('patch', sponsorPath, {name: 'Acme', websiteUrl})).status).toBe(422);
-});
+test.each(['data:text/html,a.b', 'ftp://acme.example', 'acme', 'https://bank.example@acme.example'])(
+  'a profile with websiteUrl %s gets 422',
+  async websiteUrl => {
+    const {rep, sponsorPath} = await (await createSponsorScenario(api)).recordSponsor();
+    expect((await rep.send('patch', sponsorPath, {name: 'Acme', websiteUrl})).status).toBe(422);
+  },
+);
 
 test('a sold package cannot lose lead scanning or drop below its sold count, and archiving keeps its sponsors', async () => {
   const {organizer, packagePath, recordSponsor, getSponsorship} = await createSponsorScenario(api);
@@ -53,7 +72,10 @@ test('a sold package cannot lose lead scanning or drop below its sold count, and
   expect((await organizer.send('patch', packagePath, {quantity: 1})).status).toBe(422);
   expect((await organizer.send('patch', packagePath, {leadScanning: false})).status).toBe(422);
   await organizer.request('delete', packagePath);
-  expect(await getSponsorship()).toMatchObject({packages: [], listings: [{packageName: 'Gold'}, {packageName: 'Gold'}]});
+  expect(await getSponsorship()).toMatchObject({
+    packages: [],
+    listings: [{packageName: 'Gold'}, {packageName: 'Gold'}],
+  });
 });
 
 test('a rep invitation moves to the account that claims it, and removal ends that account’s role', async () => {
@@ -75,6 +97,10 @@ test('a refund unlists the sponsor, frees its package and ends its reps’ acces
   const {organizer, recordSponsor, getSponsorship} = await createSponsorScenario(api);
   const {rep, sponsorPath} = await recordSponsor();
   await organizer.post(`${sponsorPath}/refund`);
-  expect(await getSponsorship()).toMatchObject({listings: [], packages: [{soldCount: 0}], sponsors: [{status: 'refunded', reps: []}]});
+  expect(await getSponsorship()).toMatchObject({
+    listings: [],
+    packages: [{soldCount: 0}],
+    sponsors: [{status: 'refunded', reps: []}],
+  });
   expect((await rep.send('get', `${sponsorPath}/leads`)).status).toBe(404);
 });

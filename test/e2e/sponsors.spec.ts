@@ -4,7 +4,11 @@ import {expect, test} from '../support/fixtures';
 import {createFundraiser} from '../support/fundraising';
 import {createSponsorScenario} from '../support/sponsors';
 
-test('a package goes through a declined and retried payment to its receipt, review and the event page', async ({app, api, createDevice}) => {
+test('a package goes through a declined and retried payment to its receipt, review and the event page', async ({
+  app,
+  api,
+  createDevice,
+}) => {
   const {event, organizer} = await createFundraiser(api);
   const organizerApp = await createDevice();
   await organizerApp.signIn(organizer, `events/${event.id}/manage`);
@@ -41,7 +45,10 @@ test('a package goes through a declined and retried payment to its receipt, revi
   await expect(app.getButton(/Acme Pumps Gold/)).toBeVisible();
 });
 
-test('leads scanned online and offline survive a restart and reach the CSV with their notes', async ({app, api}) => {
+test('leads scanned online and offline survive a restart and reach the CSV with their notes', async ({
+  app,
+  api,
+}) => {
   const {event, recordSponsor, registerHolder} = await createSponsorScenario(api);
   const {rep, listLeads} = await recordSponsor();
   const [first, second] = [await registerHolder('Zoë Brennan'), await registerHolder('Łukasz Żak')];
@@ -58,18 +65,27 @@ test('leads scanned online and offline survive a restart and reach the CSV with 
   await addNote('Wants a quote');
   await expect(app.getText('All leads synced')).toBeVisible();
 
-  await app.page.route('**/*', route => (['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.continue()));
+  await app.page.route('**/*', route =>
+    ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.continue(),
+  );
   await presentQrCode(app.page, second.ticket.qrToken);
   await expect(app.getText('Saved on this phone')).toBeVisible();
   await addNote('Send the case study');
   await app.openLink(`events/${event.id}/leads`);
   await app.page.reload();
   await expect(app.getText('Waiting to sync')).toBeVisible();
-  const uploadRequest = app.page.waitForRequest(request => request.method() === 'POST' && request.url().endsWith('/leads'));
+  const uploadRequest = app.page.waitForRequest(
+    request => request.method() === 'POST' && request.url().endsWith('/leads'),
+  );
   await app.page.unrouteAll();
   await app.resumeApp();
-  expect((await uploadRequest).postDataJSON().ticket).toEqual({ticketId: second.ticket.id, tokenHash: expect.stringMatching(/^[\da-f]{64}$/)});
-  await expect.poll(listLeads, {timeout: 15_000}).toMatchObject([{note: 'Send the case study'}, {note: 'Wants a quote'}]);
+  expect((await uploadRequest).postDataJSON().ticket).toEqual({
+    ticketId: second.ticket.id,
+    tokenHash: expect.stringMatching(/^[\da-f]{64}$/),
+  });
+  await expect
+    .poll(listLeads, {timeout: 15_000})
+    .toMatchObject([{note: 'Send the case study'}, {note: 'Wants a quote'}]);
 
   await app.getField('Search leads').fill('lukasz');
   await expect(app.getText('Łukasz Żak')).toBeVisible();

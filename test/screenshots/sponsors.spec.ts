@@ -31,7 +31,10 @@ test('sponsor screens for organizers pass axe', async ({app, api, captureScreen}
   await captureScreen('sponsors-package-editor');
   await app.tapButton('Back');
   await app.tapButton('Record a check or cash');
-  await app.getButton(/^Community/).last().click();
+  await app
+    .getButton(/^Community/)
+    .last()
+    .click();
   await app.getField('Sponsor name').fill('The Lindqvist and Abramson Family Foundation');
   await app.getField('Name on the receipt').fill('Jonas Lindqvist');
   await captureScreen('sponsors-offline');

@@ -30,6 +30,8 @@ export const ACCESS_TABLE = {
     POST /delete-account
     GET /events/:id/join
     GET /files/:id
+    GET /lead-opt-out/:eventId/:userId/:token
+    POST /lead-opt-out/:eventId/:userId/:token
     GET /passes/:ticketId/:token
     POST /payments/callbacks/:orgId
     GET /unsubscribe/:orgId/:token
@@ -50,12 +52,15 @@ export const ACCESS_TABLE = {
     PUT /events/:id/bid-alerts
     GET /events/:id/fundraising
     POST /events/:id/join
+    GET /events/:id/lead-sharing
+    PUT /events/:id/lead-sharing
     GET /events/:id/raffle
     GET /events/:id/schedule
     GET /events/:id/schedule.ics
     GET /events/:id/schedule/subscription
     PUT /events/:id/schedule/subscription
     DELETE /events/:id/schedule/subscription
+    GET /events/:id/sponsorship
     GET /events/:id/survey
     POST /events/:id/survey/responses
     POST /images
@@ -81,6 +86,7 @@ export const ACCESS_TABLE = {
     PUT /schedule/:sessionId
     DELETE /schedule/:sessionId
     POST /schedule/sync
+    POST /sponsor-packages/:id/sponsors
     GET /tickets`,
   'owner admin': `
     PUT /abstracts/:id/reviewers
@@ -144,6 +150,7 @@ export const ACCESS_TABLE = {
     POST /events/:id/speaker-reminders
     POST /events/:id/speakers
     GET /events/:id/speakers
+    POST /events/:id/sponsor-packages
     PUT /events/:id/survey
     GET /events/:id/survey/questions/:questionId/comments
     POST /events/:id/tiers
@@ -178,6 +185,11 @@ export const ACCESS_TABLE = {
     DELETE /sessions/:id
     DELETE /speakers/:id
     POST /speakers/:id/invitation
+    PATCH /sponsor-packages/:id
+    DELETE /sponsor-packages/:id
+    POST /sponsor-packages/:id/offline-sponsors
+    POST /sponsors/:id/refund
+    POST /sponsors/:id/review
     PATCH /tiers/:id
     DELETE /tiers/:id
     PATCH /tracks/:id
@@ -215,4 +227,14 @@ export const ACCESS_TABLE = {
     GET /abstracts/:id/review
     PUT /abstracts/:id/review
     GET /events/:id/review-queue`,
+  'owner admin sponsor': `
+    PATCH /sponsors/:id
+    GET /sponsors/:id/leads.csv
+    POST /sponsors/:id/reps
+    DELETE /sponsors/:id/reps/:repId`,
+  sponsor: `
+    GET /sponsors/:id/leads
+    POST /sponsors/:id/leads
+    PATCH /sponsors/:id/leads/:leadId
+    DELETE /sponsors/:id/leads/:leadId`,
 };

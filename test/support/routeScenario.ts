@@ -84,6 +84,20 @@ const ENTITY_FACTORIES = {
     }),
   'custom-fields': ({createInEvent}) => createInEvent('custom-fields', {label: 'Note', type: 'text'}),
   'promo-codes': ({createInEvent}) => createInEvent('promo-codes', {code: 'SAVE', percentOff: 10}),
+  'sponsor-packages': ({createInEvent}) =>
+    createInEvent('sponsor-packages', {name: 'Gold', priceCents: 5000, leadScanning: true}),
+  sponsors: async ({organizer, callers, getId}) =>
+    organizer.post(`/sponsor-packages/${await getId('sponsor-packages')}/offline-sponsors`, {
+      profile: {name: 'Acme'},
+      payerName: 'Acme',
+      payerEmail: callers.sponsor.user.email,
+      amountCents: 5000,
+      method: 'check',
+    }),
+  leads: async ({callers, getEntity, getId}) =>
+    callers.sponsor.post(`/sponsors/${await getId('sponsors')}/leads`, {
+      ticket: {code: (await getEntity('tickets')).code},
+    }),
   posts: ({createInEvent}) => createInEvent('posts', {body: 'Welcome'}),
   rooms: ({createInEvent}) => createInEvent('rooms', {name: 'Hall'}),
   tracks: ({createInEvent}) => createInEvent('tracks', {name: 'Policy'}),

@@ -3,16 +3,35 @@ import {createFundraiser} from './fundraising';
 /** An event with a $1,000 package, worth $150, that includes lead scanning. */
 export async function createSponsorScenario(api, packageFields = {}) {
   const {event, organizer} = await createFundraiser(api, {tier: {priceCents: 0}});
-  const sponsorPackage = await organizer.post(`/events/${event.id}/sponsor-packages`, {name: 'Gold', priceCents: 100_000, goodsValueCents: 15_000, leadScanning: true, ...packageFields});
+  const sponsorPackage = await organizer.post(`/events/${event.id}/sponsor-packages`, {
+    name: 'Gold',
+    priceCents: 100_000,
+    goodsValueCents: 15_000,
+    leadScanning: true,
+    ...packageFields,
+  });
   const packagePath = `/sponsor-packages/${sponsorPackage.id}`;
   return {
-    event, organizer, packagePath,
+    event,
+    organizer,
+    packagePath,
     getSponsorship: (viewer = organizer) => viewer.get(`/events/${event.id}/sponsorship`),
     async recordSponsor(name = 'Bluestem') {
       const rep = await api.createUser('Marcus Chen');
-      const sponsor = await organizer.post(`${packagePath}/offline-sponsors`, {profile: {name}, payerName: name, payerEmail: rep.user.email, amountCents: 100_000, method: 'check'});
+      const sponsor = await organizer.post(`${packagePath}/offline-sponsors`, {
+        profile: {name},
+        payerName: name,
+        payerEmail: rep.user.email,
+        amountCents: 100_000,
+        method: 'check',
+      });
       const sponsorPath = `/sponsors/${sponsor.id}`;
-      return {rep, sponsor, sponsorPath, listLeads: async () => (await rep.get(`${sponsorPath}/leads`)).items};
+      return {
+        rep,
+        sponsor,
+        sponsorPath,
+        listLeads: async () => (await rep.get(`${sponsorPath}/leads`)).items,
+      };
     },
     async registerHolder(name = 'Zoë Brennan', orderFields = {}) {
       const holder = await api.createUser(name);

@@ -10,6 +10,7 @@ import {seedPastEventSales, seedSurveyResponses} from './pastEvent';
 import {seedProgram} from './program';
 import {seedRegistrations} from './registrations';
 import {createSeedAccounts, type SeedContext} from './seedContext';
+import {seedSponsors} from './sponsors';
 import {seedTransfers} from './transfers';
 
 const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
@@ -21,6 +22,7 @@ const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedPastEventSales,
   seedCheckIns,
   seedSurveyResponses,
+  seedSponsors,
   seedFundraising,
   seedProgram,
   seedCallForPapers,

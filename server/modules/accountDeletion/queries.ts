@@ -69,6 +69,7 @@ export async function anonymizeAndDeleteUser(db: Database, {id, email}: User): P
     sql`UPDATE payments SET payer_name = ${ANONYMOUS_NAME}, payer_email = NULL WHERE user_id = ${id} OR payer_email = ${email}`,
     sql`UPDATE donations SET note = '' WHERE user_id = ${id}`,
     sql`DELETE FROM speakers WHERE user_id = ${id} OR email = ${email}`,
+    sql`DELETE FROM leads WHERE holder_user_id IN (SELECT alias_id FROM ticket_holder_aliases WHERE user_id = ${id})`,
     sql`DELETE FROM email_challenges WHERE email = ${email}`,
     sql`DELETE FROM order_quotas WHERE user_id = ${id}`,
     sql`DELETE FROM idempotency_keys WHERE user_id = ${id}`,

@@ -74,6 +74,9 @@ export function scaleCatalogAmounts(
           SET ${scaleColumn(sql`start_cents`)}, ${scaleColumn(sql`increment_cents`)}, ${scaleColumn(sql`value_cents`)}
           WHERE event_id = ${eventId}),
         raffle_update AS (UPDATE raffles SET ${scaleColumn(sql`price_cents`)} WHERE event_id = ${eventId}),
+        sponsor_package_update AS (
+          UPDATE sponsor_packages SET ${scaleColumn(sql`price_cents`)}, ${scaleColumn(sql`goods_value_cents`)}
+          WHERE event_id = ${eventId}),
         fundraising_update AS (
           UPDATE fundraising_settings SET ${scaleColumn(sql`goal_cents`)}, suggested_amounts_cents =
             ARRAY(SELECT ${scaleAmount(sql`amount`)} FROM unnest(suggested_amounts_cents) AS amount)

@@ -1,3 +1,17 @@
+import {leadRoutes} from '../../../domain/api/leads';
+import {buildRoutePath} from '../../../domain/api/route';
+import {LEAD_SHARING_NOTICE} from '../../../domain/leads';
+import type {ServerConfig} from '../../config';
+import type {AppContext} from '../../context';
+import {deriveSecret} from '../../crypto';
+import {runInTransaction} from '../../db/transaction';
+import {defineJob} from '../../jobs/job';
+import type {EmailBlock} from '../../templates/emailBlocks';
+import {getEventSummary} from '../events/queries';
+import {findEmailOrganization} from '../notifications/queries';
+import {sendNotification} from '../notifications/service';
+import {enqueueEmails} from '../outbox/service';
+import {claimLeadAnnouncement, getLeadSharing, listTicketHolders} from './queries';
 
 export const announceLeadScanningJob = defineJob('announce_lead_scanning');
 
@@ -5,13 +19,24 @@ export function signOptOutToken(config: ServerConfig, eventId: string, userId: s
   return deriveSecret(config, 'lead opt-out', `${eventId}.${userId}`);
 }
 
-function buildOptOutLink(config: ServerConfig, eventId: string, userId: string): {label: string; url: string} {
+function buildOptOutLink(
+  config: ServerConfig,
+  eventId: string,
+  userId: string,
+): {label: string; url: string} {
   const params = {eventId, userId, token: signOptOutToken(config, eventId, userId)};
-  return {label: 'Turn off sharing with sponsors', url: config.publicUrl + buildRoutePath(leadRoutes.getLeadOptOutPage, {params})};
+  return {
+    label: 'Turn off sharing with sponsors',
+    url: config.publicUrl + buildRoutePath(leadRoutes.getLeadOptOutPage, {params}),
+  };
 }
 
 /** The notice and opt-out link for a holder's ticket email; empty when the event has no lead scanning. */
-export async function buildLeadNoticeBlocks({db, config}: AppContext, eventId: string, holderUserId: string | null): Promise<EmailBlock[]> {
+export async function buildLeadNoticeBlocks(
+  {db, config}: AppContext,
+  eventId: string,
+  holderUserId: string | null,
+): Promise<EmailBlock[]> {
   return holderUserId && (await getLeadSharing(db, eventId, holderUserId)).hasLeadScanning
     ? [{type: 'footnote', text: LEAD_SHARING_NOTICE, link: buildOptOutLink(config, eventId, holderUserId)}]
     : [];
@@ -28,9 +53,19 @@ export function announceLeadScanning(context: AppContext, eventId: string): Prom
     const title = `Sponsors may ask to scan your ticket at ${(await getEventSummary(db, eventId)).title}`;
     const body = `${LEAD_SHARING_NOTICE} You can turn that off at any time.`;
     const organization = await findEmailOrganization(db, eventId);
-    await sendNotification(transaction, {userIds: holders.map(({id}) => id), eventId, kind: 'ticket', title, body, linkPath: `events/${eventId}/ticket`});
+    await sendNotification(transaction, {
+      userIds: holders.map(({id}) => id),
+      eventId,
+      kind: 'ticket',
+      title,
+      body,
+      linkPath: `events/${eventId}/ticket`,
+    });
     const emails = holders.flatMap(({id, email}) => {
-      const blocks: EmailBlock[] = [{type: 'paragraph', text: body}, {type: 'button', ...buildOptOutLink(config, eventId, id)}];
+      const blocks: EmailBlock[] = [
+        {type: 'paragraph', text: body},
+        {type: 'button', ...buildOptOutLink(config, eventId, id)},
+      ];
       return email ? {to: email, subject: title, heading: 'Sharing with sponsors', organization, blocks} : [];
     });
     await enqueueEmails(transaction, emails, {priority: 'bulk'});

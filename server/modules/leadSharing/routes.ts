@@ -1,3 +1,13 @@
+import {leadRoutes} from '../../../domain/api/leads';
+import {areSecretsEqual} from '../../crypto';
+import type {Database} from '../../db/query';
+import {handleRoute} from '../../http/handler';
+import {markup} from '../../templates/markup';
+import {renderMessagePage, renderPage} from '../../templates/page';
+import {getVisibleEvent} from '../events/service';
+import {signOptOutToken} from './notices';
+import {getLeadSharing, saveLeadSharing} from './queries';
+
 function handleOptOutRoute(
   route: (typeof leadRoutes)['getLeadOptOutPage' | 'submitLeadOptOut'],
   buildPage: (db: Database, eventId: string, userId: string) => string | Promise<string>,
@@ -13,7 +23,9 @@ function handleOptOutRoute(
 }
 
 export const routes = [
-  handleRoute(leadRoutes.getLeadSharing, ({context, user, params}) => getLeadSharing(context.db, params.id, user.id)),
+  handleRoute(leadRoutes.getLeadSharing, ({context, user, params}) =>
+    getLeadSharing(context.db, params.id, user.id),
+  ),
 
   handleRoute(leadRoutes.saveLeadSharing, async ({context, user, params, body}) => {
     await getVisibleEvent(context, params.id, user.id);
@@ -32,6 +44,9 @@ export const routes = [
 
   handleOptOutRoute(leadRoutes.submitLeadOptOut, async (db, eventId, userId) => {
     await saveLeadSharing(db, eventId, userId, false);
-    return renderMessagePage({title: 'Sharing is off', message: 'You can turn it back on under your ticket in the app.'});
+    return renderMessagePage({
+      title: 'Sharing is off',
+      message: 'You can turn it back on under your ticket in the app.',
+    });
   }),
 ];

@@ -1,1 +1,4 @@
+import type {ServerModule} from '../../module';
+import {routes} from './routes';
+
 export const leadsModule: ServerModule = {routes};

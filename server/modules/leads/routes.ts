@@ -1,5 +1,16 @@
+import {leadRoutes} from '../../../domain/api/leads';
+import {sendCsv} from '../../http/download';
+import {handleRoute} from '../../http/handler';
+import {getEventSummary} from '../events/queries';
+import {getSponsor} from '../sponsors/queries';
+import {authorizeRep, authorizeSponsorActor} from '../sponsors/service';
+import {deleteLead, listLeads} from './queries';
+import {buildLeadCsvRows, captureLead, updateLeadNote} from './service';
+
 export const routes = [
-  handleRoute(leadRoutes.captureLead, ({context, user, params, body}) => captureLead(context, params.id, user.id, body)),
+  handleRoute(leadRoutes.captureLead, ({context, user, params, body}) =>
+    captureLead(context, params.id, user.id, body),
+  ),
 
   handleRoute(leadRoutes.listLeads, async ({context: {db}, user, params}) => {
     await authorizeRep(db, params.id, user.id);

@@ -1,4 +1,32 @@
 import {randomUUID} from 'node:crypto';
+import type {
+  CapturedLead,
+  Lead,
+  LeadCapture,
+  LeadNoteUpdate,
+  TicketReference,
+} from '../../../domain/api/leads';
+import type {RateLimitRule} from '../../../domain/api/route';
+import {hashTicketToken} from '../../../domain/leads';
+import {normalizeSearchText} from '../../../domain/text';
+import {parseTicketToken} from '../../../domain/ticketToken';
+import {getZonedMoment} from '../../../domain/time';
+import type {AppContext} from '../../context';
+import {areSecretsEqual} from '../../crypto';
+import {mapConstraintErrors, type Database} from '../../db/query';
+import type {CsvCell} from '../../http/download';
+import {ConflictError, ForbiddenError, requireFound, ValidationError} from '../../http/errors';
+import {consumeRateLimit} from '../../http/rateLimit';
+import {getLeadSharing} from '../leadSharing/queries';
+import {authorizeRep} from '../sponsors/service';
+import {
+  findLead,
+  findScannedTicket,
+  getScanningEntitlement,
+  replaceLeadNote,
+  upsertLead,
+  type ScannedTicket,
+} from './queries';
 
 /** Counted per sponsor and before the lookup, so that neither more reps nor a correct guess bypasses it. */
 const CODE_LOOKUP_RATE_LIMIT: RateLimitRule = {requestCount: 300, windowSeconds: 15 * 60};
@@ -10,7 +38,11 @@ class LeadNotSharedError extends ConflictError {
 }
 
 /** Unknown, forged, void and superseded references all get the same error. */
-async function resolveTicket(db: Database, eventId: string, reference: TicketReference): Promise<ScannedTicket> {
+async function resolveTicket(
+  db: Database,
+  eventId: string,
+  reference: TicketReference,
+): Promise<ScannedTicket> {
   const ticket = await findScannedTicket(db, eventId, reference);
   const token = ticket && parseTicketToken(ticket.qrToken);
   if (!token || ('tokenHash' in reference && !areSecretsEqual(reference.tokenHash, hashTicketToken(token)))) {
@@ -26,7 +58,12 @@ function isGuestTicket({holderName, accountName, heldTicketNames}: ScannedTicket
   return normalizeSearchText(holderName) !== ownName;
 }
 
-export async function captureLead(context: AppContext, sponsorId: string, repUserId: string, {ticket: reference, note = '', scannedAt}: LeadCapture): Promise<CapturedLead> {
+export async function captureLead(
+  context: AppContext,
+  sponsorId: string,
+  repUserId: string,
+  {ticket: reference, note = '', scannedAt}: LeadCapture,
+): Promise<CapturedLead> {
   const {db, clock} = context;
   const sponsorMembershipId = await authorizeRep(db, sponsorId, repUserId);
   const {eventId, leadScanning} = await getScanningEntitlement(db, sponsorId);
@@ -46,14 +83,20 @@ export async function captureLead(context: AppContext, sponsorId: string, repUse
   const now = clock.getCurrentTime();
   const {id} = await mapConstraintErrors(
     upsertLead(db, {
-      id: newId, sponsorId, sponsorMembershipId, ticketId: ticket.id, holderUserId,
+      id: newId,
+      sponsorId,
+      sponsorMembershipId,
+      ticketId: ticket.id,
+      holderUserId,
       personId: isGuestTicket(ticket) ? ticket.id : holderUserId,
-      name: ticket.holderName, note,
+      name: ticket.holderName,
+      note,
       createdAt: scannedAt && new Date(scannedAt) < now ? new Date(scannedAt) : now,
     }),
     {
       leads_holder: () => new LeadNotSharedError(),
-      leads_note_length: () => new ValidationError({note: 'This lead’s notes are full. Shorten them under Leads.'}),
+      leads_note_length: () =>
+        new ValidationError({note: 'This lead’s notes are full. Shorten them under Leads.'}),
     },
   );
   const lead = await findLead(db, sponsorId, id);
@@ -63,7 +106,12 @@ export async function captureLead(context: AppContext, sponsorId: string, repUse
   return {...lead, isNew: id === newId};
 }
 
-export async function updateLeadNote(db: Database, sponsorId: string, leadId: string, update: LeadNoteUpdate): Promise<Lead> {
+export async function updateLeadNote(
+  db: Database,
+  sponsorId: string,
+  leadId: string,
+  update: LeadNoteUpdate,
+): Promise<Lead> {
   await replaceLeadNote(db, sponsorId, leadId, update);
   const lead = requireFound(await findLead(db, sponsorId, leadId), 'This lead is no longer on your list.');
   if (lead.note !== update.note) {
@@ -75,6 +123,12 @@ export async function updateLeadNote(db: Database, sponsorId: string, leadId: st
 export function buildLeadCsvRows(leads: readonly Lead[], timezone: string): CsvCell[][] {
   return [
     ['Name', 'Email', 'Note', 'Scanned by', `Scanned at (${timezone})`],
-    ...leads.map(({name, email, note, repName, createdAt}) => [name, email, note, repName, getZonedMoment(createdAt, timezone).format('YYYY-MM-DD HH:mm')]),
+    ...leads.map(({name, email, note, repName, createdAt}) => [
+      name,
+      email,
+      note,
+      repName,
+      getZonedMoment(createdAt, timezone).format('YYYY-MM-DD HH:mm'),
+    ]),
   ];
 }

@@ -5,6 +5,7 @@ import {listPriceLines} from '../../../domain/priceLines';
 import {formatDate} from '../../../domain/time';
 import type {Transaction} from '../../context';
 import type {EmailBlock} from '../../templates/emailBlocks';
+import {buildLeadNoticeBlocks} from '../leadSharing/notices';
 import {findEmailOrganization} from '../notifications/queries';
 import {enqueueEmails} from '../outbox/service';
 import {buildOpenAppBlock} from '../system/appLinks';
@@ -52,6 +53,7 @@ export async function sendOrderConfirmation(transaction: Transaction, orderId: s
         buildEventBlock(order.event),
         ...tickets.map(ticket => buildTicketBlock(transaction, ticket)),
         buildOpenAppBlock(config, `orders/${order.id}`),
+        ...(await buildLeadNoticeBlocks(transaction, order.eventId, order.userId)),
         buildReceiptBlock(order),
       ],
     },

@@ -1,3 +1,15 @@
+import type {SponsorPackage, SponsorPackageInput} from '../../../domain/api/sponsors';
+import {
+  buildAssignments,
+  buildInsertValues,
+  executeStatement,
+  queryOptionalRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query';
+
 function selectPackages(condition: Sql): Sql {
   return sql`
     SELECT id, event_id, name, price_cents, goods_value_cents, benefits, quantity, lead_scanning,
@@ -13,10 +25,20 @@ export function findPackage(db: Database, packageId: string): Promise<SponsorPac
   return queryOptionalRow(db, selectPackages(sql`id = ${packageId}`));
 }
 
-export async function insertPackage(db: Database, sponsorPackage: SponsorPackageInput & {id: string; eventId: string}): Promise<void> {
+export async function insertPackage(
+  db: Database,
+  sponsorPackage: SponsorPackageInput & {id: string; eventId: string},
+): Promise<void> {
   await executeStatement(db, sql`INSERT INTO sponsor_packages ${buildInsertValues(sponsorPackage)}`);
 }
 
-export async function updatePackageRow(db: Database, packageId: string, changes: Partial<SponsorPackageInput> & {isArchived?: true}): Promise<void> {
-  await executeStatement(db, sql`UPDATE sponsor_packages SET ${buildAssignments(changes)} WHERE id = ${packageId}`);
+export async function updatePackageRow(
+  db: Database,
+  packageId: string,
+  changes: Partial<SponsorPackageInput> & {isArchived?: true},
+): Promise<void> {
+  await executeStatement(
+    db,
+    sql`UPDATE sponsor_packages SET ${buildAssignments(changes)} WHERE id = ${packageId}`,
+  );
 }

@@ -1,3 +1,17 @@
+import {
+  MAX_SPONSOR_PACKAGES_PER_EVENT,
+  type SponsorPackage,
+  type SponsorPackageInput,
+} from '../../../domain/api/sponsors';
+import type {AppContext, Transaction} from '../../context';
+import type {Database} from '../../db/query';
+import {acquireAdvisoryLock, runInTransaction} from '../../db/transaction';
+import {ConflictError, requireFound, ValidationError} from '../../http/errors';
+import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
+import {getEventSummary, lockEvent} from '../events/queries';
+import {assertChargeableAmount} from '../fundraising/purchases';
+import {findPackage, insertPackage, listPackages, updatePackageRow} from './packageQueries';
+
 export async function getPackage(db: Database, packageId: string): Promise<SponsorPackage> {
   return requireFound(await findPackage(db, packageId), 'This package is no longer offered.');
 }
@@ -8,18 +22,30 @@ export async function lockPackage(transaction: Transaction, packageId: string): 
   return getPackage(transaction.db, packageId);
 }
 
-export function createPackage(context: AppContext, eventId: string, input: SponsorPackageInput, idempotencyKey: IdempotencyKey | null): Promise<string> {
+export function createPackage(
+  context: AppContext,
+  eventId: string,
+  input: SponsorPackageInput,
+  idempotencyKey: IdempotencyKey | null,
+): Promise<string> {
   return createEntityOnce(context, idempotencyKey, async ({db}, id) => {
     await lockEvent(db, eventId);
     assertChargeableAmount('priceCents', input.priceCents, (await getEventSummary(db, eventId)).currency);
     if ((await listPackages(db, eventId)).length >= MAX_SPONSOR_PACKAGES_PER_EVENT) {
-      throw new ConflictError('package_limit', `An event can have up to ${MAX_SPONSOR_PACKAGES_PER_EVENT} packages.`);
+      throw new ConflictError(
+        'package_limit',
+        `An event can have up to ${MAX_SPONSOR_PACKAGES_PER_EVENT} packages.`,
+      );
     }
     await insertPackage(db, {...input, id, eventId});
   });
 }
 
-export function updatePackage(context: AppContext, packageId: string, changes: Partial<SponsorPackageInput>): Promise<SponsorPackage> {
+export function updatePackage(
+  context: AppContext,
+  packageId: string,
+  changes: Partial<SponsorPackageInput>,
+): Promise<SponsorPackage> {
   return runInTransaction(context, async transaction => {
     const {db} = transaction;
     const previous = await lockPackage(transaction, packageId);
@@ -29,7 +55,9 @@ export function updatePackage(context: AppContext, packageId: string, changes: P
       throw new ValidationError({quantity: `You’ve already sold ${soldCount}. Enter at least that many.`});
     }
     if (soldCount > 0 && previous.leadScanning && !leadScanning) {
-      throw new ValidationError({leadScanning: 'A sponsor has already paid for lead scanning in this package.'});
+      throw new ValidationError({
+        leadScanning: 'A sponsor has already paid for lead scanning in this package.',
+      });
     }
     await updatePackageRow(db, packageId, changes);
     return getPackage(db, packageId);

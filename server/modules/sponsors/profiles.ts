@@ -1,14 +1,37 @@
-export async function requestProfileReview(transaction: Transaction, sponsor: Sponsor, title: string): Promise<void> {
+import type {ProfileReview, Sponsor, SponsorProfile} from '../../../domain/api/sponsors';
+import type {AppContext, Transaction} from '../../context';
+import {runInTransaction} from '../../db/transaction';
+import {ConflictError} from '../../http/errors';
+import {assertStoredImages} from '../files/service';
+import {sendNotification} from '../notifications/service';
+import {appendOrganizerNote} from '../orders/lifecycle';
+import {acceptProfile, clearAcceptedProfile, declineProfile, getSponsor, savePendingProfile} from './queries';
+import {listEventOrganizerIds} from './repQueries';
+import {getSponsorLinkPath, lockPaidSponsor, type SponsorActor} from './service';
+
+export async function requestProfileReview(
+  transaction: Transaction,
+  sponsor: Sponsor,
+  title: string,
+): Promise<void> {
   await sendNotification(transaction, {
     userIds: await listEventOrganizerIds(transaction.db, sponsor.eventId),
-    eventId: sponsor.eventId, kind: 'fundraising', title,
+    eventId: sponsor.eventId,
+    kind: 'fundraising',
+    title,
     body: 'Check their name, logo and link. They show on your event page once you accept them.',
-    linkPath: getSponsorLinkPath(sponsor), includeEmail: true,
+    linkPath: getSponsorLinkPath(sponsor),
+    includeEmail: true,
   });
 }
 
 /** An organizer's edit is accepted at once. Until a rep's edit is accepted, the event page keeps the earlier profile. */
-export function updateSponsorProfile(context: AppContext, {isOrganizer}: SponsorActor, sponsorId: string, profile: SponsorProfile): Promise<Sponsor> {
+export function updateSponsorProfile(
+  context: AppContext,
+  {isOrganizer}: SponsorActor,
+  sponsorId: string,
+  profile: SponsorProfile,
+): Promise<Sponsor> {
   return runInTransaction(context, async transaction => {
     const previous = await lockPaidSponsor(transaction, sponsorId);
     await assertStoredImages(transaction, {logoFileId: profile.logoFileId});
@@ -23,7 +46,11 @@ export function updateSponsorProfile(context: AppContext, {isOrganizer}: Sponsor
 }
 
 /** Declining an edit keeps the earlier profile on the event page; declining the accepted profile hides it. */
-export function reviewSponsorProfile(context: AppContext, sponsorId: string, {isAccepted, version, reason}: ProfileReview): Promise<Sponsor> {
+export function reviewSponsorProfile(
+  context: AppContext,
+  sponsorId: string,
+  {isAccepted, version, reason}: ProfileReview,
+): Promise<Sponsor> {
   return runInTransaction(context, async transaction => {
     const {db} = transaction;
     const sponsor = await lockPaidSponsor(transaction, sponsorId);
@@ -40,7 +67,8 @@ export function reviewSponsorProfile(context: AppContext, sponsorId: string, {is
     }
     await sendNotification(transaction, {
       userIds: sponsor.reps.map(({userId}) => userId),
-      eventId: sponsor.eventId, kind: 'fundraising',
+      eventId: sponsor.eventId,
+      kind: 'fundraising',
       title: isAccepted ? `${sponsor.name} is on the event page` : 'Your sponsor profile needs a change',
       body: isAccepted
         ? 'The organizers accepted your name, logo and link.'

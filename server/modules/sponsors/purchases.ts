@@ -1,3 +1,41 @@
+import type {User} from '../../../domain/api/accounts';
+import type {EventSummary} from '../../../domain/api/events';
+import {
+  isPackageSoldOut,
+  type OfflineSponsorInput,
+  type Sponsor,
+  type SponsorPackage,
+  type SponsorProfile,
+} from '../../../domain/api/sponsors';
+import {isEventOpen} from '../../../domain/availability';
+import type {AppContext, Transaction} from '../../context';
+import {runInTransaction} from '../../db/transaction';
+import {ConflictError, requireFound} from '../../http/errors';
+import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
+import {getEventSummary} from '../events/queries';
+import {getVisibleEvent} from '../events/service';
+import {assertStoredImages} from '../files/service';
+import {refundContribution} from '../fundraising/contributions';
+import {
+  assertCardsAccepted,
+  assertEventPublished,
+  buildPurchase,
+  resolveOfflinePayer,
+  startContributionPayment,
+  type Payer,
+} from '../fundraising/purchases';
+import {sendNotification} from '../notifications/service';
+import {recordOfflinePayment} from '../payments/offlinePayments';
+import {findFulfilledPayment} from '../payments/queries';
+import type {PaymentHandler, Purchase} from '../payments/types';
+import {getReceiptLinkPath} from '../receipts/receiptEmail';
+import {getPackage, lockPackage} from './packages';
+import {requestProfileReview} from './profiles';
+import {acceptProfile, getSponsor, getSponsorPackageId, insertSponsor, updateSponsorStatus} from './queries';
+import {deleteReps} from './repQueries';
+import {addRep, inviteRep} from './reps';
+import {getSponsorLinkPath} from './service';
+
 interface PackageOffer {
   event: EventSummary;
   sponsorPackage: SponsorPackage;
@@ -13,23 +51,46 @@ async function lockAvailablePackage(transaction: Transaction, packageId: string)
   return {event, sponsorPackage};
 }
 
-function buildSponsorPurchase({event, sponsorPackage}: PackageOffer, payer: Payer, sponsor: {id: string; name: string}): Purchase {
+function buildSponsorPurchase(
+  {event, sponsorPackage}: PackageOffer,
+  payer: Payer,
+  sponsor: {id: string; name: string},
+): Purchase {
   return buildPurchase(event, payer, {
-    purpose: 'sponsorship', purchaseId: sponsor.id,
+    purpose: 'sponsorship',
+    purchaseId: sponsor.id,
     description: `Sponsorship: ${sponsorPackage.name}, for ${sponsor.name}`,
-    amountCents: sponsorPackage.priceCents, goodsValueCents: sponsorPackage.goodsValueCents,
+    amountCents: sponsorPackage.priceCents,
+    goodsValueCents: sponsorPackage.goodsValueCents,
   });
 }
 
-async function insertUnpaidSponsor(transaction: Transaction, id: string, packageId: string, profile: SponsorProfile): Promise<PackageOffer> {
+async function insertUnpaidSponsor(
+  transaction: Transaction,
+  id: string,
+  packageId: string,
+  profile: SponsorProfile,
+): Promise<PackageOffer> {
   const offer = await lockAvailablePackage(transaction, packageId);
   await assertStoredImages(transaction, {logoFileId: profile.logoFileId});
-  await insertSponsor(transaction.db, {...profile, id, packageId, eventId: offer.event.id, createdAt: transaction.clock.getCurrentTime()});
+  await insertSponsor(transaction.db, {
+    ...profile,
+    id,
+    packageId,
+    eventId: offer.event.id,
+    createdAt: transaction.clock.getCurrentTime(),
+  });
   return offer;
 }
 
 /** Reserves nothing: a payment that succeeds after the package sold out is refunded. */
-export async function createSponsor(context: AppContext, buyer: User, packageId: string, profile: SponsorProfile, idempotencyKey: IdempotencyKey | null): Promise<{id: string; paymentIntentId: string}> {
+export async function createSponsor(
+  context: AppContext,
+  buyer: User,
+  packageId: string,
+  profile: SponsorProfile,
+  idempotencyKey: IdempotencyKey | null,
+): Promise<{id: string; paymentIntentId: string}> {
   const event = await getVisibleEvent(context, (await getPackage(context.db, packageId)).eventId, buyer.id);
   const id = await createEntityOnce(context, idempotencyKey, (transaction, sponsorId) => {
     assertCardsAccepted(event);
@@ -39,11 +100,18 @@ export async function createSponsor(context: AppContext, buyer: User, packageId:
     return insertUnpaidSponsor(transaction, sponsorId, packageId, profile);
   });
   const intent = await startContributionPayment(context, id, async transaction =>
-    buildSponsorPurchase(await lockAvailablePackage(transaction, packageId), buyer, {id, name: profile.name}));
+    buildSponsorPurchase(await lockAvailablePackage(transaction, packageId), buyer, {id, name: profile.name}),
+  );
   return {id, paymentIntentId: intent.id};
 }
 
-export function recordOfflineSponsor(context: AppContext, organizer: User, packageId: string, {profile, ...payment}: OfflineSponsorInput, idempotencyKey: IdempotencyKey | null): Promise<string> {
+export function recordOfflineSponsor(
+  context: AppContext,
+  organizer: User,
+  packageId: string,
+  {profile, ...payment}: OfflineSponsorInput,
+  idempotencyKey: IdempotencyKey | null,
+): Promise<string> {
   return createEntityOnce(context, idempotencyKey, async (transaction, id) => {
     const offer = await insertUnpaidSponsor(transaction, id, packageId, profile);
     const payer = await resolveOfflinePayer(transaction, payment);
@@ -60,7 +128,10 @@ export function recordOfflineSponsor(context: AppContext, organizer: User, packa
 export function refundSponsor(context: AppContext, sponsorId: string, requestedBy: string): Promise<Sponsor> {
   return runInTransaction(context, async transaction => {
     const payment = requireFound(await findFulfilledPayment(transaction.db, sponsorId));
-    await refundContribution(transaction, payment, {requestedBy, title: 'Your sponsorship is being refunded'});
+    await refundContribution(transaction, payment, {
+      requestedBy,
+      title: 'Your sponsorship is being refunded',
+    });
     return getSponsor(transaction.db, sponsorId);
   });
 }
@@ -75,7 +146,14 @@ export const sponsorPaymentHandler: PaymentHandler<Transaction> = {
       await addRep(transaction, sponsor, userId);
     }
     const title = `${sponsor.name} is sponsoring ${event.title}`;
-    await sendNotification(transaction, {userIds: [userId], eventId: event.id, kind: 'team', title, body: 'Thank you! You can now invite your reps.', linkPath: getSponsorLinkPath(sponsor)});
+    await sendNotification(transaction, {
+      userIds: [userId],
+      eventId: event.id,
+      kind: 'team',
+      title,
+      body: 'Thank you! You can now invite your reps.',
+      linkPath: getSponsorLinkPath(sponsor),
+    });
     await requestProfileReview(transaction, sponsor, title);
   },
   async revokePurchase({db}, {purchaseId}) {

@@ -1,3 +1,19 @@
+import type {Sponsor, SponsorListing, SponsorProfile} from '../../../domain/api/sponsors';
+import {
+  buildAssignments,
+  buildInsertValues,
+  empty,
+  executeStatement,
+  queryRow,
+  queryRows,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query';
+import {createEventResourceQuery} from '../../http/authorization';
+import {selectOptedOutUserIds} from '../leadSharing/queries';
+import {selectRepMembershipId} from './repQueries';
+
 const SPONSORS_WITH_PACKAGES = sql`sponsors JOIN sponsor_packages AS packages ON packages.id = package_id`;
 const SPONSOR_ORDER = sql`price_cents DESC, sponsors.created_at, sponsors.id`;
 
@@ -30,51 +46,76 @@ export function getSponsor(db: Database, sponsorId: string): Promise<Sponsor> {
 
 /** With `repUserId`, only the sponsors that this user represents. */
 export function listSponsors(db: Database, eventId: string, repUserId?: string): Promise<Sponsor[]> {
-  const repCondition = repUserId ? sql`AND EXISTS (${selectRepMembershipId(sql`sponsors.id`, repUserId)})` : empty;
+  const repCondition = repUserId
+    ? sql`AND EXISTS (${selectRepMembershipId(sql`sponsors.id`, repUserId)})`
+    : empty;
   return queryRows(db, selectSponsors(sql`sponsors.event_id = ${eventId} ${repCondition}`));
 }
 
 export function listSponsorListings(db: Database, eventId: string): Promise<SponsorListing[]> {
-  return queryRows(db,
+  return queryRows(
+    db,
     sql`SELECT sponsors.id, accepted_name AS name, build_file_url(accepted_logo_file_id) AS logo_url,
           accepted_website_url AS website_url, packages.name AS package_name
         FROM ${SPONSORS_WITH_PACKAGES}
         WHERE sponsors.event_id = ${eventId} AND status = 'paid' AND accepted_name IS NOT NULL
-        ORDER BY ${SPONSOR_ORDER}`);
+        ORDER BY ${SPONSOR_ORDER}`,
+  );
 }
 
-export async function insertSponsor(db: Database, sponsor: SponsorProfile & {id: string; eventId: string; packageId: string; createdAt: Date}): Promise<void> {
+export async function insertSponsor(
+  db: Database,
+  sponsor: SponsorProfile & {id: string; eventId: string; packageId: string; createdAt: Date},
+): Promise<void> {
   await executeStatement(db, sql`INSERT INTO sponsors ${buildInsertValues(sponsor)}`);
 }
 
 export async function getSponsorPackageId(db: Database, sponsorId: string): Promise<string> {
-  return (await queryRow<{packageId: string}>(db, sql`SELECT package_id FROM sponsors WHERE id = ${sponsorId}`)).packageId;
+  return (
+    await queryRow<{packageId: string}>(db, sql`SELECT package_id FROM sponsors WHERE id = ${sponsorId}`)
+  ).packageId;
 }
 
-export async function updateSponsorStatus(db: Database, sponsorId: string, status: Sponsor['status']): Promise<void> {
+export async function updateSponsorStatus(
+  db: Database,
+  sponsorId: string,
+  status: Sponsor['status'],
+): Promise<void> {
   await executeStatement(db, sql`UPDATE sponsors SET status = ${status} WHERE id = ${sponsorId}`);
 }
 
-export async function savePendingProfile(db: Database, sponsorId: string, profile: SponsorProfile): Promise<void> {
-  await executeStatement(db,
+export async function savePendingProfile(
+  db: Database,
+  sponsorId: string,
+  profile: SponsorProfile,
+): Promise<void> {
+  await executeStatement(
+    db,
     sql`UPDATE sponsors SET ${buildAssignments(profile)}, version = version + 1, review_status = 'pending', review_note = ''
-        WHERE id = ${sponsorId}`);
+        WHERE id = ${sponsorId}`,
+  );
 }
 
 export async function acceptProfile(db: Database, sponsorId: string): Promise<void> {
-  await executeStatement(db,
+  await executeStatement(
+    db,
     sql`UPDATE sponsors SET review_status = 'accepted', review_note = '', accepted_name = name,
           accepted_logo_file_id = logo_file_id, accepted_website_url = website_url
-        WHERE id = ${sponsorId}`);
+        WHERE id = ${sponsorId}`,
+  );
 }
 
 export async function declineProfile(db: Database, sponsorId: string, reviewNote: string): Promise<void> {
-  await executeStatement(db,
-    sql`UPDATE sponsors SET review_status = 'declined', review_note = ${reviewNote} WHERE id = ${sponsorId}`);
+  await executeStatement(
+    db,
+    sql`UPDATE sponsors SET review_status = 'declined', review_note = ${reviewNote} WHERE id = ${sponsorId}`,
+  );
 }
 
 export async function clearAcceptedProfile(db: Database, sponsorId: string): Promise<void> {
-  await executeStatement(db,
+  await executeStatement(
+    db,
     sql`UPDATE sponsors SET accepted_name = NULL, accepted_logo_file_id = NULL, accepted_website_url = NULL
-        WHERE id = ${sponsorId}`);
+        WHERE id = ${sponsorId}`,
+  );
 }

@@ -1,32 +1,53 @@
+import {ORGANIZER_ROLES} from '../../../domain/roles';
+import {
+  buildInsertValues,
+  executeStatement,
+  queryRow,
+  queryValues,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query';
+
 export function selectRepMembershipId(sponsorId: Sql | string, userId: string): Sql {
   return sql`
     SELECT membership_id FROM sponsor_reps JOIN memberships ON memberships.id = membership_id
     WHERE sponsor_id = ${sponsorId} AND memberships.user_id = ${userId}`;
 }
 
-export async function findRepMembershipId(db: Database, sponsorId: string, userId: string): Promise<string | undefined> {
+export async function findRepMembershipId(
+  db: Database,
+  sponsorId: string,
+  userId: string,
+): Promise<string | undefined> {
   return (await queryValues<string>(db, selectRepMembershipId(sponsorId, userId)))[0];
 }
 
 export function upsertRep(db: Database, sponsorId: string, membershipId: string): Promise<{id: string}> {
-  return queryRow(db,
+  return queryRow(
+    db,
     sql`INSERT INTO sponsor_reps ${buildInsertValues({sponsorId, membershipId})}
-        ON CONFLICT (sponsor_id, membership_id) DO UPDATE SET sponsor_id = excluded.sponsor_id RETURNING id`);
+        ON CONFLICT (sponsor_id, membership_id) DO UPDATE SET sponsor_id = excluded.sponsor_id RETURNING id`,
+  );
 }
 
 /** Deletes the sponsor's reps, or only `repId`, and each membership that represents no other sponsor. */
 export async function deleteReps(db: Database, sponsorId: string, repId?: string): Promise<void> {
-  await executeStatement(db,
+  await executeStatement(
+    db,
     sql`WITH deleted_reps AS (
           DELETE FROM sponsor_reps WHERE sponsor_id = ${sponsorId} AND id = coalesce(${repId ?? null}, id)
           RETURNING membership_id)
         DELETE FROM memberships
         WHERE id IN (TABLE deleted_reps)
-          AND NOT EXISTS (SELECT FROM sponsor_reps WHERE membership_id = memberships.id AND sponsor_id <> ${sponsorId})`);
+          AND NOT EXISTS (SELECT FROM sponsor_reps WHERE membership_id = memberships.id AND sponsor_id <> ${sponsorId})`,
+  );
 }
 
 export function listEventOrganizerIds(db: Database, eventId: string): Promise<string[]> {
-  return queryValues(db,
+  return queryValues(
+    db,
     sql`SELECT user_id FROM memberships JOIN events USING (org_id)
-        WHERE events.id = ${eventId} AND coalesce(event_id, events.id) = events.id AND role = ANY(${ORGANIZER_ROLES})`);
+        WHERE events.id = ${eventId} AND coalesce(event_id, events.id) = events.id AND role = ANY(${ORGANIZER_ROLES})`,
+  );
 }

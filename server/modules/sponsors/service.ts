@@ -1,3 +1,17 @@
+import type {User} from '../../../domain/api/accounts';
+import {eventSummarySchema} from '../../../domain/api/events';
+import type {Sponsor, Sponsorship} from '../../../domain/api/sponsors';
+import {hasAnyRole, ORGANIZER_ROLES} from '../../../domain/roles';
+import type {AppContext, Transaction} from '../../context';
+import type {Database} from '../../db/query';
+import type {AccessGrant} from '../../http/authorization';
+import {ConflictError, requireFound} from '../../http/errors';
+import {getVisibleEvent} from '../events/service';
+import {lockPurchase} from '../payments/purchases';
+import {listPackages} from './packageQueries';
+import {getSponsor, listSponsorListings, listSponsors} from './queries';
+import {findRepMembershipId} from './repQueries';
+
 export interface SponsorActor {
   user: User;
   isOrganizer: boolean;
@@ -13,7 +27,17 @@ export async function authorizeRep(db: Database, sponsorId: string, userId: stri
 }
 
 /** Throws 404 unless the caller organizes the event or represents the sponsor in `params.id`. */
-export async function authorizeSponsorActor({context, user, grant, params}: {context: AppContext; user: User; grant: AccessGrant; params: {id: string}}): Promise<SponsorActor> {
+export async function authorizeSponsorActor({
+  context,
+  user,
+  grant,
+  params,
+}: {
+  context: AppContext;
+  user: User;
+  grant: AccessGrant;
+  params: {id: string};
+}): Promise<SponsorActor> {
   const isOrganizer = hasAnyRole(grant.roles, ORGANIZER_ROLES);
   if (!isOrganizer) {
     await authorizeRep(context.db, params.id, user.id);
@@ -30,12 +54,25 @@ export async function lockPaidSponsor(transaction: Transaction, sponsorId: strin
   return sponsor;
 }
 
-export async function getSponsorship(context: AppContext, eventId: string, viewerId: string): Promise<Sponsorship> {
+export async function getSponsorship(
+  context: AppContext,
+  eventId: string,
+  viewerId: string,
+): Promise<Sponsorship> {
   const {db} = context;
   const event = await getVisibleEvent(context, eventId, viewerId);
   const isOrganizer = hasAnyRole(event.viewerRoles, ORGANIZER_ROLES);
   const [packages, listings, sponsors] = await Promise.all([
-    listPackages(db, eventId), listSponsorListings(db, eventId), listSponsors(db, eventId, isOrganizer ? undefined : viewerId),
+    listPackages(db, eventId),
+    listSponsorListings(db, eventId),
+    listSponsors(db, eventId, isOrganizer ? undefined : viewerId),
   ]);
-  return {event: eventSummarySchema.parse(event), acceptsCards: event.acceptsCards, isOrganizer, packages, listings, sponsors};
+  return {
+    event: eventSummarySchema.parse(event),
+    acceptsCards: event.acceptsCards,
+    isOrganizer,
+    packages,
+    listings,
+    sponsors,
+  };
 }

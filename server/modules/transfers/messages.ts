@@ -3,6 +3,7 @@ import type {AppContext, Transaction} from '../../context';
 import {runInTransaction} from '../../db/transaction';
 import {createClaimLink} from '../accounts/claimLinks';
 import {getEventSummary} from '../events/queries';
+import {buildLeadNoticeBlocks} from '../leadSharing/notices';
 import {findEmailOrganization} from '../notifications/queries';
 import {sendNotification} from '../notifications/service';
 import {enqueueEmails} from '../outbox/service';
@@ -40,6 +41,7 @@ export async function sendTransferMessages(
         buildEventBlock(event),
         buildTicketBlock(transaction, await getTicket(db, transfer.ticketId)),
         buildOpenAppBlock(config, claimPath),
+        ...(await buildLeadNoticeBlocks(transaction, event.id, invitedUserId)),
         {
           type: 'footnote',
           text: 'In the Turnout app your ticket also works offline. Keep this email to yourself: anyone who has it can use the ticket.',

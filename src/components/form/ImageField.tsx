@@ -8,6 +8,7 @@ import {uploadFile} from '../../api/fileTransfers';
 import {colors, radii} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useServices} from '../../services/context';
+import type {ImageViewProps} from '../../services/views';
 import {useAppDispatch} from '../../store/hooks';
 import {Button} from '../Button';
 import {Icon} from '../Icon';
@@ -25,8 +26,9 @@ export function ImageField({
   onChange,
   error,
   aspectRatio = 1,
+  fit,
   ...frameProps
-}: FieldProps<string | null> & {aspectRatio?: number}) {
+}: FieldProps<string | null> & {aspectRatio?: number; fit?: ImageViewProps['fit']}) {
   const dispatch = useAppDispatch();
   const {files} = useServices();
   const [progress, setProgress] = useState<number | null>(null);
@@ -51,6 +53,7 @@ export function ImageField({
           style={[styles.preview, {width: PREVIEW_HEIGHT * aspectRatio}]}>
           {value ? (
             <RemoteImage
+              fit={fit}
               url={buildRoutePath(fileRoutes.getFile, {params: {id: value}})}
               style={StyleSheet.absoluteFill}
             />

@@ -3,8 +3,8 @@ import {defineScreen} from '../types';
 import {cfpScreens} from './callForPapers';
 import {checkInScreens} from './checkIn';
 import {documentScreens} from './documents';
-import {fundraisingScreens} from './fundraising';
 import {eventEditorScreens} from './eventEditor';
+import {fundraisingScreens} from './fundraising';
 import {managementScreens} from './management';
 import {messagingScreens} from './messaging';
 import {profileScreens} from './profile';
@@ -13,6 +13,7 @@ import {programEditorScreens} from './programEditor';
 import {registrationScreens} from './registration';
 import {reportScreens} from './reports';
 import {speakerPortalScreens} from './speakerPortal';
+import {sponsorScreens} from './sponsors';
 import {ticketScreens} from './tickets';
 
 export const signedInScreens = [
@@ -31,5 +32,6 @@ export const signedInScreens = [
   ...programScreens,
   ...registrationScreens,
   ...reportScreens,
+  ...sponsorScreens,
   ...ticketScreens,
 ];

@@ -18,6 +18,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
 import {recordRecentEvent} from '../../store/recentEvents';
 import {EventSpeakerLink} from '../SpeakerPortal/SpeakerPortalCard';
+import {EventSponsors} from '../Sponsors/EventSponsors';
 import {SurveyLinkCard} from '../Survey/SurveyLinkCard';
 import {EventFacts} from './EventFacts';
 import {EventShortcuts} from './EventShortcuts';
@@ -70,6 +71,7 @@ function EventContent({event, onRefresh}: {event: EventDetail; onRefresh(): unkn
           <AppText selectable>{event.description}</AppText>
         </Section>
       )}
+      <EventSponsors event={event} />
       <Section title="Organizer">
         <ListRow
           leading={<Avatar name={event.organizationName} imageUrl={event.organizationLogoUrl} />}

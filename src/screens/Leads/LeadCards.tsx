@@ -20,22 +20,50 @@ export function LeadCard({lead: {name, email, note}, onPress}: {lead: Lead; onPr
   return (
     <Card variant="outlined" style={styles.card} onPress={onPress}>
       <ListRow leading={<Avatar name={name} />} title={name} subtitle={email ?? 'No email on this ticket'} />
-      {note !== '' && <AppText variant="detail" numberOfLines={2} style={styles.note}>{note}</AppText>}
+      {note !== '' && (
+        <AppText variant="detail" numberOfLines={2} style={styles.note}>
+          {note}
+        </AppText>
+      )}
     </Card>
   );
 }
 
-export function QueuedScanCard({scan, timezone, onAddNote}: {scan: QueuedScan; timezone: string; onAddNote(): void}) {
+export function QueuedScanCard({
+  scan,
+  timezone,
+  onAddNote,
+}: {
+  scan: QueuedScan;
+  timezone: string;
+  onAddNote(): void;
+}) {
   const dispatch = useAppDispatch();
   const {rejectionMessage, notes} = scan;
   return (
     <Card style={styles.card}>
-      <ListRow icon={rejectionMessage ? CircleX : CloudOff} tone={rejectionMessage ? 'danger' : 'warning'}
-        title={`Scanned at ${formatTime(scan.scannedAt, timezone)}`} subtitle={rejectionMessage ?? 'Waiting to sync'}
-        trailing={rejectionMessage
-          ? <IconButton icon={X} label="Discard scan" onPress={() => dispatch(discardCaptures(scan.captureIds)).catch(showErrorToast)} />
-          : <IconButton icon={NotebookPen} label="Add a note" onPress={onAddNote} />} />
-      {notes.length > 0 && <AppText selectable variant="detail" style={styles.note}>{notes.join('\n')}</AppText>}
+      <ListRow
+        icon={rejectionMessage ? CircleX : CloudOff}
+        tone={rejectionMessage ? 'danger' : 'warning'}
+        title={`Scanned at ${formatTime(scan.scannedAt, timezone)}`}
+        subtitle={rejectionMessage ?? 'Waiting to sync'}
+        trailing={
+          rejectionMessage ? (
+            <IconButton
+              icon={X}
+              label="Discard scan"
+              onPress={() => dispatch(discardCaptures(scan.captureIds)).catch(showErrorToast)}
+            />
+          ) : (
+            <IconButton icon={NotebookPen} label="Add a note" onPress={onAddNote} />
+          )
+        }
+      />
+      {notes.length > 0 && (
+        <AppText selectable variant="detail" style={styles.note}>
+          {notes.join('\n')}
+        </AppText>
+      )}
     </Card>
   );
 }

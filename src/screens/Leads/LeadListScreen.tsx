@@ -41,21 +41,69 @@ function LeadList(props: SponsorViewProps) {
   const leads = query.data?.items ?? NO_LEADS;
   const matches = useSearchResults(leads, searchText, getLeadSearchText);
   return (
-    <Screen layout="fill" title="Leads" subtitle={joinDetails(sponsor.name, query.data && formatCount(leads.length, 'lead'))}
-      headerRight={leads.length > 0 && <IconButton icon={Download} label="Export leads" disabled={leadExport.isRunning} onPress={leadExport.run} />}
-      footer={<Button icon={ScanLine} label="Scan leads" onPress={() => navigation.navigate('LeadScanner', {eventId: event.id, sponsorId: sponsor.id}, {pop: true})} />}>
-      <FundraisingList<Lead | QueuedScan> query={query} data={searchText ? matches : [...queuedScans, ...matches]} keyExtractor={({id}) => id}
-        renderItem={({item}) => 'captureIds' in item
-          ? <QueuedScanCard scan={item} timezone={event.timezone} onAddNote={() => setSelectedItem(item)} />
-          : <LeadCard lead={item} onPress={() => setSelectedItem(item)} />}
-        emptyState={searchText
-          ? <EmptyState icon={Search} title="No matches" message="Try part of a name, an email or a note." />
-          : <EmptyState icon={Contact} title="No leads yet" message="Scan a guest’s ticket, pass or badge. Your whole team’s leads appear here." />}>
-        {(leads.length > 0 || searchText !== '') && <SearchField label="Search leads" value={searchText} onChange={setSearchText} />}
+    <Screen
+      layout="fill"
+      title="Leads"
+      subtitle={joinDetails(sponsor.name, query.data && formatCount(leads.length, 'lead'))}
+      headerRight={
+        leads.length > 0 && (
+          <IconButton
+            icon={Download}
+            label="Export leads"
+            disabled={leadExport.isRunning}
+            onPress={leadExport.run}
+          />
+        )
+      }
+      footer={
+        <Button
+          icon={ScanLine}
+          label="Scan leads"
+          onPress={() =>
+            navigation.navigate('LeadScanner', {eventId: event.id, sponsorId: sponsor.id}, {pop: true})
+          }
+        />
+      }>
+      <FundraisingList<Lead | QueuedScan>
+        query={query}
+        data={searchText ? matches : [...queuedScans, ...matches]}
+        keyExtractor={({id}) => id}
+        renderItem={({item}) =>
+          'captureIds' in item ? (
+            <QueuedScanCard scan={item} timezone={event.timezone} onAddNote={() => setSelectedItem(item)} />
+          ) : (
+            <LeadCard lead={item} onPress={() => setSelectedItem(item)} />
+          )
+        }
+        emptyState={
+          searchText ? (
+            <EmptyState icon={Search} title="No matches" message="Try part of a name, an email or a note." />
+          ) : (
+            <EmptyState
+              icon={Contact}
+              title="No leads yet"
+              message="Scan a guest’s ticket, pass or badge. Your whole team’s leads appear here."
+            />
+          )
+        }>
+        {(leads.length > 0 || searchText !== '') && (
+          <SearchField label="Search leads" value={searchText} onChange={setSearchText} />
+        )}
       </FundraisingList>
-      {selectedItem && ('captureIds' in selectedItem
-        ? <NoteSheet title="Add a note" onSave={note => dispatch(enqueueCapture(sponsor.id, selectedItem.ticket, note))} onClose={closeSheet} />
-        : <LeadSheet {...props} lead={leads.find(({id}) => id === selectedItem.id) ?? selectedItem} onClose={closeSheet} />)}
+      {selectedItem &&
+        ('captureIds' in selectedItem ? (
+          <NoteSheet
+            title="Add a note"
+            onSave={note => dispatch(enqueueCapture(sponsor.id, selectedItem.ticket, note))}
+            onClose={closeSheet}
+          />
+        ) : (
+          <LeadSheet
+            {...props}
+            lead={leads.find(({id}) => id === selectedItem.id) ?? selectedItem}
+            onClose={closeSheet}
+          />
+        ))}
     </Screen>
   );
 }

@@ -29,31 +29,69 @@ function LeadScanner({sponsor}: SponsorViewProps) {
   const closeSheet = () => setSheetName(null);
   const lead = latestScan?.outcome.kind === 'captured' ? latestScan.outcome.lead : null;
   const savedTicket = latestScan?.outcome.kind === 'rejected' ? null : latestScan?.ticket;
-  const syncText = joinDetails(isOffline && 'Offline', queuedCount > 0 && `${formatCount(queuedCount, 'scan')} queued`);
+  const syncText = joinDetails(
+    isOffline && 'Offline',
+    queuedCount > 0 && `${formatCount(queuedCount, 'scan')} queued`,
+  );
   return (
-    <ScannerScreen title="Scan leads" subtitle={joinDetails(sponsor.name, formatCount(sponsor.leadCount, 'lead'))}
-      isPaused={sheetName !== null} fallbackMessage="You can still type a guest’s ticket code." onScan={scanCode}
-      notices={<Row justify="center"><Chip tone="dark" icon={isOffline ? CloudOff : CloudCheck} label={syncText || 'All leads synced'} /></Row>}
+    <ScannerScreen
+      title="Scan leads"
+      subtitle={joinDetails(sponsor.name, formatCount(sponsor.leadCount, 'lead'))}
+      isPaused={sheetName !== null}
+      fallbackMessage="You can still type a guest’s ticket code."
+      onScan={scanCode}
+      notices={
+        <Row justify="center">
+          <Chip tone="dark" icon={isOffline ? CloudOff : CloudCheck} label={syncText || 'All leads synced'} />
+        </Row>
+      }
       panel={
         <>
           {latestScan ? (
             <ScanResultCard {...describeCaptureOutcome(latestScan.outcome)} />
           ) : (
             <Column gap="xxs">
-              <AppText variant="heading" color="textInverse" align="center">Scan a ticket, pass or badge</AppText>
-              <AppText variant="detail" color="scannerTextMuted" align="center">Ask first: it shares their name and email with you.</AppText>
+              <AppText variant="heading" color="textInverse" align="center">
+                Scan a ticket, pass or badge
+              </AppText>
+              <AppText variant="detail" color="scannerTextMuted" align="center">
+                Ask first: it shares their name and email with you.
+              </AppText>
             </Column>
           )}
-          {savedTicket && <Button icon={NotebookPen} label="Add a note" onPress={() => setSheetName('note')} />}
+          {savedTicket && (
+            <Button icon={NotebookPen} label="Add a note" onPress={() => setSheetName('note')} />
+          )}
           <Row align="stretch">
-            <Button grow variant="dark" icon={Keyboard} label="Type code" onPress={() => setSheetName('code')} />
-            <Button grow variant="dark" icon={Contact} label="Leads" onPress={() => navigation.navigate('LeadList', {eventId: sponsor.eventId, sponsorId: sponsor.id}, {pop: true})} />
+            <Button
+              grow
+              variant="dark"
+              icon={Keyboard}
+              label="Type code"
+              onPress={() => setSheetName('code')}
+            />
+            <Button
+              grow
+              variant="dark"
+              icon={Contact}
+              label="Leads"
+              onPress={() =>
+                navigation.navigate(
+                  'LeadList',
+                  {eventId: sponsor.eventId, sponsorId: sponsor.id},
+                  {pop: true},
+                )
+              }
+            />
           </Row>
         </>
       }>
       {sheetName === 'code' && <TicketCodeSheet onSubmit={scanCode} onClose={closeSheet} />}
       {sheetName === 'note' && latestScan?.ticket && (
-        <NoteSheet title={lead?.name ?? 'Add a note'} onSave={addNote.bind(null, latestScan.ticket)} onClose={closeSheet}>
+        <NoteSheet
+          title={lead?.name ?? 'Add a note'}
+          onSave={addNote.bind(null, latestScan.ticket)}
+          onClose={closeSheet}>
           {lead?.note ? <Banner tone="neutral" icon={NotebookPen} message={lead.note} /> : null}
         </NoteSheet>
       )}

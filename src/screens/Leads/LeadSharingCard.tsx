@@ -8,12 +8,22 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 export function LeadSharingCard({eventId}: {eventId: string}) {
   const {data, isFetching} = useLeadSharing(eventId);
   const [saveSharing, {data: savedData}] = sponsorApi.useSaveLeadSharingMutation();
-  const update = useAsyncAction((isSharing: boolean) => saveSharing({params: {id: eventId}, body: {isSharing}}).unwrap());
+  const update = useAsyncAction((isSharing: boolean) =>
+    saveSharing({params: {id: eventId}, body: {isSharing}}).unwrap(),
+  );
   const sharing = (isFetching && savedData) || data;
   return sharing?.hasLeadScanning ? (
     <Card variant="outlined">
-      <SwitchField label="Share with sponsors" value={sharing.isSharing} onChange={update.run}
-        hint={sharing.isSharing ? LEAD_SHARING_NOTICE : 'Sponsors get nothing from a scan, and you’re hidden from their lists in Turnout.'} />
+      <SwitchField
+        label="Share with sponsors"
+        value={sharing.isSharing}
+        onChange={update.run}
+        hint={
+          sharing.isSharing
+            ? LEAD_SHARING_NOTICE
+            : 'Sponsors get nothing from a scan, and you’re hidden from their lists in Turnout.'
+        }
+      />
     </Card>
   ) : null;
 }

@@ -19,18 +19,40 @@ export function LeadSheet({sponsor, event, lead, onClose}: SponsorViewProps & {l
   const [deleteLead] = sponsorApi.useDeleteLeadMutation();
   const params = {id: sponsor.id, leadId: lead.id};
   return (
-    <NoteSheet title={lead.name} initialNote={initialNote} onClose={onClose}
+    <NoteSheet
+      title={lead.name}
+      initialNote={initialNote}
+      onClose={onClose}
       onSave={note => updateNote({params, body: {note, previousNote: lead.note}}).unwrap()}
       secondaryAction={
-        <ConfirmedActionButton variant="dangerText" label="Delete lead" successMessage="Lead deleted"
-          confirmation={{title: `Delete ${lead.name}?`, message: 'The lead and its note are removed for all your reps.', confirmLabel: 'Delete'}}
-          onConfirm={() => deleteLead({params}).unwrap().then(onClose)} />
+        <ConfirmedActionButton
+          variant="dangerText"
+          label="Delete lead"
+          successMessage="Lead deleted"
+          confirmation={{
+            title: `Delete ${lead.name}?`,
+            message: 'The lead and its note are removed for all your reps.',
+            confirmLabel: 'Delete',
+          }}
+          onConfirm={() => deleteLead({params}).unwrap().then(onClose)}
+        />
       }>
       <Column gap="none">
-        {lead.email && <ListRow icon={Mail} title={lead.email} onPress={() => openUrl(`mailto:${lead.email}`)} />}
-        <ListRow icon={ScanLine} title={formatDateTime(lead.createdAt, event.timezone)} subtitle={lead.repName && `Scanned by ${lead.repName}`} />
+        {lead.email && (
+          <ListRow icon={Mail} title={lead.email} onPress={() => openUrl(`mailto:${lead.email}`)} />
+        )}
+        <ListRow
+          icon={ScanLine}
+          title={formatDateTime(lead.createdAt, event.timezone)}
+          subtitle={lead.repName && `Scanned by ${lead.repName}`}
+        />
       </Column>
-      {lead.note !== initialNote && !isSuccess && <Banner tone="warning" message={`A colleague changed this note. Saving replaces their version:\n“${lead.note}”`} />}
+      {lead.note !== initialNote && !isSuccess && (
+        <Banner
+          tone="warning"
+          message={`A colleague changed this note. Saving replaces their version:\n“${lead.note}”`}
+        />
+      )}
     </NoteSheet>
   );
 }

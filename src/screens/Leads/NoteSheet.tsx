@@ -34,10 +34,21 @@ export function NoteSheet({title, initialNote, onSave, onClose, secondaryAction,
     onClose();
   });
   return (
-    <Sheet title={title} onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()} footer={<SubmitButton action={submission} label="Save note" />}>
+    <Sheet
+      title={title}
+      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+      footer={<SubmitButton action={submission} label="Save note" />}>
       {children}
       <FormField form={form} name="note">
-        {field => <TextField {...field} multiline autoFocus={initialNote === undefined} label="Note" placeholder="What you talked about, and what to send them" />}
+        {field => (
+          <TextField
+            {...field}
+            multiline
+            autoFocus={initialNote === undefined}
+            label="Note"
+            placeholder="What you talked about, and what to send them"
+          />
+        )}
       </FormField>
       {secondaryAction}
     </Sheet>

@@ -9,16 +9,41 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 
 const codeFormSchema = z.object({
-  code: z.string().refine(text => parseTicketReference(text) !== null, 'Enter all 8 characters. Codes have no 0, O, 1, I or L.'),
+  code: z
+    .string()
+    .refine(
+      text => parseTicketReference(text) !== null,
+      'Enter all 8 characters. Codes have no 0, O, 1, I or L.',
+    ),
 });
 
-export function TicketCodeSheet({onSubmit, onClose}: {onSubmit(code: string): Promise<void>; onClose(): void}) {
+export function TicketCodeSheet({
+  onSubmit,
+  onClose,
+}: {
+  onSubmit(code: string): Promise<void>;
+  onClose(): void;
+}) {
   const form = useForm({resolver: zodResolver(codeFormSchema), defaultValues: {code: ''}});
   const submission = useFormSubmit(form, ({code}) => onSubmit(code).then(onClose));
   return (
-    <Sheet title="Type a code" onClose={onClose} footer={<SubmitButton action={submission} label="Add lead" />}>
+    <Sheet
+      title="Type a code"
+      onClose={onClose}
+      footer={<SubmitButton action={submission} label="Add lead" />}>
       <FormField form={form} name="code">
-        {field => <TextField {...field} autoFocus autoCapitalize="characters" autoCorrect={false} label="Ticket code" placeholder="ABCD-2345" hint="It’s under the QR code on their ticket." onSubmitEditing={() => submission.run()} />}
+        {field => (
+          <TextField
+            {...field}
+            autoFocus
+            autoCapitalize="characters"
+            autoCorrect={false}
+            label="Ticket code"
+            placeholder="ABCD-2345"
+            hint="It’s under the QR code on their ticket."
+            onSubmitEditing={() => submission.run()}
+          />
+        )}
       </FormField>
     </Sheet>
   );

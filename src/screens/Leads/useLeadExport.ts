@@ -6,5 +6,7 @@ import {useAppDispatch} from '../../store/hooks';
 
 export function useLeadExport({id, name}: Sponsor): AsyncAction {
   const dispatch = useAppDispatch();
-  return useAsyncAction(() => dispatch(shareDownload(leadRoutes.exportLeads, {params: {id}}, `${name} leads.csv`)));
+  return useAsyncAction(() =>
+    dispatch(shareDownload(leadRoutes.exportLeads, {params: {id}}, `${name} leads.csv`)),
+  );
 }

@@ -6,7 +6,13 @@ import type {ScanResultCardProps} from '../../components/scanner/ScanResultCard'
 import {SCAN_TONES} from '../../components/scanner/scanTones';
 import {useServices} from '../../services/context';
 import {useAppDispatch} from '../../store/hooks';
-import {discardCaptures, enqueueCapture, uploadCapture, type CaptureOutcome, type QueuedCapture} from '../../sync/leadQueue';
+import {
+  discardCaptures,
+  enqueueCapture,
+  uploadCapture,
+  type CaptureOutcome,
+  type QueuedCapture,
+} from '../../sync/leadQueue';
 
 export interface LeadScan {
   ticket: TicketReference | null;
@@ -14,16 +20,29 @@ export interface LeadScan {
 }
 
 const UNREADABLE_OUTCOME: CaptureOutcome = {kind: 'rejected', message: 'This isn’t a ticket, pass or badge.'};
-const STORAGE_FAILURE_OUTCOME: CaptureOutcome = {kind: 'rejected', message: 'This phone couldn’t save the scan. Free up some space and scan again.'};
+const STORAGE_FAILURE_OUTCOME: CaptureOutcome = {
+  kind: 'rejected',
+  message: 'This phone couldn’t save the scan. Free up some space and scan again.',
+};
 
 export function describeCaptureOutcome(outcome: CaptureOutcome): ScanResultCardProps {
   switch (outcome.kind) {
     case 'captured': {
       const {isNew, name, email} = outcome.lead;
-      return {tone: isNew ? 'success' : 'warning', status: isNew ? 'New lead' : 'Already a lead', title: name, detail: email ?? 'No email on this ticket. Ask, and add it as a note.'};
+      return {
+        tone: isNew ? 'success' : 'warning',
+        status: isNew ? 'New lead' : 'Already a lead',
+        title: name,
+        detail: email ?? 'No email on this ticket. Ask, and add it as a note.',
+      };
     }
     case 'queued':
-      return {tone: 'success', status: 'Saved on this phone', title: 'Scanned', detail: 'Their name appears once it syncs.'};
+      return {
+        tone: 'success',
+        status: 'Saved on this phone',
+        title: 'Scanned',
+        detail: 'Their name appears once it syncs.',
+      };
     case 'rejected':
       return {tone: 'danger', status: 'Not saved', title: 'No lead', detail: outcome.message};
   }
@@ -33,7 +52,8 @@ export function useLeadScanner(sponsorId: string) {
   const dispatch = useAppDispatch();
   const {camera} = useServices();
   const [latestScan, setLatestScan] = useState<LeadScan | null>(null);
-  const playFeedback = (outcome: CaptureOutcome) => camera.playVibration(SCAN_TONES[describeCaptureOutcome(outcome).tone].vibrationPattern);
+  const playFeedback = (outcome: CaptureOutcome) =>
+    camera.playVibration(SCAN_TONES[describeCaptureOutcome(outcome).tone].vibrationPattern);
 
   const submitCapture = async (capture: QueuedCapture) => {
     const outcome = await dispatch(uploadCapture(capture));

@@ -13,7 +13,11 @@ export function useQueuedScans(sponsorId: string): QueuedScan[] {
     if (capture.sponsorId === sponsorId) {
       const key = JSON.stringify([capture.ticket, capture.rejectionMessage]);
       const scan: QueuedScan = scans.get(key) ?? {...capture, captureIds: [], notes: []};
-      scans.set(key, {...scan, captureIds: [...scan.captureIds, capture.id], notes: scan.notes.concat(capture.note || [])});
+      scans.set(key, {
+        ...scan,
+        captureIds: [...scan.captureIds, capture.id],
+        notes: scan.notes.concat(capture.note || []),
+      });
     }
   }
   return [...scans.values()].reverse();

@@ -19,12 +19,19 @@ import {SponsorLogo} from './SponsorLogo';
 function SponsorTile({listing}: {listing: SponsorListing}) {
   const openUrl = useOpenUrl();
   return (
-    <Card variant="outlined" style={styles.tile} onPress={listing.websiteUrl ? () => openUrl(listing.websiteUrl) : undefined}>
+    <Card
+      variant="outlined"
+      style={styles.tile}
+      onPress={listing.websiteUrl ? () => openUrl(listing.websiteUrl) : undefined}>
       <Column align="center" gap="xs">
         <SponsorLogo sponsor={listing} width={96} height={52} />
         <Column align="center" gap="none">
-          <AppText variant="labelBold" align="center">{listing.name}</AppText>
-          <AppText variant="caption" color="textMuted" align="center">{listing.packageName}</AppText>
+          <AppText variant="labelBold" align="center">
+            {listing.name}
+          </AppText>
+          <AppText variant="caption" color="textMuted" align="center">
+            {listing.packageName}
+          </AppText>
         </Column>
       </Column>
     </Card>
@@ -45,15 +52,29 @@ export function EventSponsors({event}: {event: EventDetail}) {
     <Section title="Sponsors">
       {[...new Set(listings.map(({packageName}) => packageName))].map(packageName => (
         <Row key={packageName} wrap align="stretch">
-          {listings.filter(listing => listing.packageName === packageName).map(listing => <SponsorTile key={listing.id} listing={listing} />)}
+          {listings
+            .filter(listing => listing.packageName === packageName)
+            .map(listing => (
+              <SponsorTile key={listing.id} listing={listing} />
+            ))}
         </Row>
       ))}
       {ownSponsors.map(({id, name}) => (
-        <ListRow key={id} icon={BadgeCheck} title="Your sponsorship" subtitle={name} onPress={() => navigation.navigate('Sponsor', {eventId: event.id, sponsorId: id})} />
+        <ListRow
+          key={id}
+          icon={BadgeCheck}
+          title="Your sponsorship"
+          subtitle={name}
+          onPress={() => navigation.navigate('Sponsor', {eventId: event.id, sponsorId: id})}
+        />
       ))}
       {cheapestPackage && (
-        <ListRow icon={Handshake} title="Become a sponsor" subtitle={`Packages from ${formatShortMoney(cheapestPackage.priceCents, event.currency)}`}
-          onPress={() => navigation.navigate('SponsorPackages', {eventId: event.id})} />
+        <ListRow
+          icon={Handshake}
+          title="Become a sponsor"
+          subtitle={`Packages from ${formatShortMoney(cheapestPackage.priceCents, event.currency)}`}
+          onPress={() => navigation.navigate('SponsorPackages', {eventId: event.id})}
+        />
       )}
     </Section>
   );

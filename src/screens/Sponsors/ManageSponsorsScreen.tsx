@@ -22,51 +22,106 @@ import {StatTile} from '../../components/StatTile';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {SponsorRow} from './SponsorRow';
 
-function describePackage({priceCents, soldCount, quantity, leadScanning}: SponsorPackage, currency: Currency): string {
-  return joinDetails(formatShortMoney(priceCents, currency), `${soldCount}${quantity === null ? '' : ` of ${quantity}`} sold`, leadScanning && 'Lead scanning');
+function describePackage(
+  {priceCents, soldCount, quantity, leadScanning}: SponsorPackage,
+  currency: Currency,
+): string {
+  return joinDetails(
+    formatShortMoney(priceCents, currency),
+    `${soldCount}${quantity === null ? '' : ` of ${quantity}`} sold`,
+    leadScanning && 'Lead scanning',
+  );
 }
 
-function SponsorshipOverview({sponsorship: {event, packages, sponsors}, onRefresh}: {sponsorship: Sponsorship; onRefresh(): unknown}) {
+function SponsorshipOverview({
+  sponsorship: {event, packages, sponsors},
+  onRefresh,
+}: {
+  sponsorship: Sponsorship;
+  onRefresh(): unknown;
+}) {
   const navigation = useAppNavigation();
   const [isPackageMenuOpen, setIsPackageMenuOpen] = useState(false);
   const paidSponsors = sponsors.filter(({status}) => status === 'paid');
   const availablePackages = packages.filter(item => !isPackageSoldOut(item));
   const openNewPackage = () => navigation.navigate('SponsorPackageEditor', {event});
-  const buildPackageRow = (sponsorPackage: SponsorPackage, screenName: 'SponsorPackageEditor' | 'OfflineSponsor') => ({
-    icon: Award, title: sponsorPackage.name, subtitle: describePackage(sponsorPackage, event.currency),
+  const buildPackageRow = (
+    sponsorPackage: SponsorPackage,
+    screenName: 'SponsorPackageEditor' | 'OfflineSponsor',
+  ) => ({
+    icon: Award,
+    title: sponsorPackage.name,
+    subtitle: describePackage(sponsorPackage, event.currency),
     onPress: () => navigation.navigate(screenName, {event, sponsorPackage}),
   });
 
   if (packages.length + sponsors.length === 0) {
     return (
       <Screen title="Sponsors">
-        <EmptyState icon={Handshake} title="Bring in sponsors" message="Offer packages on your event page. Sponsors pay by card, or you record their check." action={{label: 'Add a package', onPress: openNewPackage}} />
+        <EmptyState
+          icon={Handshake}
+          title="Bring in sponsors"
+          message="Offer packages on your event page. Sponsors pay by card, or you record their check."
+          action={{label: 'Add a package', onPress: openNewPackage}}
+        />
       </Screen>
     );
   }
   return (
-    <Screen title="Sponsors" onRefresh={onRefresh}
-      footer={event.status === 'published' && availablePackages.length > 0 && <Button icon={Banknote} label="Record a check or cash" onPress={() => setIsPackageMenuOpen(true)} />}>
+    <Screen
+      title="Sponsors"
+      onRefresh={onRefresh}
+      footer={
+        event.status === 'published' &&
+        availablePackages.length > 0 && (
+          <Button icon={Banknote} label="Record a check or cash" onPress={() => setIsPackageMenuOpen(true)} />
+        )
+      }>
       <Row align="stretch">
         <StatTile icon={Handshake} label="Sponsors" value={String(paidSponsors.length)} />
-        <StatTile icon={Banknote} label="Sold" value={formatShortMoney(sumBy(paidSponsors, ({amountCents}) => amountCents), event.currency)} />
+        <StatTile
+          icon={Banknote}
+          label="Sold"
+          value={formatShortMoney(
+            sumBy(paidSponsors, ({amountCents}) => amountCents),
+            event.currency,
+          )}
+        />
       </Row>
       <Section title="Your sponsors">
-        {sponsors.map(sponsor => <SponsorRow key={sponsor.id} sponsor={sponsor} />)}
+        {sponsors.map(sponsor => (
+          <SponsorRow key={sponsor.id} sponsor={sponsor} />
+        ))}
         {sponsors.length === 0 && (
-          <AppText color="textMuted">{event.status === 'draft' ? 'Packages go on sale when you publish the event.' : 'None yet. Sponsors choose a package on your event page.'}</AppText>
+          <AppText color="textMuted">
+            {event.status === 'draft'
+              ? 'Packages go on sale when you publish the event.'
+              : 'None yet. Sponsors choose a package on your event page.'}
+          </AppText>
         )}
       </Section>
       <Section title="Packages">
-        {packages.map(item => <ListRow key={item.id} {...buildPackageRow(item, 'SponsorPackageEditor')} />)}
+        {packages.map(item => (
+          <ListRow key={item.id} {...buildPackageRow(item, 'SponsorPackageEditor')} />
+        ))}
         <Button variant="secondary" icon={Plus} label="Add a package" onPress={openNewPackage} />
       </Section>
-      {isPackageMenuOpen && <MenuSheet title="Which package?" items={availablePackages.map(item => buildPackageRow(item, 'OfflineSponsor'))} onClose={() => setIsPackageMenuOpen(false)} />}
+      {isPackageMenuOpen && (
+        <MenuSheet
+          title="Which package?"
+          items={availablePackages.map(item => buildPackageRow(item, 'OfflineSponsor'))}
+          onClose={() => setIsPackageMenuOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
 
 export function ManageSponsorsScreen({route}: ScreenProps<'ManageSponsors'>) {
   const query = useSponsorship(route.params.eventId);
-  return <QueryView query={query} screenTitle="Sponsors">{sponsorship => <SponsorshipOverview sponsorship={sponsorship} onRefresh={query.refetch} />}</QueryView>;
+  return (
+    <QueryView query={query} screenTitle="Sponsors">
+      {sponsorship => <SponsorshipOverview sponsorship={sponsorship} onRefresh={query.refetch} />}
+    </QueryView>
+  );
 }

@@ -19,19 +19,50 @@ export function OfflineSponsorScreen({navigation, route}: ScreenProps<'OfflineSp
   const [recordSponsor] = sponsorApi.useRecordOfflineSponsorMutation();
   const form = useForm({
     resolver: zodResolver(offlineSponsorInputSchema),
-    defaultValues: {profile: {name: ''}, amountCents: sponsorPackage.priceCents, method: 'check' as const, payerName: '', payerEmail: null},
+    defaultValues: {
+      profile: {name: ''},
+      amountCents: sponsorPackage.priceCents,
+      method: 'check' as const,
+      payerName: '',
+      payerEmail: null,
+    },
   });
   return (
-    <EntityFormScreen form={form} title="Add a sponsor" submitLabel="Record as paid"
+    <EntityFormScreen
+      form={form}
+      title="Add a sponsor"
+      submitLabel="Record as paid"
       saveValues={body => recordSponsor({params: {id: sponsorPackage.id}, body}).unwrap()}
       onSaved={({id}) => navigation.replace('Sponsor', {eventId: event.id, sponsorId: id})}>
-      <ListRow icon={Award} title={sponsorPackage.name} subtitle="Their name goes on the event page now. You or they can add a logo next." />
-      <FormField form={form} name="profile.name">{field => <TextField {...field} label="Sponsor name" autoCapitalize="words" />}</FormField>
-      <FormField form={form} name="amountCents">{field => <MoneyField {...field} currency={event.currency} label="Amount received" />}</FormField>
-      <FormField form={form} name="method">{field => <ChipField {...field} label="Paid by" optionLabels={METHOD_LABELS} />}</FormField>
-      <FormField form={form} name="payerName">{field => <TextField {...field} autoCapitalize="words" label="Name on the receipt" />}</FormField>
+      <ListRow
+        icon={Award}
+        title={sponsorPackage.name}
+        subtitle="Their name goes on the event page now. You or they can add a logo next."
+      />
+      <FormField form={form} name="profile.name">
+        {field => <TextField {...field} label="Sponsor name" autoCapitalize="words" />}
+      </FormField>
+      <FormField form={form} name="amountCents">
+        {field => <MoneyField {...field} currency={event.currency} label="Amount received" />}
+      </FormField>
+      <FormField form={form} name="method">
+        {field => <ChipField {...field} label="Paid by" optionLabels={METHOD_LABELS} />}
+      </FormField>
+      <FormField form={form} name="payerName">
+        {field => <TextField {...field} autoCapitalize="words" label="Name on the receipt" />}
+      </FormField>
       <FormField form={form} name="payerEmail">
-        {field => <TextField {...field} {...EMAIL_INPUT_PROPS} isOptional autoComplete="off" label="Contact’s email" hint="We’ll send the receipt, and invite them as the first rep." onChange={text => field.onChange(text.trim() || null)} />}
+        {field => (
+          <TextField
+            {...field}
+            {...EMAIL_INPUT_PROPS}
+            isOptional
+            autoComplete="off"
+            label="Contact’s email"
+            hint="We’ll send the receipt, and invite them as the first rep."
+            onChange={text => field.onChange(text.trim() || null)}
+          />
+        )}
       </FormField>
     </EntityFormScreen>
   );

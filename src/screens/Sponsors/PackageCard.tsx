@@ -9,10 +9,21 @@ import {Chip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 
-export function PackageCard({sponsorPackage, currency, children}: {sponsorPackage: SponsorPackage; currency: Currency; children?: ReactNode}) {
+export function PackageCard({
+  sponsorPackage,
+  currency,
+  children,
+}: {
+  sponsorPackage: SponsorPackage;
+  currency: Currency;
+  children?: ReactNode;
+}) {
   const {name, priceCents, quantity, soldCount, benefits, leadScanning} = sponsorPackage;
   const benefitLines = [
-    ...benefits.split('\n').map(line => line.replace(/^\s*[-*•]\s+/, '').trim()).filter(Boolean),
+    ...benefits
+      .split('\n')
+      .map(line => line.replace(/^\s*[-*•]\s+/, '').trim())
+      .filter(Boolean),
     ...(leadScanning ? ['Lead scanning for your reps'] : []),
   ];
   return (
@@ -20,14 +31,23 @@ export function PackageCard({sponsorPackage, currency, children}: {sponsorPackag
       <Row align="flex-start">
         <Column grow gap="none">
           <AppText variant="heading">{name}</AppText>
-          <AppText variant="headline" color="textAccent">{formatShortMoney(priceCents, currency)}</AppText>
+          <AppText variant="headline" color="textAccent">
+            {formatShortMoney(priceCents, currency)}
+          </AppText>
         </Column>
-        {quantity !== null && (isPackageSoldOut(sponsorPackage) ? <Chip label="Sold out" /> : <Chip tone="warning" label={`${quantity - soldCount} left`} />)}
+        {quantity !== null &&
+          (isPackageSoldOut(sponsorPackage) ? (
+            <Chip label="Sold out" />
+          ) : (
+            <Chip tone="warning" label={`${quantity - soldCount} left`} />
+          ))}
       </Row>
       {benefitLines.map((line, index) => (
         <Row key={index} gap="xs" align="flex-start">
           <Icon icon={Check} size={20} color="success" />
-          <AppText grow variant="detail">{line}</AppText>
+          <AppText grow variant="detail">
+            {line}
+          </AppText>
         </Row>
       ))}
       {children}

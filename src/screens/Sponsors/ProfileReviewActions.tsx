@@ -12,7 +12,8 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 export function ProfileReviewActions({sponsor: {id, version, reviewStatus}}: {sponsor: Sponsor}) {
   const [isDeclining, setIsDeclining] = useState(false);
   const [reviewProfile] = sponsorApi.useReviewSponsorProfileMutation();
-  const submitReview = (isAccepted: boolean, reason?: string) => reviewProfile({params: {id}, body: {isAccepted, version, reason}}).unwrap();
+  const submitReview = (isAccepted: boolean, reason?: string) =>
+    reviewProfile({params: {id}, body: {isAccepted, version, reason}}).unwrap();
   const acceptance = useAsyncAction(async () => {
     await submitReview(true);
     showToast('Now on the event page');
@@ -24,14 +25,21 @@ export function ProfileReviewActions({sponsor: {id, version, reviewStatus}}: {sp
         <ListRow icon={EyeOff} title="Hide from the event page" onPress={() => setIsDeclining(true)} />
       ) : (
         <Row align="stretch">
-          {reviewStatus === 'pending' && <Button grow variant="secondary" label="Decline" onPress={() => setIsDeclining(true)} />}
+          {reviewStatus === 'pending' && (
+            <Button grow variant="secondary" label="Decline" onPress={() => setIsDeclining(true)} />
+          )}
           <Button grow label="Accept" isLoading={acceptance.isRunning} onPress={acceptance.run} />
         </Row>
       )}
       {isDeclining && (
-        <ReasonSheet isDestructive title={isAccepted ? 'Hide this profile?' : 'Decline this profile?'}
+        <ReasonSheet
+          isDestructive
+          title={isAccepted ? 'Hide this profile?' : 'Decline this profile?'}
           message="We’ll ask the sponsor’s reps to change it. They keep their package."
-          confirmLabel={isAccepted ? 'Hide profile' : 'Decline profile'} onConfirm={reason => submitReview(false, reason)} onClose={() => setIsDeclining(false)} />
+          confirmLabel={isAccepted ? 'Hide profile' : 'Decline profile'}
+          onConfirm={reason => submitReview(false, reason)}
+          onClose={() => setIsDeclining(false)}
+        />
       )}
     </>
   );

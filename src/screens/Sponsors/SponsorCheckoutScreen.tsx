@@ -16,7 +16,10 @@ export function SponsorCheckoutScreen({navigation, route}: ScreenProps<'SponsorC
   const form = useSponsorProfileForm();
   const disableGuard = useDiscardGuard(form.formState.isDirty);
   const [createSponsor] = sponsorApi.useCreateSponsorMutation();
-  const payPackage = usePurchasePayment(async (body: SponsorProfile) => (await createSponsor({params: {id: sponsorPackage.id}, body}).unwrap()).paymentIntentId);
+  const payPackage = usePurchasePayment(
+    async (body: SponsorProfile) =>
+      (await createSponsor({params: {id: sponsorPackage.id}, body}).unwrap()).paymentIntentId,
+  );
   const submission = useFormSubmit(form, async profile => {
     const paymentId = await payPackage(profile);
     if (paymentId) {
@@ -27,8 +30,16 @@ export function SponsorCheckoutScreen({navigation, route}: ScreenProps<'SponsorC
     }
   });
   return (
-    <Screen title="Become a sponsor" subtitle={event.title}
-      footer={<SubmitButton action={submission} icon={CreditCard} label={`Pay ${formatShortMoney(sponsorPackage.priceCents, event.currency)}`} />}>
+    <Screen
+      title="Become a sponsor"
+      subtitle={event.title}
+      footer={
+        <SubmitButton
+          action={submission}
+          icon={CreditCard}
+          label={`Pay ${formatShortMoney(sponsorPackage.priceCents, event.currency)}`}
+        />
+      }>
       <PackageCard sponsorPackage={sponsorPackage} currency={event.currency} />
       <SponsorProfileFields form={form} />
     </Screen>

@@ -16,14 +16,28 @@ export function SponsorPackagesScreen({navigation, route}: ScreenProps<'SponsorP
       <QueryView query={query}>
         {({event, packages, acceptsCards}) =>
           packages.length === 0 ? (
-            <EmptyState icon={Handshake} title="No packages on offer" message={`Ask ${event.organizationName} about sponsoring this event.`} />
+            <EmptyState
+              icon={Handshake}
+              title="No packages on offer"
+              message={`Ask ${event.organizationName} about sponsoring this event.`}
+            />
           ) : (
             <>
-              {!acceptsCards && <Banner message={`${event.organizationName} isn’t taking card payments yet. Ask them about paying by check.`} />}
+              {!acceptsCards && (
+                <Banner
+                  message={`${event.organizationName} isn’t taking card payments yet. Ask them about paying by check.`}
+                />
+              )}
               {packages.map(sponsorPackage => (
-                <PackageCard key={sponsorPackage.id} sponsorPackage={sponsorPackage} currency={event.currency}>
+                <PackageCard
+                  key={sponsorPackage.id}
+                  sponsorPackage={sponsorPackage}
+                  currency={event.currency}>
                   {acceptsCards && !isPackageSoldOut(sponsorPackage) && (
-                    <Button label={`Choose ${sponsorPackage.name}`} onPress={() => navigation.navigate('SponsorCheckout', {event, sponsorPackage})} />
+                    <Button
+                      label={`Choose ${sponsorPackage.name}`}
+                      onPress={() => navigation.navigate('SponsorCheckout', {event, sponsorPackage})}
+                    />
                   )}
                 </PackageCard>
               ))}

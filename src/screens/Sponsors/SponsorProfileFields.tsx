@@ -10,21 +10,48 @@ import {TextField} from '../../components/form/TextField';
 export function useSponsorProfileForm(sponsor?: Sponsor) {
   return useForm({
     resolver: zodResolver(sponsorProfileSchema),
-    defaultValues: {name: sponsor?.name ?? '', logoFileId: getFileId(sponsor?.logoUrl), websiteUrl: sponsor?.websiteUrl ?? ''},
+    defaultValues: {
+      name: sponsor?.name ?? '',
+      logoFileId: getFileId(sponsor?.logoUrl),
+      websiteUrl: sponsor?.websiteUrl ?? '',
+    },
   });
 }
 
-export function SponsorProfileFields({form, isOrganizer}: {form: ReturnType<typeof useSponsorProfileForm>; isOrganizer?: boolean}) {
+export function SponsorProfileFields({
+  form,
+  isOrganizer,
+}: {
+  form: ReturnType<typeof useSponsorProfileForm>;
+  isOrganizer?: boolean;
+}) {
   return (
     <>
       <FormField form={form} name="name">
-        {field => <TextField {...field} label="Sponsor name" placeholder="Your business or family" autoCapitalize="words" />}
+        {field => (
+          <TextField
+            {...field}
+            label="Sponsor name"
+            placeholder="Your business or family"
+            autoCapitalize="words"
+          />
+        )}
       </FormField>
       <FormField form={form} name="logoFileId">
         {field => <ImageField {...field} isOptional label="Logo" aspectRatio={1.5} fit="contain" />}
       </FormField>
       <FormField form={form} name="websiteUrl">
-        {field => <TextField {...field} isOptional label="Website" placeholder="example.com" inputMode="url" autoCapitalize="none" autoCorrect={false} />}
+        {field => (
+          <TextField
+            {...field}
+            isOptional
+            label="Website"
+            placeholder="example.com"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
       </FormField>
       <AppText variant="detail" color="textMuted">
         {`These show on the event page once ${isOrganizer ? 'you save' : 'the organizers accept'} them.`}

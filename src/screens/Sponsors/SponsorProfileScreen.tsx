@@ -9,7 +9,10 @@ export function SponsorProfileScreen({route}: ScreenProps<'SponsorProfile'>) {
   const {isDirty} = form.formState;
   const [updateProfile] = sponsorApi.useUpdateSponsorProfileMutation();
   return (
-    <EntityFormScreen form={form} title="Sponsor profile" saveValues={async body => isDirty && (await updateProfile({params: {id: sponsor.id}, body}).unwrap())}>
+    <EntityFormScreen
+      form={form}
+      title="Sponsor profile"
+      saveValues={async body => isDirty && (await updateProfile({params: {id: sponsor.id}, body}).unwrap())}>
       <SponsorProfileFields form={form} isOrganizer={isOrganizer} />
     </EntityFormScreen>
   );

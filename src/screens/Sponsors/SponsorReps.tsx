@@ -19,7 +19,14 @@ export function SponsorReps({sponsor, isOrganizer}: {sponsor: Sponsor; isOrganiz
   const [removeRep] = sponsorApi.useRemoveSponsorRepMutation();
   const removal = useAsyncAction(async (repId: string, repName: string) => {
     const message = `They lose access to ${sponsor.name}. Leads they scanned stay on the list.`;
-    if (await requestConfirmation({title: `Remove ${repName}?`, message, confirmLabel: 'Remove', isDestructive: true})) {
+    if (
+      await requestConfirmation({
+        title: `Remove ${repName}?`,
+        message,
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      })
+    ) {
       await removeRep({params: {id: sponsor.id, repId}}).unwrap();
     }
   });
@@ -29,14 +36,32 @@ export function SponsorReps({sponsor, isOrganizer}: {sponsor: Sponsor; isOrganiz
         const repName = name || email || 'Rep';
         const isRemovable = isOrganizer || (!isPayer && userId !== user.id);
         return (
-          <ListRow key={id} leading={<Avatar name={repName} />} title={repName} subtitle={hasSignedIn ? email : 'Invited'}
-            trailing={isRemovable && <IconButton icon={X} variant="mutedText" label={`Remove ${repName}`} onPress={() => removal.run(id, repName)} />} />
+          <ListRow
+            key={id}
+            leading={<Avatar name={repName} />}
+            title={repName}
+            subtitle={hasSignedIn ? email : 'Invited'}
+            trailing={
+              isRemovable && (
+                <IconButton
+                  icon={X}
+                  variant="mutedText"
+                  label={`Remove ${repName}`}
+                  onPress={() => removal.run(id, repName)}
+                />
+              )
+            }
+          />
         );
       })}
       <Button variant="secondary" icon={UserPlus} label="Invite a rep" onPress={() => setIsInviting(true)} />
       {isInviting && (
-        <InvitationSheet title="Invite a rep" hint={`Reps can ${sponsor.leadScanning ? 'scan and export leads, ' : ''}edit the profile and invite others.`}
-          onInvite={email => inviteRep({params: {id: sponsor.id}, body: {email}}).unwrap()} onClose={() => setIsInviting(false)} />
+        <InvitationSheet
+          title="Invite a rep"
+          hint={`Reps can ${sponsor.leadScanning ? 'scan and export leads, ' : ''}edit the profile and invite others.`}
+          onInvite={email => inviteRep({params: {id: sponsor.id}, body: {email}}).unwrap()}
+          onClose={() => setIsInviting(false)}
+        />
       )}
     </Section>
   );

@@ -9,9 +9,17 @@ import {SponsorLogo} from './SponsorLogo';
 export function SponsorRow({sponsor, onPress}: {sponsor: Sponsor; onPress?(): void}) {
   const navigation = useAppNavigation();
   return (
-    <ListRow leading={<SponsorLogo sponsor={sponsor} />} title={sponsor.name}
-      subtitle={joinDetails(sponsor.packageName, sponsor.leadScanning && formatCount(sponsor.leadCount, 'lead'))}
+    <ListRow
+      leading={<SponsorLogo sponsor={sponsor} />}
+      title={sponsor.name}
+      subtitle={joinDetails(
+        sponsor.packageName,
+        sponsor.leadScanning && formatCount(sponsor.leadCount, 'lead'),
+      )}
       trailing={<Chip {...getSponsorChip(sponsor)} />}
-      onPress={onPress ?? (() => navigation.navigate('Sponsor', {eventId: sponsor.eventId, sponsorId: sponsor.id}))} />
+      onPress={
+        onPress ?? (() => navigation.navigate('Sponsor', {eventId: sponsor.eventId, sponsorId: sponsor.id}))
+      }
+    />
   );
 }

@@ -34,13 +34,23 @@ function ProfileCard({sponsor}: {sponsor: Sponsor}) {
     <Card variant="outlined">
       <Column align="center" gap="xs">
         <SponsorLogo sponsor={sponsor} width={180} height={72} />
-        <AppText variant="title" align="center">{sponsor.name}</AppText>
+        <AppText variant="title" align="center">
+          {sponsor.name}
+        </AppText>
         <Row gap="xs" wrap justify="center">
           <Chip tone="accent" label={sponsor.packageName} />
           <Chip {...getSponsorChip(sponsor)} />
         </Row>
       </Column>
-      {sponsor.websiteUrl !== '' && <Button isCompact variant="text" icon={ExternalLink} label={formatWebsiteUrl(sponsor.websiteUrl)} onPress={() => openUrl(sponsor.websiteUrl)} />}
+      {sponsor.websiteUrl !== '' && (
+        <Button
+          isCompact
+          variant="text"
+          icon={ExternalLink}
+          label={formatWebsiteUrl(sponsor.websiteUrl)}
+          onPress={() => openUrl(sponsor.websiteUrl)}
+        />
+      )}
     </Card>
   );
 }
@@ -58,24 +68,67 @@ function SponsorDetails({sponsor, event, isOrganizer}: SponsorViewProps) {
   const amountText = formatShortMoney(sponsor.amountCents, event.currency);
   const leadCountText = formatCount(sponsor.leadCount, 'lead');
   return (
-    <Screen title="Sponsorship" subtitle={event.title}
-      footer={needsReview ? <ProfileReviewActions sponsor={sponsor} /> : canScan && <Button icon={ScanLine} label="Scan leads" onPress={() => navigation.navigate('LeadScanner', screenParams)} />}>
+    <Screen
+      title="Sponsorship"
+      subtitle={event.title}
+      footer={
+        needsReview ? (
+          <ProfileReviewActions sponsor={sponsor} />
+        ) : (
+          canScan && (
+            <Button
+              icon={ScanLine}
+              label="Scan leads"
+              onPress={() => navigation.navigate('LeadScanner', screenParams)}
+            />
+          )
+        )
+      }>
       {banner && <Banner {...banner} />}
       <ProfileCard sponsor={sponsor} />
       <Column gap="xs">
-        {isPaid && <ListRow icon={Pencil} title="Edit name, logo and link" onPress={() => navigation.navigate('SponsorProfile', {sponsor, isOrganizer})} />}
-        {canScan && <ListRow icon={Contact} title="Leads" subtitle={leadCountText} onPress={() => navigation.navigate('LeadList', screenParams)} />}
-        {isOrganizer && sponsor.leadScanning && <ListRow icon={Download} title="Export leads" subtitle={leadCountText} onPress={leadExport.run} />}
+        {isPaid && (
+          <ListRow
+            icon={Pencil}
+            title="Edit name, logo and link"
+            onPress={() => navigation.navigate('SponsorProfile', {sponsor, isOrganizer})}
+          />
+        )}
+        {canScan && (
+          <ListRow
+            icon={Contact}
+            title="Leads"
+            subtitle={leadCountText}
+            onPress={() => navigation.navigate('LeadList', screenParams)}
+          />
+        )}
+        {isOrganizer && sponsor.leadScanning && (
+          <ListRow icon={Download} title="Export leads" subtitle={leadCountText} onPress={leadExport.run} />
+        )}
         {(isOrganizer || ownRep?.isPayer) && (
-          <ListRow icon={Receipt} title="Receipt" subtitle={joinDetails(amountText, PAYMENT_METHOD_LABELS[sponsor.paymentMethod])} onPress={() => navigation.navigate('Receipt', {paymentId: sponsor.paymentId})} />
+          <ListRow
+            icon={Receipt}
+            title="Receipt"
+            subtitle={joinDetails(amountText, PAYMENT_METHOD_LABELS[sponsor.paymentMethod])}
+            onPress={() => navigation.navigate('Receipt', {paymentId: sponsor.paymentId})}
+          />
         )}
         {isOrganizer && isPaid && !needsReview && <ProfileReviewActions sponsor={sponsor} />}
       </Column>
       {isPaid && <SponsorReps sponsor={sponsor} isOrganizer={isOrganizer} />}
       {isOrganizer && isPaid && (
-        <ConfirmedActionButton variant="dangerText" label="Refund sponsorship" successMessage="Refund recorded"
-          confirmation={{title: `Refund ${amountText} to ${sponsor.name}?`, message: 'They come off the event page and their reps lose access. A card payment goes back to the card; cash or a check is yours to return.', confirmLabel: 'Refund'}}
-          onConfirm={() => refundSponsor({params: {id: sponsor.id}}).unwrap()} />
+        <ConfirmedActionButton
+          variant="dangerText"
+          label="Refund sponsorship"
+          successMessage="Refund recorded"
+          confirmation={{
+            title: `Refund ${amountText} to ${sponsor.name}?`,
+            message:
+              'They come off the event page and their reps lose access. A card payment goes back to the card; cash or a check is yours to return.',
+            confirmLabel: 'Refund',
+          }}
+          onConfirm={() => refundSponsor({params: {id: sponsor.id}}).unwrap()}
+        />
       )}
     </Screen>
   );

@@ -17,16 +17,26 @@ export function getSponsorChip({status, reviewStatus, hasFailedRefund}: Sponsor)
 
 export function getSponsorBanner(sponsor: Sponsor, isOrganizer: boolean): BannerProps | null {
   if (sponsor.hasFailedRefund) {
-    return {tone: 'danger', message: 'The card refund failed. Refund this payment from your payment processor’s dashboard.'};
+    return {
+      tone: 'danger',
+      message: 'The card refund failed. Refund this payment from your payment processor’s dashboard.',
+    };
   }
   if (sponsor.status === 'refunded' || sponsor.reviewStatus === 'accepted') {
     return null;
   }
-  const listingText = sponsor.isListed ? 'The event page still shows the earlier profile.' : 'It isn’t on the event page.';
+  const listingText = sponsor.isListed
+    ? 'The event page still shows the earlier profile.'
+    : 'It isn’t on the event page.';
   if (sponsor.reviewStatus === 'declined') {
-    return {tone: 'warning', message: `This profile needs a change. ${listingText}${sponsor.reviewNote && `\n“${sponsor.reviewNote}”`}`};
+    return {
+      tone: 'warning',
+      message: `This profile needs a change. ${listingText}${sponsor.reviewNote && `\n“${sponsor.reviewNote}”`}`,
+    };
   }
-  return {message: `This profile is waiting for ${isOrganizer ? 'your' : 'the organizers’'} review. ${listingText}`};
+  return {
+    message: `This profile is waiting for ${isOrganizer ? 'your' : 'the organizers’'} review. ${listingText}`,
+  };
 }
 
 export function formatWebsiteUrl(url: string): string {

@@ -9,7 +9,9 @@ import type {EventTool} from '../Manage/types';
 import {getSponsorChip} from './describeSponsor';
 
 function PendingReviewBadge({event}: {event: EventDetail}) {
-  const pendingCount = useSponsorship(event.id).data?.sponsors.filter(({status, reviewStatus}) => status === 'paid' && reviewStatus === 'pending').length;
+  const pendingCount = useSponsorship(event.id).data?.sponsors.filter(
+    ({status, reviewStatus}) => status === 'paid' && reviewStatus === 'pending',
+  ).length;
   return pendingCount ? <Chip tone="warning" label={`${pendingCount} to review`} /> : null;
 }
 
@@ -20,13 +22,32 @@ function SponsorStatusBadge({event}: {event: EventDetail}) {
 }
 
 export const sponsorsTool: EventTool = {
-  title: 'Sponsors', icon: Handshake, roles: ORGANIZER_ROLES,
+  title: 'Sponsors',
+  icon: Handshake,
+  roles: ORGANIZER_ROLES,
   openScreen: (navigation, event) => navigation.navigate('ManageSponsors', {eventId: event.id}),
   Badge: PendingReviewBadge,
 };
 
 export const sponsorRepTools: EventTool[] = [
-  {title: 'Scan leads', icon: ScanLine, roles: ['sponsor'], isPrimary: true, openScreen: (navigation, event) => navigation.navigate('LeadScanner', {eventId: event.id})},
-  {title: 'Leads', icon: Contact, roles: ['sponsor'], openScreen: (navigation, event) => navigation.navigate('LeadList', {eventId: event.id})},
-  {title: 'Your sponsorship', icon: Handshake, roles: ['sponsor'], openScreen: (navigation, event) => navigation.navigate('Sponsor', {eventId: event.id}), Badge: SponsorStatusBadge},
+  {
+    title: 'Scan leads',
+    icon: ScanLine,
+    roles: ['sponsor'],
+    isPrimary: true,
+    openScreen: (navigation, event) => navigation.navigate('LeadScanner', {eventId: event.id}),
+  },
+  {
+    title: 'Leads',
+    icon: Contact,
+    roles: ['sponsor'],
+    openScreen: (navigation, event) => navigation.navigate('LeadList', {eventId: event.id}),
+  },
+  {
+    title: 'Your sponsorship',
+    icon: Handshake,
+    roles: ['sponsor'],
+    openScreen: (navigation, event) => navigation.navigate('Sponsor', {eventId: event.id}),
+    Badge: SponsorStatusBadge,
+  },
 ];

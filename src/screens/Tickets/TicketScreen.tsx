@@ -20,6 +20,7 @@ import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/context';
 import {useAppSelector} from '../../store/hooks';
 import {useCheckInPolling} from '../CheckIn/useCheckInPolling';
+import {LeadSharingCard} from '../Leads/LeadSharingCard';
 import {SurveyLinkCard} from '../Survey/SurveyLinkCard';
 import {HeldTicketActions} from './HeldTicketActions';
 import {TicketEventLinks} from './TicketEventLinks';
@@ -128,6 +129,7 @@ function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: Tick
           ) : (
             <TransferredTicketActions ticket={ticket} />
           )}
+          {isHeldTicket(ticket) && <LeadSharingCard eventId={ticket.eventId} />}
           <TicketEventLinks event={ticket.event} />
         </>
       )}
