@@ -106,7 +106,7 @@ test('the transfer email’s opt-out still applies after another account claims 
   await fetch(await readOptOutUrl(email, /sent you/), {method: 'POST'});
   const recipient = await api.createUser();
   await recipient.post('/claims', {
-    token: /claim(?:\/|%2F)([\w-]+)/.exec((await api.waitForEmail(email, /sent you/)).text)[1],
+    claimToken: /claim(?:\/|%2F)([\w-]+)/.exec((await api.waitForEmail(email, /sent you/)).text)[1],
   });
   expect(await scanCode((await recipient.get('/tickets')).items[0].qrToken)).toBe(409);
 });

@@ -83,9 +83,9 @@ test('a rep invitation moves to the account that claims it, and removal ends tha
   const {rep, sponsorPath} = await recordSponsor();
   const email = generateEmail();
   await rep.post(`${sponsorPath}/reps`, {email});
-  const [, token] = /claim(?:\/|%2F)([\w-]+)/.exec((await api.waitForEmail(email)).text);
+  const [, claimToken] = /claim(?:\/|%2F)([\w-]+)/.exec((await api.waitForEmail(email)).text);
   const colleague = await api.createUser();
-  await colleague.post('/claims', {token});
+  await colleague.post('/claims', {claimToken});
   const {reps} = (await getSponsorship(colleague)).sponsors[0];
   expect(reps.map(({userId}) => userId)).toEqual([rep.user.id, colleague.user.id]);
   expect((await colleague.send('delete', `${sponsorPath}/reps/${reps[0].id}`)).status).toBe(403);
