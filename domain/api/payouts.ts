@@ -9,7 +9,7 @@ const payoutBalanceSchema = z.object({
   /** False for cash and checks, which do not pass through the processor. */
   isCard: z.boolean(),
   collectedCents: z.int(),
-  /** Includes pending and failed refunds, which are still owed. */
+  /** Includes pending refunds. A failed one has moved no money, and is listed in `failedRefunds`. */
   refundedCents: z.int(),
   netCents: z.int(),
 });

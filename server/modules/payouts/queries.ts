@@ -38,7 +38,7 @@ export function listBalances(db: Database, orgId: string): Promise<PayoutBalance
         FROM (
           SELECT currency, method = 'card' AS is_card, payments.amount_cents,
             coalesce(sum(refunds.amount_cents), 0) AS refunded_cents
-          FROM payments LEFT JOIN refunds ON payment_id = payments.id
+          FROM payments LEFT JOIN refunds ON payment_id = payments.id AND refunds.status <> 'failed'
           WHERE org_id = ${orgId} AND payments.status = 'succeeded' GROUP BY payments.id) AS settled_payments
         GROUP BY currency, is_card ORDER BY is_card DESC, currency`,
   );
