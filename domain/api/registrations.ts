@@ -17,6 +17,8 @@ import {ticketSchema} from './tickets';
 
 export const MAX_BULK_DECISION_COUNT = 100;
 export const MAX_SEARCH_LENGTH = 200;
+export const REGISTRATION_PAGE_SIZE = 100;
+export const MAX_INDEXED_ORDER_COUNT = 20_000;
 
 export const manualRegistrationInputSchema = orderInputSchema
   .pick({qty: true, answers: true, holderNames: true, ticketAnswers: true})
@@ -47,15 +49,19 @@ const registrationSummarySchema = orderSchema
   .pick({
     id: true,
     buyerName: true,
+    tierId: true,
     tierName: true,
     qty: true,
     totalCents: true,
     status: true,
     cancellationReason: true,
-    createdAt: true,
   })
   .extend({hasFailedRefund: z.boolean()});
 export type RegistrationSummary = z.infer<typeof registrationSummarySchema>;
+
+/** `searchText` is the result of `normalizeSearchText`. */
+const registrationIndexEntrySchema = registrationSummarySchema.extend({searchText: z.string()});
+export type RegistrationIndexEntry = z.infer<typeof registrationIndexEntrySchema>;
 
 const registrationCountSchema = orderSchema
   .pick({status: true, tierId: true, tierName: true})
@@ -130,6 +136,13 @@ export const registrationRoutes = {
     access: requireOrganizer('event'),
     query: registrationFilterSchema.extend({cursor: idSchema.optional()}),
     response: registrationPageSchema,
+  }),
+  getRegistrationIndex: defineRoute({
+    method: 'get',
+    path: '/events/:id/registrations/index',
+    summary: 'List all of an event’s orders for searching on the phone; `items` is null above 20,000 orders',
+    access: requireOrganizer('event'),
+    response: z.object({items: z.array(registrationIndexEntrySchema).nullable()}),
   }),
   exportRegistrations: defineRoute({
     method: 'get',

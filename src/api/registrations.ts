@@ -24,6 +24,9 @@ export const registrationApi = baseApi.injectEndpoints({
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
       providesTags: ['Order'],
     }),
+    getRegistrationIndex: defineQuery(build, registrationRoutes.getRegistrationIndex, {
+      tags: ['Order', 'Ticket'],
+    }),
     getRegistration: defineQuery(build, registrationRoutes.getRegistration, {tags: ['Order', 'Ticket']}),
     createManualRegistration: defineMutation(
       build,

@@ -1,5 +1,6 @@
 import {parse} from 'csv-parse/sync';
 import {describe, expect, test} from 'vitest';
+import {searchRegistrationIndex} from '../../domain/registrationSearch';
 import {startTestServer} from '../support/apiServer';
 import {waitUntil} from '../support/waitUntil';
 
@@ -21,6 +22,7 @@ describe('registration list', () => {
       'cruz ana': ['Ana de la Cruz'],
       lukasz: ['Sam Ortiz'],
       [order.reference]: ['Sam Ortiz'],
+      [`#${order.reference}`]: ['Sam Ortiz'],
       [tickets[0].code]: ['Sam Ortiz'],
       '%': [],
     };
@@ -32,6 +34,29 @@ describe('registration list', () => {
         items.map(item => item.buyerName),
         search,
       ).toEqual(expectedNames);
+    }
+  });
+
+  test('searchRegistrationIndex returns the page of GET /events/:id/registrations for each filter', async () => {
+    const {organizer, event, tier, orderInput} = await api.createEvent();
+    const freeTier = await organizer.post(`/events/${event.id}/tiers`, {name: 'Student', priceCents: 0});
+    await api.buyTickets(await api.createUser('Camila Díaz'), {...orderInput, holderNames: ['Łukasz Żak']});
+    await (await api.createUser('Ana Díaz')).post('/orders', orderInput);
+    await (await api.createUser('Ana de la Cruz')).post('/orders', {...orderInput, tierId: freeTier.id});
+    const path = `/events/${event.id}/registrations`;
+    const {items: entries} = await organizer.get(`${path}/index`);
+    for (const [filter, expectedCount] of [
+      [{}, 3],
+      [{search: 'DÍAZ '}, 2],
+      [{search: 'zak lukasz'}, 1],
+      [{search: 'diaz', status: 'paid'}, 1],
+      [{search: 'cruz', tierId: tier.id}, 0],
+    ] as const) {
+      const serverPage = await organizer.get(`${path}?${new URLSearchParams(filter)}`);
+      const {items, counts} = searchRegistrationIndex(entries, filter);
+      expect(items).toHaveLength(expectedCount);
+      expect(items).toMatchObject(serverPage.items);
+      expect(new Set(counts)).toEqual(new Set(serverPage.counts));
     }
   });
 
@@ -153,7 +178,10 @@ describe('payouts', () => {
 
   test('POST /refunds/:id/retry sent twice pays a failed refund of 1 of 3 × $20 once: collected 6000, refunded 2000, net 4000', async () => {
     const {getSummary, retryRefund, countPaidRefunds} = await createFailedRefund();
-    expect((await getSummary()).failedRefunds).toMatchObject([{amountCents: 2000}]);
+    expect(await getSummary()).toMatchObject({
+      failedRefunds: [{amountCents: 2000}],
+      balances: [{refundedCents: 0, netCents: 6000}],
+    });
     await Promise.all([retryRefund(), retryRefund()]);
     expect(await countPaidRefunds()).toBe(1);
     expect(await getSummary()).toMatchObject({

@@ -257,7 +257,7 @@ test('an invitation accepted under another address opens the Manage tab with sta
   await expect(staffApp.page.getByRole('tab', {name: 'Manage'})).toHaveCount(0);
 });
 
-test('the registration list loads the oldest of 101 orders on scrolling to its end', async ({
+test('the registration list finds the oldest of 101 orders without a search response, and loads it on scrolling to the end', async ({
   app,
   api,
   page,
@@ -273,6 +273,11 @@ test('the registration list loads the oldest of 101 orders on scrolling to its e
   await addRegistration('Ana Díaz');
   await Promise.all(Array.from({length: 100}, () => addRegistration('Guest')));
   await app.signIn(organizer, `events/${event.id}/registrations`);
+  await page.route(/registrations\?.*search=/, () => {});
+  await app.getField(/^Search/).fill('diaz');
+  await expect(app.getText('Ana Díaz')).toBeVisible();
+  await app.tapButton('Clear search');
+  await expect(app.getText('Ana Díaz')).toHaveCount(0);
   await app.getText('Guest').first().hover();
   await expect
     .poll(async () => {

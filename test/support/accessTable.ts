@@ -139,6 +139,7 @@ export const ACCESS_TABLE = {
     GET /events/:id/ranking
     GET /events/:id/ranking.csv
     GET /events/:id/registrations
+    GET /events/:id/registrations/index
     GET /events/:id/registrations.csv
     POST /events/:id/registrations/decisions
     GET /events/:id/report

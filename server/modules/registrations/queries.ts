@@ -26,7 +26,7 @@ function buildCondition({eventId, orderIds, status, tierId}: OrderCriteria): Sql
 export function listSearchTexts(db: Database, eventId: string): Promise<{id: string; text: string}[]> {
   return queryRows(
     db,
-    sql`SELECT id, concat_ws(' ', buyer_name, buyer_email, reference,
+    sql`SELECT id, concat_ws(' ', buyer_name, buyer_email, '#' || reference,
           coalesce(ticket_text, array_to_string(holder_names, ' '))) AS text
         FROM orders LEFT JOIN (
           SELECT order_id, string_agg(holder_name || ' ' || code, ' ') AS ticket_text
@@ -44,10 +44,10 @@ export function listRegistrationPage(
 ): Promise<RegistrationSummary[]> {
   return queryRows(
     db,
-    sql`SELECT page.id, buyer_name, ticket_tiers.name AS tier_name, qty, total_cents, page.status, cancellation_reason,
-          page.created_at,
-          EXISTS (SELECT FROM payments JOIN refunds ON payment_id = payments.id
-            WHERE purchase_id = page.id AND refunds.status = 'failed') AS has_failed_refund
+    sql`SELECT page.id, buyer_name, tier_id, ticket_tiers.name AS tier_name, qty, total_cents, page.status,
+          cancellation_reason,
+          page.id IN (SELECT purchase_id FROM payments JOIN refunds ON payment_id = payments.id
+            WHERE payments.event_id = ${criteria.eventId} AND refunds.status = 'failed') AS has_failed_refund
         FROM (
           SELECT * FROM orders
           WHERE ${buildCondition(criteria)}
@@ -127,7 +127,8 @@ export function listExportRows(db: Database, orderIds: readonly string[]): Promi
           promo_codes.code AS promo_code, qty, total_cents, payments.method AS payment_method, orders.created_at,
           seat.position, coalesce(holder_name, holder_names[seat.position + 1]) AS holder_name,
           holders.email AS holder_email, tickets.code AS ticket_code, tickets.status AS ticket_status, checked_in_at,
-          (SELECT coalesce(sum(amount_cents), 0) FROM refunds WHERE payment_id = payments.id) AS refunded_cents,
+          (SELECT coalesce(sum(amount_cents), 0) FROM refunds
+           WHERE payment_id = payments.id AND refunds.status <> 'failed') AS refunded_cents,
           answers || coalesce(ticket_answers -> seat.position, '{}') AS answers
         FROM orders
           CROSS JOIN generate_series(0, qty - 1) AS seat (position)

@@ -4,7 +4,13 @@ import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
 import {buildRegistrationTable} from './export';
 import {createManualRegistration} from './manualRegistration';
-import {decideRegistrations, getRegistration, listRegistrations, resendConfirmation} from './service';
+import {
+  buildRegistrationIndex,
+  decideRegistrations,
+  getRegistration,
+  listRegistrations,
+  resendConfirmation,
+} from './service';
 
 export const routes = [
   handleRoute(registrationRoutes.createManualRegistration, ({context, user, params, body, idempotencyKey}) =>
@@ -14,6 +20,10 @@ export const routes = [
   handleRoute(registrationRoutes.listRegistrations, ({context, params, query}) =>
     listRegistrations(context, params.id, query),
   ),
+
+  handleRoute(registrationRoutes.getRegistrationIndex, async ({context, params}) => ({
+    items: await buildRegistrationIndex(context, params.id),
+  })),
 
   handleRoute(registrationRoutes.exportRegistrations, async ({context, params, query, response}) => {
     const event = await getEventSummary(context.db, params.id);

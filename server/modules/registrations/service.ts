@@ -1,13 +1,18 @@
 import {formatAnswer} from '../../../domain/answers';
 import type {Answers} from '../../../domain/api/customFields';
 import {
+  MAX_INDEXED_ORDER_COUNT,
+  REGISTRATION_PAGE_SIZE,
   registrationDetailSchema,
   type BulkDecision,
   type RegistrationDetail,
   type RegistrationFilter,
+  type RegistrationIndexEntry,
   type RegistrationPage,
 } from '../../../domain/api/registrations';
+import {indexById} from '../../../domain/collections';
 import {isOrderFulfilled} from '../../../domain/orderTransitions';
+import {buildRegistrationPage} from '../../../domain/registrationSearch';
 import {matchesSearchTerms, normalizeSearchText, splitSearchTerms} from '../../../domain/text';
 import type {AppContext} from '../../context';
 import type {Database} from '../../db/query';
@@ -27,8 +32,6 @@ import {
   listSearchTexts,
   type OrderCriteria,
 } from './queries';
-
-const PAGE_SIZE = 100;
 
 export async function resolveFilter(
   db: Database,
@@ -51,11 +54,28 @@ export async function listRegistrations(
 ): Promise<RegistrationPage> {
   const criteria = await resolveFilter(db, eventId, filter);
   const [rows, counts] = await Promise.all([
-    listRegistrationPage(db, criteria, cursor, PAGE_SIZE + 1),
+    listRegistrationPage(db, criteria, cursor, REGISTRATION_PAGE_SIZE + 1),
     countRegistrations(db, criteria),
   ]);
-  const items = rows.slice(0, PAGE_SIZE);
-  return {items, counts, nextCursor: rows.length > PAGE_SIZE ? items.at(-1)?.id : undefined};
+  return buildRegistrationPage(rows, counts);
+}
+
+/** Returns null for an event with more than `MAX_INDEXED_ORDER_COUNT` orders. */
+export async function buildRegistrationIndex(
+  {db}: AppContext,
+  eventId: string,
+): Promise<RegistrationIndexEntry[] | null> {
+  const rows = await listRegistrationPage(
+    db,
+    {eventId, orderIds: null},
+    undefined,
+    MAX_INDEXED_ORDER_COUNT + 1,
+  );
+  if (rows.length > MAX_INDEXED_ORDER_COUNT) {
+    return null;
+  }
+  const textsById = indexById(await listSearchTexts(db, eventId));
+  return rows.map(row => ({...row, searchText: normalizeSearchText(textsById.get(row.id)?.text ?? '')}));
 }
 
 export async function getRegistration({db}: AppContext, orderId: string): Promise<RegistrationDetail> {

@@ -2,8 +2,10 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import type {RegistrationDetail} from '../../../domain/api/registrations';
 import {formatTicketCode} from '../../../domain/codes';
+import {toggleItem} from '../../../domain/collections';
 import {formatMoney} from '../../../domain/money';
 import {calculateRefundShare} from '../../../domain/pricing';
+import {calculateNetCents} from '../../../domain/receipts';
 import {TICKET_STATUS_LABELS} from '../../../domain/statusLabels';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {registrationApi} from '../../api/registrations';
@@ -19,10 +21,7 @@ export function RefundSheet({registration, onClose}: {registration: Registration
   );
   const [keptTicketIds, setKeptTicketIds] = useState<string[]>([]);
   const ticketIds = tickets.map(ticket => ticket.id).filter(ticketId => !keptTicketIds.includes(ticketId));
-  const balanceCents = refunds.reduce(
-    (balance, refund) => Math.max(0, balance - refund.amountCents),
-    totalCents,
-  );
+  const balanceCents = calculateNetCents({amountCents: totalCents, refunds});
   const amountText = formatMoney(
     ticketIds.length > 0 ? calculateRefundShare(balanceCents, tickets.length, ticketIds.length) : 0,
     currency,
@@ -48,13 +47,7 @@ export function RefundSheet({registration, onClose}: {registration: Registration
               label={ticket.name}
               hint={joinDetails(formatTicketCode(ticket.code), TICKET_STATUS_LABELS[ticket.status])}
               value={ticketIds.includes(ticket.id)}
-              onChange={isRefunded =>
-                setKeptTicketIds(
-                  isRefunded
-                    ? keptTicketIds.filter(ticketId => ticketId !== ticket.id)
-                    : [...keptTicketIds, ticket.id],
-                )
-              }
+              onChange={() => setKeptTicketIds(toggleItem(keptTicketIds, ticket.id))}
             />
           ))}
         </View>

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useDeferredValue, useEffect, useState} from 'react';
+import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {
   MAX_SEARCH_LENGTH,
@@ -8,6 +8,7 @@ import {
 } from '../../../domain/api/registrations';
 import type {TicketTier} from '../../../domain/api/tiers';
 import {ORDER_STATUSES} from '../../../domain/orderTransitions';
+import {sumRegistrationCounts} from '../../../domain/registrationSearch';
 import {ORDER_STATUS_LABELS} from '../../../domain/statusLabels';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {FilterChip} from '../../components/Chip';
@@ -22,27 +23,6 @@ interface RegistrationFiltersProps {
   onChange(changes: RegistrationFilter): void;
 }
 
-function sumCounts(counts: readonly RegistrationCount[], {status, tierId}: RegistrationFilter): number {
-  return counts
-    .filter(row => (!status || row.status === status) && (!tierId || row.tierId === tierId))
-    .reduce((sum, row) => sum + row.count, 0);
-}
-
-/** Holds the typed text itself, so that a keystroke shows before the list renders. */
-function RegistrationSearchField({onChange}: Pick<RegistrationFiltersProps, 'onChange'>) {
-  const [text, setText] = useState('');
-  const search = useDeferredValue(text.trim()) || undefined;
-  useEffect(() => onChange({search}), [onChange, search]);
-  return (
-    <SearchField
-      label="Search name, email or order"
-      maxLength={MAX_SEARCH_LENGTH}
-      value={text}
-      onChange={setText}
-    />
-  );
-}
-
 export function RegistrationFilters({filter, counts, tiers, onChange}: RegistrationFiltersProps) {
   const [isChoosingTier, setIsChoosingTier] = useState(false);
   // An archived tier appears only in the counts.
@@ -52,12 +32,17 @@ export function RegistrationFilters({filter, counts, tiers, onChange}: Registrat
   ]);
   const getTierName = (tierId = '') => tierNames.get(tierId) ?? 'All tickets';
   const statuses = ORDER_STATUSES.filter(
-    status => status === filter.status || sumCounts(counts, {...filter, status}) > 0,
+    status => status === filter.status || sumRegistrationCounts(counts, {...filter, status}) > 0,
   );
   return (
     <View>
       <View style={styles.search}>
-        <RegistrationSearchField onChange={onChange} />
+        <SearchField
+          label="Search name, email or order"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={filter.search}
+          onChange={text => onChange({search: text || undefined})}
+        />
       </View>
       <ScrollView
         horizontal
@@ -76,7 +61,7 @@ export function RegistrationFilters({filter, counts, tiers, onChange}: Registrat
             key={status ?? 'all'}
             label={joinDetails(
               status ? ORDER_STATUS_LABELS[status] : 'All',
-              sumCounts(counts, {...filter, status}).toLocaleString('en-US'),
+              sumRegistrationCounts(counts, {...filter, status}).toLocaleString('en-US'),
             )}
             isSelected={status === filter.status}
             onPress={() => onChange({status})}
@@ -89,7 +74,7 @@ export function RegistrationFilters({filter, counts, tiers, onChange}: Registrat
           options={[undefined, ...tierNames.keys()].map(tierId => ({
             value: tierId,
             label: getTierName(tierId),
-            description: formatCount(sumCounts(counts, {...filter, tierId}), 'registration'),
+            description: formatCount(sumRegistrationCounts(counts, {...filter, tierId}), 'registration'),
           }))}
           value={filter.tierId}
           onChange={tierId => onChange({tierId})}

@@ -22,6 +22,7 @@ import {ApprovalButtons} from './ApprovalButtons';
 import {RegistrationDetailPane} from './RegistrationDetailScreen';
 import {RegistrationFilters} from './RegistrationFilters';
 import {RegistrationRows} from './RegistrationRows';
+import {useApprovalSelection} from './useApprovalSelection';
 import {useRegistrationList} from './useRegistrationList';
 
 const TITLE = 'Registrations';
@@ -33,6 +34,7 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
   const list = useRegistrationList(event.id);
   const [activeOrderId, setActiveOrderId] = useState<string>();
   const {filter, query} = list;
+  const selection = useApprovalSelection(query.data);
   const isSelectable = filter.status === 'pending_approval';
   const openRegistration = useCallback(
     (orderId: string) =>
@@ -50,8 +52,8 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
   );
 
   const footer =
-    isSelectable && list.selectedIds.length > 0 ? (
-      <ApprovalButtons eventId={event.id} orderIds={list.selectedIds} />
+    isSelectable && selection.selectedIds.length > 0 ? (
+      <ApprovalButtons eventId={event.id} orderIds={selection.selectedIds} />
     ) : (
       <Row>
         <Button
@@ -77,8 +79,8 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
           <OptionRow
             role="checkbox"
             label={list.hasNextPage ? `Select the first ${items.length}` : 'Select all'}
-            isChecked={list.isAllSelected}
-            onPress={list.toggleAll}
+            isChecked={selection.isAllSelected}
+            onPress={selection.toggleAllOrders}
           />
         </View>
       )}
@@ -88,9 +90,9 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
         isFiltered={Object.values(filter).some(Boolean)}
         hasNextPage={list.hasNextPage}
         activeOrderId={activeOrderId}
-        checkedIds={isSelectable ? list.checkedIds : undefined}
+        checkedIds={isSelectable ? selection.checkedIds : undefined}
         onOpen={openRegistration}
-        onToggle={list.toggleSelection}
+        onToggle={selection.toggleOrder}
         onLoadNextPage={list.loadNextPage}
         onRefresh={query.refetch}
       />
@@ -134,7 +136,7 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
 export function RegistrationListScreen({route}: ScreenProps<'RegistrationList'>) {
   return (
     <QueryView query={useEvent(route.params.eventId)} screenTitle={TITLE}>
-      {event => <RegistrationList event={event} />}
+      {event => <RegistrationList key={event.id} event={event} />}
     </QueryView>
   );
 }

@@ -1,66 +1,52 @@
 import {useCallback, useMemo, useState} from 'react';
 import type {RegistrationFilter} from '../../../domain/api/registrations';
+import {searchRegistrationIndex} from '../../../domain/registrationSearch';
 import {registrationApi} from '../../api/registrations';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useAppDispatch} from '../../store/hooks';
 
-/** The loaded pages for the current filter, and which of their rows are selected. */
+const SEARCH_REQUEST_DELAY_MS = 500;
+
+/** The loaded rows for the current filter. The search index supplies them until the server has answered. */
 export function useRegistrationList(eventId: string) {
   const dispatch = useAppDispatch();
   const [filter, setFilter] = useState<RegistrationFilter>({});
-  const [requestedFilter, setRequestedFilter] = useState(filter);
-  const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());
-  const {data, currentData, error, isFetching, hasNextPage, refetch} =
-    registrationApi.useListRegistrationsInfiniteQuery({eventId, ...requestedFilter});
-  // One request at a time: what is typed during a request goes into the next one.
-  if (requestedFilter !== filter && !isFetching) {
-    setRequestedFilter(filter);
-  }
-  // The previous filter's rows stay while the next ones load, but not after that request has failed.
-  const pages = (error ? currentData : data)?.pages;
+  const {status, tierId} = filter;
+  const search = useDebouncedValue(filter.search, SEARCH_REQUEST_DELAY_MS);
+  const request = useMemo(() => ({eventId, status, tierId, search}), [eventId, status, tierId, search]);
+  const {data, currentData, error, isFetching, refetch} =
+    registrationApi.useListRegistrationsInfiniteQuery(request);
+  // Requested after the first page, so that its download does not delay the list.
+  const indexEntries = registrationApi.useGetRegistrationIndexQuery({params: {id: eventId}}, {skip: !data})
+    .data?.items;
+
+  const serverPages = search === filter.search ? currentData?.pages : undefined;
+  const currentPages = useMemo(
+    () => serverPages ?? (indexEntries && [searchRegistrationIndex(indexEntries, filter)]),
+    [serverPages, indexEntries, filter],
+  );
+  // Without an index, the previous filter's rows stay while the next ones load, but not after that request has failed.
+  const pages = currentPages ?? (error ? undefined : data?.pages);
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
-  const pendingIds = items?.filter(({status}) => status === 'pending_approval').map(({id}) => id) ?? [];
-  const selectedIds = pendingIds.filter(id => checkedIds.has(id));
-  const isAllSelected = selectedIds.length === pendingIds.length;
 
   // The hook's own `fetchNextPage` changes with every query state, which would render the rows again.
   const loadNextPage = useCallback(
     () =>
       dispatch(
-        registrationApi.endpoints.listRegistrations.initiate(
-          {eventId, ...requestedFilter},
-          {direction: 'forward', subscribe: false},
-        ),
+        registrationApi.endpoints.listRegistrations.initiate(request, {
+          direction: 'forward',
+          subscribe: false,
+        }),
       ),
-    [dispatch, eventId, requestedFilter],
-  );
-  const changeFilter = useCallback(
-    (changes: RegistrationFilter) =>
-      setFilter(previous => {
-        const next = {...previous, ...changes};
-        return JSON.stringify(next) === JSON.stringify(previous) ? previous : next;
-      }),
-    [],
-  );
-  const toggleSelection = useCallback(
-    (orderId: string) =>
-      setCheckedIds(previous => {
-        const next = new Set(previous);
-        return next.delete(orderId) ? next : next.add(orderId);
-      }),
-    [],
+    [dispatch, request],
   );
 
   return {
     query: {data: items, error, isFetching, refetch},
-    counts: data?.pages[0]?.counts ?? [],
+    counts: (pages ?? data?.pages)?.[0]?.counts ?? [],
     filter,
-    changeFilter,
-    hasNextPage,
+    changeFilter: (changes: RegistrationFilter) => setFilter(previous => ({...previous, ...changes})),
+    hasNextPage: pages?.at(-1)?.nextCursor !== undefined,
     loadNextPage,
-    checkedIds,
-    selectedIds,
-    isAllSelected,
-    toggleSelection,
-    toggleAll: () => setCheckedIds(new Set(isAllSelected ? [] : pendingIds)),
   };
 }
