@@ -80,9 +80,10 @@ BEGIN
 END $$;
 
 -- These triggers list the mutable columns that findPassSource reads.
-CREATE TRIGGER tickets_pass_changed AFTER UPDATE OF status, holder_name, tier_id, code, revision ON tickets FOR EACH ROW
-  WHEN (NEW.has_registered_pass AND (OLD.status, OLD.holder_name, OLD.tier_id, OLD.code, OLD.revision)
-    IS DISTINCT FROM (NEW.status, NEW.holder_name, NEW.tier_id, NEW.code, NEW.revision))
+CREATE TRIGGER tickets_pass_changed
+  AFTER UPDATE OF status, holder_name, holder_user_id, tier_id, code, revision ON tickets FOR EACH ROW
+  WHEN (NEW.has_registered_pass AND (OLD.status, OLD.holder_name, OLD.holder_user_id, OLD.tier_id, OLD.code, OLD.revision)
+    IS DISTINCT FROM (NEW.status, NEW.holder_name, NEW.holder_user_id, NEW.tier_id, NEW.code, NEW.revision))
   EXECUTE FUNCTION mark_ticket_pass_changed();
 
 CREATE TRIGGER events_pass_changed

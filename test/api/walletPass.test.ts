@@ -36,6 +36,11 @@ async function readImageSizes(files, name) {
   return images.map(({format, width, height}) => `${format} ${width}x${height}`);
 }
 
+async function getRedirectLocation(linkUrl) {
+  const {pathname, search} = new URL(linkUrl);
+  return (await api.send('get', pathname + search)).headers.get('location');
+}
+
 describe('GET /tickets/:id/pass', () => {
   test('returns a signed event ticket with the QR token, fields, location and images at 3 scales', async () => {
     const host = await api.createOrganization({contactEmail: 'hello@example.org'});
@@ -140,10 +145,10 @@ describe('GET /tickets/:id/pass', () => {
       venue: '',
       joinUrl: 'https://meet.example.org/grants',
     });
-    expect(['venue', 'joinUrl'].map(key => getPassField(document, key).value)).toEqual([
-      'Online',
+    expect(getPassField(document, 'venue').value).toBe('Online');
+    expect(await getRedirectLocation(getPassField(document, 'joinUrl').value)).toBe(
       'https://meet.example.org/grants',
-    ]);
+    );
     expect(document).not.toHaveProperty('locations');
   });
 
@@ -204,4 +209,18 @@ test('the confirmation email’s pass link works without a session, for its own 
   expect(await Promise.all(paths.map(async path => (await api.send('get', path)).status))).toEqual([
     404, 200,
   ]);
+});
+
+test('the confirmation and guest emails of a webinar each have a join link, and a revoked guest’s stops working', async () => {
+  const joinUrl = 'https://meet.example.org/grants';
+  const {orderInput} = await api.createEvent({kind: 'webinar', joinUrl});
+  const [buyer, guest] = [await api.createUser(), await api.createUser()];
+  const {tickets} = await api.buyTickets(buyer, {...orderInput, qty: 2});
+  await buyer.post(`/tickets/${tickets[1].id}/transfer`, {email: guest.user.email, holderName: 'Ana Cruz'});
+  const emails = await Promise.all([buyer, guest].map(({user}) => api.waitForEmail(user.email, /ticket/)));
+  const followLinks = () =>
+    Promise.all(emails.map(({text}) => getRedirectLocation(/Join online\W+(http\S+)/.exec(text)[1])));
+  expect(await followLinks()).toEqual([joinUrl, joinUrl]);
+  await buyer.request('delete', `/tickets/${tickets[1].id}/transfer`);
+  expect(await followLinks()).toEqual([joinUrl, null]);
 });

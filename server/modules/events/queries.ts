@@ -96,6 +96,12 @@ export async function updateEventRow(
   );
 }
 
+export async function isEventOnline(db: Database, eventId: string): Promise<boolean> {
+  return (
+    (await executeStatement(db, sql`SELECT FROM events WHERE id = ${eventId} AND join_url IS NOT NULL`)) > 0
+  );
+}
+
 export async function hasSales(db: Database, eventId: string): Promise<boolean> {
   const rowCount = await executeStatement(
     db,

@@ -9,7 +9,7 @@ import {buildLeadNoticeBlocks} from '../leadSharing/notices';
 import {findEmailOrganization} from '../notifications/queries';
 import {enqueueEmails} from '../outbox/service';
 import {buildOpenAppBlock} from '../system/appLinks';
-import {buildEventBlock, buildTicketBlock} from '../tickets/emailBlocks';
+import {buildEventBlock, buildJoinBlocks, buildTicketBlock} from '../tickets/emailBlocks';
 import {listOrderTickets} from '../tickets/queries';
 import {getOrder} from './queries';
 
@@ -51,6 +51,7 @@ export async function sendOrderConfirmation(transaction: Transaction, orderId: s
           text: 'Show the QR code at the door, from this email or in the Turnout app, where it also works offline.',
         },
         buildEventBlock(order.event),
+        ...(await buildJoinBlocks(transaction, order.eventId, order.userId)),
         ...tickets.map(ticket => buildTicketBlock(transaction, ticket)),
         buildOpenAppBlock(config, `orders/${order.id}`),
         ...(await buildLeadNoticeBlocks(transaction, order.eventId, order.userId)),

@@ -8,7 +8,7 @@ import {findEmailOrganization} from '../notifications/queries';
 import {sendNotification} from '../notifications/service';
 import {enqueueEmails} from '../outbox/service';
 import {buildOpenAppBlock} from '../system/appLinks';
-import {buildEventBlock, buildTicketBlock} from '../tickets/emailBlocks';
+import {buildEventBlock, buildJoinBlocks, buildTicketBlock} from '../tickets/emailBlocks';
 import {getTicket} from '../tickets/queries';
 import {claimVoidNotification, type Transfer} from './queries';
 
@@ -39,6 +39,7 @@ export async function sendTransferMessages(
       blocks: [
         {type: 'paragraph', text: 'Show the QR code at the door. You don’t need an account or the app.'},
         buildEventBlock(event),
+        ...(await buildJoinBlocks(transaction, event.id, invitedUserId)),
         buildTicketBlock(transaction, await getTicket(db, transfer.ticketId)),
         buildOpenAppBlock(config, claimPath),
         ...(await buildLeadNoticeBlocks(transaction, event.id, invitedUserId)),

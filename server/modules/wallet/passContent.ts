@@ -84,6 +84,6 @@ export function buildPassDocument(
     voided,
     expirationDate: formatExpirationDate(source),
     ...(!voided && buildAdmissionProperties(source)),
-    eventTicket: buildPassFields(source, config.publicUrl),
+    eventTicket: buildPassFields(source, config),
   });
 }

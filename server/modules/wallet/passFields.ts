@@ -2,6 +2,8 @@ import {EVENT_KIND_LABELS} from '../../../domain/api/events';
 import {buildEventUrl, formatTicketCode} from '../../../domain/codes';
 import type {PassDocument, PassField} from '../../../domain/passDocument';
 import {formatDay, formatZoneAbbreviation} from '../../../domain/time';
+import type {ServerConfig} from '../../config';
+import {buildPersonalJoinUrl} from '../events/joinLinks';
 import {formatPassDate} from './passDates';
 import type {PassSource, PassStatus} from './passQueries';
 
@@ -44,7 +46,9 @@ function buildHeaderField(source: PassSource): PassField {
 }
 
 /** Repeats the names in full, since Wallet shortens long text on the front. */
-function buildBackFields(source: PassSource, publicUrl: string): PassField[] {
+function buildBackFields(source: PassSource, config: ServerConfig): PassField[] {
+  const {eventId, holderUserId} = source;
+  const joinUrl = source.joinUrl && holderUserId && buildPersonalJoinUrl(config, eventId, holderUserId);
   const buildTextField = (key: string, label: string, value: string): PassField => ({
     key,
     label,
@@ -60,7 +64,7 @@ function buildBackFields(source: PassSource, publicUrl: string): PassField[] {
   return [
     buildTextField('fullTitle', 'Event', source.title),
     buildDateField(source, 'endsAt', 'Ends', 'The event now ends %@'),
-    buildLinkField('joinUrl', 'Join online', source.joinUrl),
+    buildLinkField('joinUrl', 'Join online', joinUrl),
     buildTextField('fullVenue', 'Venue', source.venue),
     {
       key: 'address',
@@ -75,12 +79,15 @@ function buildBackFields(source: PassSource, publicUrl: string): PassField[] {
     buildTextField('order', 'Order', source.orderReference),
     buildTextField('organizer', 'Organizer', source.organizationName),
     buildLinkField('contactEmail', 'Contact', source.contactEmail),
-    buildLinkField('eventUrl', 'Event page', buildEventUrl(publicUrl, source.eventCode)),
+    buildLinkField('eventUrl', 'Event page', buildEventUrl(config.publicUrl, source.eventCode)),
   ];
 }
 
 /** Wallet announces a changed value only when its field has a `changeMessage`. A voided pass announces only why. */
-export function buildPassFields(currentSource: PassSource, publicUrl: string): PassDocument['eventTicket'] {
+export function buildPassFields(
+  currentSource: PassSource,
+  config: ServerConfig,
+): PassDocument['eventTicket'] {
   const isVoided = isPassVoided(currentSource);
   // After a transfer these values belong to the next holder.
   const source = isVoided ? {...currentSource, holderName: '', code: '', joinUrl: null} : currentSource;
@@ -118,7 +125,7 @@ export function buildPassFields(currentSource: PassSource, publicUrl: string): P
         value: STATUS_TEXTS[source.status],
         changeMessage: isVoided ? '%@' : undefined,
       },
-      ...selectFields(buildBackFields(source, publicUrl)),
+      ...selectFields(buildBackFields(source, config)),
     ],
   };
 }

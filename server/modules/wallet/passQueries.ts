@@ -10,7 +10,7 @@ export type PassStatus = TicketStatus | 'event_cancelled' | 'superseded';
 export interface PassSource
   extends
     EventPeriod,
-    Pick<Ticket, 'id' | 'revision' | 'orderId' | 'tierName' | 'holderName' | 'code' | 'qrToken'>,
+    Pick<Ticket, 'id' | 'revision' | 'orderId' | 'eventId' | 'tierName' | 'holderName' | 'code' | 'qrToken'>,
     Pick<EventDetail, 'title' | 'kind' | 'venue' | 'address' | 'latitude' | 'longitude' | 'joinUrl'> {
   status: PassStatus;
   holderUserId: string | null;
@@ -33,7 +33,7 @@ export function findPassSource(
     sql`SELECT tickets.id, coalesce(${revision}, revision) AS revision, holder_user_id, holder_name, tickets.code, qr_token,
           CASE WHEN revision <> ${revision} THEN 'superseded' WHEN events.status = 'cancelled' THEN 'event_cancelled'
             ELSE tickets.status END AS status,
-          order_id, orders.reference AS order_reference, ticket_tiers.name AS tier_name, events.code AS event_code,
+          order_id, tickets.event_id, orders.reference AS order_reference, ticket_tiers.name AS tier_name, events.code AS event_code,
           events.title, events.kind, events.starts_at, events.ends_at, events.timezone, events.venue, events.address,
           latitude, longitude, join_url, cover_file_id,
           organizations.name AS organization_name, contact_email, logo_file_id
