@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {isAccessError} from '../api/apiError';
 import type {QueryState} from '../api/useStoredResponse';
+import {useRefetchOnReturn} from '../hooks/useRefetchOnReturn';
 import {Screen} from './Screen';
 import {ErrorState, LoadingState} from './StateViews';
 
@@ -13,14 +13,9 @@ interface QueryViewProps<Data> {
 }
 
 /** Renders a query's data, a spinner, or its error with Retry. Refetches when the user returns to the screen. */
-export function QueryView<Data>({
-  query: {data, error, isFetching, refetch},
-  screenTitle,
-  children,
-}: QueryViewProps<Data>) {
-  const navigation = useNavigation();
-  const refetchIfSettled = useEffectEvent(() => !isFetching && (data ?? error) !== undefined && refetch());
-  useEffect(() => navigation.addListener('focus', () => refetchIfSettled()), [navigation]);
+export function QueryView<Data>({query, screenTitle, children}: QueryViewProps<Data>) {
+  const {data, error, isFetching, refetch} = query;
+  useRefetchOnReturn(query);
 
   if (data !== undefined && !isAccessError(error)) {
     return children(data);

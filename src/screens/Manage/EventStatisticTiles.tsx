@@ -8,12 +8,15 @@ import {formatShortMoney} from '../../../domain/money';
 import {useEventStatistics} from '../../api/management';
 import {Row} from '../../components/Layout';
 import {StatTile} from '../../components/StatTile';
+import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 
 const POLLING_INTERVAL_MS = 10_000;
 const UNKNOWN_VALUE = '–';
 
 export function EventStatisticTiles({event, isOrganizer}: {event: EventDetail; isOrganizer: boolean}) {
-  const {data} = useEventStatistics(event.id, useIsFocused() ? POLLING_INTERVAL_MS : 0);
+  const query = useEventStatistics(event.id, useIsFocused() ? POLLING_INTERVAL_MS : 0);
+  useRefetchOnReturn(query);
+  const {data} = query;
   const capacity = calculateEventCapacity(event);
   return (
     <Row wrap align="stretch">
