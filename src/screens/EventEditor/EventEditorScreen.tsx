@@ -24,6 +24,20 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useCanManageOrganization} from '../Manage/useOrganizerOrganizations';
 
+function describeCancellation({sold, features}: EventDetail): string {
+  return [
+    sold > 0
+      ? `This cancels ${formatCount(sold, 'ticket')}, refunds those paid by card and tells everyone registered. You return cash and checks yourself.`
+      : 'This closes registration.',
+    features.includes('fundraising') &&
+      'Unpaid auction items are withdrawn and an undrawn raffle is refunded.',
+    'Gifts, sponsorships and other payments stay with you unless you refund them.',
+    'It can’t be undone.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 function EventSettings({event}: {event: EventDetail}) {
   const navigation = useAppNavigation();
   const [cancelEvent] = eventEditorApi.useCancelEventMutation();
@@ -117,7 +131,7 @@ function EventSettings({event}: {event: EventDetail}) {
         <ReasonSheet
           isDestructive
           title={`Cancel “${event.title}”?`}
-          message={`This cancels ${formatCount(event.sold, 'ticket')}, refunds card payments for them and tells everyone registered. You return cash and checks yourself. It can’t be undone.`}
+          message={describeCancellation(event)}
           confirmLabel="Cancel event and refund"
           onConfirm={async reason => {
             await cancelEvent({params, body: {reason}}).unwrap();
