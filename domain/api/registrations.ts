@@ -56,7 +56,7 @@ const registrationSummarySchema = orderSchema
     status: true,
     cancellationReason: true,
   })
-  .extend({hasFailedRefund: z.boolean()});
+  .extend({hasFailedRefund: z.boolean(), isPartlyRefunded: z.boolean()});
 export type RegistrationSummary = z.infer<typeof registrationSummarySchema>;
 
 /** `searchText` is the result of `normalizeSearchText`. */

@@ -30,11 +30,21 @@ export const ORDER_STATUS_CHIPS: Record<Order['status'], Required<ChipProps>> = 
   cancelled: {label: ORDER_STATUS_LABELS.cancelled, tone: 'neutral', icon: Ban},
 };
 
+export const PARTIAL_REFUND_CHIP: Required<ChipProps> = {
+  ...ORDER_STATUS_CHIPS.paid,
+  label: 'Partly refunded',
+};
+
 export function getOrderChip({
   status,
   paymentStatus,
   cancellationReason,
-}: Pick<Order, 'status' | 'paymentStatus' | 'cancellationReason'>): Required<ChipProps> {
+  refunds = [],
+}: Pick<Order, 'status' | 'cancellationReason'> &
+  Partial<Pick<Order, 'paymentStatus' | 'refunds'>>): Required<ChipProps> {
+  if (status === 'paid' && refunds.length > 0) {
+    return PARTIAL_REFUND_CHIP;
+  }
   if (paymentStatus === 'processing' && status === 'awaiting_payment') {
     return {label: 'Payment pending', tone: 'info', icon: Hourglass};
   }

@@ -47,7 +47,9 @@ export function listRegistrationPage(
     sql`SELECT page.id, buyer_name, tier_id, ticket_tiers.name AS tier_name, qty, total_cents, page.status,
           cancellation_reason,
           page.id IN (SELECT purchase_id FROM payments JOIN refunds ON payment_id = payments.id
-            WHERE payments.event_id = ${criteria.eventId} AND refunds.status = 'failed') AS has_failed_refund
+            WHERE payments.event_id = ${criteria.eventId} AND refunds.status = 'failed') AS has_failed_refund,
+          page.status = 'paid' AND EXISTS (SELECT FROM tickets WHERE order_id = page.id AND tickets.status = 'void')
+            AS is_partly_refunded
         FROM (
           SELECT * FROM orders
           WHERE ${buildCondition(criteria)}

@@ -9,11 +9,18 @@ import {AppText} from '../../components/AppText';
 import {Chip, type ChipProps} from '../../components/Chip';
 import {CheckIndicator} from '../../components/form/ChoiceFields';
 import {Column} from '../../components/Layout';
-import {getOrderChip} from '../../components/statusChips';
+import {getOrderChip, PARTIAL_REFUND_CHIP} from '../../components/statusChips';
 import {Touchable} from '../../components/Touchable';
 import {SCREEN_GUTTER, sizes, spacing} from '../../constants/theme';
 
 export const FAILED_REFUND_CHIP: ChipProps = {label: 'Refund failed', tone: 'danger'};
+
+function getRegistrationChip(registration: RegistrationSummary): ChipProps {
+  if (registration.hasFailedRefund) {
+    return FAILED_REFUND_CHIP;
+  }
+  return registration.isPartlyRefunded ? PARTIAL_REFUND_CHIP : getOrderChip(registration);
+}
 
 interface RegistrationRowProps {
   registration: RegistrationSummary;
@@ -28,10 +35,8 @@ interface RegistrationRowProps {
 
 export const RegistrationRow = memo(
   ({registration, currency, isActive, isSelected, onOpen, onToggle}: RegistrationRowProps) => {
-    const {id, buyerName, qty, tierName, totalCents, hasFailedRefund} = registration;
-    const {label, tone} = hasFailedRefund
-      ? FAILED_REFUND_CHIP
-      : getOrderChip({...registration, paymentStatus: null});
+    const {id, buyerName, qty, tierName, totalCents} = registration;
+    const {label, tone} = getRegistrationChip(registration);
     const isSelectable = isSelected !== undefined;
     return (
       <View style={[styles.row, isActive && styles.active]}>
