@@ -3,12 +3,11 @@ import type {ContributionPurpose, Fundraising} from '../../../domain/api/fundrai
 import {formatShortMoney} from '../../../domain/money';
 import {joinDetails} from '../../../domain/text';
 import {useFundraising} from '../../api/fundraising';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {QueryView} from '../../components/QueryView';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {useAppNavigation, type ScreenProps} from '../../navigation/types';
+import type {ScreenProps} from '../../navigation/types';
 import {GoalCard} from '../Fundraising/GoalCard';
+import {PayoutSetupBanner} from '../Manage/PayoutNotice';
 import {ManageAuctionTab} from './ManageAuctionTab';
 import {ManageDonationsTab} from './ManageDonationsTab';
 import {ManageRaffleTab} from './ManageRaffleTab';
@@ -21,7 +20,6 @@ const TABS = [
 const TAB_COMPONENTS = {donation: ManageDonationsTab, auction: ManageAuctionTab, raffle: ManageRaffleTab};
 
 function ManageTabs({fundraising}: {fundraising: Fundraising}) {
-  const navigation = useAppNavigation();
   const [purpose, setPurpose] = useState<ContributionPurpose>('donation');
   const {currency, orgId} = fundraising.event;
   const totals = TABS.map(
@@ -33,18 +31,7 @@ function ManageTabs({fundraising}: {fundraising: Fundraising}) {
     <>
       <GoalCard fundraising={fundraising} caption={joinDetails(...totals)} />
       {!fundraising.acceptsCards && (
-        <Banner
-          tone="warning"
-          message="Set up payouts to take card payments."
-          trailing={
-            <Button
-              isCompact
-              variant="secondary"
-              label="Set up"
-              onPress={() => navigation.navigate('Organization', {orgId})}
-            />
-          }
-        />
+        <PayoutSetupBanner orgId={orgId} messagePrefix="Guests can pay by card" />
       )}
       <SegmentedControl options={TABS} value={purpose} onChange={setPurpose} />
     </>
