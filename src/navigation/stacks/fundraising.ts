@@ -23,7 +23,8 @@ declare module '../types' {
     FundraisingSettings: {eventId: string};
     OfflinePayment: {eventId: string; currency: Currency; item?: AuctionItem};
     ManageAuctionItem: {eventId: string; itemId: string};
-    AuctionItemEditor: {event: EventSummary; item?: AuctionItem};
+    /** A new item starts with the closing time and increment of `previousItem`. */
+    AuctionItemEditor: {event: EventSummary; item?: AuctionItem; previousItem?: AuctionItem};
     RaffleEditor: {event: EventSummary; raffle?: Raffle};
     RaffleDraw: {eventId: string};
   }

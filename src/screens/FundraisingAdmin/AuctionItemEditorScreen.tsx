@@ -15,7 +15,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {useEditorSubmit} from './useEditorSubmit';
 
 export function AuctionItemEditorScreen({route}: ScreenProps<'AuctionItemEditor'>) {
-  const {event, item} = route.params;
+  const {event, item, previousItem} = route.params;
   const {currency} = event;
   const [createItem] = fundraisingApi.useCreateAuctionItemMutation();
   const [updateItem] = fundraisingApi.useUpdateAuctionItemMutation();
@@ -26,8 +26,8 @@ export function AuctionItemEditorScreen({route}: ScreenProps<'AuctionItemEditor'
       description: '',
       valueCents: null,
       startCents: undefined,
-      incrementCents: undefined,
-      closesAt: event.endsAt,
+      incrementCents: previousItem?.incrementCents,
+      closesAt: previousItem?.closesAt ?? event.endsAt,
       ...item,
       photoFileId: getFileId(item?.photoUrl),
     },

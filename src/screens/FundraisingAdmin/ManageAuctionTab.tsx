@@ -29,12 +29,20 @@ function getSearchText({title, highBidderName}: AuctionItem): string {
   return [title, highBidderName].join(' ');
 }
 
+function findNewestOpenItem(items: readonly AuctionItem[]): AuctionItem | undefined {
+  return items
+    .filter(({status}) => status === 'open')
+    .sort((left, right) => right.position - left.position)[0];
+}
+
 export function ManageAuctionTab({fundraising: {event}, header}: FundraisingTabProps) {
   const navigation = useAppNavigation();
   const query = useAuctionItems(event.id);
   const hasItems = Boolean(query.data?.items.length);
   const [filterStatus, setFilterStatus] = useState<AuctionItem['status'] | null>(null);
   const {matches, searchField} = useListSearch(query.data?.items, getSearchText, 'Search by item or bidder');
+  const filterItems = (status: typeof filterStatus) =>
+    matches.filter(item => status === null || item.status === status);
   return (
     <ManageTabScreen
       event={event}
@@ -43,13 +51,18 @@ export function ManageAuctionTab({fundraising: {event}, header}: FundraisingTabP
           <Button
             icon={Plus}
             label="Add an item"
-            onPress={() => navigation.navigate('AuctionItemEditor', {event})}
+            onPress={() =>
+              navigation.navigate('AuctionItemEditor', {
+                event,
+                previousItem: findNewestOpenItem(query.data?.items ?? []),
+              })
+            }
           />
         )
       }>
       <FundraisingList
         query={query}
-        data={matches.filter(item => filterStatus === null || item.status === filterStatus)}
+        data={filterItems(filterStatus)}
         keyExtractor={item => item.id}
         renderItem={({item}) => (
           <AuctionItemRow
@@ -77,7 +90,7 @@ export function ManageAuctionTab({fundraising: {event}, header}: FundraisingTabP
             {[null, ...FILTER_STATUSES].map(status => (
               <FilterChip
                 key={status}
-                label={status ? ITEM_STATUS_CHIPS[status].label : 'All'}
+                label={`${status ? ITEM_STATUS_CHIPS[status].label : 'All'} · ${filterItems(status).length}`}
                 isSelected={status === filterStatus}
                 onPress={() => setFilterStatus(status)}
               />
