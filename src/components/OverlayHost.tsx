@@ -8,7 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {colors, radii, shadows, sizes, spacing} from '../constants/theme';
 import {AppText} from './AppText';
-import {getConfirmationRequest, registerConfirmationHost, subscribeToConfirmations} from './confirmation';
+import {confirmationStore} from './confirmation';
 import {ConfirmationDialog} from './ConfirmationDialog';
 import {Icon} from './Icon';
 import {Row} from './Layout';
@@ -54,8 +54,10 @@ const TOAST_RENDERERS = {message: renderToast};
 export function OverlayHost() {
   const hostId = useId();
   const insets = useSafeAreaInsets();
-  const request = useSyncExternalStore(subscribeToConfirmations, () => getConfirmationRequest(hostId));
-  useEffect(() => registerConfirmationHost(hostId), [hostId]);
+  const request = useSyncExternalStore(confirmationStore.subscribe, () =>
+    confirmationStore.getRequest(hostId),
+  );
+  useEffect(() => confirmationStore.registerHost(hostId), [hostId]);
   return (
     <>
       <Toast

@@ -1,3 +1,5 @@
+import {ObservableState} from '../utils/ObservableState';
+
 export interface ConfirmationOptions {
   title: string;
   message?: string;
@@ -11,36 +13,32 @@ export interface ConfirmationRequest extends ConfirmationOptions {
 }
 
 /** `hostIds` is a stack: only the last host, which is above every open sheet, shows the request. */
-let state: {request: ConfirmationRequest | null; hostIds: string[]} = {request: null, hostIds: []};
-const listeners = new Set<() => void>();
+class ConfirmationStore extends ObservableState<{request: ConfirmationRequest | null; hostIds: string[]}> {
+  registerHost(hostId: string): () => void {
+    this.updateState({hostIds: [...this.getState().hostIds, hostId]});
+    return () => this.updateState({hostIds: this.getState().hostIds.filter(id => id !== hostId)});
+  }
 
-function updateState(changes: Partial<typeof state>): void {
-  state = {...state, ...changes};
-  listeners.forEach(listener => listener());
+  getRequest(hostId: string): ConfirmationRequest | null {
+    const {hostIds, request} = this.getState();
+    return hostIds.at(-1) === hostId ? request : null;
+  }
+
+  setRequest(request: ConfirmationRequest | null): void {
+    this.updateState({request});
+  }
 }
 
-export function subscribeToConfirmations(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-export function registerConfirmationHost(hostId: string): () => void {
-  updateState({hostIds: [...state.hostIds, hostId]});
-  return () => updateState({hostIds: state.hostIds.filter(id => id !== hostId)});
-}
-
-export function getConfirmationRequest(hostId: string): ConfirmationRequest | null {
-  return state.hostIds.at(-1) === hostId ? state.request : null;
-}
+export const confirmationStore = new ConfirmationStore({request: null, hostIds: []});
 
 /** Shows a dialog and resolves with whether the user confirmed. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  state.request?.resolve(false);
+  confirmationStore.getState().request?.resolve(false);
   return new Promise(resolvePromise => {
     const resolve = (isConfirmed: boolean) => {
-      updateState({request: null});
+      confirmationStore.setRequest(null);
       resolvePromise(isConfirmed);
     };
-    updateState({request: {...options, resolve}});
+    confirmationStore.setRequest({...options, resolve});
   });
 }
