@@ -1,14 +1,4 @@
-import {MAX_AMOUNT_CENTS} from '../../../domain/limits';
-import {
-  buildAssignments,
-  executeStatement,
-  queryOptionalRow,
-  queryRows,
-  raw,
-  sql,
-  type Database,
-  type Sql,
-} from '../../db/query';
+import {buildAssignments, executeStatement, queryOptionalRow, raw, sql, type Database} from '../../db/query';
 
 export type CatalogTable = 'ticket_tiers' | 'promo_codes' | 'custom_fields';
 
@@ -53,36 +43,6 @@ export async function reorderCatalogRows(
     sql`UPDATE ${raw(table)}
         SET position = coalesce(array_position(${orderedIds}::uuid[], id) - ${orderedIds.length + 1}, greatest(position, 0))
         WHERE event_id = ${eventId}`,
-  );
-}
-
-/** Multiplies every amount of the event's tiers and promo codes by `factor`, and returns the new prices. */
-export function scaleCatalogAmounts(
-  db: Database,
-  eventId: string,
-  factor: number,
-): Promise<{name: string; priceCents: number}[]> {
-  const scaleAmount = (amount: Sql) => sql`least(ceil(${amount} * ${factor}::numeric), ${MAX_AMOUNT_CENTS})`;
-  const scaleColumn = (column: Sql) =>
-    sql`${column} = CASE WHEN ${column} IS NOT NULL THEN ${scaleAmount(column)} END`;
-  return queryRows(
-    db,
-    sql`WITH promo_update AS (UPDATE promo_codes SET ${scaleColumn(sql`amount_off_cents`)}, version = version + 1
-          WHERE event_id = ${eventId}),
-        auction_update AS (
-          UPDATE auction_items
-          SET ${scaleColumn(sql`start_cents`)}, ${scaleColumn(sql`increment_cents`)}, ${scaleColumn(sql`value_cents`)}
-          WHERE event_id = ${eventId}),
-        raffle_update AS (UPDATE raffles SET ${scaleColumn(sql`price_cents`)} WHERE event_id = ${eventId}),
-        sponsor_package_update AS (
-          UPDATE sponsor_packages SET ${scaleColumn(sql`price_cents`)}, ${scaleColumn(sql`goods_value_cents`)}
-          WHERE event_id = ${eventId}),
-        fundraising_update AS (
-          UPDATE fundraising_settings SET ${scaleColumn(sql`goal_cents`)}, suggested_amounts_cents =
-            ARRAY(SELECT ${scaleAmount(sql`amount`)} FROM unnest(suggested_amounts_cents) AS amount)
-          WHERE event_id = ${eventId})
-        UPDATE ticket_tiers SET ${scaleColumn(sql`price_cents`)}, ${scaleColumn(sql`goods_value_cents`)}, version = version + 1
-        WHERE event_id = ${eventId} AND NOT is_archived RETURNING name, price_cents`,
   );
 }
 

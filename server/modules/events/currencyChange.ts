@@ -2,7 +2,7 @@ import {CURRENCIES, type Currency} from '../../../domain/currencies';
 import {formatMoney} from '../../../domain/money';
 import type {Transaction} from '../../context';
 import {ConflictError, ValidationError} from '../../http/errors';
-import {scaleCatalogAmounts} from './catalogEditQueries';
+import {scaleEventAmounts} from './currencyQueries';
 import {hasSales} from './queries';
 
 /** Keeps each price's number of major units, so that $20 becomes €20. The caller has locked the event. */
@@ -22,11 +22,11 @@ export async function changeCatalogCurrency(
     );
   }
   const {exponent, minimumChargeCents} = CURRENCIES[to];
-  const tiers = await scaleCatalogAmounts(db, eventId, 10 ** (exponent - CURRENCIES[from].exponent));
-  const unchargeableTier = tiers.find(({priceCents}) => priceCents > 0 && priceCents < minimumChargeCents);
-  if (unchargeableTier) {
+  const offers = await scaleEventAmounts(db, eventId, 10 ** (exponent - CURRENCIES[from].exponent));
+  const unchargeableOffer = offers.find(({priceCents}) => priceCents > 0 && priceCents < minimumChargeCents);
+  if (unchargeableOffer) {
     throw new ValidationError({
-      currency: `“${unchargeableTier.name}” would cost ${formatMoney(unchargeableTier.priceCents, to)}, but card payments start at ${formatMoney(minimumChargeCents, to)}. Change its price first.`,
+      currency: `“${unchargeableOffer.name}” would cost ${formatMoney(unchargeableOffer.priceCents, to)}, but card payments start at ${formatMoney(minimumChargeCents, to)}. Change its price first.`,
     });
   }
 }
