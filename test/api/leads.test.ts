@@ -121,6 +121,18 @@ test('a package without lead scanning gets 403, and adding it emails the notice 
   expect(await scanCode(ticket.qrToken)).toBe(200);
 });
 
+test('a holder who registers while lead scanning is off gets the notice when it is turned on again', async () => {
+  const {organizer, packagePath, registerHolder} = await createSponsorScenario(api);
+  await runDueJobs(server);
+  await organizer.request('patch', packagePath, {leadScanning: false});
+  const {holder} = await registerHolder();
+  await organizer.request('patch', packagePath, {leadScanning: true});
+  await runDueJobs(server);
+  expect(
+    (await api.waitForEmail(holder.user.email, /^Sponsors may ask/)).text.replace(/\s+/g, ' '),
+  ).toContain(LEAD_SHARING_NOTICE);
+});
+
 test('another sponsor of the event cannot read or change a lead, and the organizer’s CSV escapes formulas', async () => {
   const {organizer, sponsorPath, ticket, scanCode, listLeads, fetchCsv, recordSponsor} =
     await createLeadScenario();

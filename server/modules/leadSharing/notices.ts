@@ -42,7 +42,7 @@ export async function buildLeadNoticeBlocks(
     : [];
 }
 
-/** Notifies, once per event, the holders whose ticket email predates its lead scanning. */
+/** Notifies the event's holders whose ticket email predates its lead scanning. */
 export function announceLeadScanning(context: AppContext, eventId: string): Promise<void> {
   return runInTransaction(context, async transaction => {
     const {db, config} = transaction;

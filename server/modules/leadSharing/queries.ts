@@ -58,6 +58,15 @@ export async function claimLeadAnnouncement(db: Database, eventId: string): Prom
   );
 }
 
+/** Once an event has no lead scanning, its ticket emails omit the notice, so turning it on again needs a new announcement. */
+export async function resetLeadAnnouncement(db: Database, eventId: string): Promise<void> {
+  await executeStatement(
+    db,
+    sql`DELETE FROM lead_announcements
+        WHERE event_id = ${eventId} AND NOT EXISTS (${LEAD_SCANNING_EVENT_IDS} AND event_id = ${eventId})`,
+  );
+}
+
 export function listTicketHolders(db: Database, eventId: string): Promise<Pick<User, 'id' | 'email'>[]> {
   return queryRows(
     db,

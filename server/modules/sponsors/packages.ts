@@ -10,6 +10,7 @@ import {ConflictError, requireFound, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {getEventSummary, lockEvent} from '../events/queries';
 import {assertChargeableAmount} from '../fundraising/purchases';
+import {resetLeadAnnouncement} from '../leadSharing/queries';
 import {findPackage, insertPackage, listPackages, updatePackageRow} from './packageQueries';
 
 export async function getPackage(db: Database, packageId: string): Promise<SponsorPackage> {
@@ -29,8 +30,7 @@ export function createPackage(
   idempotencyKey: IdempotencyKey | null,
 ): Promise<string> {
   return createEntityOnce(context, idempotencyKey, async ({db}, id) => {
-    await lockEvent(db, eventId);
-    assertChargeableAmount('priceCents', input.priceCents, (await getEventSummary(db, eventId)).currency);
+    assertChargeableAmount('priceCents', input.priceCents, (await lockEvent(db, eventId)).currency);
     if ((await listPackages(db, eventId)).length >= MAX_SPONSOR_PACKAGES_PER_EVENT) {
       throw new ConflictError(
         'package_limit',
@@ -60,6 +60,18 @@ export function updatePackage(
       });
     }
     await updatePackageRow(db, packageId, changes);
+    await resetLeadAnnouncement(db, eventId);
     return getPackage(db, packageId);
+  });
+}
+
+/** A repeat does nothing. */
+export function archivePackage(context: AppContext, packageId: string): Promise<void> {
+  return runInTransaction(context, async ({db}) => {
+    const sponsorPackage = await findPackage(db, packageId);
+    if (sponsorPackage) {
+      await updatePackageRow(db, packageId, {isArchived: true});
+      await resetLeadAnnouncement(db, sponsorPackage.eventId);
+    }
   });
 }
