@@ -1,10 +1,11 @@
 import {expect, test} from 'vitest';
 import {startTestServer} from '../support/apiServer';
-import {listNotificationTitles} from '../support/fundraising';
+import {listNotificationTitles, RAFFLE_TERMS, runDueJobs} from '../support/fundraising';
 import {createSponsorScenario} from '../support/sponsors';
 import {generateEmail} from '../support/TestApi';
 
-const {api, queryDatabase} = await startTestServer();
+const server = await startTestServer();
+const {api, processor, queryDatabase} = server;
 
 test('a package counts after its payment succeeds, and is listed after the organizer accepts it', async () => {
   const {organizer, packagePath, getSponsorship} = await createSponsorScenario(api);
@@ -103,4 +104,53 @@ test('a refund unlists the sponsor, frees its package and ends its reps’ acces
     sponsors: [{status: 'refunded', reps: []}],
   });
   expect((await rep.send('get', `${sponsorPath}/leads`)).status).toBe(404);
+});
+
+test('POST /events/:id/cancel refunds a card sponsor once and a check sponsor, and notifies an invited rep', async () => {
+  const {event, organizer, packagePath, getSponsorship, recordSponsor} = await createSponsorScenario(api);
+  await recordSponsor();
+  const [buyer, rep] = [await api.createUser(), await api.createUser()];
+  const {id, paymentIntentId} = await buyer.post(`${packagePath}/sponsors`, {name: 'Acme'});
+  await api.decidePayment(paymentIntentId);
+  await buyer.post(`/sponsors/${id}/reps`, {email: rep.user.email});
+  await organizer.post(`/events/${event.id}/cancel`, {});
+  await runDueJobs(server);
+  await runDueJobs(server);
+  expect(await getSponsorship()).toMatchObject({
+    listings: [],
+    sponsors: [{status: 'refunded'}, {status: 'refunded'}],
+  });
+  expect(await processor.listRefunds(paymentIntentId)).toMatchObject([{amount: 100_000}]);
+  expect(await listNotificationTitles(rep)).toContain(`${event.title} is cancelled`);
+});
+
+test('PATCH /events/:id to JPY gets 422 for a $5 raffle ticket, and otherwise turns a $1,000 package into ¥1,000', async () => {
+  const {event, organizer, getSponsorship} = await createSponsorScenario(api);
+  const changeCurrency = async priceCents => {
+    await organizer.request('put', `/events/${event.id}/raffle`, {...RAFFLE_TERMS, priceCents});
+    return (await organizer.send('patch', `/events/${event.id}`, {currency: 'JPY'})).status;
+  };
+  expect(await changeCurrency(500)).toBe(422);
+  expect((await getSponsorship()).packages).toMatchObject([{priceCents: 100_000}]);
+  expect(await changeCurrency(10_000)).toBe(200);
+  expect((await getSponsorship()).packages).toMatchObject([{priceCents: 1000, goodsValueCents: 150}]);
+});
+
+test('DELETE /events/:id deletes a draft with a package, an auction item and a raffle', async () => {
+  const {event, organizer} = await api.createEvent({isDraft: true});
+  const eventPath = `/events/${event.id}`;
+  await organizer.post(`${eventPath}/sponsor-packages`, {
+    name: 'Gold',
+    priceCents: 100_000,
+    leadScanning: true,
+  });
+  await organizer.post(`${eventPath}/auction-items`, {
+    title: 'Lake cabin',
+    startCents: 10_000,
+    incrementCents: 1000,
+    closesAt: event.endsAt,
+  });
+  await organizer.request('put', `${eventPath}/raffle`, RAFFLE_TERMS);
+  await organizer.request('delete', eventPath);
+  expect((await organizer.send('get', eventPath)).status).toBe(404);
 });

@@ -3,19 +3,16 @@ import type {EventSummary} from '../../../domain/api/events';
 import {
   isPackageSoldOut,
   type OfflineSponsorInput,
-  type Sponsor,
   type SponsorPackage,
   type SponsorProfile,
 } from '../../../domain/api/sponsors';
 import {isEventOpen} from '../../../domain/availability';
 import type {AppContext, Transaction} from '../../context';
-import {runInTransaction} from '../../db/transaction';
-import {ConflictError, requireFound} from '../../http/errors';
+import {ConflictError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {getEventSummary} from '../events/queries';
 import {getVisibleEvent} from '../events/service';
 import {assertStoredImages} from '../files/service';
-import {refundContribution} from '../fundraising/contributions';
 import {
   assertCardsAccepted,
   assertEventPublished,
@@ -26,7 +23,6 @@ import {
 } from '../fundraising/purchases';
 import {sendNotification} from '../notifications/service';
 import {recordOfflinePayment} from '../payments/offlinePayments';
-import {findFulfilledPayment} from '../payments/queries';
 import type {PaymentHandler, Purchase} from '../payments/types';
 import {getReceiptLinkPath} from '../receipts/receiptEmail';
 import {getPackage, lockPackage} from './packages';
@@ -122,17 +118,6 @@ export function recordOfflineSponsor(
     if (payer.email) {
       await inviteRep(transaction, organizer, id, payer.email);
     }
-  });
-}
-
-export function refundSponsor(context: AppContext, sponsorId: string, requestedBy: string): Promise<Sponsor> {
-  return runInTransaction(context, async transaction => {
-    const payment = requireFound(await findFulfilledPayment(transaction.db, sponsorId));
-    await refundContribution(transaction, payment, {
-      requestedBy,
-      title: 'Your sponsorship is being refunded',
-    });
-    return getSponsor(transaction.db, sponsorId);
   });
 }
 

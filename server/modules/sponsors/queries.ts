@@ -63,6 +63,12 @@ export function listSponsorListings(db: Database, eventId: string): Promise<Spon
   );
 }
 
+/** The paid sponsors of cancelled events. */
+export function selectCancelledSponsorIds(): Sql {
+  return sql`SELECT sponsors.id FROM sponsors JOIN events ON events.id = event_id
+    WHERE sponsors.status = 'paid' AND events.status = 'cancelled'`;
+}
+
 export async function insertSponsor(
   db: Database,
   sponsor: SponsorProfile & {id: string; eventId: string; packageId: string; createdAt: Date},

@@ -1,10 +1,10 @@
 import {sponsorRoutes} from '../../../domain/api/sponsors';
 import {handleRoute} from '../../http/handler';
-import {updatePackageRow} from './packageQueries';
-import {createPackage, getPackage, updatePackage} from './packages';
+import {archivePackage, createPackage, getPackage, updatePackage} from './packages';
 import {reviewSponsorProfile, updateSponsorProfile} from './profiles';
-import {createSponsor, recordOfflineSponsor, refundSponsor} from './purchases';
+import {createSponsor, recordOfflineSponsor} from './purchases';
 import {getSponsor} from './queries';
+import {refundSponsor} from './refunds';
 import {inviteRep, removeRep} from './reps';
 import {authorizeSponsorActor, getSponsorship} from './service';
 
@@ -21,9 +21,7 @@ export const routes = [
     updatePackage(context, params.id, body),
   ),
 
-  handleRoute(sponsorRoutes.archiveSponsorPackage, ({context, params}) =>
-    updatePackageRow(context.db, params.id, {isArchived: true}),
-  ),
+  handleRoute(sponsorRoutes.archiveSponsorPackage, ({context, params}) => archivePackage(context, params.id)),
 
   handleRoute(sponsorRoutes.createSponsor, ({context, user, params, body, idempotencyKey}) =>
     createSponsor(context, user, params.id, body, idempotencyKey),

@@ -27,7 +27,7 @@ import {useCanManageOrganization} from '../Manage/useOrganizerOrganizations';
 function describeCancellation({sold, features}: EventDetail): string {
   return [
     sold > 0
-      ? `This cancels ${formatCount(sold, 'ticket')}, refunds those paid by card and tells everyone registered. You return cash and checks yourself.`
+      ? `This cancels ${formatCount(sold, 'ticket')}, refunds those paid by card and tells everyone registered. Any sponsorships and undrawn raffle tickets are refunded too; gifts are kept. You return cash and checks yourself.`
       : 'This closes registration.',
     features.includes('fundraising') &&
       'Unpaid auction items are withdrawn and an undrawn raffle is refunded.',

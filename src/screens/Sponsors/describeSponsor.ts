@@ -19,7 +19,7 @@ export function getSponsorBanner(sponsor: Sponsor, isOrganizer: boolean): Banner
   if (sponsor.hasFailedRefund) {
     return {
       tone: 'danger',
-      message: 'The card refund failed. Refund this payment from your payment processor’s dashboard.',
+      message: 'The card refund failed. Try it again under your organization’s Payouts.',
     };
   }
   if (sponsor.status === 'refunded' || sponsor.reviewStatus === 'accepted') {
