@@ -4,11 +4,11 @@ import type {EventSummary} from '../../../domain/api/events';
 import type {AppContext, Transaction} from '../../context';
 import {ConflictError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
+import {assertChargeableAmount} from '../events/catalog';
 import {getEventSummary} from '../events/queries';
 import {getVisibleEvent} from '../events/service';
 import {
   assertCardsAccepted,
-  assertChargeableAmount,
   assertEventPublished,
   buildPurchase,
   resolveOfflinePayer,

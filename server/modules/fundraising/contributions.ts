@@ -3,12 +3,11 @@ import type {Contribution, ContributionPurpose} from '../../../domain/api/fundra
 import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
 import {convertToMajorUnits, formatMoney} from '../../../domain/money';
 import {formatReceiptNumber} from '../../../domain/receipts';
-import {formatDate} from '../../../domain/time';
 import type {Transaction} from '../../context';
-import type {CsvCell} from '../../http/download';
+import {formatCsvTime, type CsvCell} from '../../http/download';
 import {sendNotification} from '../notifications/service';
 import {getPaymentHandler, lockPurchase} from '../payments/purchases';
-import {getRefundableCents, requestRefund} from '../payments/refunds';
+import {describeRefundDelivery, getRefundableCents, requestRefund} from '../payments/refunds';
 import type {PaymentRecord} from '../payments/types';
 import {getReceiptLinkPath} from '../receipts/receiptEmail';
 
@@ -36,7 +35,7 @@ export async function refundContribution(
     eventId: payment.eventId,
     kind: 'refund',
     title,
-    body: `${formatMoney(balanceCents, payment.currency)} for “${payment.description}” ${payment.method === 'card' ? 'is on its way back to your card' : 'is being returned to you by the organizer'}.`,
+    body: `${formatMoney(balanceCents, payment.currency)} for “${payment.description}” ${describeRefundDelivery(payment)}.`,
     linkPath: getReceiptLinkPath(payment),
     includeEmail: true,
   });
@@ -48,7 +47,7 @@ export function buildContributionCsvRows(
 ): CsvCell[][] {
   return [
     [
-      'Date',
+      `Received (${timezone})`,
       'Receipt',
       'Type',
       'Name',
@@ -62,7 +61,7 @@ export function buildContributionCsvRows(
       'Note or item',
     ],
     ...contributions.map(({amountCents, refundedCents, receiptNumber, ...contribution}) => [
-      formatDate(contribution.paidAt, timezone),
+      formatCsvTime(contribution.paidAt, timezone),
       receiptNumber && formatReceiptNumber(receiptNumber),
       PURPOSE_LABELS[contribution.purpose],
       contribution.payerName,

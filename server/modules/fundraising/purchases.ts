@@ -2,12 +2,10 @@ import type {User} from '../../../domain/api/accounts';
 import type {EventSummary} from '../../../domain/api/events';
 import type {OfflinePaymentInput} from '../../../domain/api/fundraising';
 import type {PaymentIntent} from '../../../domain/api/payments';
-import {CURRENCIES, type Currency} from '../../../domain/currencies';
-import {formatMoney} from '../../../domain/money';
 import {hasAnyRole, ORGANIZER_ROLES} from '../../../domain/roles';
 import {addSeconds} from '../../../domain/time';
 import type {AppContext, Transaction} from '../../context';
-import {ConflictError, ValidationError} from '../../http/errors';
+import {ConflictError} from '../../http/errors';
 import {upsertUserByEmail} from '../accounts/queries';
 import {getVisibleEvent} from '../events/service';
 import {startCardPayment} from '../payments/checkout';
@@ -45,15 +43,6 @@ export function assertCardsAccepted(event: Pick<EventSummary, 'status'> & {accep
   assertEventPublished(event);
   if (!event.acceptsCards) {
     throw new CardsUnavailableError();
-  }
-}
-
-export function assertChargeableAmount(fieldPath: string, amountCents: number, currency: Currency): void {
-  const {minimumChargeCents} = CURRENCIES[currency];
-  if (amountCents < minimumChargeCents) {
-    throw new ValidationError({
-      [fieldPath]: `Enter at least ${formatMoney(minimumChargeCents, currency)}, the smallest card payment.`,
-    });
   }
 }
 

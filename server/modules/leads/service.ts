@@ -10,11 +10,10 @@ import type {RateLimitRule} from '../../../domain/api/route';
 import {hashTicketToken} from '../../../domain/leads';
 import {normalizeSearchText} from '../../../domain/text';
 import {parseTicketToken} from '../../../domain/ticketToken';
-import {getZonedMoment} from '../../../domain/time';
 import type {AppContext} from '../../context';
 import {areSecretsEqual} from '../../crypto';
 import {mapConstraintErrors, type Database} from '../../db/query';
-import type {CsvCell} from '../../http/download';
+import {formatCsvTime, type CsvCell} from '../../http/download';
 import {ConflictError, ForbiddenError, requireFound, ValidationError} from '../../http/errors';
 import {consumeRateLimit} from '../../http/rateLimit';
 import {getLeadSharing} from '../leadSharing/queries';
@@ -128,7 +127,7 @@ export function buildLeadCsvRows(leads: readonly Lead[], timezone: string): CsvC
       email,
       note,
       repName,
-      getZonedMoment(createdAt, timezone).format('YYYY-MM-DD HH:mm'),
+      formatCsvTime(createdAt, timezone),
     ]),
   ];
 }

@@ -8,7 +8,7 @@ import {runInTransaction} from '../../db/transaction';
 import {ConflictError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {findFulfilledPayment} from '../payments/queries';
-import {getRefundableCents, requestRefund} from '../payments/refunds';
+import {describeRefundDelivery, getRefundableCents, requestRefund} from '../payments/refunds';
 import {listOrderTickets, voidTickets} from '../tickets/queries';
 import {lockOrder, notifyBuyer, saveOrder, transitionOrder} from './lifecycle';
 import {insertAuditEntry} from './queries';
@@ -43,14 +43,10 @@ async function refundLockedOrder(
     refundedCount,
   );
   await requestRefund(transaction, payment, amountCents, decision.actorId);
-  const destination =
-    payment.method === 'card'
-      ? 'is on its way back to your card'
-      : 'is being returned to you by the organizer';
   await notifyBuyer(transaction, order, decision, {
     kind: 'refund',
     title: `Refund for ${order.event.title}`,
-    body: `${formatMoney(amountCents, order.currency)} ${destination}. ${formatCount(voidedCount, 'ticket is', 'tickets are')} no longer valid.`,
+    body: `${formatMoney(amountCents, order.currency)} ${describeRefundDelivery(payment)}. ${formatCount(voidedCount, 'ticket is', 'tickets are')} no longer valid.`,
   });
   if (refundedCount === order.seatCount) {
     await transitionOrder(transaction, order, 'refunded', decision, {cancellationReason});

@@ -1,11 +1,12 @@
 import type {Membership} from '../../../domain/api/organizations';
 import type {RoleChange, TeamMember} from '../../../domain/api/team';
-import {ROLES} from '../../../domain/roles';
+import {ORGANIZER_ROLES, ROLES} from '../../../domain/roles';
 import {
   buildInsertValues,
   executeStatement,
   queryOptionalRow,
   queryRows,
+  queryValues,
   sql,
   type Database,
   type Sql,
@@ -31,6 +32,19 @@ export function listMembers(db: Database, orgId: string): Promise<TeamMember[]> 
 
 export function findMember(db: Database, membershipId: string): Promise<TeamMember | undefined> {
   return queryOptionalRow(db, selectMembers(sql`memberships.id = ${membershipId}`));
+}
+
+/** The owners and admins of the whole organization and, given `eventId`, the admins of that event. */
+export function listOrganizerIds(
+  db: Database,
+  orgId: string,
+  eventId: string | null = null,
+): Promise<string[]> {
+  return queryValues(
+    db,
+    sql`SELECT DISTINCT user_id FROM memberships
+        WHERE org_id = ${orgId} AND (event_id IS NULL OR event_id = ${eventId}) AND role = ANY(${ORGANIZER_ROLES})`,
+  );
 }
 
 /** An invited owner who has never signed in does not count: the address may be mistyped. */

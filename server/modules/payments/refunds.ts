@@ -27,6 +27,11 @@ export async function getRefundableCents(db: Database, payment: PaymentRecord): 
   return Math.max(0, payment.amountCents - sumAmounts(await listRefunds(db, payment.id)));
 }
 
+/** Completes a sentence to the payer that starts with the refunded amount. */
+export function describeRefundDelivery({method}: PaymentRecord): string {
+  return method === 'card' ? 'is on its way back to your card' : 'is being returned to you by the organizer';
+}
+
 /** Records a refund of a succeeded payment; a job submits a card refund. The caller holds the purchase's lock. */
 export async function requestRefund(
   {db, clock}: Transaction,

@@ -1,5 +1,4 @@
 import type {FailedRefund, PayoutBalance} from '../../../domain/api/payouts';
-import {ORGANIZER_ROLES} from '../../../domain/roles';
 import {executeStatement, queryRows, queryValues, sql, type Database, type Sql} from '../../db/query';
 
 export function selectRefundScope(refundId: string): Sql {
@@ -20,13 +19,6 @@ export async function scheduleNextPoll(db: Database, orgId: string, now: Date): 
         VALUES (${orgId}, ${now}, ${now}::timestamptz + interval '30 seconds')
         ON CONFLICT (org_id) DO UPDATE SET next_poll_at = greatest(excluded.next_poll_at,
           ${now}::timestamptz + least((${now}::timestamptz - polls.first_polled_at) / 10, interval '15 minutes'))`,
-  );
-}
-
-export function listOrganizerIds(db: Database, orgId: string): Promise<string[]> {
-  return queryValues(
-    db,
-    sql`SELECT user_id FROM memberships WHERE org_id = ${orgId} AND event_id IS NULL AND role = ANY(${ORGANIZER_ROLES})`,
   );
 }
 

@@ -6,6 +6,7 @@ import {defineJob, enqueueRowJobs} from '../../jobs/job';
 import {sendNotification} from '../notifications/service';
 import {insertAuditEntry} from '../orders/queries';
 import {getOrganization} from '../organizations/queries';
+import {listOrganizerIds} from '../organizations/teamQueries';
 import {lockPurchase} from '../payments/purchases';
 import {updatePayoutStatus} from '../payments/queries';
 import {reconcilePayment} from '../payments/reconciliation';
@@ -14,7 +15,6 @@ import {
   findFailedRefundPaymentId,
   listBalances,
   listFailedRefunds,
-  listOrganizerIds,
   reopenFailedRefund,
   scheduleNextPoll,
 } from './queries';

@@ -2,7 +2,7 @@ import type {AppContext} from '../../context';
 import {runInTransaction} from '../../db/transaction';
 import {defineJob} from '../../jobs/job';
 import {sendNotification} from '../notifications/service';
-import {listOrganizerIds} from './queries';
+import {listOrganizerIds} from '../organizations/teamQueries';
 
 interface PlanNotice {
   orgId: string;

@@ -1,13 +1,11 @@
 import type {Organization} from '../../../domain/api/organizations';
 import type {Plan, SubscriptionStatus} from '../../../domain/api/plans';
-import {ORGANIZER_ROLES} from '../../../domain/roles';
 import {
   buildInsertValues,
   executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
-  queryValues,
   sql,
   type Database,
   type Sql,
@@ -95,12 +93,5 @@ export async function upsertSubscription(
     db,
     sql`INSERT INTO subscriptions ${buildInsertValues(subscription)} ON CONFLICT (org_id) DO UPDATE
         SET status = excluded.status, purchase_token = excluded.purchase_token, expires_at = excluded.expires_at`,
-  );
-}
-
-export function listOrganizerIds(db: Database, orgId: string): Promise<string[]> {
-  return queryValues(
-    db,
-    sql`SELECT user_id FROM memberships WHERE org_id = ${orgId} AND event_id IS NULL AND role = ANY(${ORGANIZER_ROLES})`,
   );
 }

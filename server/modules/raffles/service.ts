@@ -4,8 +4,9 @@ import {countRaffleTickets, formatRaffleNumber, pickWinningTicket} from '../../.
 import type {AppContext} from '../../context';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError, requireFound} from '../../http/errors';
+import {assertChargeableAmount} from '../events/catalog';
 import {getEventSummary, lockEvent} from '../events/queries';
-import {assertChargeableAmount, assertEventPublished, getViewer} from '../fundraising/purchases';
+import {assertEventPublished, getViewer} from '../fundraising/purchases';
 import {sendNotification} from '../notifications/service';
 import {findRaffle, lockEligibleEntries, lockRaffle, recordDraw, upsertRaffle} from './queries';
 

@@ -1,4 +1,3 @@
-import moment from 'moment-timezone';
 import {formatAnswer} from '../../../domain/answers';
 import type {EventSummary} from '../../../domain/api/events';
 import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
@@ -8,7 +7,7 @@ import {convertToMajorUnits} from '../../../domain/money';
 import {calculateRefundShare} from '../../../domain/pricing';
 import {ORDER_STATUS_LABELS, TICKET_STATUS_LABELS} from '../../../domain/statusLabels';
 import type {AppContext} from '../../context';
-import type {CsvCell} from '../../http/download';
+import {formatCsvTime, type CsvCell} from '../../http/download';
 import {hasAnswers} from '../events/catalogEditQueries';
 import {listAskedFields, listExportRows, listOrderIds, type ExportRow} from './queries';
 import {resolveFilter} from './service';
@@ -25,8 +24,7 @@ function calculateTicketShare({totalCents, qty, position}: ExportRow): number {
 }
 
 function buildStandardColumns({timezone, currency}: EventSummary): ExportColumn[] {
-  const formatInstant = (instant: string | null) =>
-    instant && moment.tz(new Date(instant), timezone).format('YYYY-MM-DD HH:mm');
+  const formatInstant = (instant: string | null) => instant && formatCsvTime(instant, timezone);
   return [
     ['Attendee', row => row.holderName],
     ['Attendee email', row => row.holderEmail],

@@ -8,8 +8,8 @@ import type {Database} from '../../db/query';
 import {acquireAdvisoryLock, runInTransaction} from '../../db/transaction';
 import {ConflictError, requireFound, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
+import {assertChargeableAmount} from '../events/catalog';
 import {getEventSummary, lockEvent} from '../events/queries';
-import {assertChargeableAmount} from '../fundraising/purchases';
 import {resetLeadAnnouncement} from '../leadSharing/queries';
 import {findPackage, insertPackage, listPackages, updatePackageRow} from './packageQueries';
 

@@ -2,11 +2,12 @@ import type {ProfileReview, Sponsor, SponsorProfile} from '../../../domain/api/s
 import type {AppContext, Transaction} from '../../context';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError} from '../../http/errors';
+import {getEventSummary} from '../events/queries';
 import {assertStoredImages} from '../files/service';
 import {sendNotification} from '../notifications/service';
 import {appendOrganizerNote} from '../orders/lifecycle';
+import {listOrganizerIds} from '../organizations/teamQueries';
 import {acceptProfile, clearAcceptedProfile, declineProfile, getSponsor, savePendingProfile} from './queries';
-import {listEventOrganizerIds} from './repQueries';
 import {getSponsorLinkPath, lockPaidSponsor, type SponsorActor} from './service';
 
 export async function requestProfileReview(
@@ -14,8 +15,9 @@ export async function requestProfileReview(
   sponsor: Sponsor,
   title: string,
 ): Promise<void> {
+  const {orgId} = await getEventSummary(transaction.db, sponsor.eventId);
   await sendNotification(transaction, {
-    userIds: await listEventOrganizerIds(transaction.db, sponsor.eventId),
+    userIds: await listOrganizerIds(transaction.db, orgId, sponsor.eventId),
     eventId: sponsor.eventId,
     kind: 'fundraising',
     title,

@@ -1,4 +1,3 @@
-import {ORGANIZER_ROLES} from '../../../domain/roles';
 import {
   buildInsertValues,
   executeStatement,
@@ -41,13 +40,5 @@ export async function deleteReps(db: Database, sponsorId: string, repId?: string
         DELETE FROM memberships
         WHERE id IN (TABLE deleted_reps)
           AND NOT EXISTS (SELECT FROM sponsor_reps WHERE membership_id = memberships.id AND sponsor_id <> ${sponsorId})`,
-  );
-}
-
-export function listEventOrganizerIds(db: Database, eventId: string): Promise<string[]> {
-  return queryValues(
-    db,
-    sql`SELECT user_id FROM memberships JOIN events USING (org_id)
-        WHERE events.id = ${eventId} AND coalesce(event_id, events.id) = events.id AND role = ANY(${ORGANIZER_ROLES})`,
   );
 }
