@@ -71,8 +71,9 @@ test('leads scanned online and offline survive a restart and reach the CSV with 
   await presentQrCode(app.page, second.ticket.qrToken);
   await expect(app.getText('Saved on this phone')).toBeVisible();
   await addNote('Send the case study');
-  await app.openLink(`events/${event.id}/leads`);
   await app.page.reload();
+  await app.openTab('Manage');
+  await app.openLink(`events/${event.id}/leads`);
   await expect(app.getText('Waiting to sync')).toBeVisible();
   const uploadRequest = app.page.waitForRequest(
     request => request.method() === 'POST' && request.url().endsWith('/leads'),

@@ -69,6 +69,6 @@ export function QueuedScanCard({
 }
 
 const styles = StyleSheet.create({
-  card: {marginTop: spacing.sm, paddingVertical: spacing.xs, gap: 0},
+  card: {paddingVertical: spacing.xs, gap: 0},
   note: {paddingVertical: spacing.xxs},
 });

@@ -37,7 +37,7 @@ export function LeadSheet({sponsor, event, lead, onClose}: SponsorViewProps & {l
           onConfirm={() => deleteLead({params}).unwrap().then(onClose)}
         />
       }>
-      <Column gap="none">
+      <Column gap="xs">
         {lead.email && (
           <ListRow icon={Mail} title={lead.email} onPress={() => openUrl(`mailto:${lead.email}`)} />
         )}

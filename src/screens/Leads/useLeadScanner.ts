@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import type {TicketReference} from '../../../domain/api/leads';
 import {parseTicketReference} from '../../../domain/leads';
 import {baseApi} from '../../api/baseApi';
@@ -52,6 +52,7 @@ export function useLeadScanner(sponsorId: string) {
   const dispatch = useAppDispatch();
   const {camera} = useServices();
   const [latestScan, setLatestScan] = useState<LeadScan | null>(null);
+  const displayedTicketRef = useRef<TicketReference | null>(null);
   const playFeedback = (outcome: CaptureOutcome) =>
     camera.playVibration(SCAN_TONES[describeCaptureOutcome(outcome).tone].vibrationPattern);
 
@@ -59,15 +60,19 @@ export function useLeadScanner(sponsorId: string) {
     const outcome = await dispatch(uploadCapture(capture));
     if (outcome.kind === 'captured') {
       dispatch(baseApi.util.invalidateTags(['Sponsor']));
-    } else if (outcome.kind === 'rejected') {
+    }
+    // A slow response must not replace the result of a later scan; its rejection stays in the lead list.
+    if (displayedTicketRef.current !== capture.ticket) {
+      return;
+    }
+    if (outcome.kind === 'rejected') {
+      setLatestScan({ticket: capture.ticket, outcome});
       playFeedback(outcome);
-    }
-    if (!capture.note || outcome.kind === 'rejected') {
-      // A slow response must not replace the result of a later scan.
-      setLatestScan(scan => (scan?.ticket === capture.ticket ? {...scan, outcome} : scan));
-    }
-    if (!capture.note && outcome.kind === 'rejected') {
-      await dispatch(discardCaptures([capture.id]));
+      if (!capture.note) {
+        await dispatch(discardCaptures([capture.id]));
+      }
+    } else if (!capture.note) {
+      setLatestScan({ticket: capture.ticket, outcome});
     }
   };
 
@@ -78,6 +83,7 @@ export function useLeadScanner(sponsorId: string) {
       const capture = ticket && (await dispatch(enqueueCapture(sponsorId, ticket)).catch(() => null));
       const failure = ticket ? STORAGE_FAILURE_OUTCOME : UNREADABLE_OUTCOME;
       const outcome: CaptureOutcome = capture ? {kind: 'queued'} : failure;
+      displayedTicketRef.current = ticket;
       setLatestScan({ticket, outcome});
       playFeedback(outcome);
       if (capture) {
