@@ -39,7 +39,12 @@ export function LeadSheet({sponsor, event, lead, onClose}: SponsorViewProps & {l
       }>
       <Column gap="xs">
         {lead.email && (
-          <ListRow icon={Mail} title={lead.email} onPress={() => openUrl(`mailto:${lead.email}`)} />
+          <ListRow
+            icon={Mail}
+            title="Email"
+            subtitle={lead.email}
+            onPress={() => openUrl(`mailto:${lead.email}`)}
+          />
         )}
         <ListRow
           icon={ScanLine}
