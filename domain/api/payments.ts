@@ -15,10 +15,10 @@ export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
 export const offlinePaymentMethodSchema = paymentMethodSchema.exclude(['card'], 'Choose cash or check.');
 
+export const OFFLINE_PAYMENT_METHOD_LABELS = {cash: 'Cash', check: 'Check'};
 export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   card: 'Card',
-  cash: 'Cash',
-  check: 'Check',
+  ...OFFLINE_PAYMENT_METHOD_LABELS,
 };
 
 export const refundStatusSchema = z.enum(['pending', 'succeeded', 'failed']);

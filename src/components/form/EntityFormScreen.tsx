@@ -10,13 +10,17 @@ import {Button} from '../Button';
 import {requestConfirmation, type ConfirmationOptions} from '../confirmation';
 import {Screen} from '../Screen';
 import {SubmitButton} from '../SubmitButton';
+import {showToast} from '../toast';
 
 interface EntityFormScreenProps<Values extends FieldValues, Output, Result> {
   form: UseFormReturn<Values, unknown, Output>;
   /** The form values of the entity as the server last sent it, including its `version`. */
   serverValues?: NoInfer<Values>;
   title: string;
+  subtitle?: string;
   submitLabel?: string;
+  /** Shown as a toast after a save. */
+  successMessage?: string;
   saveValues(values: Output): Promise<Result>;
   /** Leaves the screen; by default it goes back. */
   onSaved?(result: Result): void;
@@ -37,6 +41,7 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
   form,
   serverValues,
   submitLabel = 'Save',
+  successMessage,
   saveValues,
   onSaved,
   removal,
@@ -51,6 +56,9 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
     const result = await saveValues(values);
     disableGuard();
     (onSaved ?? (() => navigation.goBack()))(result);
+    if (successMessage) {
+      showToast(successMessage);
+    }
   });
   const removalAction = useAsyncAction(async () => {
     if (removal && (await requestConfirmation({...removal.confirmation, isDestructive: true}))) {

@@ -71,6 +71,22 @@ export const NAME_INPUT_PROPS = {
   maxLength: 100,
 } as const;
 
+/** Another person's address, so autofill is off. An empty field yields null. */
+export function OptionalEmailField({
+  onChange,
+  ...props
+}: Omit<TextFieldProps, 'onChange'> & {onChange(email: string | null): void}) {
+  return (
+    <TextField
+      {...EMAIL_INPUT_PROPS}
+      isOptional
+      autoComplete="off"
+      {...props}
+      onChange={text => onChange(text.trim() || null)}
+    />
+  );
+}
+
 export function SearchField(props: TextFieldProps) {
   const clearButton = (
     <View style={styles.clearButton}>

@@ -4,15 +4,13 @@ import {auctionItemInputSchema} from '../../../domain/api/auctions';
 import {getFileId} from '../../../domain/api/files';
 import {fundraisingApi} from '../../api/fundraising';
 import {DateTimeField} from '../../components/form/DateTimeField';
+import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {ImageField} from '../../components/form/ImageField';
 import {MoneyField} from '../../components/form/NumberFields';
 import {TextField} from '../../components/form/TextField';
 import {Column, Row} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {SubmitButton} from '../../components/SubmitButton';
 import type {ScreenProps} from '../../navigation/types';
-import {useEditorSubmit} from './useEditorSubmit';
 
 export function AuctionItemEditorScreen({route}: ScreenProps<'AuctionItemEditor'>) {
   const {event, item, previousItem} = route.params;
@@ -32,14 +30,19 @@ export function AuctionItemEditorScreen({route}: ScreenProps<'AuctionItemEditor'
       photoFileId: getFileId(item?.photoUrl),
     },
   });
-  const submission = useEditorSubmit(form, 'Item saved', body =>
-    (item ? updateItem({params: {id: item.id}, body}) : createItem({params: {id: event.id}, body})).unwrap(),
-  );
   const fixedFieldProps = item?.bidCount ? {readOnly: true, hint: 'Fixed after the first bid.'} : {};
   return (
-    <Screen
+    <EntityFormScreen
+      form={form}
       title={item ? 'Edit item' : 'New item'}
-      footer={<SubmitButton action={submission} label="Save item" />}>
+      submitLabel="Save item"
+      successMessage="Item saved"
+      saveValues={body =>
+        (item
+          ? updateItem({params: {id: item.id}, body})
+          : createItem({params: {id: event.id}, body})
+        ).unwrap()
+      }>
       <FormField form={form} name="title">
         {field => <TextField {...field} label="Title" placeholder="Weekend at a lake cabin" />}
       </FormField>
@@ -84,6 +87,6 @@ export function AuctionItemEditorScreen({route}: ScreenProps<'AuctionItemEditor'
           />
         )}
       </FormField>
-    </Screen>
+    </EntityFormScreen>
   );
 }

@@ -5,15 +5,13 @@ import {fundraisingSettingsSchema, type Fundraising} from '../../../domain/api/f
 import {fundraisingApi, useFundraising} from '../../api/fundraising';
 import {Section} from '../../components/Card';
 import {SwitchField} from '../../components/form/ChoiceFields';
+import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {MoneyField} from '../../components/form/NumberFields';
 import {TextField} from '../../components/form/TextField';
 import {Row} from '../../components/Layout';
 import {QueryView} from '../../components/QueryView';
-import {Screen} from '../../components/Screen';
-import {SubmitButton} from '../../components/SubmitButton';
 import type {ScreenProps} from '../../navigation/types';
-import {useEditorSubmit} from './useEditorSubmit';
 
 const TITLE = 'Goal and gifts';
 
@@ -24,11 +22,12 @@ function SettingsForm({fundraising}: {fundraising: Fundraising}) {
     resolver: zodResolver(fundraisingSettingsSchema),
     defaultValues: fundraisingSettingsSchema.parse(fundraising),
   });
-  const submission = useEditorSubmit(form, 'Settings saved', body =>
-    saveSettings({params: {id}, body}).unwrap(),
-  );
   return (
-    <Screen title={TITLE} footer={<SubmitButton action={submission} label="Save" />}>
+    <EntityFormScreen
+      form={form}
+      title={TITLE}
+      successMessage="Settings saved"
+      saveValues={body => saveSettings({params: {id}, body}).unwrap()}>
       <FormField form={form} name="acceptsDonations">
         {field => (
           <SwitchField
@@ -81,7 +80,7 @@ function SettingsForm({fundraising}: {fundraising: Fundraising}) {
           />
         )}
       </FormField>
-    </Screen>
+    </EntityFormScreen>
   );
 }
 

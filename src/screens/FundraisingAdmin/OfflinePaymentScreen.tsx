@@ -1,19 +1,15 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {offlineDonationInputSchema} from '../../../domain/api/donations';
-import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
+import {OFFLINE_PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
 import {fundraisingApi} from '../../api/fundraising';
 import {ChipField} from '../../components/form/ChipField';
 import {SwitchField} from '../../components/form/ChoiceFields';
+import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {MoneyField} from '../../components/form/NumberFields';
-import {EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, TextField} from '../../components/form/TextField';
-import {Screen} from '../../components/Screen';
-import {SubmitButton} from '../../components/SubmitButton';
+import {NAME_INPUT_PROPS, OptionalEmailField, TextField} from '../../components/form/TextField';
 import type {ScreenProps} from '../../navigation/types';
-import {useEditorSubmit} from './useEditorSubmit';
-
-const METHOD_LABELS = {cash: PAYMENT_METHOD_LABELS.cash, check: PAYMENT_METHOD_LABELS.check};
 
 /** Records cash or a check as a donation or, given `item`, as the sale of that auction item. */
 export function OfflinePaymentScreen({route}: ScreenProps<'OfflinePayment'>) {
@@ -31,24 +27,24 @@ export function OfflinePaymentScreen({route}: ScreenProps<'OfflinePayment'>) {
       isAnonymous: false,
     },
   });
-  const submission = useEditorSubmit(form, item ? 'Sale recorded' : 'Gift recorded', body =>
-    (item
-      ? recordSale({params: {id: item.id}, body})
-      : recordDonation({params: {id: eventId}, body})
-    ).unwrap(),
-  );
   return (
-    <Screen
+    <EntityFormScreen
+      form={form}
       title="Cash or check"
       subtitle={item?.title}
-      footer={
-        <SubmitButton action={submission} label={item ? 'Record sale and end bidding' : 'Record gift'} />
+      submitLabel={item ? 'Record sale and end bidding' : 'Record gift'}
+      successMessage={item ? 'Sale recorded' : 'Gift recorded'}
+      saveValues={(body): Promise<unknown> =>
+        (item
+          ? recordSale({params: {id: item.id}, body})
+          : recordDonation({params: {id: eventId}, body})
+        ).unwrap()
       }>
       <FormField form={form} name="amountCents">
         {field => <MoneyField {...field} currency={currency} label="Amount" />}
       </FormField>
       <FormField form={form} name="method">
-        {field => <ChipField {...field} label="Paid by" optionLabels={METHOD_LABELS} />}
+        {field => <ChipField {...field} label="Paid by" optionLabels={OFFLINE_PAYMENT_METHOD_LABELS} />}
       </FormField>
       <FormField form={form} name="payerName">
         {field => (
@@ -62,14 +58,10 @@ export function OfflinePaymentScreen({route}: ScreenProps<'OfflinePayment'>) {
       </FormField>
       <FormField form={form} name="payerEmail">
         {field => (
-          <TextField
+          <OptionalEmailField
             {...field}
-            {...EMAIL_INPUT_PROPS}
-            isOptional
-            autoComplete="off"
             label="Email"
             hint="We’ll send their receipt here. They don’t need an account."
-            onChange={text => field.onChange(text.trim() || null)}
           />
         )}
       </FormField>
@@ -87,6 +79,6 @@ export function OfflinePaymentScreen({route}: ScreenProps<'OfflinePayment'>) {
           </FormField>
         </>
       )}
-    </Screen>
+    </EntityFormScreen>
   );
 }

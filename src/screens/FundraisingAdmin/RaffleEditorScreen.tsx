@@ -4,13 +4,11 @@ import {raffleInputSchema} from '../../../domain/api/raffles';
 import {fundraisingApi} from '../../api/fundraising';
 import {Banner} from '../../components/Banner';
 import {CheckboxField, SwitchField} from '../../components/form/ChoiceFields';
+import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {MoneyField} from '../../components/form/NumberFields';
 import {TextField} from '../../components/form/TextField';
-import {Screen} from '../../components/Screen';
-import {SubmitButton} from '../../components/SubmitButton';
 import type {ScreenProps} from '../../navigation/types';
-import {useEditorSubmit} from './useEditorSubmit';
 
 export function RaffleEditorScreen({route}: ScreenProps<'RaffleEditor'>) {
   const {event, raffle} = route.params;
@@ -26,13 +24,13 @@ export function RaffleEditorScreen({route}: ScreenProps<'RaffleEditor'>) {
       isConfirmedLawful: raffle !== undefined,
     },
   });
-  const submission = useEditorSubmit(form, 'Raffle saved', body =>
-    saveRaffle({params: {id: event.id}, body}).unwrap(),
-  );
   return (
-    <Screen
+    <EntityFormScreen
+      form={form}
       title="Raffle"
-      footer={<SubmitButton action={submission} label={raffle ? 'Save' : 'Open the raffle'} />}>
+      submitLabel={raffle ? 'Save' : 'Open the raffle'}
+      successMessage="Raffle saved"
+      saveValues={body => saveRaffle({params: {id: event.id}, body}).unwrap()}>
       {raffle && (
         <FormField form={form} name="isOnSale">
           {field => (
@@ -69,6 +67,6 @@ export function RaffleEditorScreen({route}: ScreenProps<'RaffleEditor'>) {
           />
         )}
       </FormField>
-    </Screen>
+    </EntityFormScreen>
   );
 }

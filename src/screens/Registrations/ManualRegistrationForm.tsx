@@ -3,6 +3,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import {useForm, useWatch} from 'react-hook-form';
 import type {CustomField} from '../../../domain/api/customFields';
 import type {EventDetail} from '../../../domain/api/events';
+import {OFFLINE_PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
 import {manualRegistrationInputSchema, type ManualRegistration} from '../../../domain/api/registrations';
 import {countRemainingSeats} from '../../../domain/availability';
 import {MAX_TICKETS_PER_ORDER} from '../../../domain/limits';
@@ -15,7 +16,7 @@ import {AnswerField} from '../../components/form/AnswerField';
 import {ChipField} from '../../components/form/ChipField';
 import {RadioField} from '../../components/form/ChoiceFields';
 import {FormField} from '../../components/form/FormField';
-import {EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, TextField} from '../../components/form/TextField';
+import {NAME_INPUT_PROPS, OptionalEmailField, TextField} from '../../components/form/TextField';
 import {Row} from '../../components/Layout';
 import {ValueRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
@@ -25,7 +26,7 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 
-const PAYMENT_LABELS = {cash: 'Cash', check: 'Check', complimentary: 'Complimentary'};
+const PAYMENT_LABELS = {...OFFLINE_PAYMENT_METHOD_LABELS, complimentary: 'Complimentary'};
 
 interface ManualRegistrationFormProps {
   event: EventDetail;
@@ -113,15 +114,7 @@ export function ManualRegistrationForm({
       </FormField>
       <FormField form={form} name="buyerEmail">
         {field => (
-          <TextField
-            {...field}
-            {...EMAIL_INPUT_PROPS}
-            autoComplete="off"
-            isOptional
-            label="Email"
-            hint="We’ll send the tickets and receipt here."
-            onChange={text => field.onChange(text.trim() || null)}
-          />
+          <OptionalEmailField {...field} label="Email" hint="We’ll send the tickets and receipt here." />
         )}
       </FormField>
       <FormField form={form} name="tierId">

@@ -1,18 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Award from 'lucide-react-native/icons/award';
 import {useForm} from 'react-hook-form';
-import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
+import {OFFLINE_PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
 import {offlineSponsorInputSchema} from '../../../domain/api/sponsors';
 import {sponsorApi} from '../../api/sponsors';
 import {ChipField} from '../../components/form/ChipField';
 import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {MoneyField} from '../../components/form/NumberFields';
-import {EMAIL_INPUT_PROPS, TextField} from '../../components/form/TextField';
+import {OptionalEmailField, TextField} from '../../components/form/TextField';
 import {ListRow} from '../../components/ListRow';
 import type {ScreenProps} from '../../navigation/types';
-
-const METHOD_LABELS = {check: PAYMENT_METHOD_LABELS.check, cash: PAYMENT_METHOD_LABELS.cash};
 
 export function OfflineSponsorScreen({navigation, route}: ScreenProps<'OfflineSponsor'>) {
   const {event, sponsorPackage} = route.params;
@@ -46,21 +44,17 @@ export function OfflineSponsorScreen({navigation, route}: ScreenProps<'OfflineSp
         {field => <MoneyField {...field} currency={event.currency} label="Amount received" />}
       </FormField>
       <FormField form={form} name="method">
-        {field => <ChipField {...field} label="Paid by" optionLabels={METHOD_LABELS} />}
+        {field => <ChipField {...field} label="Paid by" optionLabels={OFFLINE_PAYMENT_METHOD_LABELS} />}
       </FormField>
       <FormField form={form} name="payerName">
         {field => <TextField {...field} autoCapitalize="words" label="Name on the receipt" />}
       </FormField>
       <FormField form={form} name="payerEmail">
         {field => (
-          <TextField
+          <OptionalEmailField
             {...field}
-            {...EMAIL_INPUT_PROPS}
-            isOptional
-            autoComplete="off"
             label="Contact’s email"
             hint="We’ll send the receipt, and invite them as the first rep."
-            onChange={text => field.onChange(text.trim() || null)}
           />
         )}
       </FormField>
