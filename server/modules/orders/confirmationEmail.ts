@@ -39,6 +39,7 @@ export async function sendOrderConfirmation(transaction: Transaction, orderId: s
   const tickets = (await listOrderTickets(db, orderId)).filter(
     ticket => ticket.isHeldByBuyer && ticket.status !== 'void',
   );
+  const joinBlocks = await buildJoinBlocks(transaction, order.eventId, order.userId);
   await enqueueEmails(transaction, [
     {
       to: order.buyerEmail,
@@ -48,10 +49,13 @@ export async function sendOrderConfirmation(transaction: Transaction, orderId: s
       blocks: [
         {
           type: 'paragraph',
-          text: 'Show the QR code at the door, from this email or in the Turnout app, where it also works offline.',
+          text:
+            joinBlocks.length > 0 && !order.event.address
+              ? 'When it starts, join from this email or from your ticket in the Turnout app.'
+              : 'Show the QR code at the door, from this email or in the Turnout app, where it also works offline.',
         },
         buildEventBlock(order.event),
-        ...(await buildJoinBlocks(transaction, order.eventId, order.userId)),
+        ...joinBlocks,
         ...tickets.map(ticket => buildTicketBlock(transaction, ticket)),
         buildOpenAppBlock(config, `orders/${order.id}`),
         ...(await buildLeadNoticeBlocks(transaction, order.eventId, order.userId)),

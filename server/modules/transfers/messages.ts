@@ -30,6 +30,11 @@ export async function sendTransferMessages(
     invitedUserId,
   });
   const heading = `${buyerName} sent you a ticket`;
+  const joinBlocks = await buildJoinBlocks(transaction, event.id, invitedUserId);
+  const instruction =
+    joinBlocks.length > 0 && !event.address
+      ? 'When it starts, join from this email.'
+      : 'Show the QR code at the door.';
   await enqueueEmails(transaction, [
     {
       to: transfer.recipientEmail,
@@ -37,9 +42,9 @@ export async function sendTransferMessages(
       heading,
       organization: await findEmailOrganization(db, event.id),
       blocks: [
-        {type: 'paragraph', text: 'Show the QR code at the door. You don’t need an account or the app.'},
+        {type: 'paragraph', text: `${instruction} You don’t need an account or the app.`},
         buildEventBlock(event),
-        ...(await buildJoinBlocks(transaction, event.id, invitedUserId)),
+        ...joinBlocks,
         buildTicketBlock(transaction, await getTicket(db, transfer.ticketId)),
         buildOpenAppBlock(config, claimPath),
         ...(await buildLeadNoticeBlocks(transaction, event.id, invitedUserId)),

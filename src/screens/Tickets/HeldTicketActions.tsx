@@ -11,6 +11,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
+import {JoinOnlineButton} from './JoinOnlineButton';
 import {WalletButtons} from './wallet/WalletButtons';
 
 export function HeldTicketActions({ticket, heldTickets}: {ticket: Ticket; heldTickets: readonly Ticket[]}) {
@@ -28,6 +29,7 @@ export function HeldTicketActions({ticket, heldTickets}: {ticket: Ticket; heldTi
   }
   return (
     <Column>
+      <JoinOnlineButton eventId={ticket.eventId} />
       {passTypeIdentifier ? (
         <WalletButtons passTypeIdentifier={passTypeIdentifier} ticket={ticket} tickets={heldTickets} />
       ) : null}
