@@ -118,3 +118,28 @@ test('"Add more tickets" starts on another tier with the earlier answers', async
   await app.tapButton('Continue');
   await expect(app.getField('School')).toHaveValue('Lincoln');
 });
+
+test('a double tap on Continue stops at the review step, and a webinar’s ticket offers Join online', async ({
+  app,
+  api,
+  page,
+}) => {
+  await page.clock.install();
+  const {buyer} = await openNewEvent(app, api, {
+    kind: 'webinar',
+    joinUrl: 'https://meet.example/grants',
+    tier: {priceCents: 0},
+  });
+  await app.tapButton('Register');
+  await app.tapButton('Continue');
+  await expect(app.getText('Who’s coming?')).toBeVisible();
+  await page.clock.pauseAt((await page.evaluate('Date.now()')) + 5000);
+  await app.getButton('Continue').dblclick();
+  await expect(app.getButton('Confirm')).toBeDisabled();
+  expect((await buyer.get('/orders')).items).toEqual([]);
+  await page.clock.resume();
+  await app.tapButton('Confirm');
+  await app.tapButton('View ticket');
+  await expect(app.getButton('Join online')).toBeVisible();
+  expect((await api.waitForEmail(buyer.user.email, /^Your ticket/)).text).toContain('join from this email');
+});

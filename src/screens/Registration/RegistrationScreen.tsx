@@ -12,6 +12,7 @@ import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/SubmitButton';
 import {colors, radii} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useSaveProfile} from '../../hooks/useSaveProfile';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
@@ -24,6 +25,7 @@ import {useRegistrationDraft, validateDraft} from './useRegistrationDraft';
 
 const STEP_TITLES = ['Choose your tickets', 'Who’s coming?', 'Review your order'];
 const [TIER_STEP, DETAILS_STEP, REVIEW_STEP] = [0, 1, 2];
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 function getSubmitLabel(event: EventDetail, totalCents: number): string {
   if (event.requiresApproval) {
@@ -37,6 +39,9 @@ function RegistrationForm({event, previousOrderId}: {event: EventDetail; previou
   const previousOrder = useOrders().data?.items.find(({id}) => id === previousOrderId);
   const {draft, hasTypedDetails, updateDraft} = useRegistrationDraft(event, previousOrder);
   const [stepIndex, setStepIndex] = useState<number>(TIER_STEP);
+  // The submit button takes the position of Continue, so a double tap would skip the review step.
+  const isEnteringReview =
+    useDebouncedValue(stepIndex, DOUBLE_TAP_INTERVAL_MS) !== stepIndex && stepIndex === REVIEW_STEP;
   const [hasAttemptedDetails, setHasAttemptedDetails] = useState(false);
   const [createOrder] = orderApi.useCreateOrderMutation();
   const user = useCurrentUser();
@@ -97,7 +102,7 @@ function RegistrationForm({event, previousOrderId}: {event: EventDetail; previou
         isRunning: submission.isRunning || !quoteState.isSettled,
       }}
       label={stepIndex === REVIEW_STEP && quote ? getSubmitLabel(event, quote.totalCents) : 'Continue'}
-      disabled={stepIndex === TIER_STEP && isSelectionRefused}
+      disabled={isEnteringReview || (stepIndex === TIER_STEP && isSelectionRefused)}
       summary={
         <Column gap="none" aria-live="polite" testID="order-total">
           <AppText variant="detail" color="textMuted">
