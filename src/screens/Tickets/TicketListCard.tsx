@@ -67,7 +67,8 @@ export const TicketListCard = memo(({item}: {item: TicketListItem}) => {
   const navigation = useAppNavigation();
   const {event} = item;
   const proximity = formatEventProximity(event, useCurrentTime());
-  const label = event.status === 'cancelled' ? 'Cancelled' : proximity;
+  const isVoid = 'tickets' in item && item.tickets[0]?.status === 'void';
+  const label = event.status === 'cancelled' ? 'Cancelled' : !isVoid && proximity;
   const program = useAppSelector(state => selectStoredProgram(state, event.id));
   const hasProgram = program && program.sessions.length > 0 && event.status !== 'cancelled';
   return (
