@@ -1,7 +1,8 @@
 import type {RequestListener} from 'node:http';
 import {readPreviewSetting} from '../shared/previewSettings';
 
-const DELAYS_MS = {slow: 4000, stalled: 20_000};
+/** A browser sends six requests at a time, so a queued request waits for several `slow` delays. */
+const DELAYS_MS = {slow: 2000, stalled: 20_000};
 
 /** Delays or drops the requests of a browser whose dev panel has set a network condition. */
 export function simulateNetwork(listener: RequestListener): RequestListener {

@@ -11,6 +11,7 @@ const services = createBrowserServices();
 /** `?insets` reserves a phone's status bar and home indicator, which the frame draws. */
 const hasInsets = new URLSearchParams(location.search).has('insets');
 const insets = {top: hasInsets ? 46 : 0, bottom: hasInsets ? 26 : 0, left: 0, right: 0};
+document.documentElement.style.setProperty('--top-inset', `${insets.top}px`);
 
 window.addEventListener('previewsettingchange', () => NetInfo.refresh());
 

@@ -1,7 +1,7 @@
 /* Narrow enough to leave a header's buttons within reach. */
 .push-banner {
   position: fixed;
-  top: 6px;
+  top: calc(var(--top-inset) + 6px);
   left: 50%;
   z-index: 10001;
   width: min(100% - 144px, 360px);
