@@ -82,3 +82,12 @@ test('signing out revokes the token and removes the stored tickets', async ({app
   await app.signIn(user);
   await expect(app.getText('This didn’t load')).toBeVisible();
 });
+
+test('Reload shows the provider buttons after GET /config has failed', async ({app, page}) => {
+  await page.route('**/config', route => route.fulfill({status: 503}));
+  await app.openLink();
+  await expect(app.getButton('Reload')).toBeEnabled();
+  await page.unroute('**/config');
+  await app.tapButton('Reload');
+  await expect(app.getButton('Continue with Apple')).toBeVisible();
+});
