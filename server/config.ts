@@ -15,6 +15,9 @@ export interface ServerConfig {
   privacyUrl: string | null;
   /** Where organizers write to arrange a paid plan. */
   operatorEmail: string | null;
+  /** The app's store listings, offered by the pages that link into the app. */
+  appStoreUrl?: string;
+  playStoreUrl?: string;
   /** Team ID and bundle ID, joined by a dot, of the iOS app that opens this server's links. */
   iosAppId?: string;
   androidApp?: {packageName: string; certificateFingerprints: string[]};
@@ -29,6 +32,8 @@ export function readServerConfig(): ServerConfig {
       TERMS_URL: z.url().optional(),
       PRIVACY_URL: z.url().optional(),
       OPERATOR_EMAIL: z.email().optional(),
+      APP_STORE_URL: z.url().optional(),
+      PLAY_STORE_URL: z.url().optional(),
       IOS_APP_ID: z
         .string()
         .regex(/^[A-Z0-9]{10}\.[\w.-]+$/)
@@ -47,6 +52,8 @@ export function readServerConfig(): ServerConfig {
     termsUrl: environment.TERMS_URL ?? null,
     privacyUrl: environment.PRIVACY_URL ?? null,
     operatorEmail: environment.OPERATOR_EMAIL ?? null,
+    appStoreUrl: environment.APP_STORE_URL,
+    playStoreUrl: environment.PLAY_STORE_URL,
     iosAppId: environment.IOS_APP_ID,
     androidApp: android
       ? {

@@ -1,5 +1,6 @@
 import {colors} from '../../domain/brand/colors';
 import {buildLogoSvg} from '../../domain/brand/logo';
+import type {ServerConfig} from '../config';
 import {FONT_FAMILY, Markup, markup} from './markup';
 
 const STYLESHEET = markup`
@@ -25,6 +26,7 @@ const STYLESHEET = markup`
   .button { display: block; width: 100%; padding: 14px; border: 0; border-radius: 14px; background: ${colors.primary};
     color: ${colors.text}; font: 700 16px/24px ${FONT_FAMILY}; text-align: center; text-decoration: none; cursor: pointer; }
   .secondary { margin-top: 12px; background: none; box-shadow: inset 0 0 0 1px ${colors.borderStrong}; font-weight: 500; }
+  .footnote { margin-top: 16px; font-size: 14px; text-align: center; }
   .error { color: ${colors.danger}; }`;
 
 export function renderPage({title, head, body}: {title: string; head?: Markup; body: Markup}): string {
@@ -46,17 +48,29 @@ export function renderOpenAppButton(appUrl: string): Markup {
   return markup`<a class="button" href="${appUrl}">Open in Turnout</a>`;
 }
 
+/** Returns undefined when neither store URL is configured. */
+export function renderStoreLinks({appStoreUrl, playStoreUrl}: ServerConfig): Markup | undefined {
+  const renderLink = (storeName: string, url?: string) =>
+    url && markup`<a class="button secondary" href="${url}">Get it on ${storeName}</a>`;
+  return appStoreUrl || playStoreUrl
+    ? markup`<p class="footnote">New to Turnout? Install it, then open this link again.</p>
+        ${renderLink('the App Store', appStoreUrl)}${renderLink('Google Play', playStoreUrl)}`
+    : undefined;
+}
+
 export function renderMessagePage({
   title,
   message,
   appUrl,
   head,
+  footer,
 }: {
   title: string;
   message: string;
   appUrl?: string;
   head?: Markup;
+  footer?: Markup;
 }): string {
-  const body = markup`<section><h1>${title}</h1><p>${message}</p>${appUrl && renderOpenAppButton(appUrl)}</section>`;
+  const body = markup`<section><h1>${title}</h1><p>${message}</p>${appUrl && renderOpenAppButton(appUrl)}${footer}</section>`;
   return renderPage({title, head, body});
 }

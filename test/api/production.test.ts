@@ -40,6 +40,15 @@ test('GET /config and the association files reflect only what is configured', as
   expect((await api.send('get', '/.well-known/assetlinks.json')).status).toBe(404);
 });
 
+test('the event page and the open-app page link only to the configured store', async () => {
+  const {event} = await api.createEvent();
+  for (const path of [`/e/${event.code}`, '/open?path=orders']) {
+    const html = await (await fetch(api.serverUrl + path)).text();
+    expect(html).toContain('href="https://store.example/turnout">Get it on the App Store');
+    expect(html).not.toContain('Google Play');
+  }
+});
+
 test('two processes sell 5 seats and 2 promo uses once each, and send each confirmation once', async () => {
   const {organizer, event, orderInput} = await api.createEvent({tier: {capacity: 5}});
   await organizer.post(`/events/${event.id}/promo-codes`, {code: 'TWO', percentOff: 50, maxUses: 2});

@@ -72,6 +72,7 @@ export async function createProductionDeployment(nodeCount) {
     PAYMENT_ROUTER_API_KEY: apiKey,
     PAYMENT_ROUTER_MERCHANT_ID: merchantId,
     PAYOUT_ONBOARDING_URL: onboardingUrlTemplate,
+    APP_STORE_URL: 'https://store.example/turnout',
     IOS_APP_ID: 'ABCDE12345.org.turnout.app',
   };
   const spawnServer = overrides =>

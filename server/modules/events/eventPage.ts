@@ -4,7 +4,7 @@ import {joinDetails} from '../../../domain/text';
 import {formatEventDays, formatEventHours} from '../../../domain/time';
 import type {ServerConfig} from '../../config';
 import {Markup, markup} from '../../templates/markup';
-import {renderOpenAppButton, renderPage} from '../../templates/page';
+import {renderOpenAppButton, renderPage, renderStoreLinks} from '../../templates/page';
 
 export function renderEventPage(config: ServerConfig, event: EventSummary): string {
   return renderPage({
@@ -25,6 +25,7 @@ export function renderEventPage(config: ServerConfig, event: EventSummary): stri
         <p><strong>${event.venue}</strong><br>${event.address}</p>
         <p class="panel">Event code <strong class="code">${event.code}</strong></p>
         ${renderOpenAppButton(`${config.appLinkPrefix}e/${event.code}`)}
+        ${renderStoreLinks(config)}
       </section>`,
   });
 }

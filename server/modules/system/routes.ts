@@ -4,7 +4,7 @@ import {canSignPasses} from '../../adapters/wallet';
 import {executeStatement, sql} from '../../db/query';
 import {requireFound} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
-import {renderMessagePage} from '../../templates/page';
+import {renderMessagePage, renderStoreLinks} from '../../templates/page';
 
 export const routes = [
   handleRoute(systemRoutes.getHealth, async ({context}) => {
@@ -45,6 +45,7 @@ export const routes = [
         title: 'Continue in the app',
         message: 'Open this link on the phone where you use Turnout.',
         appUrl: context.config.appLinkPrefix + query.path,
+        footer: renderStoreLinks(context.config),
       }),
     );
   }),
