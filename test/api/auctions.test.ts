@@ -1,4 +1,5 @@
 import {describe, expect, test} from 'vitest';
+import {addSeconds} from '../../domain/time';
 import {startTestServer} from '../support/apiServer';
 import {createAuction, listNotificationTitles, runDueJobs} from '../support/fundraising';
 import {HOUR_SECONDS} from '../support/TestApi';
@@ -219,3 +220,25 @@ describe('auction payments', () => {
     expect(await getItem(leader)).toMatchObject({highBidderName: null, paymentId: null});
   });
 });
+
+test.each([
+  {closingHour: 3, startOffset: 48, endOffset: 48, expectedHour: 51},
+  {closingHour: 3, startOffset: -24, endOffset: -24, expectedHour: -21},
+  {closingHour: 4, startOffset: 0, endOffset: 2, expectedHour: 6},
+  {closingHour: 3, startOffset: -1, endOffset: 2, expectedHour: 3},
+  {closingHour: -5, startOffset: 48, endOffset: 48, expectedHour: -5},
+  {closingHour: 3, startOffset: -2000, endOffset: -2000, expectedHour: 3},
+])(
+  'moving a 4-hour event’s start by $startOffset h and end by $endOffset h closes an item of hour $closingHour at hour $expectedHour',
+  async ({closingHour, startOffset, endOffset, expectedHour}) => {
+    const {event, organizer, item, getItem} = await createAuction(api);
+    const addHours = (instant, hours) => addSeconds(instant, hours * HOUR_SECONDS).toISOString();
+    const getEventHour = hour => addHours(event.endsAt, hour - 4);
+    await organizer.request('patch', `/auction-items/${item.id}`, {closesAt: getEventHour(closingHour)});
+    await organizer.request('patch', `/events/${event.id}`, {
+      startsAt: addHours(event.startsAt, startOffset),
+      endsAt: addHours(event.endsAt, endOffset),
+    });
+    expect((await getItem()).closesAt).toBe(getEventHour(expectedHour));
+  },
+);

@@ -21,6 +21,7 @@ import {enqueueChangeNotice} from './attendeeNotifications';
 import {changeCatalogCurrency} from './currencyChange';
 import {copyEventSetup, findSourceEvent} from './duplicationQueries';
 import {findEventDetail, deleteEventRow, hasSales, insertEvent, lockEvent, updateEventRow} from './queries';
+import {rescheduleAuctionItems} from './reschedulingQueries';
 import {createSigningKey} from './signingKeys';
 
 const EVENT_CONSTRAINT_ERRORS = {
@@ -96,6 +97,7 @@ export async function updateEvent(
       mapConstraintErrors(updateEventRow(db, eventId, columns), EVENT_CONSTRAINT_ERRORS),
     );
     const updatedEvent = {...event, ...changes};
+    await rescheduleAuctionItems(db, eventId, event, updatedEvent, clock.getCurrentTime());
     if (isEventOpen(updatedEvent, clock.getCurrentTime().getTime())) {
       await enqueueChangeNotice(transaction, eventId, event, updatedEvent);
     }
