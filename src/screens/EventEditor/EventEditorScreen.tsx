@@ -27,12 +27,11 @@ import {useCanManageOrganization} from '../Manage/useOrganizerOrganizations';
 function describeCancellation({sold, features}: EventDetail): string {
   return [
     sold > 0
-      ? `This cancels ${formatCount(sold, 'ticket')}, refunds those paid by card and tells everyone registered. Any sponsorships and undrawn raffle tickets are refunded too; gifts are kept. You return cash and checks yourself.`
+      ? `This cancels ${formatCount(sold, 'ticket')}, refunds those paid by card and tells everyone registered. You return cash and checks yourself.`
       : 'This closes registration.',
     features.includes('fundraising') &&
-      'Unpaid auction items are withdrawn and an undrawn raffle is refunded.',
-    'Gifts, sponsorships and other payments stay with you unless you refund them.',
-    'It can’t be undone.',
+      'Unpaid auction items are withdrawn and an undrawn raffle is refunded. You keep gifts and paid items unless you refund them.',
+    'Any sponsors are refunded. It can’t be undone.',
   ]
     .filter(Boolean)
     .join(' ');
