@@ -2,12 +2,14 @@ import {useIsFocused} from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Ticket from 'lucide-react-native/icons/ticket';
+import {useWindowDimensions} from 'react-native';
 import type {EventDetail} from '../../../domain/api/events';
 import {calculateEventCapacity} from '../../../domain/eventSetup';
 import {formatShortMoney} from '../../../domain/money';
 import {useEventStatistics} from '../../api/management';
 import {Row} from '../../components/Layout';
 import {StatTile} from '../../components/StatTile';
+import {breakpoints} from '../../constants/theme';
 import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 
 const POLLING_INTERVAL_MS = 10_000;
@@ -17,6 +19,7 @@ export function EventStatisticTiles({event, isOrganizer}: {event: EventDetail; i
   const query = useEventStatistics(event.id, useIsFocused() ? POLLING_INTERVAL_MS : 0);
   useRefetchOnReturn(query);
   const {data} = query;
+  const fitsThreeTiles = useWindowDimensions().width >= breakpoints.desktop;
   const capacity = calculateEventCapacity(event);
   return (
     <Row wrap align="stretch">
@@ -26,7 +29,7 @@ export function EventStatisticTiles({event, isOrganizer}: {event: EventDetail; i
         value={data?.ticketCount.toLocaleString('en-US') ?? UNKNOWN_VALUE}
         suffix={capacity ? `of ${capacity.toLocaleString('en-US')}` : undefined}
       />
-      {isOrganizer ? (
+      {isOrganizer && (
         <StatTile
           icon={Banknote}
           label="Ticket sales"
@@ -34,7 +37,8 @@ export function EventStatisticTiles({event, isOrganizer}: {event: EventDetail; i
             data?.ticketSales ? formatShortMoney(data.ticketSales.netCents, event.currency) : UNKNOWN_VALUE
           }
         />
-      ) : (
+      )}
+      {(!isOrganizer || fitsThreeTiles) && (
         <StatTile
           icon={CheckCheck}
           label="Checked in"

@@ -11,12 +11,13 @@ export function ManageEventScreen({route}: ScreenProps<'ManageEvent'>) {
   const query = useEvent(route.params.eventId);
   const dispatch = useAppDispatch();
   const refreshDashboard = () => {
-    dispatch(baseApi.util.invalidateTags(['Order']));
+    dispatch(baseApi.util.invalidateTags(['Order', 'Program', 'Cfp', 'Fundraising', 'Sponsor', 'Broadcast']));
     return query.refetch();
   };
   return (
     <Screen
       title="Manage event"
+      width="wide"
       headerRight={query.data && <EditEventButton event={query.data} />}
       onRefresh={refreshDashboard}>
       <QueryView query={query}>{event => <EventOverview event={event} />}</QueryView>
