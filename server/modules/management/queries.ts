@@ -1,4 +1,5 @@
 import type {EventStatistics, ManagedEvent, ManagedOrganization} from '../../../domain/api/management';
+import {CHECK_IN_ROLES} from '../../../domain/roles';
 import {queryRow, queryRows, queryValues, sql, type Database, type Sql} from '../../db/query';
 import {selectRoles} from '../../http/authorization';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
@@ -19,11 +20,12 @@ export function listManagedOrganizations(db: Database, userId: string): Promise<
 }
 
 export function listManagedEvents(db: Database, userId: string): Promise<ManagedEvent[]> {
+  const countedEventId = sql`CASE WHEN viewer.roles && ${CHECK_IN_ROLES} THEN events.id END`;
   return queryValues(
     db,
     sql`SELECT ${EVENT_SUMMARY_JSON}::jsonb || jsonb_build_object('roles', viewer.roles, 'ticketCount',
-          (SELECT count(*) FROM tickets WHERE event_id = events.id AND tickets.status <> 'void'),
-          'pendingApprovalCount', ${selectPendingApprovalCount(sql`events.id`)})
+          (SELECT count(*) FROM tickets WHERE event_id = ${countedEventId} AND tickets.status <> 'void'),
+          'pendingApprovalCount', ${selectPendingApprovalCount(countedEventId)})
         FROM events
           JOIN organizations ON organizations.id = events.org_id
           CROSS JOIN LATERAL (SELECT ${selectRoles(userId, sql`events.org_id`, sql`events.id`)} AS roles) AS viewer
