@@ -41,8 +41,10 @@ test('a package goes through a declined and retried payment to its receipt, revi
   await organizerApp.tapButton(/Acme Pumps.*In review/);
   await organizerApp.tapButton('Accept');
   await expect(app.getText('Live')).toBeVisible();
-  await app.openLink(`e/${event.code}`);
+  await app.tapButton('Back');
   await expect(app.getButton(/Acme Pumps Gold/)).toBeVisible();
+  await app.tapButton('Back');
+  await expect(app.page.getByRole('tab', {name: 'Manage'})).toBeVisible();
 });
 
 test('leads scanned online and offline survive a restart and reach the CSV with their notes', async ({

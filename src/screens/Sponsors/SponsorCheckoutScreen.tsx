@@ -24,7 +24,8 @@ export function SponsorCheckoutScreen({navigation, route}: ScreenProps<'SponsorC
     const paymentId = await payPackage(profile);
     if (paymentId) {
       disableGuard();
-      navigation.popTo('Event', {idOrCode: event.id});
+      // Removes this screen and the package list.
+      navigation.pop(2);
       navigation.navigate('Sponsor', {eventId: event.id});
       navigation.navigate('Receipt', {paymentId});
     }
