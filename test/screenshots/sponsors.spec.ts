@@ -30,7 +30,7 @@ test('sponsor screens for organizers pass axe', async ({app, api, captureScreen}
   await app.tapButton(/^Presenting/);
   await captureScreen('sponsors-package-editor');
   await app.tapButton('Back');
-  await app.tapButton('Record a check or cash');
+  await app.tapButton('Record cash or check');
   await app
     .getButton(/^Community/)
     .last()

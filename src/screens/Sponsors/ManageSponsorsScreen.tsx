@@ -20,6 +20,7 @@ import {MenuSheet} from '../../components/Sheet';
 import {EmptyState} from '../../components/StateViews';
 import {StatTile} from '../../components/StatTile';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
+import {PayoutSetupBanner} from '../Manage/PayoutNotice';
 import {SponsorRow} from './SponsorRow';
 
 function describePackage(
@@ -34,7 +35,7 @@ function describePackage(
 }
 
 function SponsorshipOverview({
-  sponsorship: {event, packages, sponsors},
+  sponsorship: {event, packages, sponsors, acceptsCards},
   onRefresh,
 }: {
   sponsorship: Sponsorship;
@@ -74,9 +75,10 @@ function SponsorshipOverview({
       footer={
         event.status === 'published' &&
         availablePackages.length > 0 && (
-          <Button icon={Banknote} label="Record a check or cash" onPress={() => setIsPackageMenuOpen(true)} />
+          <Button icon={Banknote} label="Record cash or check" onPress={() => setIsPackageMenuOpen(true)} />
         )
       }>
+      {!acceptsCards && <PayoutSetupBanner orgId={event.orgId} messagePrefix="Sponsors can pay by card" />}
       <Row align="stretch">
         <StatTile icon={Handshake} label="Sponsors" value={String(paidSponsors.length)} />
         <StatTile

@@ -25,6 +25,12 @@ export function OfflineSponsorScreen({navigation, route}: ScreenProps<'OfflineSp
       payerEmail: null,
     },
   });
+  /** `payerName` follows the sponsor's name until it is edited. */
+  const copyNameToPayer = (name: string) => {
+    if (form.getValues('payerName') === form.getValues('profile.name')) {
+      form.setValue('payerName', name, {shouldValidate: form.formState.isSubmitted});
+    }
+  };
   return (
     <EntityFormScreen
       form={form}
@@ -38,7 +44,17 @@ export function OfflineSponsorScreen({navigation, route}: ScreenProps<'OfflineSp
         subtitle="Their name goes on the event page now. You or they can add a logo next."
       />
       <FormField form={form} name="profile.name">
-        {field => <TextField {...field} label="Sponsor name" autoCapitalize="words" />}
+        {field => (
+          <TextField
+            {...field}
+            label="Sponsor name"
+            onChange={name => {
+              copyNameToPayer(name);
+              field.onChange(name);
+            }}
+            autoCapitalize="words"
+          />
+        )}
       </FormField>
       <FormField form={form} name="amountCents">
         {field => <MoneyField {...field} currency={event.currency} label="Amount received" />}
