@@ -10,17 +10,20 @@ interface CardPaymentButtonProps {
   action: AsyncAction;
   label: string;
   icon?: IconComponent;
+  /** True for a purchase that an organizer cannot record as cash or a check. */
+  isCardOnly?: boolean;
 }
 
 export function CardPaymentButton({
   fundraising: {acceptsCards, event},
+  isCardOnly,
   ...buttonProps
 }: CardPaymentButtonProps) {
   return acceptsCards ? (
     <SubmitButton icon={CreditCard} {...buttonProps} disabled={event.status !== 'published'} />
   ) : (
     <Banner
-      message={`${event.organizationName} isn’t taking card payments yet. Ask them about cash or a check.`}
+      message={`${event.organizationName} isn’t taking card payments yet. ${isCardOnly ? 'Check back soon.' : 'Ask them about cash or a check.'}`}
     />
   );
 }

@@ -26,6 +26,7 @@ import {Stepper} from '../../components/Stepper';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {usePurchasePayment} from '../../hooks/usePurchasePayment';
 import {useAppNavigation} from '../../navigation/types';
+import {EmailOrganizerButton} from '../Event/EmailOrganizerButton';
 import {CardPaymentButton} from './CardPaymentButton';
 import type {FundraisingTabProps} from './GoalCard';
 import {RafflePrizeCover} from './RafflePrizeCover';
@@ -89,6 +90,7 @@ function TicketPurchaseFooter({raffle, fundraising}: RaffleViewProps) {
           onClose={() => setIsRulesSheetOpen(false)}
           footer={
             <CardPaymentButton
+              isCardOnly
               fundraising={fundraising}
               action={payment}
               label={`Accept and pay ${totalText}`}
@@ -107,11 +109,14 @@ function DrawResult({raffle: {winningNumber, winnerEntryId, viewerEntries}, fund
   }
   const numberText = formatRaffleNumber(winningNumber);
   return viewerEntries.some(({id}) => id === winnerEntryId) ? (
-    <StatusMessage
-      icon={Trophy}
-      title="You won!"
-      message={`Your ticket ${numberText} was drawn. Contact ${fundraising.event.organizationName} to collect your prize.`}
-    />
+    <>
+      <StatusMessage
+        icon={Trophy}
+        title="You won!"
+        message={`Your ticket ${numberText} was drawn. Contact ${fundraising.event.organizationName} to collect your prize.`}
+      />
+      <EmailOrganizerButton eventId={fundraising.event.id} />
+    </>
   ) : (
     <Banner
       tone="accent"

@@ -7,6 +7,7 @@ import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/StateViews';
 import type {ScreenProps} from '../../navigation/types';
+import {EmailOrganizerButton} from '../Event/EmailOrganizerButton';
 import {PackageCard} from './PackageCard';
 
 export function SponsorPackagesScreen({navigation, route}: ScreenProps<'SponsorPackages'>) {
@@ -41,6 +42,7 @@ export function SponsorPackagesScreen({navigation, route}: ScreenProps<'SponsorP
                   )}
                 </PackageCard>
               ))}
+              <EmailOrganizerButton eventId={event.id} />
             </>
           )
         }
