@@ -1,6 +1,6 @@
 import type {BroadcastFields} from './api/broadcasts';
 import type {EventSummary} from './api/events';
-import {formatSmsText, MAX_SMS_SEGMENTS, splitSmsSegments} from './sms';
+import {countSmsSegments, formatSmsText, MAX_SMS_SEGMENTS} from './sms';
 import {MINUTE_MS} from './time';
 
 const MIN_SCHEDULE_LEAD_MINUTES = 5;
@@ -18,6 +18,11 @@ export function formatBroadcastMessage(
   };
 }
 
+/** The SMS segments that `body` takes for one recipient. */
+export function countBroadcastSegments(event: EventSummary, body: string): number {
+  return countSmsSegments(formatSmsText(event.organizationName, body));
+}
+
 /** Returns error messages by field for a broadcast that is about to be sent or scheduled. */
 export function validateBroadcast(
   event: EventSummary,
@@ -25,10 +30,7 @@ export function validateBroadcast(
   currentTimeMs: number,
 ): Record<string, string> {
   const errors: Record<string, string> = {};
-  if (
-    fields.channel === 'sms' &&
-    splitSmsSegments(formatBroadcastMessage(event, fields).text).segments.length > MAX_SMS_SEGMENTS
-  ) {
+  if (fields.channel === 'sms' && countBroadcastSegments(event, fields.body) > MAX_SMS_SEGMENTS) {
     errors.body = `A text message can have at most ${MAX_SMS_SEGMENTS} segments. Shorten it, or send it by email.`;
   }
   if (fields.sendAt && Date.parse(fields.sendAt) < currentTimeMs + MIN_SCHEDULE_LEAD_MINUTES * MINUTE_MS) {

@@ -1,4 +1,6 @@
 export const MAX_SMS_SEGMENTS = 10;
+/** In segments, for each organization. */
+export const DEFAULT_SMS_DAILY_QUOTA = 1000;
 
 const GSM_BASIC_PATTERN = /[\n\r -Z_a-z£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà]/;
 const GSM_EXTENSION_PATTERN = /[\f^{}\\[~\]|€]/;
@@ -52,6 +54,10 @@ export function splitSmsSegments(text: string): {encoding: SmsEncoding; segments
   };
   const {single, concatenated} = SEGMENT_CAPACITIES[encoding];
   return {encoding, segments: splitByCapacity(single).length === 1 ? [text] : splitByCapacity(concatenated)};
+}
+
+export function countSmsSegments(text: string): number {
+  return splitSmsSegments(text).segments.length;
 }
 
 /** Adds the sender and the opt-out notice. Typographic punctuation is replaced when it alone would force UCS-2. */

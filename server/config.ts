@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {APP_LINK_PREFIX, OAUTH_REDIRECT_URL} from '../domain/appLinks';
+import {DEFAULT_SMS_DAILY_QUOTA} from '../domain/sms';
 import {readEnvironment, readOptionalEnvironment} from './environment';
 
 export interface ServerConfig {
@@ -18,6 +19,8 @@ export interface ServerConfig {
   /** The app's store listings, offered by the pages that link into the app. */
   appStoreUrl?: string;
   playStoreUrl?: string;
+  /** The SMS segments that one organization may send in a UTC day. */
+  smsDailyQuota: number;
   /** Team ID and bundle ID, joined by a dot, of the iOS app that opens this server's links. */
   iosAppId?: string;
   androidApp?: {packageName: string; certificateFingerprints: string[]};
@@ -31,6 +34,7 @@ export function readServerConfig(): ServerConfig {
       TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
       TERMS_URL: z.url().optional(),
       PRIVACY_URL: z.url().optional(),
+      SMS_DAILY_QUOTA: z.coerce.number().pipe(z.int32().min(0)).default(DEFAULT_SMS_DAILY_QUOTA),
       OPERATOR_EMAIL: z.email().optional(),
       APP_STORE_URL: z.url().optional(),
       PLAY_STORE_URL: z.url().optional(),
@@ -54,6 +58,7 @@ export function readServerConfig(): ServerConfig {
     operatorEmail: environment.OPERATOR_EMAIL ?? null,
     appStoreUrl: environment.APP_STORE_URL,
     playStoreUrl: environment.PLAY_STORE_URL,
+    smsDailyQuota: environment.SMS_DAILY_QUOTA,
     iosAppId: environment.IOS_APP_ID,
     androidApp: android
       ? {

@@ -2,6 +2,7 @@ import type {RequestListener, Server} from 'node:http';
 import express, {type RequestHandler} from 'express';
 import type {Logger} from 'pino';
 import {APP_LINK_PREFIX, OAUTH_REDIRECT_URL} from '../../domain/appLinks';
+import {DEFAULT_SMS_DAILY_QUOTA} from '../../domain/sms';
 import {createSmtpEmailSender} from '../../server/adapters/emailSender';
 import {createDiskFileStorage} from '../../server/adapters/fileStorage';
 import {createPaymentProcessor} from '../../server/adapters/hyperswitch';
@@ -59,6 +60,7 @@ function buildDevConfig(publicUrl: string, isPhoneClient = false): ServerConfig 
     termsUrl: `${publicUrl}/dev/legal`,
     privacyUrl: `${publicUrl}/dev/legal`,
     operatorEmail: 'plans@turnout.example',
+    smsDailyQuota: DEFAULT_SMS_DAILY_QUOTA,
   };
 }
 

@@ -5,6 +5,14 @@ CREATE TABLE sms_deliveries (LIKE email_deliveries INCLUDING ALL);
 -- A number that replied STOP. It belongs to no account, and only a START reply removes it.
 CREATE TABLE sms_opt_outs (phone text PRIMARY KEY);
 
+-- The segments that count against an organization's quota for one UTC day.
+CREATE TABLE sms_usage (
+  org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+  usage_date date NOT NULL,
+  segment_count integer NOT NULL,
+  PRIMARY KEY (org_id, usage_date)
+);
+
 CREATE TABLE notification_preferences (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   allows_sms boolean NOT NULL

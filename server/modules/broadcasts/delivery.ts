@@ -1,8 +1,7 @@
 import type {Broadcast} from '../../../domain/api/broadcasts';
 import type {EventSummary} from '../../../domain/api/events';
-import {formatBroadcastMessage} from '../../../domain/broadcasts';
+import {countBroadcastSegments, formatBroadcastMessage} from '../../../domain/broadcasts';
 import {normalizePhoneNumber} from '../../../domain/phone';
-import {splitSmsSegments} from '../../../domain/sms';
 import {BULK_CONNECTION_COUNT} from '../../adapters/emailSender';
 import {RecipientRejectedError} from '../../adapters/recipientRejectedError';
 import type {AppContext} from '../../context';
@@ -12,6 +11,7 @@ import {defineJob, enqueueRowJobs} from '../../jobs/job';
 import {renderEmail} from '../../templates/email';
 import {getEventSummary} from '../events/queries';
 import {findEmailOrganization} from '../notifications/queries';
+import {reserveSmsQuota} from '../outbox/smsQuota';
 import {
   claimDeliveries,
   finishBroadcast,
@@ -35,13 +35,14 @@ export const channelDeliverySource = {
   selectDueIds: selectActiveChannels,
 };
 
-type MessageSender = (address: string) => Promise<'sent' | 'skipped'>;
+type MessageSender = (address: string) => Promise<DeliveryOutcome>;
 
 async function createMessageSender(
-  {db, config, emailSender, smsSender}: AppContext,
+  context: AppContext,
   event: EventSummary,
   broadcast: Broadcast,
 ): Promise<MessageSender> {
+  const {db, config, emailSender, smsSender} = context;
   if (broadcast.channel === 'email') {
     const organization = await findEmailOrganization(db, event.id);
     return async to => {
@@ -51,6 +52,7 @@ async function createMessageSender(
     };
   }
   const body = formatBroadcastMessage(event, broadcast).text;
+  const segmentCount = countBroadcastSegments(event, broadcast.body);
   return async address => {
     const to = normalizePhoneNumber(address);
     if (!to) {
@@ -59,7 +61,16 @@ async function createMessageSender(
     if (!smsSender) {
       throw new Error('SMPP_URL is not set');
     }
-    await smsSender.sendSms({to, body});
+    const reservation = await reserveSmsQuota(context, event.orgId, segmentCount);
+    if (!reservation) {
+      return 'failed';
+    }
+    try {
+      await smsSender.sendSms({to, body});
+    } catch (error) {
+      await reservation.releaseQuota();
+      throw error;
+    }
     return 'sent';
   };
 }
@@ -81,10 +92,7 @@ async function attemptDelivery(
 
 /** An SMS counts once for each segment, so that a batch finishes within its lease at a throttled carrier. */
 function calculateBatchSize(event: EventSummary, broadcast: Broadcast): number {
-  const segmentCount =
-    broadcast.channel === 'sms'
-      ? splitSmsSegments(formatBroadcastMessage(event, broadcast).text).segments.length
-      : 1;
+  const segmentCount = broadcast.channel === 'sms' ? countBroadcastSegments(event, broadcast.body) : 1;
   return Math.ceil(DELIVERY_BATCH_SIZE / segmentCount);
 }
 

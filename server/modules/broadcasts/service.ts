@@ -1,7 +1,12 @@
 import type {User} from '../../../domain/api/accounts';
 import type {Broadcast, BroadcastFields} from '../../../domain/api/broadcasts';
 import type {EventSummary} from '../../../domain/api/events';
-import {formatBroadcastMessage, validateBroadcast, type BroadcastContent} from '../../../domain/broadcasts';
+import {
+  countBroadcastSegments,
+  formatBroadcastMessage,
+  validateBroadcast,
+  type BroadcastContent,
+} from '../../../domain/broadcasts';
 import type {AppContext, Transaction} from '../../context';
 import {ConflictError, requireFound, ValidationError} from '../../http/errors';
 import {enqueueDueRowJobs} from '../../jobs/job';
@@ -11,7 +16,8 @@ import {sendNotification} from '../notifications/service';
 import {hasSmsOptOut} from '../outbox/queries';
 import {enqueueEmails} from '../outbox/service';
 import {smsOutbox} from '../outbox/sms';
-import {listAudienceUserIds} from './audienceQueries';
+import {assertSmsQuota, reserveSmsQuota} from '../outbox/smsQuota';
+import {countAudience, listAudienceUserIds} from './audienceQueries';
 import {channelDeliverySource} from './delivery';
 import {insertDeliveries, resetFailedDeliveries} from './deliveryQueries';
 import {buildBroadcastEmail, buildBroadcastNotification} from './messages';
@@ -49,8 +55,19 @@ async function buildBroadcastColumns(
   if (fields.isDraft) {
     return {...columns, status: 'draft', sendAt};
   }
-  assertSendable(transaction, await getEventSummary(db, eventId), fields);
-  return {...columns, status: 'scheduled', sendAt: sendAt ?? clock.getCurrentTime().toISOString()};
+  const event = await getEventSummary(db, eventId);
+  const sendTime = sendAt ? new Date(sendAt) : clock.getCurrentTime();
+  assertSendable(transaction, event, fields);
+  if (channel === 'sms') {
+    const {reachableCount} = await countAudience(db, event, columns);
+    await assertSmsQuota(
+      transaction,
+      event.orgId,
+      reachableCount * countBroadcastSegments(event, body),
+      sendTime,
+    );
+  }
+  return {...columns, status: 'scheduled', sendAt: sendTime.toISOString()};
 }
 
 /** Resolves the audience of a scheduled broadcast whose time has come; does nothing for any other. */
@@ -129,9 +146,15 @@ export async function deleteBroadcast(transaction: Transaction, broadcastId: str
   await deleteBroadcastRow(transaction.db, broadcastId);
 }
 
-export async function retryBroadcast({db, clock}: Transaction, broadcastId: string): Promise<void> {
+/** An SMS retry needs quota for only one message, so that more failures than a day allows can still be sent. */
+export async function retryBroadcast(transaction: Transaction, broadcastId: string): Promise<void> {
+  const {db, clock} = transaction;
   const now = clock.getCurrentTime();
-  await lockBroadcast(db, broadcastId);
+  const {eventId, channel, body, failedCount} = requireFound(await lockBroadcast(db, broadcastId));
+  if (channel === 'sms' && failedCount > 0) {
+    const event = await getEventSummary(db, eventId);
+    await assertSmsQuota(transaction, event.orgId, countBroadcastSegments(event, body), now);
+  }
   await resetFailedDeliveries(db, broadcastId, now);
   await enqueueDueRowJobs(db, channelDeliverySource, now);
 }
@@ -142,7 +165,7 @@ export async function sendTestBroadcast(
   user: User,
   content: BroadcastContent,
 ): Promise<void> {
-  const {db, config} = transaction;
+  const {db, config, clock} = transaction;
   const event = await getEventSummary(db, eventId);
   assertSendable(transaction, event, content);
   switch (content.channel) {
@@ -160,15 +183,20 @@ export async function sendTestBroadcast(
         buildBroadcastEmail(config, event, content, {to: user.email, organization}),
       ]);
     }
-    case 'sms':
+    case 'sms': {
       if (!user.phone) {
         throw new ConflictError('phone_missing', 'Add your mobile number in Profile to get a test.');
       }
       if (await hasSmsOptOut(db, user.phone)) {
         throw new ConflictError('sms_opted_out', 'Your number replied STOP. Reply START to get texts again.');
       }
-      return smsOutbox.enqueueMessages(transaction, [
-        {to: user.phone, body: formatBroadcastMessage(event, content).text},
-      ]);
+      const segmentCount = countBroadcastSegments(event, content.body);
+      await assertSmsQuota(transaction, event.orgId, segmentCount, clock.getCurrentTime());
+      if (await reserveSmsQuota(transaction, event.orgId, segmentCount)) {
+        await smsOutbox.enqueueMessages(transaction, [
+          {to: user.phone, body: formatBroadcastMessage(event, content).text},
+        ]);
+      }
+    }
   }
 }

@@ -60,9 +60,9 @@ export async function markNotificationsRead(
 export function findEmailOrganization(
   db: Database,
   eventId: string | null,
-): Promise<EmailMessage['organization']> {
+): Promise<(EmailMessage['organization'] & {id: string}) | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT name, contact_email FROM organizations WHERE id = (SELECT org_id FROM events WHERE id = ${eventId})`,
+    sql`SELECT id, name, contact_email FROM organizations WHERE id = (SELECT org_id FROM events WHERE id = ${eventId})`,
   );
 }

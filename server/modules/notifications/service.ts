@@ -1,7 +1,8 @@
-import {formatSmsText} from '../../../domain/sms';
+import {countSmsSegments, formatSmsText} from '../../../domain/sms';
 import type {Transaction} from '../../context';
 import {enqueueEmails} from '../outbox/service';
 import {smsOutbox} from '../outbox/sms';
+import {reserveSmsQuota} from '../outbox/smsQuota';
 import {buildOpenAppBlock} from '../system/appLinks';
 import {findEmailOrganization, insertNotifications, type NotificationContent} from './queries';
 import {publishStreamMessage} from './StreamRegistry';
@@ -13,7 +14,7 @@ export interface NotificationRequest extends NotificationContent {
   userIds: readonly (string | null)[];
   /** Also sends the title and body by email. */
   includeEmail?: boolean;
-  /** Also sends the title and body by SMS, to each user who has a number and accepts SMS. */
+  /** Also sends the title and body by SMS to each user who accepts it, within the quota of the event's organization. */
   includeSms?: boolean;
 }
 
@@ -50,6 +51,14 @@ export async function sendNotification(
     {priority},
   );
   const smsText = formatSmsText(organization?.name ?? 'Turnout', `${title}\n${body}`);
+  const segmentCount = phones.length * countSmsSegments(smsText);
+  if (
+    segmentCount > 0 &&
+    organization &&
+    !(await reserveSmsQuota(transaction, organization.id, segmentCount))
+  ) {
+    return;
+  }
   await smsOutbox.enqueueMessages(
     transaction,
     phones.map(to => ({to, body: smsText})),

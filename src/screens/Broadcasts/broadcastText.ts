@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type {AudienceCount, AudienceFilter, Broadcast} from '../../../domain/api/broadcasts';
 import type {EventDetail, EventSummary} from '../../../domain/api/events';
-import {formatSmsText, splitSmsSegments} from '../../../domain/sms';
+import {countBroadcastSegments} from '../../../domain/broadcasts';
 import {formatCount, joinDetails} from '../../../domain/text';
 
 export const PUSH_DELAY_NOTICE =
@@ -50,10 +50,7 @@ export function describeReach(count: AudienceCount | undefined): string | undefi
 }
 
 export function describeSmsLength(event: EventSummary, body: string): string {
-  return formatCount(
-    splitSmsSegments(formatSmsText(event.organizationName, body.trim())).segments.length,
-    'segment',
-  );
+  return formatCount(countBroadcastSegments(event, body.trim()), 'segment');
 }
 
 export function describeOutcomes({sentCount, skippedCount, failedCount}: Broadcast): string {
