@@ -10,7 +10,7 @@ import {getOrganization, lockOrganization} from './queries';
 import {findMember, saveMembership} from './teamQueries';
 
 function getManagementLinkPath({eventId}: TeamMember): string {
-  return eventId ? `events/${eventId}/manage` : 'manage';
+  return eventId ? `events/${eventId}/manage` : 'home/Manage';
 }
 
 export async function sendInvitation(

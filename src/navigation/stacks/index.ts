@@ -18,7 +18,7 @@ import {ticketScreens} from './tickets';
 
 export const signedInScreens = [
   // The first screen is the initial one.
-  defineScreen('Home', HomeTabs, {linkPath: 'home/:screen(MyTickets|Discover|Feed|Manage|Profile)'}),
+  defineScreen('Home', HomeTabs, {linkPath: 'home/:screen(MyTickets|Discover|Feed|Profile)'}),
   ...eventEditorScreens,
   ...managementScreens,
   ...documentScreens,

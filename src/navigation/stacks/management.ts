@@ -35,7 +35,7 @@ declare module '../types' {
 }
 
 export const managementScreens = [
-  defineScreen('ManageLink', ManageLinkScreen, {linkPath: 'manage'}),
+  defineScreen('ManageLink', ManageLinkScreen, {linkPath: 'home/Manage'}),
   defineScreen('ManageEvent', ManageEventScreen, {linkPath: 'events/:eventId/manage'}),
   defineScreen('ShareEvent', ShareEventScreen),
   defineScreen('RegistrationList', RegistrationListScreen, {linkPath: 'events/:eventId/registrations'}),
