@@ -1,4 +1,4 @@
-import type {PrinterConnection, PrinterDevice} from '../services/badges';
+import {PrinterError, type PrinterConnection, type PrinterDevice} from '../services/badges';
 import type {AppServices} from '../services/types';
 import type {RecordFormat, RecordStorage} from '../store/recordStorage';
 import {ObservableState} from '../utils/ObservableState';
@@ -115,7 +115,7 @@ export class BadgePrintQueue extends ObservableState<PrintQueueState> {
 
   private async getConnection(device = this.getState().settings.device): Promise<PrinterConnection> {
     if (!device) {
-      throw new Error('no printer is paired');
+      throw new PrinterError('unpaired');
     }
     if (!this.connection || !this.getState().isConnected) {
       this.connection = await this.services.badgePrinter.connectDevice(device.id, () =>

@@ -113,7 +113,8 @@ test('a code in 30 frames prints one badge on the remembered printer, and a fail
   const badges = await collectPrintedBadges(page);
   const {tickets, listLog} = await openScanner(app, api, ['Łukasz Żak', '王小明', 'ليلى حسن']);
   await presentQrCode(page, tickets[0].qrToken);
-  await expect(app.getButton('Badge not printed — retry')).toBeVisible();
+  await app.tapButton('Badge not printed — retry');
+  await expect(app.getText(/^There’s no printer yet/)).toBeVisible();
   await app.tapButton('Pair printer');
   await app.tapButton('Zebra ZD421');
   await app.tapButton('Print a test badge');

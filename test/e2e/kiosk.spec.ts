@@ -34,6 +34,8 @@ test('acceptance check 8: a kiosk ignores back, links, a restart and a wrong PIN
   await enterKioskPin(app, '1111');
   await expect(app.getText('Wrong PIN')).toBeVisible();
   await enterKioskPin(app, '2468');
+  await expect(app.getText('Ready to scan')).toBeVisible();
+  await app.tapButton('Back');
   await app.openTab('Profile');
   await expect(app.getButton('Back')).toHaveCount(0);
 });
@@ -86,5 +88,5 @@ test('a locked kiosk accepts the PIN that an owner resets on the Team screen', a
   await page.waitForFunction(pinHash => JSON.stringify(localStorage).includes(pinHash), await getPinHash());
   await app.tapButton('Exit kiosk');
   await enterKioskPin(app, '975310');
-  await expect(page.getByRole('tab', {name: 'Profile'})).toBeVisible();
+  await expect(app.getText('Ready to scan')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import Printer from 'lucide-react-native/icons/printer';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {RadioField, SwitchField} from '../../components/form/ChoiceFields';
+import {RadioField} from '../../components/form/ChoiceFields';
 import {SelectField} from '../../components/form/SelectField';
 import {Divider} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
@@ -13,6 +13,7 @@ import {PAPER_SIZES} from '../../printing/badgeBitmap';
 import type {PrinterSettings} from '../../printing/BadgePrintQueue';
 import {PRINTER_LANGUAGES} from '../../printing/printerLanguages';
 import {useCurrentUser} from '../../store/hooks';
+import {BadgePrintingSwitch} from './BadgePrintingSwitch';
 import {PrinterDiscovery} from './PrinterDiscovery';
 import {PrinterErrorBanner} from './PrinterErrorBanner';
 import {useBadgePrintQueue, usePrinterState} from './useBadgePrintQueue';
@@ -90,12 +91,7 @@ export function BadgePrinterScreen({route}: ScreenProps<'BadgePrinter'>) {
         <PrinterDiscovery onPair={device => printQueue.pairPrinter(device)} />
       )}
       <Divider />
-      <SwitchField
-        label="Print a badge at each check-in"
-        hint="Turn off for an event without badges."
-        value={settings.printsOnCheckIn}
-        onChange={printsOnCheckIn => saveSettings({printsOnCheckIn})}
-      />
+      <BadgePrintingSwitch hint="Turn off for an event without badges." />
     </Screen>
   );
 }

@@ -3,17 +3,11 @@ import {Button} from '../../components/Button';
 import {showErrorToast} from '../../components/toast';
 import {PrinterError} from '../../services/badges';
 import {useServices} from '../../services/context';
-
-const FAILURE_MESSAGES = {
-  denied: 'Allow Turnout to use Bluetooth to reach your printer.',
-  bluetooth_off: 'Bluetooth is off. Turn it on and try again.',
-  unsupported: 'That device isn’t a printer Turnout can use.',
-  unreachable: 'We couldn’t reach the printer. Check that it’s on, nearby and has paper.',
-};
+import {describePrinterError} from './describePrinterError';
 
 export function PrinterErrorBanner({error}: {error: unknown}) {
   const {camera} = useServices();
-  const failure = error instanceof PrinterError ? error.failure : 'unreachable';
+  const isDenied = error instanceof PrinterError && error.failure === 'denied';
   const settingsButton = (
     <Button
       isCompact
@@ -23,10 +17,6 @@ export function PrinterErrorBanner({error}: {error: unknown}) {
     />
   );
   return error ? (
-    <Banner
-      tone="danger"
-      message={FAILURE_MESSAGES[failure]}
-      trailing={failure === 'denied' && settingsButton}
-    />
+    <Banner tone="danger" message={describePrinterError(error)} trailing={isDenied && settingsButton} />
   ) : null;
 }

@@ -4,8 +4,10 @@ import {useEffect, useEffectEvent} from 'react';
 import {isAccessError, isApiError} from '../../api/apiError';
 import {Screen} from '../../components/Screen';
 import {EmptyState, LoadingState} from '../../components/StateViews';
+import {showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import type {ScreenProps} from '../../navigation/types';
+import {describePrinterError} from '../Badges/describePrinterError';
 import {StaffScanner} from './StaffScanner';
 import {useCheckInStation} from './useCheckInStation';
 
@@ -27,7 +29,9 @@ function describeDownloadError(error: unknown) {
 }
 
 export function CheckInScreen({navigation, route: {params}}: ScreenProps<'CheckIn'>) {
-  const station = useCheckInStation(params.eventId);
+  const station = useCheckInStation(params.eventId, error =>
+    showToast(describePrinterError(error), {tone: 'danger'}),
+  );
   const retry = useAsyncAction(station.syncCheckIns);
 
   const checkInWalkIns = useEffectEvent(async (ticketIds: readonly string[]) => {
@@ -36,6 +40,9 @@ export function CheckInScreen({navigation, route: {params}}: ScreenProps<'CheckI
       if ((await station.checkInTicket(ticketId, 'walk_in')).kind === 'unsaved') {
         return;
       }
+    }
+    if (ticketIds.length > 1) {
+      showToast(`${ticketIds.length} guests checked in`);
     }
   });
   useEffect(() => {

@@ -20,7 +20,7 @@ import {useUndoCheckIn} from './useUndoCheckIn';
 
 const SCAN_APPEARANCES = {
   admitted: {label: 'Checked in', icon: CircleCheck, tone: 'success'},
-  duplicate: {label: 'Already in', icon: TriangleAlert, tone: 'warning'},
+  duplicate: {label: 'Scanned again', icon: TriangleAlert, tone: 'warning'},
   undone: {label: 'Undone', icon: Undo2, tone: 'neutral'},
   valid: {label: 'Not checked in', icon: CircleAlert, tone: 'neutral'},
   void: {label: 'Ticket is void', icon: CircleAlert, tone: 'danger'},

@@ -20,6 +20,8 @@ import {generateId} from '../../utils/generateId';
 import {formatScanTime} from './describeScan';
 import {ScanLogRow} from './ScanLogRow';
 
+const POLLING_INTERVAL_MS = 10_000;
+
 const FILTERS = [
   {value: 'all', label: 'All'},
   {value: 'duplicates', label: 'Duplicates'},
@@ -40,7 +42,10 @@ export function ScanLogScreen({route}: ScreenProps<'ScanLog'>) {
   const dispatch = useAppDispatch();
   const currentTimeMs = useCurrentTime();
   const [filter, setFilter] = useState<keyof typeof EMPTY_MESSAGES>('all');
-  const query = checkInApi.useListCheckInLogInfiniteQuery({eventId, filter});
+  const query = checkInApi.useListCheckInLogInfiniteQuery(
+    {eventId, filter},
+    {pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true},
+  );
   const [mergeCheckIns] = checkInApi.useMergeCheckInsMutation();
   const data = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
 

@@ -37,7 +37,7 @@ function startPrecomputation({cache}: CheckInStore): () => void {
 }
 
 /** What the staff scanner and the kiosk share: syncing, deciding scans, vibration and badges. */
-export function useCheckInStation(eventId: string) {
+export function useCheckInStation(eventId: string, onReprintError: (error: unknown) => void) {
   const dispatch = useAppDispatch();
   const {camera, display} = useServices();
   const printQueue = useBadgePrintQueue();
@@ -64,9 +64,10 @@ export function useCheckInStation(eventId: string) {
       header && holderName && ticketCode
         ? {holderName, ticketCode, tierName: getTierName(header, ticket), eventTitle: header.event.title}
         : null;
-    // A failure shows through the job's status.
-    printQueue.printBadge(ticketId, content).catch(() => undefined);
+    return printQueue.printBadge(ticketId, content);
   };
+  // A failure shows through the job's status.
+  const printBadgeSilently = (ticketId: string) => printBadge(ticketId).catch(() => undefined);
 
   const presentResult = (newResult: ScanResult) => {
     const {kind, ticket} = newResult;
@@ -75,11 +76,11 @@ export function useCheckInStation(eventId: string) {
     setTimeout(async () => {
       const needsBadge = kind === 'admitted' && printQueue.getState().settings.printsOnCheckIn;
       if (needsBadge) {
-        printBadge(ticket.id);
+        printBadgeSilently(ticket.id);
       }
       await syncCheckIns();
       if (needsBadge && !ticket.code && store.getTicket(ticket.id).status === 'checked_in') {
-        printBadge(ticket.id);
+        printBadgeSilently(ticket.id);
       }
     }, 50);
     return newResult;
@@ -90,7 +91,7 @@ export function useCheckInStation(eventId: string) {
     store,
     result: result && completeScanResult(result, result.ticket && store.getTicket(result.ticket.id)),
     syncCheckIns,
-    printBadge,
+    printBadge: (ticketId: string) => printBadge(ticketId).catch(onReprintError),
     scanCode: (text: string, method: CheckInMethod) => store.scanCode(text, method).then(presentResult),
     checkInTicket: (ticketId: string, method: CheckInMethod) =>
       store.checkInTicket(ticketId, method).then(presentResult),

@@ -6,6 +6,7 @@ export function useUndoCheckIn({store, syncCheckIns}: CheckInStation): AsyncActi
   return useAsyncAction(async ticketId => {
     await store.undoCheckIn(ticketId);
     store.clearResult();
+    showToast('Scan undone');
     syncCheckIns().then(() => {
       if (
         store.getTicket(ticketId).checkedInAt &&

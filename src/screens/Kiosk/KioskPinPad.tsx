@@ -18,7 +18,7 @@ import {exitKiosk, getRemainingPinDelayMs} from '../../store/kioskThunks';
 const KEY_WIDTH = 80;
 const PAD_WIDTH = 3 * KEY_WIDTH + 2 * spacing.sm;
 
-export function KioskPinPad({onActivity}: {onActivity(): void}) {
+export function KioskPinPad({onActivity, onExit}: {onActivity(): void; onExit(): void}) {
   const dispatch = useAppDispatch();
   const [pin, setPin] = useState('');
   const [wasRejected, setWasRejected] = useState(false);
@@ -33,7 +33,11 @@ export function KioskPinPad({onActivity}: {onActivity(): void}) {
   };
   const submission = useAsyncAction(async () => {
     changePin('');
-    setWasRejected(!(await dispatch(exitKiosk(pin))));
+    if (await dispatch(exitKiosk(pin))) {
+      onExit();
+    } else {
+      setWasRejected(true);
+    }
   });
 
   const errorMessage =

@@ -9,7 +9,9 @@ import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
 import {Row} from '../../components/Layout';
 import {EmptyState, LoadingState} from '../../components/StateViews';
+import {showToast} from '../../components/toast';
 import {colors, SCREEN_GUTTER, spacing} from '../../constants/theme';
+import {openLinkPath} from '../../navigation/linkRequests';
 import {useServices} from '../../services/context';
 import {useAppSelector} from '../../store/hooks';
 import {useCheckInStation} from '../CheckIn/useCheckInStation';
@@ -22,7 +24,9 @@ const IDLE_TIMEOUT_MS = 10_000;
 function Kiosk({eventId}: {eventId: string}) {
   const {display} = useServices();
   const insets = useSafeAreaInsets();
-  const station = useCheckInStation(eventId);
+  const station = useCheckInStation(eventId, () =>
+    showToast('Please ask a member of our team for your badge.', {tone: 'info'}),
+  );
   const {header} = station;
   const [viewName, setViewName] = useState<'scanner' | 'search' | 'pin'>('scanner');
   const [activityCount, recordActivity] = useReducer((count: number) => count + 1, 0);
@@ -41,7 +45,7 @@ function Kiosk({eventId}: {eventId: string}) {
 
   const renderView = () => {
     if (viewName === 'pin') {
-      return <KioskPinPad onActivity={recordActivity} />;
+      return <KioskPinPad onActivity={recordActivity} onExit={() => openLinkPath(`check-in/${eventId}`)} />;
     }
     if (!header) {
       return station.syncError ? (

@@ -11,6 +11,8 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import type {KioskEvent} from '../../store/kioskSlice';
 import {enterKiosk, setStaffPin} from '../../store/kioskThunks';
+import {BadgePrintingSwitch} from '../Badges/BadgePrintingSwitch';
+import {usePrinterState} from '../Badges/useBadgePrintQueue';
 import {PIN_INPUT_PROPS, StaffPinFields, useStaffPinForm} from './StaffPinFields';
 
 /** An existing PIN is asked for too, so that nobody starts a kiosk that they cannot exit. */
@@ -20,6 +22,7 @@ export function KioskSetupSheet({event, onClose}: {event: KioskEvent; onClose():
   const [isChoosingPin, setIsChoosingPin] = useState(!pinHash);
   const [pinField, setPinField] = useState<{value: string; error?: string}>({value: ''});
   const form = useStaffPinForm();
+  const hasPrinter = usePrinterState(state => state.settings.device !== null);
 
   const startWithNewPin = useFormSubmit(form, async ({pin}) => {
     await dispatch(setStaffPin(event.orgId, pin));
@@ -55,6 +58,9 @@ export function KioskSetupSheet({event, onClose}: {event: KioskEvent; onClose():
           />
           <Button isCompact variant="text" label="Choose a new PIN" onPress={() => setIsChoosingPin(true)} />
         </>
+      )}
+      {!hasPrinter && (
+        <BadgePrintingSwitch hint="No printer is paired. While this is on, guests see “Badge not printed”." />
       )}
       <Banner message="To keep guests from switching apps, also turn on Guided Access (iPhone, iPad) or app pinning (Android)." />
     </Sheet>
