@@ -27,11 +27,11 @@ import {useCanManageOrganization} from '../Manage/useOrganizerOrganizations';
 function describeCancellation({sold, features}: EventDetail): string {
   return [
     sold > 0
-      ? `This cancels ${formatCount(sold, 'ticket')}, refunds those paid by card and tells everyone registered. You return cash and checks yourself.`
-      : 'This closes registration.',
+      ? `This cancels ${formatCount(sold, 'ticket')}, refunds buyers and any sponsors, and tells everyone registered.`
+      : 'This closes registration and refunds any sponsors.',
     features.includes('fundraising') &&
       'Unpaid auction items are withdrawn and an undrawn raffle is refunded. You keep gifts and paid items unless you refund them.',
-    'Any sponsors are refunded. It can’t be undone.',
+    'You return cash and checks yourself. It can’t be undone.',
   ]
     .filter(Boolean)
     .join(' ');

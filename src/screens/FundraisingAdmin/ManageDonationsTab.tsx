@@ -8,14 +8,16 @@ import type {FundraisingTabProps} from '../Fundraising/GoalCard';
 import {ContributionList} from './ContributionList';
 import {ManageTabScreen} from './ManageTabScreen';
 
+const EMPTY_MESSAGES = {
+  draft: 'Guests can give once you publish the event.',
+  published: 'Guests give from your event page, and each gift appears here.',
+  cancelled: 'This event was cancelled, so guests can’t give to it.',
+};
+
 export function ManageDonationsTab({fundraising, header}: FundraisingTabProps) {
   const navigation = useAppNavigation();
   const {event, isConfigured, acceptsDonations} = fundraising;
   const openSettings = () => navigation.navigate('FundraisingSettings', {eventId: event.id});
-  const emptyMessage =
-    event.status === 'draft'
-      ? 'Guests can give once you publish the event.'
-      : 'Guests give from your event page, and each gift appears here.';
   return (
     <ManageTabScreen
       event={event}
@@ -35,8 +37,8 @@ export function ManageDonationsTab({fundraising, header}: FundraisingTabProps) {
         fundraising={fundraising}
         purpose="donation"
         emptyState={
-          isConfigured ? (
-            <EmptyState icon={Heart} title="No gifts yet" message={emptyMessage} />
+          isConfigured || event.status === 'cancelled' ? (
+            <EmptyState icon={Heart} title="No gifts yet" message={EMPTY_MESSAGES[event.status]} />
           ) : (
             <EmptyState
               icon={Heart}

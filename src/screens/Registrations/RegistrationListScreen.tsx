@@ -68,6 +68,7 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
           grow
           icon={UserPlus}
           label="Add"
+          disabled={event.status !== 'published'}
           onPress={() => navigation.navigate('AddRegistration', {eventId: event.id})}
         />
       </Row>
@@ -87,7 +88,7 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
       <RegistrationRows
         event={event}
         items={items}
-        isFiltered={Object.values(filter).some(Boolean)}
+        filter={filter}
         hasNextPage={list.hasNextPage}
         activeOrderId={activeOrderId}
         checkedIds={isSelectable ? selection.checkedIds : undefined}

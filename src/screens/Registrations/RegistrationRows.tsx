@@ -1,8 +1,9 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import {memo} from 'react';
 import type {EventDetail} from '../../../domain/api/events';
-import type {RegistrationSummary} from '../../../domain/api/registrations';
+import type {RegistrationFilter, RegistrationSummary} from '../../../domain/api/registrations';
 import {Button} from '../../components/Button';
 import {ItemList} from '../../components/ItemList';
 import {EmptyState} from '../../components/StateViews';
@@ -15,7 +16,7 @@ const DRAW_DISTANCE = 120;
 interface RegistrationRowsProps {
   event: EventDetail;
   items: RegistrationSummary[];
-  isFiltered: boolean;
+  filter: RegistrationFilter;
   hasNextPage: boolean;
   activeOrderId: string | undefined;
   /** Undefined unless rows can be selected. */
@@ -26,9 +27,12 @@ interface RegistrationRowsProps {
   onRefresh(): unknown;
 }
 
-function EmptyRegistrationList({event, isFiltered}: Pick<RegistrationRowsProps, 'event' | 'isFiltered'>) {
+function EmptyRegistrationList({event, filter}: Pick<RegistrationRowsProps, 'event' | 'filter'>) {
   const navigation = useAppNavigation();
-  return isFiltered ? (
+  if (filter.status === 'pending_approval' && !filter.search && !filter.tierId) {
+    return <EmptyState icon={CircleCheck} title="All caught up" message="No one is waiting for approval." />;
+  }
+  return Object.values(filter).some(Boolean) ? (
     <EmptyState
       icon={Search}
       title="Nothing here"
@@ -52,7 +56,7 @@ export const RegistrationRows = memo(
   ({
     event,
     items,
-    isFiltered,
+    filter,
     hasNextPage,
     activeOrderId,
     checkedIds,
@@ -75,7 +79,7 @@ export const RegistrationRows = memo(
       drawDistance={DRAW_DISTANCE}
       contentContainerStyle={undefined}
       ItemSeparatorComponent={null}
-      ListEmptyComponent={<EmptyRegistrationList event={event} isFiltered={isFiltered} />}
+      ListEmptyComponent={<EmptyRegistrationList event={event} filter={filter} />}
       ListFooterComponent={
         hasNextPage ? <Button variant="text" label="Show more" onPress={onLoadNextPage} /> : null
       }

@@ -106,7 +106,9 @@ function SponsorshipOverview({
         {packages.map(item => (
           <ListRow key={item.id} {...buildPackageRow(item, 'SponsorPackageEditor')} />
         ))}
-        <Button variant="secondary" icon={Plus} label="Add a package" onPress={openNewPackage} />
+        {event.status !== 'cancelled' && (
+          <Button variant="secondary" icon={Plus} label="Add a package" onPress={openNewPackage} />
+        )}
       </Section>
       {isPackageMenuOpen && (
         <MenuSheet
