@@ -7,9 +7,16 @@ export function buildSequencePageClause(cursor = Number.MAX_SAFE_INTEGER): Sql {
   return sql`AND sequence_number < ${cursor} ORDER BY sequence_number DESC LIMIT ${PAGE_SIZE + 1}`;
 }
 
-export function buildSequencePage<Row extends {sequenceNumber: number}>(
+/** `rows` is the result of a query limited to `pageSize + 1`; the extra row shows that another page exists. */
+export function buildCursorPage<Row>(
   rows: Row[],
+  pageSize: number,
+  cursorField: keyof Row,
 ): {items: Row[]; nextCursor?: string} {
-  const items = rows.slice(0, PAGE_SIZE);
-  return {items, nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1)?.sequenceNumber) : undefined};
+  const items = rows.slice(0, pageSize);
+  return {items, nextCursor: rows.length > pageSize ? String(items.at(-1)?.[cursorField]) : undefined};
+}
+
+export function buildSequencePage<Row extends {sequenceNumber: number}>(rows: Row[]) {
+  return buildCursorPage(rows, PAGE_SIZE, 'sequenceNumber');
 }

@@ -19,6 +19,7 @@ import {
 } from '../services/push';
 import {createPushTransport} from '../services/pushTransport';
 import {keyValueStore} from '../store/keyValueStore';
+import {SerialExecutor} from '../utils/SerialExecutor';
 import {keychainStorage} from './keychain';
 
 const PERMISSION_REQUESTED_KEY = 'device/notificationPermissionRequested';
@@ -78,9 +79,8 @@ export function createNativePush(serverUrl: string): PushService {
   let pressListener: Parameters<PushService['onPress']>[0] | undefined;
   let unreportedPress: Notification | undefined;
   let lastPressedId: string | undefined;
-  let lastUpdate = Promise.resolve();
+  const executor = new SerialExecutor();
 
-  const runInOrder = (update: () => Promise<void>) => (lastUpdate = lastUpdate.then(update, update));
   const reportPress = (notification: Notification | undefined) => {
     unreportedPress = pressListener ? undefined : notification;
     if (notification?.id) {
@@ -126,7 +126,7 @@ export function createNativePush(serverUrl: string): PushService {
     async display(notification) {
       await notifee.displayNotification(await buildNotification(notification));
     },
-    schedule: notifications => runInOrder(() => replaceTriggers(notifications)),
-    clear: () => runInOrder(() => notifee.cancelAllNotifications()),
+    schedule: notifications => executor.runTask(() => replaceTriggers(notifications)),
+    clear: () => executor.runTask(() => notifee.cancelAllNotifications()),
   };
 }

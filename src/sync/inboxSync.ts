@@ -10,6 +10,7 @@ import {getCurrentUserStorage, restoreAuthSession} from '../store/authThunks';
 import type {AppThunk} from '../store/dependencies';
 import type {RecordFormat} from '../store/recordStorage';
 import type {ScheduleThunk} from '../store/scheduleThunks';
+import {SerialExecutor} from '../utils/SerialExecutor';
 import {advanceInboxCursor, type InboxCursor} from './inboxCursor';
 import {refreshSessionReminders} from './sessionReminders';
 
@@ -47,7 +48,7 @@ function summarizeNotifications(notifications: readonly InboxNotification[]): re
 }
 
 /** Module state, because the app and a background fetch each have a store of their own. */
-let lastUpdate: Promise<InboxNotification[]> = Promise.resolve([]);
+const cursorExecutor = new SerialExecutor();
 
 /** Displays what this phone has not seen of `notifications`, the start of the inbox, and returns it. */
 function displayNewNotifications(
@@ -55,7 +56,7 @@ function displayNewNotifications(
 ): AppThunk<Promise<InboxNotification[]>> {
   return (dispatch, _getState, {services: {push}}) => {
     const storage = dispatch(getCurrentUserStorage());
-    const runUpdate = async () => {
+    return cursorExecutor.runTask(async () => {
       const previousCursor = await storage?.readRecord(INBOX_CURSOR_RECORD);
       if (!storage || storage !== dispatch(getCurrentUserStorage())) {
         return [];
@@ -66,8 +67,7 @@ function displayNewNotifications(
         ...summarizeNotifications(newItems.filter(({readAt}) => !readAt)).map(item => push.display(item)),
       ]);
       return newItems;
-    };
-    return (lastUpdate = lastUpdate.then(runUpdate, runUpdate));
+    });
   };
 }
 

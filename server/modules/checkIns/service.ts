@@ -10,6 +10,7 @@ import type {
 } from '../../../domain/api/checkIns';
 import {CHECK_IN_ROLES, hasAnyRole} from '../../../domain/roles';
 import type {AppContext} from '../../context';
+import {buildCursorPage} from '../../db/pagination';
 import {runInTransaction} from '../../db/transaction';
 import type {AccessGrant} from '../../http/authorization';
 import {ForbiddenError, NotFoundError} from '../../http/errors';
@@ -89,19 +90,18 @@ export async function listTicketChanges(
   {db}: AppContext,
   eventId: string,
   userId: string,
-  cursor?: string,
+  cursor: string,
 ): Promise<TicketChanges> {
   const header = await getTicketListHeader(db, eventId, userId);
-  const snapshot = cursor ? parseSnapshot(cursor) : undefined;
+  const snapshot = parseSnapshot(cursor);
   // A cursor ahead of the database predates a restore from backup, and gets the whole list.
-  const isSnapshotUsable = snapshot && BigInt(snapshot.xmax) <= BigInt(parseSnapshot(header.cursor).xmax);
+  const isSnapshotUsable = BigInt(snapshot.xmax) <= BigInt(parseSnapshot(header.cursor).xmax);
   return {...header, items: await listStaffTickets(db, eventId, isSnapshotUsable ? snapshot : undefined)};
 }
 
 export async function listCheckInLog({db}: AppContext, eventId: string, query: CheckInLogQuery) {
   const entries = await listLogEntries(db, eventId, query, LOG_PAGE_SIZE + 1);
-  const items = entries.slice(0, LOG_PAGE_SIZE);
-  return {items, nextCursor: entries.length > LOG_PAGE_SIZE ? items.at(-1)?.id : undefined};
+  return buildCursorPage(entries, LOG_PAGE_SIZE, 'id');
 }
 
 export async function resetStaffPin(

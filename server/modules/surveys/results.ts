@@ -1,6 +1,7 @@
 import type {AnswerTotal, QuestionResult, SurveyQuestion, SurveyResults} from '../../../domain/api/surveys';
 import {sumBy} from '../../../domain/sumBy';
 import {completeAnswerTotals, listAnswerValues} from '../../../domain/surveys';
+import {buildCursorPage} from '../../db/pagination';
 import type {Database} from '../../db/query';
 import {countResponses, getSurveyDefinition, listAnswerTotals, listComments} from './queries';
 
@@ -44,6 +45,5 @@ export async function getSurveyResults(db: Database, eventId: string): Promise<S
 
 export async function listCommentPage(db: Database, eventId: string, questionId: string, cursor?: string) {
   const comments = await listComments(db, eventId, questionId, COMMENT_PAGE_SIZE + 1, cursor);
-  const items = comments.slice(0, COMMENT_PAGE_SIZE);
-  return {items, nextCursor: comments.length > items.length ? items.at(-1)?.id : undefined};
+  return buildCursorPage(comments, COMMENT_PAGE_SIZE, 'id');
 }
