@@ -5,7 +5,7 @@ import {sumBy} from '../../domain/sumBy';
 import {startTestServer} from '../support/apiServer';
 import {createRunningEvent} from '../support/reportScenario';
 
-const {api, processor, waitForJobs} = await startTestServer();
+const {api, processor, queryDatabase, waitForJobs} = await startTestServer();
 
 const saleArbitrary = fc.record({
   kind: fc.constantFrom('order', 'order', 'donation', 'cash'),
@@ -136,4 +136,19 @@ test('a failed refund is reported as owed and not deducted, and a payer’s name
     'Amount before fees': '0',
     'Still owed': '20',
   });
+});
+
+test('the transactions CSV lists 2,500 payments once each, oldest first, across its batches', async () => {
+  const scenario = await createRunningEvent(api);
+  await queryDatabase(
+    `INSERT INTO payments (org_id, event_id, payer_name, purpose, purchase_id, description, method, amount_cents,
+       currency, status, is_fulfilled, succeeded_at, created_at, receipt_number)
+     SELECT $1, $2, 'Payer ' || ordinal, 'donation', gen_random_uuid(), 'Donation', 'cash', 100, 'USD', 'succeeded', true,
+       now() + ordinal * interval '1 second', now(), ordinal
+     FROM generate_series(1, 2500) AS ordinal ORDER BY ordinal DESC`,
+    [scenario.event.orgId, scenario.event.id],
+  );
+  const rows = await listCsvRows(scenario);
+  expect(rows.map(row => row.Name)).toEqual(Array.from({length: 2500}, (_, index) => `Payer ${index + 1}`));
+  expect(JSON.stringify(rows)).not.toContain('\ufeff');
 });

@@ -1,7 +1,7 @@
-import {pipeline} from 'node:stream/promises';
 import type {Response} from 'express';
 import type {TicketChanges} from '../../../domain/api/checkIns';
 import type {Database} from '../../db/query';
+import {streamBody} from '../../http/streamBody';
 import {getTicketListHeader, listStaffTicketPage} from './queries';
 
 const PAGE_SIZE = 1500;
@@ -20,7 +20,7 @@ async function* generateListJson(db: Database, eventId: string, header: object):
 }
 
 /**
- * Sends the whole list as one `TicketChanges` document, with one page in memory at a time. A ticket that changes
+ * Sends the whole list as one `TicketChanges` document, page by page to bound memory. A ticket that changes
  * between pages is newer than the header's cursor, so the first delta has it.
  */
 export async function streamTicketList(
@@ -30,13 +30,7 @@ export async function streamTicketList(
   response: Response,
 ): Promise<TicketChanges> {
   const header = await getTicketListHeader(db, eventId, userId);
-  await pipeline(generateListJson(db, eventId, header), response.type('json')).catch(
-    (error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-        throw error;
-      }
-    },
-  );
+  await streamBody(response.type('json'), generateListJson(db, eventId, header));
   // The router ignores the result of a handler that has sent its response.
   return {...header, items: []};
 }

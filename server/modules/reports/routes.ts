@@ -1,12 +1,11 @@
 import {reportRoutes} from '../../../domain/api/reports';
-import {sendCsv, sendDownload} from '../../http/download';
+import {sendDownload, streamCsv} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
 import {loadLetterhead} from '../organizations/letterhead';
-import {listLedgerEntries} from './ledgerQueries';
 import {renderReportPdf} from './reportPdf';
 import {getEventReport} from './service';
-import {buildTransactionRows} from './transactionRows';
+import {generateTransactionRows} from './transactionRows';
 
 export const routes = [
   handleRoute(reportRoutes.getReport, ({context, params}) => getEventReport(context, params.id)),
@@ -21,10 +20,6 @@ export const routes = [
 
   handleRoute(reportRoutes.exportTransactions, async ({context: {db}, params, response}) => {
     const event = await getEventSummary(db, params.id);
-    sendCsv(
-      response,
-      `${event.title} transactions.csv`,
-      buildTransactionRows(event, await listLedgerEntries(db, event.id)),
-    );
+    await streamCsv(response, `${event.title} transactions.csv`, generateTransactionRows(db, event));
   }),
 ];

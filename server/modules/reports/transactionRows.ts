@@ -3,17 +3,19 @@ import type {EventSummary} from '../../../domain/api/events';
 import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
 import {REVENUE_SOURCE_LABELS} from '../../../domain/api/reports';
 import {convertToMajorUnits} from '../../../domain/money';
+import type {Database} from '../../db/query';
 import type {CsvCell} from '../../http/download';
-import type {LedgerEntry} from './ledgerQueries';
+import {listLedgerEntries, listLedgerEntryIds, type LedgerEntry} from './ledgerQueries';
 
+const ENTRY_BATCH_SIZE = 1000;
 const KIND_LABELS = {payment: 'Payment', refund: 'Refund', dispute: 'Lost dispute'};
 const STATUS_LABELS = {succeeded: 'Completed', pending: 'Processing', failed: 'Failed'};
 
-/** The amount column adds up to the report's net revenue. */
-export function buildTransactionRows(
-  {timezone, currency}: EventSummary,
-  entries: readonly LedgerEntry[],
-): CsvCell[][] {
+/** Yields the header, then the ledger in batches. The amount column adds up to the report's net revenue. */
+export async function* generateTransactionRows(
+  db: Database,
+  {id: eventId, timezone, currency}: EventSummary,
+): AsyncGenerator<CsvCell[][]> {
   const columns: Record<string, (entry: LedgerEntry) => CsvCell> = {
     [`Date (${timezone})`]: entry =>
       moment.tz(Date.parse(entry.occurredAt), timezone).format('YYYY-MM-DD HH:mm:ss'),
@@ -31,5 +33,10 @@ export function buildTransactionRows(
     'Payment reference': entry => entry.paymentId,
   };
   const cellGetters = Object.values(columns);
-  return [Object.keys(columns), ...entries.map(entry => cellGetters.map(getCell => getCell(entry)))];
+  const entryIds = await listLedgerEntryIds(db, eventId);
+  yield [Object.keys(columns)];
+  for (let offset = 0; offset < entryIds.length; offset += ENTRY_BATCH_SIZE) {
+    const entries = await listLedgerEntries(db, entryIds.slice(offset, offset + ENTRY_BATCH_SIZE));
+    yield entries.map(entry => cellGetters.map(getCell => getCell(entry)));
+  }
 }
