@@ -46,7 +46,7 @@ export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: T
         ))}
       </ScrollView>
       {tickets.length > 1 && (
-        <Row gap="none" justify="center" style={styles.indicators}>
+        <Row gap="none" justify="center" wrap style={styles.indicators}>
           {tickets.map((ticket, index) => (
             <Touchable
               key={ticket.id}
@@ -66,7 +66,7 @@ export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: T
 const styles = StyleSheet.create({
   pager: {marginHorizontal: -SCREEN_GUTTER, marginBottom: -spacing.md},
   page: {paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.md},
-  indicators: {marginTop: -spacing.sm, marginBottom: spacing.xxs},
+  indicators: {marginTop: -spacing.sm, marginBottom: spacing.xxs, paddingHorizontal: SCREEN_GUTTER},
   indicatorButton: {padding: spacing.xs},
   indicator: {width: 8, height: 8, borderRadius: radii.round, backgroundColor: colors.borderStrong},
   currentIndicator: {width: 20, backgroundColor: colors.primary},
