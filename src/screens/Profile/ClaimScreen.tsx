@@ -25,7 +25,7 @@ export function ClaimScreen({navigation, route}: ScreenProps<'Claim'>) {
       <StatusMessage
         icon={MailOpen}
         title="You’re invited"
-        message="Accept to add what was sent to you to this account."
+        message="Your ticket or invitation will be added to this account."
       />
       <Card>
         <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
