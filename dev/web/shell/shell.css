@@ -25,6 +25,7 @@
   border-radius: 32px;
 }
 .device iframe {
+  display: block;
   width: 100%;
   height: 100%;
   border: 0;

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {Animated, Easing, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Animated, Easing, Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors} from '../../constants/theme';
 
 const PARTICLE_COUNT = 70;
@@ -26,7 +26,7 @@ export function Confetti() {
       toValue: 1,
       duration: DURATION_MS,
       easing: Easing.out(Easing.quad),
-      useNativeDriver: true,
+      useNativeDriver: Platform.OS !== 'web',
     });
     animation.start();
     return () => animation.stop();
