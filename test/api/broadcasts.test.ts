@@ -201,3 +201,15 @@ test('a test message reaches only the caller, and by SMS needs their number', as
     (await attendee.get('/notifications')).items,
   ]).toEqual([[], []]);
 });
+
+test('an email broadcast carries the recipient’s join link only for an online event', async () => {
+  for (const joinUrl of ['https://meet.example/grants', null]) {
+    const scenario = await createFreeEvent(api, {joinUrl});
+    const {user} = await registerAttendee(api, scenario.orderInput);
+    await sendBroadcast(scenario, {subject: 'Starting soon'});
+    const {text} = await api.waitForEmail(user.email, /^Starting soon/);
+    const personalUrl = /Join online: (\S+)/.exec(text)?.[1];
+    const response = personalUrl ? await fetch(personalUrl, {redirect: 'manual'}) : null;
+    expect(response && response.headers.get('location')).toBe(joinUrl);
+  }
+});

@@ -10,7 +10,6 @@ import {runInTransaction} from '../../db/transaction';
 import {defineJob, enqueueRowJobs} from '../../jobs/job';
 import {renderEmail} from '../../templates/email';
 import {getEventSummary} from '../events/queries';
-import {findEmailOrganization} from '../notifications/queries';
 import {reserveSmsQuota} from '../outbox/smsQuota';
 import {
   claimDeliveries,
@@ -21,7 +20,7 @@ import {
   type Delivery,
   type DeliveryOutcome,
 } from './deliveryQueries';
-import {buildBroadcastEmail} from './messages';
+import {createBroadcastEmailBuilder} from './messages';
 import {lockBroadcast} from './queries';
 
 /** The messages in flight, and so the most that a crash can repeat. */
@@ -35,25 +34,25 @@ export const channelDeliverySource = {
   selectDueIds: selectActiveChannels,
 };
 
-type MessageSender = (address: string) => Promise<DeliveryOutcome>;
+type MessageSender = (delivery: Delivery) => Promise<DeliveryOutcome>;
 
 async function createMessageSender(
   context: AppContext,
   event: EventSummary,
   broadcast: Broadcast,
 ): Promise<MessageSender> {
-  const {db, config, emailSender, smsSender} = context;
+  const {emailSender, smsSender} = context;
   if (broadcast.channel === 'email') {
-    const organization = await findEmailOrganization(db, event.id);
-    return async to => {
-      const email = await renderEmail(buildBroadcastEmail(config, event, broadcast, {to, organization}));
+    const buildEmail = await createBroadcastEmailBuilder(context, event, broadcast);
+    return async ({address, userId}) => {
+      const email = await renderEmail(buildEmail(address, userId));
       await emailSender.sendEmail({...email, isBulk: true});
       return 'sent';
     };
   }
   const body = formatBroadcastMessage(event, broadcast).text;
   const segmentCount = countBroadcastSegments(event, broadcast.body);
-  return async address => {
+  return async ({address}) => {
     const to = normalizePhoneNumber(address);
     if (!to) {
       return 'skipped';
@@ -81,7 +80,7 @@ async function attemptDelivery(
   delivery: Delivery,
 ): Promise<DeliveryOutcome> {
   try {
-    return delivery.hasConsent ? await sendMessage(delivery.address) : 'skipped';
+    return delivery.hasConsent ? await sendMessage(delivery) : 'skipped';
   } catch (err) {
     logger.warn({err, deliveryId: delivery.id}, 'broadcast delivery failed');
     return err instanceof RecipientRejectedError || delivery.attemptCount >= MAX_ATTEMPTS

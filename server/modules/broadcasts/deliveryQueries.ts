@@ -6,6 +6,7 @@ import {buildAudienceTables, buildConsentCondition} from './audienceQueries';
 
 export interface Delivery {
   id: number;
+  userId: string | null;
   address: string;
   attemptCount: number;
   hasConsent: boolean;
@@ -62,7 +63,7 @@ export function claimDeliveries(
         WHERE id = ANY(ARRAY(
           SELECT id FROM broadcast_deliveries WHERE broadcast_id = ${broadcast.id} AND next_attempt_at <= ${now}
           ORDER BY next_attempt_at LIMIT ${limit} FOR UPDATE SKIP LOCKED))
-        RETURNING id, address, attempt_count, ${buildConsentCondition(event, broadcast.channel)} AS has_consent`,
+        RETURNING id, user_id, address, attempt_count, ${buildConsentCondition(event, broadcast.channel)} AS has_consent`,
   );
 }
 

@@ -11,7 +11,6 @@ import type {AppContext, Transaction} from '../../context';
 import {ConflictError, requireFound, ValidationError} from '../../http/errors';
 import {enqueueDueRowJobs} from '../../jobs/job';
 import {getEventSummary} from '../events/queries';
-import {findEmailOrganization} from '../notifications/queries';
 import {sendNotification} from '../notifications/service';
 import {hasSmsOptOut} from '../outbox/queries';
 import {enqueueEmails} from '../outbox/service';
@@ -20,7 +19,7 @@ import {assertSmsQuota, reserveSmsQuota} from '../outbox/smsQuota';
 import {countAudience, listAudienceUserIds} from './audienceQueries';
 import {channelDeliverySource} from './delivery';
 import {insertDeliveries, resetFailedDeliveries} from './deliveryQueries';
-import {buildBroadcastEmail, buildBroadcastNotification} from './messages';
+import {buildBroadcastNotification, createBroadcastEmailBuilder} from './messages';
 import {deleteBroadcastRow, hasTier, insertBroadcast, lockBroadcast, updateBroadcast} from './queries';
 
 function assertSendable(
@@ -165,7 +164,7 @@ export async function sendTestBroadcast(
   user: User,
   content: BroadcastContent,
 ): Promise<void> {
-  const {db, config, clock} = transaction;
+  const {db, clock} = transaction;
   const event = await getEventSummary(db, eventId);
   assertSendable(transaction, event, content);
   switch (content.channel) {
@@ -178,10 +177,8 @@ export async function sendTestBroadcast(
       if (!user.email) {
         throw new ConflictError('email_missing', 'Your account has no email address to send a test to.');
       }
-      const organization = await findEmailOrganization(db, eventId);
-      return enqueueEmails(transaction, [
-        buildBroadcastEmail(config, event, content, {to: user.email, organization}),
-      ]);
+      const buildEmail = await createBroadcastEmailBuilder(transaction, event, content);
+      return enqueueEmails(transaction, [buildEmail(user.email, user.id)]);
     }
     case 'sms': {
       if (!user.phone) {
