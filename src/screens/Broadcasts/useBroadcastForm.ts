@@ -11,6 +11,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAppNavigation} from '../../navigation/types';
+import {useCurrentUser} from '../../store/hooks';
 import {describeAudience, describeReach} from './broadcastText';
 
 const formSchema = broadcastFieldsSchema
@@ -28,6 +29,7 @@ const EMPTY_FIELDS: BroadcastFields = {
 
 export function useBroadcastForm(event: EventDetail, broadcastId?: string, initialFields = EMPTY_FIELDS) {
   const navigation = useAppNavigation();
+  const {phone} = useCurrentUser();
   const [createBroadcast] = broadcastApi.useCreateBroadcastMutation();
   const [replaceBroadcast] = broadcastApi.useReplaceBroadcastMutation();
   const [sendTestBroadcast] = broadcastApi.useSendTestBroadcastMutation();
@@ -56,6 +58,10 @@ export function useBroadcastForm(event: EventDetail, broadcastId?: string, initi
       await saveBroadcast(fields, 'Broadcast scheduled');
     } else if (fields.isScheduled) {
       form.setError('sendAt', {message: 'Choose a date and time.'});
+    } else if (audienceCount?.reachableCount === 0) {
+      showToast('This would reach nobody. Choose another audience or channel, or schedule it.', {
+        tone: 'warning',
+      });
     } else if (await requestConfirmation({title: 'Send this now?', message, confirmLabel: 'Send'})) {
       await saveBroadcast(fields, 'Your broadcast is on its way');
     }
@@ -64,7 +70,12 @@ export function useBroadcastForm(event: EventDetail, broadcastId?: string, initi
     saveBroadcast({...fields, isDraft: true}, 'Draft saved'),
   );
   const testSubmission = useAsyncAction(async () => {
-    if (await form.trigger(['subject', 'body'])) {
+    if (values.channel === 'sms' && !phone) {
+      showToast('A test text needs your mobile number.', {
+        tone: 'info',
+        action: {label: 'Add it', onPress: () => navigation.navigate('EditProfile')},
+      });
+    } else if (await form.trigger(['subject', 'body'])) {
       await sendTestBroadcast({params: {id: event.id}, body: form.getValues()}).unwrap();
       showToast('A test is on its way to you');
     }
