@@ -38,7 +38,7 @@ export const surveyQuestionInputSchema = z
   }))
   .refine(({type, options}) => type !== 'choice' || options.length >= 2, {
     path: ['options'],
-    error: 'Give at least two choices.',
+    error: 'Give at least two choices, one on each line.',
   })
   .refine(({options}) => new Set(options).size === options.length, {
     path: ['options'],

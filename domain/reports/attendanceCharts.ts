@@ -106,7 +106,7 @@ export function buildArrivalChart({
 export function buildTierChart({tiers}: EventReport): BarChart {
   return {
     kind: 'bars',
-    title: 'Tickets by tier',
+    title: 'Tickets by type',
     rows: tiers.map(({name, ticketCount}) => buildCountRow({label: name, count: ticketCount})),
   };
 }

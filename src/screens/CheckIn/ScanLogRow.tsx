@@ -30,7 +30,11 @@ export function ScanLogRow({entry, formatInstant, onUndo}: ScanLogRowProps) {
         <Column gap="xxs" grow>
           <AppText variant="bodyMedium">{holderName}</AppText>
           <AppText variant="detail" color="textMuted">
-            {joinDetails(formatInstant(entry.at), METHOD_LABELS[entry.method], entry.staffName)}
+            {joinDetails(
+              formatInstant(entry.at),
+              METHOD_LABELS[entry.method],
+              entry.method !== 'online' && entry.staffName,
+            )}
           </AppText>
           <Row wrap gap="xs">
             <Chip {...OUTCOME_CHIPS[outcome]} />

@@ -10,6 +10,7 @@ import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
 import {Divider} from '../../components/Layout';
 import type {EventFormHandle} from './eventFormValues';
+import {EventLocationFields} from './EventLocationFields';
 import {EventPeriodFields} from './EventPeriodFields';
 
 const CURRENCY_OPTIONS = CURRENCY_CODES.map(code => ({
@@ -32,27 +33,7 @@ export function EventFields({form, isCurrencyFixed}: {form: EventFormHandle; isC
       </Section>
       <Divider />
       <Section title="Where">
-        <FormField form={form} name="venue">
-          {field => <TextField {...field} label="Venue" autoCapitalize="words" />}
-        </FormField>
-        <FormField form={form} name="address">
-          {field => <TextField {...field} isOptional label="Address" autoCapitalize="words" />}
-        </FormField>
-        <FormField form={form} name="joinUrl">
-          {field => (
-            <TextField
-              {...field}
-              isOptional
-              label="Join link"
-              hint="For an online event. Only ticket holders see it."
-              placeholder="https://"
-              inputMode="url"
-              autoCapitalize="none"
-              autoCorrect={false}
-              onChange={text => field.onChange(text.trim() || null)}
-            />
-          )}
-        </FormField>
+        <EventLocationFields form={form} />
       </Section>
       <Divider />
       <Section title="Event page">

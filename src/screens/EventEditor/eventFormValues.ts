@@ -10,7 +10,11 @@ import type {Currency} from '../../../domain/currencies';
 export const eventFormSchema = eventFieldsSchema
   .extend({orgId: idSchema, version: baseVersionSchema})
   .refine(({startsAt, endsAt}) => endsAt > startsAt, {path: ['endsAt'], error: EVENT_PERIOD_MESSAGE})
-  .refine(({venue, joinUrl}) => venue || joinUrl, {
+  .refine(({kind, venue, joinUrl}) => kind !== 'webinar' || venue || joinUrl, {
+    path: ['joinUrl'],
+    error: 'Paste the link to your meeting. No link yet? Enter “Online” as the venue.',
+  })
+  .refine(({kind, venue, joinUrl}) => kind === 'webinar' || venue || joinUrl, {
     path: ['venue'],
     error: 'Enter a venue, or a join link below for an online event.',
   })

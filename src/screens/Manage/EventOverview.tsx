@@ -24,7 +24,11 @@ export const EventOverview = memo(({event}: {event: EventDetail}) => {
   const navigation = useAppNavigation();
   const currentTimeMs = useCurrentTime();
   const isOrganizer = hasAnyRole(event.viewerRoles, ORGANIZER_ROLES);
-  const {mainTools, secondaryTools} = groupEventTools(event, useCanManageOrganization(event.orgId));
+  const {mainTools, secondaryTools} = groupEventTools(
+    event,
+    useCanManageOrganization(event.orgId),
+    currentTimeMs,
+  );
   return (
     <Column>
       <EventCover

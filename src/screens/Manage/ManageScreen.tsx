@@ -78,9 +78,11 @@ export function ManageScreen() {
         icon={CalendarPlus}
         title="No upcoming events"
         message={
-          canCreateEvents
-            ? 'Add the details and a ticket, then share the link.'
-            : 'Events you help with will appear here.'
+          query.data?.events.length
+            ? 'Events that are over are under Past.'
+            : canCreateEvents
+              ? 'Add the details and a ticket, then share the link.'
+              : 'Events you help with will appear here.'
         }
         action={canCreateEvents ? {label: 'Create an event', onPress: hostEvent} : undefined}
       />

@@ -21,16 +21,18 @@ interface EventToolGroups {
 
 /** The tools that the viewer can use on `event`, in display order. Each is defined beside its screens. */
 export function groupEventTools(
-  {status, features, viewerRoles}: EventDetail,
+  {status, endsAt, features, viewerRoles}: EventDetail,
   canManageOrganization: boolean,
+  currentTimeMs: number,
 ): EventToolGroups {
   const filterTools = (tools: (EventTool | false)[]) =>
     tools.filter(tool => tool !== false).filter(tool => hasAnyRole(viewerRoles, tool.roles));
   const isDraft = status === 'draft';
+  const hasEnded = status === 'published' && Date.parse(endsAt) <= currentTimeMs;
   const hasProgram = features.includes('program');
   const hasCfp = features.includes('cfp');
   const mainTools = filterTools([
-    checkInTool,
+    hasEnded ? {...checkInTool, title: 'Check-in', isPrimary: false} : checkInTool,
     !isDraft && registrationsTool,
     ticketSetupTool,
     programTool,
@@ -40,7 +42,7 @@ export function groupEventTools(
     fundraisingTool,
     sponsorsTool,
     broadcastTool,
-    !isDraft && reportsTool,
+    !isDraft && {...reportsTool, isPrimary: hasEnded},
     ...sponsorRepTools,
   ]);
   const secondaryTools = filterTools([

@@ -9,6 +9,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {useAppNavigation} from '../../navigation/types';
+import {EmailOrganizerButton} from '../Event/EmailOrganizerButton';
 
 function CertificateCard({survey, ticket}: {survey: Survey; ticket: Survey['viewerTickets'][number]}) {
   const navigation = useAppNavigation();
@@ -23,6 +24,7 @@ function CertificateCard({survey, ticket}: {survey: Survey; ticket: Survey['view
           title={joinDetails('Certificate locked', viewerTickets.length > 1 && ticket.holderName)}
           subtitle={CERTIFICATE_LOCK_MESSAGES[lockReason]}
         />
+        {lockReason === 'check_in_required' && <EmailOrganizerButton eventId={survey.event.id} />}
       </Card>
     );
   }

@@ -31,7 +31,11 @@ function EmptyTicketList({period, hasAnyTicket}: {period: TicketPeriod; hasAnyTi
     <EmptyState
       icon={Ticket}
       title={hasAnyTicket ? 'Nothing coming up' : 'No tickets yet'}
-      message="Register for an event and your ticket is kept here, ready even without a signal."
+      message={
+        hasAnyTicket
+          ? 'Your earlier tickets, surveys and certificates are under Past.'
+          : 'Register for an event and your ticket is kept here, ready even without a signal.'
+      }
       action={{label: 'Find an event', onPress: () => navigation.navigate('Home', {screen: 'Discover'})}}
     />
   );
