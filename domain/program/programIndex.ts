@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import type {Program, Room, Session, Speaker, Track} from '../api/program';
 import {groupByKeys, indexById} from '../collections';
-import {formatTime, formatZonedTime, type Instant} from '../time';
+import {formatTime, formatZonedTime, getZonedMoment, type Instant} from '../time';
 
 /** A session that starts before this hour belongs to the evening before. */
 export const DAY_BOUNDARY_HOUR = 4;
@@ -35,7 +35,7 @@ export interface ProgramIndex extends Program {
 }
 
 export function getProgramDayKey(instant: Instant, timezone: string): string {
-  const localTime = moment.tz(instant, timezone);
+  const localTime = getZonedMoment(instant, timezone);
   return localTime.subtract(Number(localTime.hour() < DAY_BOUNDARY_HOUR), 'day').format('YYYY-MM-DD');
 }
 
@@ -65,10 +65,11 @@ export function buildProgramIndex(program: Program): ProgramIndex {
       const formatInstant = memoizeByInstant(instant =>
         (utcOffsets.size > 1 ? formatZonedTime : formatTime)(instant, timezone),
       );
+      const date = moment.utc(Date.parse(key));
       return {
         key,
-        weekdayText: moment.utc(key).format('ddd'),
-        dateText: moment.utc(key).format('MMM D'),
+        weekdayText: date.format('ddd'),
+        dateText: date.format('MMM D'),
         sessions: daySessions.map(session => ({
           ...session,
           room: roomsById.get(session.roomId ?? ''),

@@ -1,8 +1,7 @@
-import moment from 'moment-timezone';
 import {getOverlapMs, type Interval} from './intervals';
 import type {IndexedSession, ProgramIndex} from './programIndex';
 import {joinDetails} from '../text';
-import {formatDuration, formatZoneAbbreviation, MINUTE_MS} from '../time';
+import {formatDuration, formatZoneAbbreviation, getZonedMoment, MINUTE_MS} from '../time';
 
 /** "10:30 – 11:15 AM" */
 export function formatTimeRange({startText, endText}: IndexedSession): string {
@@ -37,7 +36,11 @@ export function describeOverlap(sessions: readonly Interval[]): string {
 /** "Brussels time (CET)"; undefined when the phone's clock agrees with the event's throughout the program. */
 export function describeForeignZone({event: {timezone}, days}: ProgramIndex): string | undefined {
   const instants = days.flatMap(day => day.sessions[0]?.startsAt ?? []);
-  if (instants.every(instant => moment(instant).utcOffset() === moment.tz(instant, timezone).utcOffset())) {
+  if (
+    instants.every(
+      instant => -new Date(instant).getTimezoneOffset() === getZonedMoment(instant, timezone).utcOffset(),
+    )
+  ) {
     return undefined;
   }
   const abbreviations = new Set(instants.map(instant => formatZoneAbbreviation(instant, timezone)));

@@ -1,5 +1,6 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {colors, typography, type ColorName} from '../constants/theme';
+import {createStyleGetter} from './createStyleGetter';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -20,10 +21,18 @@ export function AppText({
   return (
     <Text
       {...props}
-      style={[variantStyles[variant], {color: colors[color], textAlign: align}, grow && styles.grow, style]}
+      style={[
+        variantStyles[variant],
+        getColorStyle(colors[color]),
+        getAlignStyle(align),
+        grow && styles.grow,
+        style,
+      ]}
     />
   );
 }
 
+const getColorStyle = createStyleGetter('color');
+const getAlignStyle = createStyleGetter('textAlign');
 const variantStyles = StyleSheet.create(typography);
 const styles = StyleSheet.create({grow: {flex: 1}});

@@ -1,5 +1,6 @@
 import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
 import {colors, spacing} from '../constants/theme';
+import {createStyleGetter} from './createStyleGetter';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
@@ -9,7 +10,11 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({gap = 'sm', align, justify, grow, style, ...props}: StackProps) {
-  const layout = {gap: gap === 'none' ? undefined : spacing[gap], alignItems: align, justifyContent: justify};
+  const layout = [
+    gap !== 'none' && getGapStyle(spacing[gap]),
+    getAlignStyle(align),
+    getJustifyStyle(justify),
+  ];
   return <View {...props} style={[layout, grow && styles.grow, style]} />;
 }
 
@@ -21,6 +26,9 @@ export function Divider({grow}: {grow?: boolean}) {
   return <View style={[styles.divider, grow && styles.grow]} />;
 }
 
+const getGapStyle = createStyleGetter('gap');
+const getAlignStyle = createStyleGetter('alignItems');
+const getJustifyStyle = createStyleGetter('justifyContent');
 const styles = StyleSheet.create({
   grow: {flex: 1},
   row: {flexDirection: 'row'},

@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {getDurationMs} from '../../../domain/program/intervals';
 import type {IndexedSession} from '../../../domain/program/programIndex';
 import {joinDetails} from '../../../domain/text';
@@ -22,6 +22,7 @@ export interface SessionCardProps {
   /** A control of one touch target in the top right corner. */
   trailing?: ReactNode;
   isSelected?: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
 
@@ -37,12 +38,13 @@ export function SessionCard({
   chips = [],
   trailing,
   isSelected,
+  style,
   onPress,
 }: SessionCardProps) {
   const {title, track, speakers, isCancelled} = session;
   const visibleChips = [isCancelled && CANCELLED_CHIP, ...chips].flatMap(chip => chip || []);
   return (
-    <View>
+    <View style={style}>
       <Touchable
         onPress={onPress}
         style={[

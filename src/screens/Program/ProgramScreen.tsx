@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {useCallback, useEffect, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   findInitialDay,
@@ -10,7 +10,6 @@ import {
   type ProgramDay,
   type ProgramIndex,
 } from '../../../domain/program/programIndex';
-import {getSearchText} from '../../../domain/program/search';
 import {describeForeignZone} from '../../../domain/program/sessionText';
 import {useProgram} from '../../api/program';
 import {scheduleApi} from '../../api/schedule';
@@ -32,6 +31,7 @@ import {ProgramProvider} from './ProgramProvider';
 import {ScheduleTimeline} from './ScheduleTimeline';
 import {SessionBrowser} from './SessionBrowser';
 import {SessionPane} from './SessionScreen';
+import {useSearchIndexing} from './useSearchIndexing';
 
 type ProgramTab = 'program' | 'schedule';
 
@@ -55,29 +55,14 @@ function ProgramTabs({index, tab, onChangeTab}: ProgramViewProps) {
   );
 }
 
-function ProgramSearchField({
-  index,
-  query,
-  onChange,
-}: {
-  index: ProgramIndex;
-  query: string;
-  onChange(query: string): void;
-}) {
-  useEffect(() => {
-    const timer = setTimeout(() => index.sessions.forEach(getSearchText), 50);
-    return () => clearTimeout(timer);
-  }, [index]);
-  return <SearchField autoFocus label="Search sessions and speakers" value={query} onChange={onChange} />;
-}
-
 function useSelectedDay(index: ProgramIndex): [ProgramDay | undefined, (dayKey: string) => void] {
-  const initialDay = findInitialDay(index, useCurrentInstant());
+  const now = useCurrentInstant();
+  const initialDay = useMemo(() => findInitialDay(index, now), [index, now]);
   const [dayKey, setDayKey] = useState(initialDay?.key);
   return [index.days.find(day => day.key === dayKey) ?? initialDay, setDayKey];
 }
 
-function ProgramView({index, tab, onChangeTab}: ProgramViewProps) {
+const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
   const [day, setDayKey] = useSelectedDay(index);
   const [searchText, setSearchText] = useState<string | null>(null);
   const [prefersGrid, setPrefersGrid] = useState(false);
@@ -89,6 +74,8 @@ function ProgramView({index, tab, onChangeTab}: ProgramViewProps) {
   const query = isSearching ? searchText.trim() : '';
   const isGrid = prefersGrid && !isSchedule && !query;
   const hasSessionPane = useIsSplitLayout() && !isGrid;
+  const zoneText = useMemo(() => describeForeignZone(index), [index]);
+  useSearchIndexing(index.sessions);
 
   if (!day) {
     return (
@@ -117,7 +104,12 @@ function ProgramView({index, tab, onChangeTab}: ProgramViewProps) {
           <Banner tone="danger" message="This event has been cancelled." />
         )}
         {isSearching ? (
-          <ProgramSearchField index={index} query={searchText} onChange={setSearchText} />
+          <SearchField
+            autoFocus
+            label="Search sessions and speakers"
+            value={searchText}
+            onChange={setSearchText}
+          />
         ) : (
           <ProgramTabs index={index} tab={tab} onChangeTab={onChangeTab} />
         )}
@@ -134,7 +126,7 @@ function ProgramView({index, tab, onChangeTab}: ProgramViewProps) {
     <ProgramProvider index={index} onOpenSession={hasSessionPane ? selectSession : undefined}>
       <Screen
         title="Program"
-        subtitle={describeForeignZone(index)}
+        subtitle={zoneText}
         layout="fill"
         width={isGrid ? 'full' : 'wide'}
         headerRight={headerButton}>
@@ -147,16 +139,15 @@ function ProgramView({index, tab, onChangeTab}: ProgramViewProps) {
       {isExportOpen && <CalendarExportSheet onClose={() => setIsExportOpen(false)} />}
     </ProgramProvider>
   );
-}
+});
 
 export function ProgramScreen({route, navigation}: ScreenProps<'Program'>) {
   const {eventId, tab = 'program'} = route.params;
+  const changeTab = useCallback((nextTab: ProgramTab) => navigation.setParams({tab: nextTab}), [navigation]);
   scheduleApi.endpoints.syncSchedule.useQuerySubscription();
   return (
     <QueryView query={useProgram(eventId)} screenTitle="Program">
-      {index => (
-        <ProgramView index={index} tab={tab} onChangeTab={nextTab => navigation.setParams({tab: nextTab})} />
-      )}
+      {index => <ProgramView index={index} tab={tab} onChangeTab={changeTab} />}
     </QueryView>
   );
 }

@@ -7,7 +7,10 @@ import {useProgramContext} from './programContext';
 import {ScheduleToggle} from './ScheduleToggle';
 import {useScheduleStatus} from './useScheduleStatus';
 
-interface SchedulableSessionCardProps extends Pick<SessionCardProps, 'session' | 'overline' | 'details'> {
+interface SchedulableSessionCardProps extends Pick<
+  SessionCardProps,
+  'session' | 'overline' | 'details' | 'style'
+> {
   /** The label of an orange chip, such as "Up next". */
   highlight?: string;
   isConflictHidden?: boolean;

@@ -4,6 +4,7 @@ import List from 'lucide-react-native/icons/list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {memo, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {Room, Track} from '../../../domain/api/program';
 import {groupByKeys} from '../../../domain/collections';
 import type {IndexedSession, ProgramDay} from '../../../domain/program/programIndex';
 import {filterSessions} from '../../../domain/program/search';
@@ -25,25 +26,27 @@ const MIN_LABELLED_TOGGLE_WIDTH = 360;
 
 interface FacetFilterProps {
   facet: 'track' | 'room';
+  sessionGroups: ReadonlyMap<Track | Room, readonly IndexedSession[]>;
   value: string | null;
   onChange(id: string | null): void;
 }
 
 /** Offers only the tracks or rooms that have sessions, and renders nothing when that leaves no choice. */
-const FacetFilter = memo(({facet, value, onChange}: FacetFilterProps) => {
-  const {index} = useProgramContext();
+const FacetFilter = memo(({facet, sessionGroups, value, onChange}: FacetFilterProps) => {
   const [isOpen, setIsOpen] = useState(false);
-  const groups = useMemo(() => [...groupByKeys(index.sessions, session => [session[facet]])], [index, facet]);
+  const groups = [...sessionGroups];
   const allLabel = `All ${facet}s`;
   const selectedName = groups.find(([{id}]) => id === value)?.[0].name;
-  const listOptions = () =>
-    groups
+  const listOptions = () => {
+    const collator = new Intl.Collator(undefined, {numeric: true});
+    return groups
       .map(([{id, name}, sessions]) => ({
         value: id,
         label: name,
         description: formatCount(sessions.length, 'session'),
       }))
-      .sort((left, right) => left.label.localeCompare(right.label));
+      .sort((left, right) => collator.compare(left.label, right.label));
+  };
   return groups.length < 2 && !value ? null : (
     <View style={styles.facet}>
       <FilterChip
@@ -96,10 +99,8 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
     () => filterSessions(query ? index.sessions : day.sessions, {query, trackId, roomId}),
     [index, day, query, trackId, roomId],
   );
-  const hasSeveralRooms = useMemo(
-    () => groupByKeys(index.sessions, session => [session.roomId]).size > 1,
-    [index],
-  );
+  const sessionsByTrack = useMemo(() => groupByKeys(index.sessions, session => [session.track]), [index]);
+  const sessionsByRoom = useMemo(() => groupByKeys(index.sessions, session => [session.room]), [index]);
   const selectionKey = [day.key, query, trackId, roomId].join();
   const hasFilter = trackId !== null || roomId !== null;
   const ViewToggle =
@@ -121,9 +122,9 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
         showsHorizontalScrollIndicator={false}
         style={styles.filterBar}
         contentContainerStyle={styles.filters}>
-        <FacetFilter facet="track" value={trackId} onChange={setTrackId} />
-        <FacetFilter facet="room" value={roomId} onChange={setRoomId} />
-        {(hasSeveralRooms || isGrid) && !query && (
+        <FacetFilter facet="track" sessionGroups={sessionsByTrack} value={trackId} onChange={setTrackId} />
+        <FacetFilter facet="room" sessionGroups={sessionsByRoom} value={roomId} onChange={setRoomId} />
+        {(sessionsByRoom.size > 1 || isGrid) && !query && (
           <View style={styles.viewToggle}>
             <ViewToggle
               label={isGrid ? 'List' : 'Grid'}

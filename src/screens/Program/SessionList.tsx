@@ -10,6 +10,7 @@ import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {ItemList} from '../../components/ItemList';
 import {Divider, Row} from '../../components/Layout';
+import {SEARCHABLE_LIST_PROPS} from '../../components/searchableList';
 import {colors, SCREEN_GUTTER, spacing} from '../../constants/theme';
 import {useCurrentInstant, useProgramContext} from './programContext';
 import {SchedulableSessionCard} from './SchedulableSessionCard';
@@ -19,9 +20,6 @@ import {
   isRunningGroup,
   type SessionListRow,
 } from './sessionListRows';
-
-/** About one card beyond each edge; every mounted card is rendered again for each keystroke of a search. */
-const DRAW_DISTANCE = 120;
 
 interface SessionListProps {
   sessions: readonly IndexedSession[];
@@ -38,6 +36,18 @@ function getRowKey({type, session}: SessionListRow): string {
 function getRowType({type}: SessionListRow): string {
   return type;
 }
+
+const TimeHeading = memo(
+  ({text, isRunning, isSticky}: {text: string; isRunning: boolean; isSticky: boolean}) => (
+    <Row aria-hidden={isSticky} style={styles.heading}>
+      <AppText role="heading" variant="bodyBold">
+        {text}
+      </AppText>
+      {isRunning && <Chip label="Now" tone="primary" />}
+      <Divider grow />
+    </Row>
+  ),
+);
 
 export const SessionList = memo(({sessions, selectionKey, isSearchResult}: SessionListProps) => {
   const {index, refreshProgram} = useProgramContext();
@@ -73,17 +83,16 @@ export const SessionList = memo(({sessions, selectionKey, isSearchResult}: Sessi
   const renderRow = useCallback<ListRenderItem<SessionListRow>>(
     ({item: row, target}) =>
       row.type === 'heading' ? (
-        <Row aria-hidden={target === 'StickyHeader'} style={styles.heading}>
-          <AppText role="heading" variant="bodyBold">
-            {joinDetails(isSearchResult && formatDay(row.session.startsAt, timezone), row.session.startText)}
-          </AppText>
-          {isRunningGroup(row, now) && <Chip label="Now" tone="primary" />}
-          <Divider grow />
-        </Row>
+        <TimeHeading
+          text={joinDetails(
+            isSearchResult && formatDay(row.session.startsAt, timezone),
+            row.session.startText,
+          )}
+          isRunning={isRunningGroup(row, now)}
+          isSticky={target === 'StickyHeader'}
+        />
       ) : (
-        <View style={styles.session}>
-          <SchedulableSessionCard session={row.session} />
-        </View>
+        <SchedulableSessionCard session={row.session} style={styles.session} />
       ),
     [isSearchResult, now, timezone],
   );
@@ -92,6 +101,7 @@ export const SessionList = memo(({sessions, selectionKey, isSearchResult}: Sessi
     <View style={styles.container}>
       <ItemList
         key={listKey}
+        {...SEARCHABLE_LIST_PROPS}
         ref={listRef}
         data={rows}
         renderItem={renderRow}
@@ -100,8 +110,7 @@ export const SessionList = memo(({sessions, selectionKey, isSearchResult}: Sessi
         stickyHeaderIndices={headingIndexes}
         ItemSeparatorComponent={null}
         contentContainerStyle={styles.content}
-        initialScrollIndex={Math.max(0, currentRowIndex)}
-        drawDistance={DRAW_DISTANCE}
+        initialScrollIndex={currentRowIndex > 0 ? currentRowIndex : undefined}
         onScroll={updateNowVisibility}
         onRefresh={refreshProgram}
       />
@@ -124,6 +133,6 @@ const styles = StyleSheet.create({
   container: {flex: 1, overflow: 'hidden'},
   content: {paddingBottom: 2 * spacing.xxl},
   heading: {minHeight: 38, paddingHorizontal: SCREEN_GUTTER, backgroundColor: colors.background},
-  session: {paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.xs},
+  session: {marginHorizontal: SCREEN_GUTTER, marginBottom: spacing.xs},
   nowButton: {position: 'absolute', bottom: spacing.sm, alignSelf: 'center'},
 });

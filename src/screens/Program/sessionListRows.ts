@@ -1,4 +1,3 @@
-import {groupByKeys} from '../../../domain/collections';
 import {containsInstant} from '../../../domain/program/intervals';
 import type {IndexedSession} from '../../../domain/program/programIndex';
 
@@ -7,11 +6,19 @@ export type SessionListRow =
   | {type: 'session'; session: IndexedSession}
   | {type: 'heading'; session: IndexedSession; sessions: IndexedSession[]};
 
-export function buildSessionListRows(allSessions: readonly IndexedSession[]): SessionListRow[] {
-  return [...groupByKeys(allSessions, session => [session.startsAt]).values()].flatMap(sessions => [
-    ...sessions.slice(0, 1).map(session => ({type: 'heading' as const, session, sessions})),
-    ...sessions.map(session => ({type: 'session' as const, session})),
-  ]);
+/** `sessions` are ordered by start. */
+export function buildSessionListRows(sessions: readonly IndexedSession[]): SessionListRow[] {
+  const rows: SessionListRow[] = [];
+  let group: IndexedSession[] = [];
+  for (const session of sessions) {
+    if (session.startsAt !== group[0]?.startsAt) {
+      group = [];
+      rows.push({type: 'heading', session, sessions: group});
+    }
+    group.push(session);
+    rows.push({type: 'session', session});
+  }
+  return rows;
 }
 
 export function isRunningGroup(row: SessionListRow | undefined, now: string): boolean {
