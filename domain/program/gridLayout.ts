@@ -24,10 +24,17 @@ export interface GridColumn {
   laneCount: number;
 }
 
+/** Half an hour in which a column has no session. */
+export interface GridSlot extends Omit<GridBlock, 'session'> {
+  room: Room | undefined;
+  startsAt: string;
+  startText: string;
+}
+
 export interface GridLayout {
   columns: GridColumn[];
   blocks: GridBlock[];
-  ticks: {top: number; text: string}[];
+  ticks: {top: number; instantMs: number; text: string}[];
   laneCount: number;
   height: number;
   getOffset(instantMs: number): number;
@@ -81,7 +88,38 @@ export function buildGridLayout(
   }
   const ticks = Array.from({length: Math.ceil((lastEndMs - originMs) / TICK_MS) + 1}, (_, index) => {
     const tickMs = originMs + index * TICK_MS;
-    return {top: getOffset(tickMs), text: formatTime(tickMs, timezone)};
+    return {top: getOffset(tickMs), instantMs: tickMs, text: formatTime(tickMs, timezone)};
   });
   return {columns, blocks, ticks, laneCount, height: ticks.at(-1)?.top ?? 0, getOffset};
+}
+
+/** Includes the half hour after the last tick, so that a full day can be extended. */
+export function listFreeSlots({columns, blocks, ticks, getOffset}: GridLayout): GridSlot[] {
+  return columns.flatMap(({room, laneIndex}) => {
+    const columnBlocks = blocks.filter(({session}) => session.room?.id === room?.id);
+    return ticks
+      .map(({top, instantMs, text}) => ({
+        room,
+        laneIndex,
+        top,
+        height: getOffset(instantMs + TICK_MS) - top,
+        startsAt: new Date(instantMs).toISOString(),
+        startText: text,
+      }))
+      .filter(
+        slot =>
+          !columnBlocks.some(
+            block =>
+              Math.min(block.top + block.height, slot.top + slot.height) - Math.max(block.top, slot.top) >= 1,
+          ),
+      );
+  });
+}
+
+/** The leftmost lane with a block between the vertical offsets `start` and `end`; 0 when there is none. */
+export function findFirstOccupiedLaneIndex({blocks}: GridLayout, start: number, end: number): number {
+  const laneIndexes = blocks
+    .filter(({top, height}) => top < end && top + height > start)
+    .map(({laneIndex}) => laneIndex);
+  return laneIndexes.length > 0 ? Math.min(...laneIndexes) : 0;
 }

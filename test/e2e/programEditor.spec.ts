@@ -65,6 +65,38 @@ test('the session form warns of a double booking, counts who is told of a move, 
   ]);
 });
 
+test('an empty event day and a free grid slot each set the start of a new session, and search spans days', async ({
+  app,
+  api,
+}) => {
+  const {event, organizer, addSession, getProgram} = await createProgramEvent(api, {
+    timezone: 'UTC',
+    startsAt: '2099-05-05T09:00:00Z',
+    endsAt: '2099-05-07T17:00:00Z',
+  });
+  const [{roomId}] = await Promise.all(
+    Array.from({length: 13}, (_, index) => addSession(`Talk ${index}`, index * 60, index * 60 + 30)),
+  );
+  await app.signIn(organizer, `events/${event.id}/manage/program`);
+  await app.tapButton('Show room grid');
+  await expect(app.getButton('Add a session at 9:00 AM in Main Hall')).toHaveCount(0);
+  await app.tapButton('Add a session at 9:30 AM in Main Hall');
+  await app.getField('Title').fill('Opening tour');
+  await app.tapButton('Add session');
+  await app.openTab('May 7');
+  await expect(app.getText('Nothing on this day yet')).toBeVisible();
+  await app.tapButton('Add a session');
+  await app.getField('Title').fill('Closing tour');
+  await app.tapButton('Add session');
+  await app.tapButton('Show day list');
+  await app.getField('Search sessions and speakers').fill('TOUR');
+  await expect(app.getText(/^Talk|ing tour$/)).toHaveText(['Opening tour', 'Closing tour']);
+  expect((await getProgram()).sessions.filter(({title}) => title.endsWith('tour'))).toMatchObject([
+    {startsAt: '2099-05-05T09:30:00.000Z', roomId},
+    {startsAt: '2099-05-07T09:00:00.000Z', roomId: null},
+  ]);
+});
+
 test('a tap on the uploaded floor plan adds a room there, and a later tap moves its pin', async ({
   app,
   api,

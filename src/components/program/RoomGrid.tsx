@@ -10,12 +10,19 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import type {Room} from '../../../domain/api/program';
-import {buildGridLayout} from '../../../domain/program/gridLayout';
+import {
+  buildGridLayout,
+  findFirstOccupiedLaneIndex,
+  listFreeSlots,
+  type GridBlock,
+  type GridSlot,
+} from '../../../domain/program/gridLayout';
 import type {IndexedSession} from '../../../domain/program/programIndex';
 import {colors, radii, spacing} from '../../constants/theme';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {AppText} from '../AppText';
 import {RoomGridBlock} from './RoomGridBlock';
+import {RoomGridSlot} from './RoomGridSlot';
 
 const AXIS_WIDTH = 68;
 const MIN_LANE_WIDTH = 148;
@@ -30,6 +37,8 @@ interface RoomGridProps {
   timezone: string;
   scheduledSessionIds?: ReadonlySet<string>;
   onPressSession(session: IndexedSession): void;
+  /** Makes each free half hour a button. */
+  onPressSlot?(slot: GridSlot): void;
 }
 
 function roundToWindowStep(offset: number): number {
@@ -41,16 +50,25 @@ function isInWindow(start: number, length: number, windowStart: number, windowLe
 }
 
 /** Rooms by time, with both headers fixed and a line at the current time. It fills its parent. */
-export function RoomGrid({sessions, rooms, timezone, scheduledSessionIds, onPressSession}: RoomGridProps) {
+export function RoomGrid({
+  sessions,
+  rooms,
+  timezone,
+  scheduledSessionIds,
+  onPressSession,
+  onPressSlot,
+}: RoomGridProps) {
   const layout = useMemo(() => buildGridLayout(sessions, rooms, timezone), [sessions, rooms, timezone]);
+  const slots = useMemo(() => (onPressSlot ? listFreeSlots(layout) : []), [layout, onPressSlot]);
   const {width, height} = useWindowDimensions();
   const [windowLeft, setWindowLeft] = useState(0);
   const [windowTop, setWindowTop] = useState(0);
   const [scrollX] = useState(() => new Animated.Value(0));
+  const horizontalScrollRef = useRef<ScrollView>(null);
   const verticalScrollRef = useRef<ScrollView>(null);
   const nowTop = layout.getOffset(useCurrentTime());
   const hasNowLine = nowTop >= 0 && nowTop <= layout.height;
-  const pendingScrollTop = useRef(hasNowLine ? nowTop - NOW_LINE_TOP_MARGIN : 0);
+  const hasInitialScroll = useRef(false);
   const laneWidth = Math.max(
     MIN_LANE_WIDTH,
     (width - AXIS_WIDTH - spacing.xs) / Math.max(1, layout.laneCount),
@@ -66,20 +84,25 @@ export function RoomGrid({sessions, rooms, timezone, scheduledSessionIds, onPres
       }),
     [scrollX],
   );
-  const scrollToNowOnce = () => {
-    if (pendingScrollTop.current > 0) {
-      verticalScrollRef.current?.scrollTo({y: pendingScrollTop.current, animated: false});
-      pendingScrollTop.current = 0;
+  const applyInitialScroll = () => {
+    if (hasInitialScroll.current) {
+      return;
+    }
+    hasInitialScroll.current = true;
+    const y = hasNowLine ? Math.max(0, nowTop - NOW_LINE_TOP_MARGIN) : 0;
+    const x = findFirstOccupiedLaneIndex(layout, y, y + height / 2) * laneWidth;
+    verticalScrollRef.current?.scrollTo({y, animated: false});
+    if (AXIS_WIDTH + x + laneWidth > width) {
+      horizontalScrollRef.current?.scrollTo({x, animated: false});
     }
   };
-  const visibleBlocks = layout.blocks.filter(
-    block =>
-      isInWindow(block.laneIndex * laneWidth, laneWidth, windowLeft, width) &&
-      isInWindow(block.top, block.height, windowTop, height),
-  );
+  const isCellVisible = (cell: GridBlock | GridSlot) =>
+    isInWindow(cell.laneIndex * laneWidth, laneWidth, windowLeft, width) &&
+    isInWindow(cell.top, cell.height, windowTop, height);
 
   return (
     <Animated.ScrollView
+      ref={horizontalScrollRef}
       horizontal
       bounces={false}
       scrollEventThrottle={16}
@@ -104,14 +127,25 @@ export function RoomGrid({sessions, rooms, timezone, scheduledSessionIds, onPres
           nestedScrollEnabled
           scrollEventThrottle={32}
           onScroll={({nativeEvent}) => setWindowTop(roundToWindowStep(nativeEvent.contentOffset.y))}
-          onContentSizeChange={scrollToNowOnce}
+          onContentSizeChange={applyInitialScroll}
           style={styles.fill}
           contentContainerStyle={styles.content}>
-          <View style={[styles.lanes, {height: layout.height}]}>
+          <View style={[styles.lanes, {height: layout.height + (slots[0]?.height ?? 0)}]}>
             {layout.ticks.map(({top}) => (
               <View key={top} style={[styles.line, {top}]} />
             ))}
-            {visibleBlocks.map(block => (
+            {onPressSlot &&
+              slots
+                .filter(isCellVisible)
+                .map(slot => (
+                  <RoomGridSlot
+                    key={slot.startsAt + slot.laneIndex}
+                    slot={slot}
+                    laneWidth={laneWidth}
+                    onPress={onPressSlot}
+                  />
+                ))}
+            {layout.blocks.filter(isCellVisible).map(block => (
               <RoomGridBlock
                 key={block.session.id}
                 block={block}

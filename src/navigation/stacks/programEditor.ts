@@ -15,6 +15,9 @@ declare module '../types' {
       sourceSessionId?: string;
       abstractId?: string;
       dayKey?: string;
+      /** The initial start and room of a new session. */
+      startsAt?: string;
+      roomId?: string;
     };
     RoomEditor: {eventId: string};
     TrackEditor: {eventId: string};

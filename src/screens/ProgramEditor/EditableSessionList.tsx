@@ -4,8 +4,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo, useState} from 'react';
 import {groupByKeys} from '../../../domain/collections';
 import {findDoubleBookings} from '../../../domain/program/doubleBookings';
-import type {IndexedSession, ProgramDay, ProgramIndex} from '../../../domain/program/programIndex';
+import type {IndexedSession, ProgramIndex} from '../../../domain/program/programIndex';
+import {formatTimeAndRoom} from '../../../domain/program/sessionText';
 import {formatCount, joinDetails} from '../../../domain/text';
+import {formatDay} from '../../../domain/time';
 import {useScheduleItemCounts} from '../../api/programEditor';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/Button';
@@ -16,19 +18,27 @@ import {SessionMenu} from './SessionMenu';
 
 interface EditableSessionListProps {
   program: ProgramIndex;
-  day: ProgramDay;
+  sessions: readonly IndexedSession[];
+  /** Names each session's day. */
+  isSearchResult: boolean;
   onPressSession(session: IndexedSession): void;
   onRefresh(): unknown;
 }
 
-export function EditableSessionList({program, day, onPressSession, onRefresh}: EditableSessionListProps) {
+export function EditableSessionList({
+  program,
+  sessions,
+  isSearchResult,
+  onPressSession,
+  onRefresh,
+}: EditableSessionListProps) {
   const scheduleItemCounts = useScheduleItemCounts(program.event.id);
   const [menuSession, setMenuSession] = useState<IndexedSession>();
   const doubleBookingsBySessionId = useMemo(
-    () => groupByKeys(findDoubleBookings(program.sessions), ({sessions}) => sessions.map(({id}) => id)),
+    () => groupByKeys(findDoubleBookings(program.sessions), booking => booking.sessions.map(({id}) => id)),
     [program],
   );
-  const doubleBookedCount = day.sessions.filter(({id}) => doubleBookingsBySessionId.has(id)).length;
+  const doubleBookedCount = sessions.filter(({id}) => doubleBookingsBySessionId.has(id)).length;
 
   const renderSession = (session: IndexedSession) => {
     const scheduleItemCount = scheduleItemCounts?.[session.id] ?? 0;
@@ -40,7 +50,10 @@ export function EditableSessionList({program, day, onPressSession, onRefresh}: E
     return (
       <SessionCard
         session={session}
-        details={joinDetails(`${session.startText} – ${session.endText}`, session.room?.name)}
+        details={joinDetails(
+          isSearchResult && formatDay(session.startsAt, program.event.timezone),
+          formatTimeAndRoom(session),
+        )}
         chips={[
           ...warningChips,
           scheduleItemCount > 0 && {label: `${scheduleItemCount} starred`, tone: 'accent', icon: Star},
@@ -61,7 +74,7 @@ export function EditableSessionList({program, day, onPressSession, onRefresh}: E
   return (
     <>
       <ItemList
-        data={day.sessions}
+        data={sessions}
         keyExtractor={({id}) => id}
         onRefresh={onRefresh}
         renderItem={({item}) => renderSession(item)}

@@ -66,12 +66,15 @@ export function ImportPreview({report, timezone}: {report: ImportReport; timezon
       </Row>
       <AppText variant="detail" color="textMuted">
         {joinDetails(
-          formatCount(unchangedCount, 'unchanged session'),
+          unchangedCount > 0 && formatCount(unchangedCount, 'unchanged session'),
           formatCount(report.roomCount, 'room'),
           formatCount(report.trackCount, 'track'),
           formatCount(report.speakerCount, 'speaker'),
         )}
       </AppText>
+      {newCount + changedCount + missingCount === 0 && (
+        <Banner tone="success" message="Your program already matches this file." />
+      )}
       {notifiedUserCount > 0 && (
         <Banner
           icon={BellRing}

@@ -2,22 +2,32 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
-import {useCallback, useState} from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useCallback, useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {listEventDays} from '../../../domain/program/eventDays';
+import type {GridSlot} from '../../../domain/program/gridLayout';
 import {findInitialDay, type IndexedSession, type ProgramIndex} from '../../../domain/program/programIndex';
+import {filterSessions} from '../../../domain/program/search';
 import {useProgram} from '../../api/program';
 import {Button, IconButton} from '../../components/Button';
+import {SearchField} from '../../components/form/TextField';
+import {Column} from '../../components/Layout';
 import {DayTabs} from '../../components/program/DayTabs';
 import {RoomGrid} from '../../components/program/RoomGrid';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {useIsSplitLayout} from '../../components/SplitView';
 import {EmptyState} from '../../components/StateViews';
+import {SCREEN_GUTTER} from '../../constants/theme';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {EditableSessionList} from './EditableSessionList';
 import {ProgramToolbar} from './ProgramToolbar';
+import {UnscheduledAbstracts} from './UnscheduledAbstracts';
 
 const SCREEN_TITLE = 'Edit program';
+const MIN_SEARCHABLE_SESSION_COUNT = 15;
 
 function ProgramEditor({
   program,
@@ -32,10 +42,54 @@ function ProgramEditor({
   const {id: eventId, title, timezone} = program.event;
   const now = new Date(useCurrentTime()).toISOString();
   const [isGrid, setIsGrid] = useState(useIsSplitLayout());
-  const day = program.days.find(({key}) => key === dayKey) ?? findInitialDay(program, now);
+  const [searchText, setSearchText] = useState('');
+  const days = useMemo(() => listEventDays(program), [program]);
+  const day = days.find(({key}) => key === dayKey) ?? findInitialDay(program, now) ?? days[0];
+  const hasSessions = program.sessions.length > 0;
+  const isSearchable = !isGrid && program.sessions.length >= MIN_SEARCHABLE_SESSION_COUNT;
+  const query = isSearchable ? searchText.trim() : '';
+  const sessions = useMemo(
+    () =>
+      query ? filterSessions(program.sessions, {query, trackId: null, roomId: null}) : (day?.sessions ?? []),
+    [program, day, query],
+  );
+  const openSlot = useCallback(
+    ({startsAt, room}: GridSlot) =>
+      navigation.navigate('SessionEditor', {eventId, startsAt, roomId: room?.id}),
+    [navigation, eventId],
+  );
   const openSession = useCallback(
     ({id}: IndexedSession) => navigation.navigate('SessionEditor', {eventId, sessionId: id}),
     [navigation, eventId],
+  );
+
+  const sessionView = isGrid ? (
+    <RoomGrid
+      key={day?.key}
+      sessions={sessions}
+      rooms={program.rooms}
+      timezone={timezone}
+      onPressSession={openSession}
+      onPressSlot={openSlot}
+    />
+  ) : (
+    <EditableSessionList
+      key={query || day?.key}
+      program={program}
+      sessions={sessions}
+      isSearchResult={query !== ''}
+      onPressSession={openSession}
+      onRefresh={onRefresh}
+    />
+  );
+  const emptyState = query ? (
+    <EmptyState icon={SearchX} title="No sessions found" message={`Nothing matches “${query}”.`} />
+  ) : (
+    <EmptyState
+      icon={CalendarDays}
+      title={hasSessions ? 'Nothing on this day yet' : 'No sessions yet'}
+      message="Add sessions one by one, or import a spreadsheet."
+    />
   );
 
   return (
@@ -43,9 +97,9 @@ function ProgramEditor({
       title={SCREEN_TITLE}
       subtitle={title}
       layout="fill"
-      width={isGrid && day ? 'full' : 'narrow'}
+      width={isGrid && hasSessions ? 'full' : 'narrow'}
       headerRight={
-        day && (
+        hasSessions && (
           <IconButton
             icon={isGrid ? List : LayoutGrid}
             label={isGrid ? 'Show day list' : 'Show room grid'}
@@ -61,36 +115,18 @@ function ProgramEditor({
         />
       }>
       <ProgramToolbar eventId={eventId} />
-      <DayTabs
-        days={program.days}
-        selectedKey={day?.key}
-        onSelect={key => navigation.setParams({dayKey: key})}
-      />
-      {!day && (
-        <EmptyState
-          icon={CalendarDays}
-          title="No sessions yet"
-          message="Add them one by one, or import a spreadsheet."
-        />
-      )}
-      {day &&
-        (isGrid ? (
-          <RoomGrid
-            key={day.key}
-            sessions={day.sessions}
-            rooms={program.rooms}
-            timezone={timezone}
-            onPressSession={openSession}
-          />
-        ) : (
-          <EditableSessionList
-            key={day.key}
-            program={program}
-            day={day}
-            onPressSession={openSession}
-            onRefresh={onRefresh}
-          />
-        ))}
+      <Column gap="xs">
+        <Column gap="xs" style={styles.gutter}>
+          <UnscheduledAbstracts eventId={eventId} dayKey={day?.key} />
+          {isSearchable && (
+            <SearchField label="Search sessions and speakers" value={searchText} onChange={setSearchText} />
+          )}
+        </Column>
+        {!query && (
+          <DayTabs days={days} selectedKey={day?.key} onSelect={key => navigation.setParams({dayKey: key})} />
+        )}
+      </Column>
+      {sessions.length > 0 ? sessionView : emptyState}
     </Screen>
   );
 }
@@ -103,3 +139,5 @@ export function ProgramEditorScreen({route: {params}}: ScreenProps<'ProgramEdito
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({gutter: {paddingHorizontal: SCREEN_GUTTER}});

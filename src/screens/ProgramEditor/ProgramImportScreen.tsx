@@ -106,7 +106,7 @@ function ProgramImport({event}: {event: EventSummary}) {
   return (
     <Screen
       title={SCREEN_TITLE}
-      subtitle="Nothing has changed yet"
+      subtitle="Preview · not applied yet"
       footer={
         <>
           <ErrorBanner error={preview.error} />

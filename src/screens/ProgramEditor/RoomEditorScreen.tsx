@@ -26,6 +26,14 @@ import {RoomSheet, type PinPosition} from './RoomSheet';
 
 const SCREEN_TITLE = 'Map and rooms';
 
+function getInstruction(selectedRoom: Room | null | undefined): string {
+  if (!selectedRoom) {
+    return 'Tap the map to add a room, or a pin to move it';
+  }
+  const {name, mapX} = selectedRoom;
+  return mapX === null ? `Tap where ${name} is` : `${name} is on the map. Tap elsewhere to move it`;
+}
+
 function RoomEditor({program: {event, mapImage, rooms}}: {program: Program}) {
   const eventId = event.id;
   const isSplit = useIsSplitLayout();
@@ -113,9 +121,7 @@ function RoomEditor({program: {event, mapImage, rooms}}: {program: Program}) {
               align="center"
               aria-live="polite"
               style={styles.instruction}>
-              {selectedRoom
-                ? `Tap where ${selectedRoom.name} is`
-                : 'Tap the map to add a room, or a pin to move it'}
+              {getInstruction(selectedRoom)}
             </AppText>
           </View>
         )}

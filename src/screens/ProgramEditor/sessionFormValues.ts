@@ -1,5 +1,6 @@
 import type {AbstractDetail} from '../../../domain/api/decisions';
 import type {SessionInput} from '../../../domain/api/program';
+import {suggestSessionStart} from '../../../domain/program/eventDays';
 import {getDurationMs, type Interval} from '../../../domain/program/intervals';
 import type {ProgramIndex} from '../../../domain/program/programIndex';
 import {MINUTE_MS} from '../../../domain/time';
@@ -16,10 +17,10 @@ export function buildInterval(startsAt: string, durationMs: number): Interval {
   };
 }
 
-/** A duplicate starts when its source ends. A new session follows the last one of its day, or starts with the event. */
+/** A duplicate starts when its source ends. */
 export function buildSessionFormValues(
   program: ProgramIndex,
-  {sessionId, sourceSessionId, dayKey}: ScreenParams['SessionEditor'],
+  {sessionId, sourceSessionId, dayKey, ...slot}: ScreenParams['SessionEditor'],
   abstract?: AbstractDetail,
 ): SessionInput {
   const source = program.sessionsById.get(sessionId ?? sourceSessionId ?? '');
@@ -34,13 +35,12 @@ export function buildSessionFormValues(
       ...(sessionId ? {startsAt, endsAt} : buildInterval(endsAt, getDurationMs(source))),
     };
   }
-  const day = program.days.find(({key}) => key === dayKey) ?? program.days[0];
   return {
     title: abstract?.title ?? '',
     description: abstract?.body ?? '',
-    roomId: null,
+    roomId: slot.roomId ?? null,
     trackId: null,
     speakerIds: [],
-    ...buildInterval(day?.sessions.at(-1)?.endsAt ?? program.event.startsAt, DEFAULT_DURATION_MS),
+    ...buildInterval(slot.startsAt ?? suggestSessionStart(program, dayKey), DEFAULT_DURATION_MS),
   };
 }
