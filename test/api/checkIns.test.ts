@@ -224,3 +224,24 @@ test('PUT /orgs/:id/members/:userId/staff-pin lets an admin reset staff, but not
     [{user_id: staff.user.id}],
   );
 });
+
+test('GET /events/:id/tickets lists 3,000 new tickets once each across its pages, as a delta and in the whole list', async () => {
+  const {
+    staff,
+    event,
+    tickets: [ticket],
+  } = await createCheckInScenario(api);
+  const path = `/events/${event.id}/tickets`;
+  const listSortedIds = items => items.map(({id}) => id).sort();
+  const {cursor} = await staff.get(path);
+  const newTickets = await queryDatabase(
+    `INSERT INTO tickets (id, order_id, position, event_id, tier_id, holder_name, code, qr_token, created_at)
+     SELECT gen_random_uuid(), order_id, ordinal, event_id, tier_id, holder_name, md5(ordinal::text), qr_token, created_at
+     FROM tickets, generate_series(1, 3000) AS ordinal WHERE id = $1 RETURNING id`,
+    [ticket.id],
+  );
+  expect(listSortedIds((await staff.get(`${path}?cursor=${cursor}`)).items)).toEqual(
+    listSortedIds(newTickets),
+  );
+  expect(listSortedIds((await staff.get(path)).items)).toEqual(listSortedIds([ticket, ...newTickets]));
+});

@@ -75,35 +75,41 @@ export function getTicketListHeader(
   );
 }
 
-function selectStaffTickets(eventId: string, clauses: Sql): Sql {
+/** With `snapshot`, only the tickets written by a transaction that was not visible in it. */
+export interface StaffTicketFilter {
+  eventId: string;
+  snapshot?: TransactionSnapshot;
+}
+
+function selectStaffTickets({eventId, snapshot}: StaffTicketFilter): Sql {
+  const changeCondition = snapshot
+    ? sql`AND change_xid >= ${snapshot.xmin} AND (change_xid >= ${snapshot.xmax} OR change_xid = ANY(${snapshot.activeXids}))`
+    : empty;
   return sql`SELECT id, code, holder_name,
           (SELECT nullif(buyer_name, holder_name) FROM orders WHERE orders.id = order_id) AS buyer_name,
           tier_id, revision, status, format_timestamp(checked_in_at) AS checked_in_at
-        FROM tickets WHERE event_id = ${eventId} ${clauses}`;
+        FROM tickets WHERE event_id = ${eventId} ${changeCondition}`;
 }
 
 export function listStaffTicketPage(
   db: Database,
-  eventId: string,
+  filter: StaffTicketFilter,
   previousCode: string,
   rowLimit: number,
 ): Promise<StaffTicket[]> {
   return queryRows(
     db,
-    selectStaffTickets(eventId, sql`AND code > ${previousCode} ORDER BY code LIMIT ${rowLimit}`),
+    sql`${selectStaffTickets(filter)} AND code > ${previousCode} ORDER BY code LIMIT ${rowLimit}`,
   );
 }
 
-/** With `snapshot`, lists only the tickets written by a transaction that was not visible in it. */
+/** Unordered, so that a delta is read from the index on `change_xid`. */
 export function listStaffTickets(
   db: Database,
-  eventId: string,
-  snapshot?: TransactionSnapshot,
+  filter: StaffTicketFilter,
+  rowLimit?: number,
 ): Promise<StaffTicket[]> {
-  const changeCondition = snapshot
-    ? sql`AND change_xid >= ${snapshot.xmin} AND (change_xid >= ${snapshot.xmax} OR change_xid = ANY(${snapshot.activeXids}))`
-    : empty;
-  return queryRows(db, selectStaffTickets(eventId, changeCondition));
+  return queryRows(db, sql`${selectStaffTickets(filter)} ${rowLimit ? sql`LIMIT ${rowLimit}` : empty}`);
 }
 
 export function listLogEntries(

@@ -1,19 +1,17 @@
 import {checkInRoutes} from '../../../domain/api/checkIns';
 import {handleRoute} from '../../http/handler';
 import {updateStaffPinHash} from './queries';
-import {listCheckInLog, listTicketChanges, mergeCheckIns, resetStaffPin} from './service';
-import {streamTicketList} from './ticketListStream';
+import {listCheckInLog, mergeCheckIns, resetStaffPin} from './service';
+import {listTicketChanges, streamTicketChanges} from './ticketChanges';
 
 export const routes = [
   handleRoute(checkInRoutes.listTicketChanges, ({context, user, params, query, response}) =>
-    query.cursor
-      ? listTicketChanges(context, params.id, user.id, query.cursor)
-      : streamTicketList(context.db, params.id, user.id, response),
+    streamTicketChanges(context.db, {eventId: params.id, userId: user.id, cursor: query.cursor}, response),
   ),
 
   handleRoute(checkInRoutes.mergeCheckIns, async ({context, user, body}) => ({
     items: await mergeCheckIns(context, user.id, body),
-    changes: body.cursor ? await listTicketChanges(context, body.eventId, user.id, body.cursor) : undefined,
+    changes: body.cursor ? await listTicketChanges(context.db, {...body, userId: user.id}) : undefined,
   })),
 
   handleRoute(checkInRoutes.listCheckInLog, ({context, params, query}) =>

@@ -6,7 +6,6 @@ import type {
   CheckInMethod,
   CheckInResult,
   CheckInUndo,
-  TicketChanges,
 } from '../../../domain/api/checkIns';
 import {CHECK_IN_ROLES, hasAnyRole} from '../../../domain/roles';
 import type {AppContext} from '../../context';
@@ -14,16 +13,7 @@ import {buildCursorPage} from '../../db/pagination';
 import {runInTransaction} from '../../db/transaction';
 import type {AccessGrant} from '../../http/authorization';
 import {ForbiddenError, NotFoundError} from '../../http/errors';
-import {
-  getTicketListHeader,
-  listLogEntries,
-  listMemberRoles,
-  listStaffTickets,
-  mergeItems,
-  updateStaffPinHash,
-  type MergedItem,
-  type TransactionSnapshot,
-} from './queries';
+import {listLogEntries, listMemberRoles, mergeItems, updateStaffPinHash, type MergedItem} from './queries';
 
 const LOG_PAGE_SIZE = 100;
 
@@ -78,25 +68,6 @@ export function checkInTickets(
   const at = context.clock.getCurrentTime().toISOString();
   const checkIns = ticketIds.map(ticketId => ({id: randomUUID(), ticketId, at, deviceId: 'server', method}));
   return mergeCheckIns(context, actorId, {eventId, checkIns});
-}
-
-function parseSnapshot(cursor: string): TransactionSnapshot {
-  const [xmin = '0', xmax = '0', activeXids] = cursor.split(':');
-  return {xmin, xmax, activeXids: activeXids ? activeXids.split(',') : []};
-}
-
-/** The new cursor is a snapshot taken before the tickets are read, so a change may repeat but is never skipped. */
-export async function listTicketChanges(
-  {db}: AppContext,
-  eventId: string,
-  userId: string,
-  cursor: string,
-): Promise<TicketChanges> {
-  const header = await getTicketListHeader(db, eventId, userId);
-  const snapshot = parseSnapshot(cursor);
-  // A cursor ahead of the database predates a restore from backup, and gets the whole list.
-  const isSnapshotUsable = BigInt(snapshot.xmax) <= BigInt(parseSnapshot(header.cursor).xmax);
-  return {...header, items: await listStaffTickets(db, eventId, isSnapshotUsable ? snapshot : undefined)};
 }
 
 export async function listCheckInLog({db}: AppContext, eventId: string, query: CheckInLogQuery) {

@@ -86,6 +86,11 @@ export class CheckInStore extends ObservableState<CheckInState> implements Ticke
     }
   }
 
+  /** The time since the last sync; infinite without cached tickets. */
+  getCacheAgeMs(): number {
+    return this.dependencies.getServerTimeMs() - (this.cache.header?.syncedAtMs ?? -Infinity);
+  }
+
   getTicket(ticketId: string, signedRevision?: number): LocalTicket {
     return resolveLocalTicket(
       ticketId,

@@ -1,5 +1,6 @@
 import {checkInRoutes, type TicketChanges} from '../../../domain/api/checkIns';
 import type {RouteResponse} from '../../../domain/api/route';
+import {HOUR_MS} from '../../../domain/time';
 import {isAccessError} from '../../api/apiError';
 import {sendRequest} from '../../api/sendRequest';
 import type {KioskDispatch} from '../../store/kioskSlice';
@@ -69,6 +70,11 @@ export class CheckInSynchronizer {
     }
   }
 
+  /** The delta of an old list, such as one stored before sales opened, can be as large as the whole list. */
+  private getRequestTimeoutMs(): number | undefined {
+    return this.store.getCacheAgeMs() < HOUR_MS ? undefined : FULL_DOWNLOAD_TIMEOUT_MS;
+  }
+
   private async uploadBatch(): Promise<BatchResponse> {
     const {eventId, cache, queue} = this.store;
     const items = queue.items.slice(0, UPLOAD_BATCH_SIZE);
@@ -78,8 +84,10 @@ export class CheckInSynchronizer {
       checkIns: items.filter(({kind}) => kind === 'scan'),
       undos: items.filter(({kind}) => kind === 'undo'),
     };
-    return (await this.dispatch(sendRequest({route: checkInRoutes.mergeCheckIns, body})))
-      .data as BatchResponse;
+    const {data} = await this.dispatch(
+      sendRequest({route: checkInRoutes.mergeCheckIns, body, timeoutMs: this.getRequestTimeoutMs()}),
+    );
+    return data as BatchResponse;
   }
 
   private async downloadChanges(): Promise<BatchResponse> {
@@ -89,7 +97,7 @@ export class CheckInSynchronizer {
         route: checkInRoutes.listTicketChanges,
         params: {id: this.store.eventId},
         query: {cursor},
-        timeoutMs: cursor ? undefined : FULL_DOWNLOAD_TIMEOUT_MS,
+        timeoutMs: this.getRequestTimeoutMs(),
       }),
     );
     return {items: [], changes: data as TicketChanges};
