@@ -56,11 +56,11 @@ function buildStandardColumns({timezone, currency}: EventSummary): ExportColumn[
 }
 
 /** A header and one row for each ticket. An archived question has a column only when it was answered. */
-export async function buildRegistrationTable(
+export async function* generateRegistrationRows(
   {db}: AppContext,
   event: EventSummary,
   filter: RegistrationFilter,
-): Promise<CsvCell[][]> {
+): AsyncGenerator<CsvCell[][]> {
   const columns = buildStandardColumns(event);
   for (const {id, label, isArchived} of await listAskedFields(db, event.id)) {
     if (!isArchived || (await hasAnswers(db, event.id, id))) {
@@ -68,11 +68,9 @@ export async function buildRegistrationTable(
     }
   }
   const orderIds = await listOrderIds(db, await resolveFilter(db, event.id, filter));
-  const table: CsvCell[][] = [columns.map(([header]) => header)];
+  yield [columns.map(([header]) => header)];
   for (let offset = 0; offset < orderIds.length; offset += ORDER_BATCH_SIZE) {
-    for (const row of await listExportRows(db, orderIds.slice(offset, offset + ORDER_BATCH_SIZE))) {
-      table.push(columns.map(([, getCell]) => getCell(row)));
-    }
+    const rows = await listExportRows(db, orderIds.slice(offset, offset + ORDER_BATCH_SIZE));
+    yield rows.map(row => columns.map(([, getCell]) => getCell(row)));
   }
-  return table;
 }

@@ -1,8 +1,8 @@
 import {registrationRoutes} from '../../../domain/api/registrations';
-import {sendCsv} from '../../http/download';
+import {streamCsv} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
-import {buildRegistrationTable} from './export';
+import {generateRegistrationRows} from './export';
 import {createManualRegistration} from './manualRegistration';
 import {
   buildRegistrationIndex,
@@ -27,10 +27,10 @@ export const routes = [
 
   handleRoute(registrationRoutes.exportRegistrations, async ({context, params, query, response}) => {
     const event = await getEventSummary(context.db, params.id);
-    sendCsv(
+    await streamCsv(
       response,
       `${event.title} registrations.csv`,
-      await buildRegistrationTable(context, event, query),
+      generateRegistrationRows(context, event, query),
     );
   }),
 
