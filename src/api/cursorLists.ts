@@ -8,11 +8,11 @@ export interface CursorList<Item> extends QueryState<Item[]> {
   loadNextPage(): void;
 }
 
-/** A list that `nextCursor` continues. Its first page is stored on the phone. */
+/** A list that `nextCursor` continues. With `isStored`, its first page is stored on the phone. */
 export function defineCursorQuery<Route extends RouteDefinition>(
   build: ApiEndpointBuilder,
   route: Route,
-  tags: CacheTag[],
+  {tags, isStored}: {tags?: CacheTag[]; isStored?: boolean} = {},
 ) {
   return build.infiniteQuery<RouteResponse<Route>, RouteRequest<Route>, string | null>({
     infiniteQueryOptions: {
@@ -21,7 +21,7 @@ export function defineCursorQuery<Route extends RouteDefinition>(
     },
     query: ({queryArg, pageParam: cursor}) => {
       const {params, query} = queryArg as UrlArguments;
-      return {route, params, query: {...query, cursor}, isStored: cursor === null};
+      return {route, params, query: {...query, cursor}, isStored: isStored && cursor === null};
     },
     providesTags: tags,
   });

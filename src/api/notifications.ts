@@ -7,7 +7,10 @@ import {useStoredResponse} from './useStoredResponse';
 
 export const notificationApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listNotifications: defineCursorQuery(build, notificationRoutes.listNotifications, ['Notification']),
+    listNotifications: defineCursorQuery(build, notificationRoutes.listNotifications, {
+      tags: ['Notification'],
+      isStored: true,
+    }),
     markNotificationsRead: defineMutation(build, notificationRoutes.markNotificationsRead, ['Notification']),
     getNotificationPreferences: defineQuery(build, notificationRoutes.getPreferences, {
       tags: ['Profile'],

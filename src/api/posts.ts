@@ -4,7 +4,7 @@ import {defineCursorQuery, useCursorList} from './cursorLists';
 
 export const postApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listPosts: defineCursorQuery(build, postRoutes.listPosts, ['Post']),
+    listPosts: defineCursorQuery(build, postRoutes.listPosts, {tags: ['Post'], isStored: true}),
     markPostsRead: defineMutation(build, postRoutes.markPostsRead, ['Post', 'Notification']),
     createPost: defineMutation(build, postRoutes.createPost, ['Post', 'Broadcast']),
     updatePost: defineMutation(build, postRoutes.updatePost, ['Post']),

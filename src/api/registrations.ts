@@ -1,29 +1,14 @@
 import {orderRoutes} from '../../domain/api/orders';
 import {payoutRoutes} from '../../domain/api/payouts';
-import {
-  registrationRoutes,
-  type RegistrationFilter,
-  type RegistrationPage,
-} from '../../domain/api/registrations';
+import {registrationRoutes} from '../../domain/api/registrations';
 import {baseApi, defineMutation, defineQuery, type CacheTag} from './baseApi';
+import {defineCursorQuery} from './cursorLists';
 
 const ORDER_CHANGE_TAGS: CacheTag[] = ['Order', 'Ticket', 'Event', 'Payment'];
 
 export const registrationApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listRegistrations: build.infiniteQuery<
-      RegistrationPage,
-      RegistrationFilter & {eventId: string},
-      string | null
-    >({
-      query: ({queryArg: {eventId, ...filter}, pageParam}) => ({
-        route: registrationRoutes.listRegistrations,
-        params: {id: eventId},
-        query: {...filter, cursor: pageParam},
-      }),
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
-      providesTags: ['Order'],
-    }),
+    listRegistrations: defineCursorQuery(build, registrationRoutes.listRegistrations, {tags: ['Order']}),
     getRegistrationIndex: defineQuery(build, registrationRoutes.getRegistrationIndex, {
       tags: ['Order', 'Ticket'],
     }),

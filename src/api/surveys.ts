@@ -1,10 +1,8 @@
 import {certificateRoutes} from '../../domain/api/certificates';
-import type {RouteParams, RouteResponse} from '../../domain/api/route';
 import {surveyRoutes} from '../../domain/api/surveys';
 import {baseApi, defineMutation, defineQuery} from './baseApi';
+import {defineCursorQuery} from './cursorLists';
 import {useStoredResponse} from './useStoredResponse';
-
-type CommentRoute = typeof surveyRoutes.listSurveyComments;
 
 export const surveyApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -12,18 +10,7 @@ export const surveyApi = baseApi.injectEndpoints({
     saveSurvey: defineMutation(build, surveyRoutes.saveSurvey, ['Survey']),
     submitSurveyResponse: defineMutation(build, surveyRoutes.submitSurveyResponse, ['Survey']),
     recordOnlineAttendance: defineMutation(build, certificateRoutes.recordOnlineAttendance, ['Ticket']),
-    listSurveyComments: build.infiniteQuery<
-      RouteResponse<CommentRoute>,
-      RouteParams<CommentRoute>,
-      string | null
-    >({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
-      query: ({queryArg, pageParam}) => ({
-        route: surveyRoutes.listSurveyComments,
-        params: queryArg,
-        query: {cursor: pageParam},
-      }),
-    }),
+    listSurveyComments: defineCursorQuery(build, surveyRoutes.listSurveyComments),
   }),
 });
 

@@ -43,7 +43,7 @@ export function ScanLogScreen({route}: ScreenProps<'ScanLog'>) {
   const currentTimeMs = useCurrentTime();
   const [filter, setFilter] = useState<keyof typeof EMPTY_MESSAGES>('all');
   const query = checkInApi.useListCheckInLogInfiniteQuery(
-    {eventId, filter},
+    {params: {id: eventId}, query: {filter}},
     {pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true},
   );
   const [mergeCheckIns] = checkInApi.useMergeCheckInsMutation();

@@ -13,7 +13,10 @@ export function useRegistrationList(eventId: string) {
   const [filter, setFilter] = useState<RegistrationFilter>({});
   const {status, tierId} = filter;
   const search = useDebouncedValue(filter.search, SEARCH_REQUEST_DELAY_MS);
-  const request = useMemo(() => ({eventId, status, tierId, search}), [eventId, status, tierId, search]);
+  const request = useMemo(
+    () => ({params: {id: eventId}, query: {status, tierId, search}}),
+    [eventId, status, tierId, search],
+  );
   const {data, currentData, error, isFetching, refetch} =
     registrationApi.useListRegistrationsInfiniteQuery(request);
   // Requested after the first page, so that its download does not delay the list.

@@ -10,7 +10,7 @@ import {CommentQuote} from './CommentQuote';
 
 export function SurveyCommentsScreen({route}: ScreenProps<'SurveyComments'>) {
   const {eventId, questionId, questionLabel} = route.params;
-  const query = surveyApi.useListSurveyCommentsInfiniteQuery({id: eventId, questionId});
+  const query = surveyApi.useListSurveyCommentsInfiniteQuery({params: {id: eventId, questionId}});
   const nextPageStatus = query.isError ? (
     <ErrorState error={query.error} onRetry={query.fetchNextPage} />
   ) : (
