@@ -1,6 +1,7 @@
 import type {Abstract, Cfp, Criterion} from './api/callForPapers';
 import type {RankedAbstract} from './api/decisions';
 import type {Review, ReviewQueueItem} from './api/reviews';
+import {sumBy} from './sumBy';
 import type {Instant} from './time';
 
 export const DECISION_LABELS = {undecided: 'Undecided', accepted: 'Accepted', rejected: 'Rejected'} as const;
@@ -39,7 +40,7 @@ export function areRubricsEqual(left: readonly Criterion[], right: readonly Crit
 }
 
 export function calculateMaxTotal(criteria: readonly Criterion[]): number {
-  return criteria.reduce((sum, {maxScore}) => sum + maxScore, 0);
+  return sumBy(criteria, ({maxScore}) => maxScore);
 }
 
 /** Caps each score at its criterion's maximum and sums them. `scores` must have an entry for every criterion. */
@@ -48,5 +49,5 @@ export function calculateReviewScores(
   scores: Review['scores'],
 ): Pick<Review, 'scores' | 'total'> {
   const entries = criteria.map(({name, maxScore}) => [name, Math.min(scores[name] ?? 0, maxScore)] as const);
-  return {scores: Object.fromEntries(entries), total: entries.reduce((sum, [, score]) => sum + score, 0)};
+  return {scores: Object.fromEntries(entries), total: sumBy(entries, ([, score]) => score)};
 }

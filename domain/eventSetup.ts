@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import type {EventDetail} from './api/events';
+import {sumBy} from './sumBy';
 import type {EventPeriod} from './time';
 
 /** The most seats that the event can fill, including those sold in archived tiers; null when unlimited. */
@@ -8,7 +9,7 @@ export function calculateEventCapacity({
   sold,
   tiers,
 }: Pick<EventDetail, 'capacity' | 'sold' | 'tiers'>): number | null {
-  const tierCapacity = tiers.reduce((sum, tier) => sum + (tier.capacity ?? Infinity) - tier.sold, sold);
+  const tierCapacity = sold + sumBy(tiers, tier => (tier.capacity ?? Infinity) - tier.sold);
   const eventCapacity = Math.min(capacity ?? Infinity, tierCapacity);
   return Number.isFinite(eventCapacity) ? eventCapacity : null;
 }

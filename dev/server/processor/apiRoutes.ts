@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import express, {Router, type ErrorRequestHandler} from 'express';
 import {z} from 'zod';
 import {currencySchema} from '../../../domain/api/primitives';
+import {sumBy} from '../../../domain/sumBy';
 import {HttpError, requireFound} from '../../../server/http/errors';
 import {parseInput} from '../../../server/http/validation';
 import type {FakeProcessor, FakeProfile} from './FakeProcessor';
@@ -113,10 +114,7 @@ export function createApiRouter(processor: FakeProcessor): Router {
       if (refunds.some(refund => refund.refund_id === refund_id)) {
         throw new HttpError(400, 'HE_01', 'Duplicate refund request');
       }
-      const refundedAmount = refunds.reduce(
-        (sum, refund) => sum + (refund.status === 'failed' ? 0 : refund.amount),
-        0,
-      );
+      const refundedAmount = sumBy(refunds, refund => (refund.status === 'failed' ? 0 : refund.amount));
       if (refundedAmount + amount > (payment.amount_received ?? 0)) {
         throw new HttpError(400, 'IR_13', 'The refund amount exceeds the amount captured');
       }

@@ -1,5 +1,6 @@
 import {LineBreaker} from 'linebreak';
 import {colors} from '../../../domain/brand/colors';
+import {sumBy} from '../../../domain/sumBy';
 import type {FontWeight} from './fonts';
 import {detectDirection, splitGraphemes, splitTextRuns, type TextRun} from './textRuns';
 
@@ -38,10 +39,7 @@ function measureRun(
 }
 
 export function measureTextWidth(document: PdfDocument, line: string, style: TextStyle): number {
-  return splitTextRuns(line, style.weight ?? 'regular').reduce(
-    (sum, run) => sum + measureRun(document, run, style),
-    0,
-  );
+  return sumBy(splitTextRuns(line, style.weight ?? 'regular'), run => measureRun(document, run, style));
 }
 
 /** Stops after `maxLineCount` lines. A word wider than `width` breaks between graphemes. */

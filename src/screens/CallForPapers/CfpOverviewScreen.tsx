@@ -9,6 +9,7 @@ import Users from 'lucide-react-native/icons/users';
 import type {Cfp} from '../../../domain/api/callForPapers';
 import type {RankedAbstract} from '../../../domain/api/decisions';
 import {calculateMaxTotal} from '../../../domain/callForPapers';
+import {sumBy} from '../../../domain/sumBy';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {cfpApi, useOptionalCfp} from '../../api/callForPapers';
 import {Banner} from '../../components/Banner';
@@ -34,7 +35,7 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
   const assignmentsQuery = cfpApi.useGetAssignmentsQuery({params: {id: eventId}});
   const {reviewers = [], underassignedCount = 0} = assignmentsQuery.data ?? {};
   const sumCounts = (key: 'assignedCount' | 'reviewedCount') =>
-    reviewers.reduce((sum, reviewer) => sum + reviewer[key], 0).toLocaleString('en-US');
+    sumBy(reviewers, reviewer => reviewer[key]).toLocaleString('en-US');
   const openRanking = () => navigation.navigate('Ranking', {eventId});
   const openReviewers = () => navigation.navigate('Reviewers', {eventId, orgId: event.orgId});
 

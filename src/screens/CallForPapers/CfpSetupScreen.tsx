@@ -11,6 +11,7 @@ import {
 } from '../../../domain/api/callForPapers';
 import type {EventSummary} from '../../../domain/api/events';
 import {areRubricsEqual} from '../../../domain/callForPapers';
+import {sumBy} from '../../../domain/sumBy';
 import {formatCount} from '../../../domain/text';
 import {cfpApi, useOptionalCfp} from '../../api/callForPapers';
 import {useEvent} from '../../api/events';
@@ -101,7 +102,7 @@ function CfpForm({event, cfp}: {event: EventSummary; cfp: Cfp | null}) {
 
   const confirmRubricChange = async () => {
     const {items} = await fetchRanking({params}).unwrap();
-    const reviewCount = items.reduce((sum, abstract) => sum + abstract.reviewCount, 0);
+    const reviewCount = sumBy(items, abstract => abstract.reviewCount);
     return (
       reviewCount === 0 ||
       requestConfirmation({
