@@ -54,11 +54,14 @@ export function useBroadcastForm(event: EventDetail, broadcastId?: string, initi
 
   const submission = useFormSubmit(form, async fields => {
     const message = `${joinDetails(describeAudience(event, fields), describeReach(audienceCount))}. It can’t be taken back.`;
+    // A push broadcast reaches the inbox of a recipient who has no push token.
+    const deliveryCount =
+      fields.channel === 'push' ? audienceCount?.recipientCount : audienceCount?.reachableCount;
     if (fields.sendAt) {
       await saveBroadcast(fields, 'Broadcast scheduled');
     } else if (fields.isScheduled) {
       form.setError('sendAt', {message: 'Choose a date and time.'});
-    } else if (audienceCount?.reachableCount === 0) {
+    } else if (deliveryCount === 0) {
       showToast('This would reach nobody. Choose another audience or channel, or schedule it.', {
         tone: 'warning',
       });
