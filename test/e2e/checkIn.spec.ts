@@ -141,3 +141,12 @@ test('a code in 30 frames prints one badge on the remembered printer, and a fail
   ]);
   await expect.poll(listLog).toHaveLength(3);
 });
+
+test('the link home/Manage opens the Manage tab on a staff member’s first sign-in', async ({
+  app,
+  api,
+  page,
+}) => {
+  await app.signIn((await createCheckInScenario(api)).staff, 'home/Manage');
+  await expect(page.getByRole('tab', {name: 'Manage', selected: true})).toBeVisible();
+});
