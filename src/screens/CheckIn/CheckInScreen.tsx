@@ -30,7 +30,7 @@ function describeDownloadError(error: unknown) {
 
 export function CheckInScreen({navigation, route: {params}}: ScreenProps<'CheckIn'>) {
   const station = useCheckInStation(params.eventId, error =>
-    showToast(describePrinterError(error), {tone: 'danger'}),
+    showToast(describePrinterError(error), {tone: 'warning'}),
   );
   const retry = useAsyncAction(station.syncCheckIns);
 

@@ -1,7 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import {useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {MAX_STAFF_PIN_LENGTH, staffPinSchema} from '../../../domain/staffPin';
 import {formatCount} from '../../../domain/text';
 import {formatCountdown} from '../../../domain/time';
@@ -9,7 +9,7 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
-import {colors, radii, spacing} from '../../constants/theme';
+import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -17,9 +17,14 @@ import {exitKiosk, getRemainingPinDelayMs} from '../../store/kioskThunks';
 
 const KEY_WIDTH = 80;
 const PAD_WIDTH = 3 * KEY_WIDTH + 2 * spacing.sm;
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 400;
 
 export function KioskPinPad({onActivity, onExit}: {onActivity(): void; onExit(): void}) {
   const dispatch = useAppDispatch();
+  const keyStyle = [
+    styles.key,
+    useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT && styles.compactKey,
+  ];
   const [pin, setPin] = useState('');
   const [wasRejected, setWasRejected] = useState(false);
   // Renders each second for the countdown.
@@ -49,7 +54,7 @@ export function KioskPinPad({onActivity, onExit}: {onActivity(): void; onExit():
       key={digit}
       disabled={delayMs > 0 || submission.isRunning}
       onPress={() => changePin(pin + digit)}
-      style={styles.key}>
+      style={keyStyle}>
       <AppText variant="headline" maxFontSizeMultiplier={1.5}>
         {digit}
       </AppText>
@@ -79,7 +84,7 @@ export function KioskPinPad({onActivity, onExit}: {onActivity(): void; onExit():
         </Column>
         <Row wrap style={styles.column}>
           {[...'123456789'].map(renderDigit)}
-          <Touchable aria-label="Delete digit" onPress={() => changePin(pin.slice(0, -1))} style={styles.key}>
+          <Touchable aria-label="Delete digit" onPress={() => changePin(pin.slice(0, -1))} style={keyStyle}>
             <Icon icon={Delete} size={24} />
           </Touchable>
           {renderDigit('0')}
@@ -87,7 +92,7 @@ export function KioskPinPad({onActivity, onExit}: {onActivity(): void; onExit():
             aria-label="Unlock"
             disabled={!staffPinSchema.safeParse(pin).success}
             onPress={submission.run}
-            style={[styles.key, styles.submitKey]}>
+            style={[keyStyle, styles.submitKey]}>
             <Icon icon={LockOpen} size={24} />
           </Touchable>
         </Row>
@@ -111,5 +116,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },
+  compactKey: {height: sizes.touchTarget},
   submitKey: {backgroundColor: colors.primary},
 });
