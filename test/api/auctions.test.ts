@@ -72,6 +72,17 @@ describe('bidding', () => {
     expect((await getItem()).highBidderName).toBe('Ben Ito');
   });
 
+  test('DELETE /me by the high bidder returns the lead and the minimum bid to the runner-up’s $100', async () => {
+    const {leader, runnerUp, getItem} = await createContestedAuction();
+    await leader.request('delete', '/me');
+    await runDueJobs(server);
+    expect(await getItem()).toMatchObject({
+      status: 'open',
+      highBidderId: runnerUp.user.id,
+      minimumBidCents: 11_000,
+    });
+  });
+
   test('voiding the high bid restores the previous bid, whose bidder is notified when outbid again', async () => {
     const {organizer, runnerUp, leader, highBid, sendBid, getItem} = await createContestedAuction();
     await runDueJobs(server);

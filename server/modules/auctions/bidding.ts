@@ -7,6 +7,7 @@ import {mapConstraintErrors} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError, HttpError} from '../../http/errors';
 import {findIdempotentEntityId, type IdempotencyKey} from '../../http/idempotency';
+import {defineJob} from '../../jobs/job';
 import {getVisibleEvent} from '../events/service';
 import {assertEventPublished} from '../fundraising/purchases';
 import {lockPurchase} from '../payments/purchases';
@@ -16,6 +17,8 @@ import {awardItem} from './closing';
 import {BidNotWinningError, BidTooLowError, ItemPaidError} from './errors';
 import {getItem, lockItem} from './itemQueries';
 import {notifyBidders} from './notices';
+
+export const replaceOrphanedHighBidJob = defineJob('replace_orphaned_high_bid');
 
 async function throwBidRefusal(context: AppContext, userId: string, itemId: string): Promise<never> {
   const item = await getItem(context.db, itemId);
@@ -89,6 +92,15 @@ export function revokeBid(
       await awardItem(transaction, item.id);
     } else if (item.status === 'open') {
       await refreshHighBid(db, item.id);
+    }
+  });
+}
+
+/** A deleted account's bid cannot win, so it must not set an open item's minimum bid either. */
+export function replaceOrphanedHighBid(context: AppContext, itemId: string): Promise<void> {
+  return runInTransaction(context, async ({db}) => {
+    if ((await lockItem(db, itemId)).status === 'open') {
+      await refreshHighBid(db, itemId);
     }
   });
 }

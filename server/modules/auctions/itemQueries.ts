@@ -86,3 +86,9 @@ export function selectDueItemIds(now: Date): Sql {
     WHERE items.status IN ('open', 'awaiting_payment')
       AND (events.status = 'cancelled' OR (items.status = 'open' AND closes_at <= ${now}))`;
 }
+
+/** Open items whose high bidder's account was deleted. */
+export function selectOrphanedHighBidItemIds(): Sql {
+  return sql`SELECT items.id FROM auction_items AS items JOIN bids ON bids.id = high_bid_id
+    WHERE items.status = 'open' AND user_id IS NULL`;
+}
