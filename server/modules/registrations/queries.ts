@@ -48,8 +48,7 @@ export function listRegistrationPage(
           cancellation_reason,
           page.id IN (SELECT purchase_id FROM payments JOIN refunds ON payment_id = payments.id
             WHERE payments.event_id = ${criteria.eventId} AND refunds.status = 'failed') AS has_failed_refund,
-          page.status = 'paid' AND EXISTS (SELECT FROM tickets WHERE order_id = page.id AND tickets.status = 'void')
-            AS is_partly_refunded
+          page.status = 'paid' AND seat_count < qty AS is_partly_refunded
         FROM (
           SELECT * FROM orders
           WHERE ${buildCondition(criteria)}

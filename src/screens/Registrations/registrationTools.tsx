@@ -2,12 +2,18 @@ import Users from 'lucide-react-native/icons/users';
 import type {EventDetail} from '../../../domain/api/events';
 import {ORGANIZER_ROLES} from '../../../domain/roles';
 import {useEventStatistics} from '../../api/management';
+import {registrationApi} from '../../api/registrations';
 import {Chip} from '../../components/Chip';
 import type {EventTool} from '../Manage/types';
 import {FAILED_REFUND_CHIP} from './RegistrationRow';
 
 function RegistrationBadge({event}: {event: EventDetail}) {
   const {data} = useEventStatistics(event.id);
+  // Preloads the first page, so that the list opens with its rows.
+  registrationApi.endpoints.listRegistrations.useInfiniteQuerySubscription({
+    params: {id: event.id},
+    query: {},
+  });
   if (data?.ticketSales?.failedRefundCount) {
     return <Chip {...FAILED_REFUND_CHIP} />;
   }

@@ -3,6 +3,7 @@ import type {RegistrationFilter} from '../../../domain/api/registrations';
 import {searchRegistrationIndex} from '../../../domain/registrationSearch';
 import {registrationApi} from '../../api/registrations';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useHasPainted} from '../../hooks/useHasPainted';
 import {useAppDispatch} from '../../store/hooks';
 
 const SEARCH_REQUEST_DELAY_MS = 500;
@@ -19,9 +20,10 @@ export function useRegistrationList(eventId: string) {
   );
   const {data, currentData, error, isFetching, refetch} =
     registrationApi.useListRegistrationsInfiniteQuery(request);
-  // Requested after the first page, so that its download does not delay the list.
-  const indexEntries = registrationApi.useGetRegistrationIndexQuery({params: {id: eventId}}, {skip: !data})
-    .data?.items;
+  // Requested after the first page is on screen, so that its download does not delay the list.
+  const skip = !useHasPainted() || !data;
+  const indexEntries = registrationApi.useGetRegistrationIndexQuery({params: {id: eventId}}, {skip}).data
+    ?.items;
 
   const serverPages = search === filter.search ? currentData?.pages : undefined;
   const currentPages = useMemo(
