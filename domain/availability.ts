@@ -5,13 +5,13 @@ interface Inventory {
   sold: number;
 }
 
-export interface EventSalesState extends Inventory {
+interface EventSalesState extends Inventory {
   status: 'draft' | 'published' | 'cancelled';
   endsAt: string;
   acceptsCards: boolean;
 }
 
-export interface TierSalesState extends Inventory {
+interface TierSalesState extends Inventory {
   priceCents: number;
   salesEnd: string | null;
 }

@@ -8,7 +8,7 @@ export type PricedItems = Pick<
   'qty' | 'tierName' | 'unitPriceCents' | 'promoCode' | 'discountCents' | 'currency'
 >;
 
-export interface PriceLine {
+interface PriceLine {
   label: string;
   value: string;
   isDiscount: boolean;

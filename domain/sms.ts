@@ -25,7 +25,7 @@ const OPT_OUT_PATTERN =
   /\b(stop(all)?|unsubscribe|opt ?out|revoke|remove me|wrong number|(do not|don t|dont) (text|message|contact)|no more (texts|messages))\b|^(please )?(quit|end|cancel)( please)?$/;
 const OPT_IN_PATTERN = /^(start|unstop)$/;
 
-export type SmsEncoding = keyof typeof SEGMENT_CAPACITIES;
+type SmsEncoding = keyof typeof SEGMENT_CAPACITIES;
 
 function detectSmsEncoding(text: string): SmsEncoding {
   return [...text].every(

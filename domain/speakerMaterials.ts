@@ -1,7 +1,7 @@
 import type {SpeakerDetail, SpeakerSession} from './api/speakerPortal';
 import {DAY_MS} from './time';
 
-export function listSessionsWithoutSlides({sessions}: SpeakerDetail): SpeakerSession[] {
+function listSessionsWithoutSlides({sessions}: SpeakerDetail): SpeakerSession[] {
   return sessions.filter(session => !session.isCancelled && !session.slidesUrl);
 }
 

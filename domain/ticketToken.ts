@@ -7,7 +7,7 @@ const PAYLOAD_BYTE_COUNT = 25;
 /** 89 bytes in base64url; the last character carries four bits and two zero padding bits. */
 const TOKEN_PATTERN = /^[\w-]{118}[AEIMQUYcgkosw048]$/;
 
-export interface TicketClaims {
+interface TicketClaims {
   /** Six bytes, in hex, that identify the event's signing key. */
   keyId: string;
   ticketId: string;

@@ -14,7 +14,6 @@ export const messageBodySchema = createRequiredTextSchema(5000, 'Write a message
 export const MESSAGE_RATE_LIMIT = {requestCount: 200, windowSeconds: 3600};
 
 const channelSchema = z.enum(['email', 'sms', 'push'], 'Choose email, SMS or push.');
-export type BroadcastChannel = z.infer<typeof channelSchema>;
 
 const audienceSchema = z.enum(['all', 'tier', 'checked_in', 'not_checked_in'], 'Choose who gets it.');
 

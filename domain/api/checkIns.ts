@@ -7,7 +7,7 @@ import {createListSchema, createRequiredTextSchema, idSchema, timestampSchema} f
 import {defineRoute} from './route';
 import {ticketSchema} from './tickets';
 
-export const MAX_CHECK_IN_BATCH_SIZE = 1000;
+const MAX_CHECK_IN_BATCH_SIZE = 1000;
 const BATCH_SIZE_MESSAGE = 'Send at most 1,000 check-ins at a time.';
 
 export const checkInMethodSchema = z.enum([

@@ -29,7 +29,6 @@ const managementOverviewSchema = z.object({
   organizations: z.array(managedOrganizationSchema),
   events: z.array(managedEventSchema),
 });
-export type ManagementOverview = z.infer<typeof managementOverviewSchema>;
 
 const eventStatisticsSchema = z.object({
   /** Tickets that are not void. */

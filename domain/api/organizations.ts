@@ -11,10 +11,7 @@ import {
 } from './primitives';
 import {defineRoute} from './route';
 
-export const organizationTypeSchema = z.enum(
-  ['nonprofit', 'school', 'association', 'other'],
-  'Choose a type.',
-);
+const organizationTypeSchema = z.enum(['nonprofit', 'school', 'association', 'other'], 'Choose a type.');
 
 export const ORGANIZATION_TYPE_LABELS: Record<z.infer<typeof organizationTypeSchema>, string> = {
   nonprofit: 'Nonprofit',

@@ -14,8 +14,8 @@ import {defineRoute} from './route';
 
 export const MAX_SESSIONS_PER_EVENT = 5000;
 export const MAX_SPEAKERS_PER_SESSION = 50;
-export const MAX_SESSION_TITLE_LENGTH = 300;
-export const MAX_SESSION_DESCRIPTION_LENGTH = 20_000;
+const MAX_SESSION_TITLE_LENGTH = 300;
+const MAX_SESSION_DESCRIPTION_LENGTH = 20_000;
 export const MAX_SPEAKER_BIO_LENGTH = 1500;
 
 export const roomSchema = z.object({
@@ -136,7 +136,6 @@ const programManagementSchema = z.object({
   scheduleItemCounts: z.record(z.string(), z.int()),
   speakers: z.array(managedSpeakerSchema),
 });
-export type ProgramManagement = z.infer<typeof programManagementSchema>;
 
 export const programRoutes = {
   getProgram: defineRoute({

@@ -4,7 +4,7 @@ import {criteriaSchema} from './callForPapers';
 import {createListSchema, createTextSchema, idSchema} from './primitives';
 import {defineRoute} from './route';
 
-export const MAX_REVIEW_COMMENT_LENGTH = 2000;
+const MAX_REVIEW_COMMENT_LENGTH = 2000;
 export const MAX_REVIEWS_PER_ABSTRACT = 10;
 
 export const reviewSchema = z.object({

@@ -85,7 +85,7 @@ const sponsorRepSchema = z.object({
   hasSignedIn: z.boolean(),
   isPayer: z.boolean(),
 });
-export type SponsorRep = z.infer<typeof sponsorRepSchema>;
+type SponsorRep = z.infer<typeof sponsorRepSchema>;
 
 const sponsorSchema = sponsorListingSchema.extend({
   eventId: idSchema,

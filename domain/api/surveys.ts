@@ -6,7 +6,7 @@ import {defineRoute} from './route';
 import {ticketStatusSchema} from './tickets';
 
 export const MAX_SURVEY_QUESTIONS = 20;
-export const MAX_SURVEY_OPTIONS = 10;
+const MAX_SURVEY_OPTIONS = 10;
 export const MAX_COMMENT_LENGTH = 2000;
 
 const questionTypeSchema = z.enum(['rating', 'choice', 'text'], 'Choose a type of answer.');

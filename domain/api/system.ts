@@ -7,7 +7,7 @@ import {defineRoute} from './route';
 export const SERVER_TIME_HEADER = 'x-server-time';
 
 /** Reports which optional services the operator has configured. */
-export const serverCapabilitiesSchema = z.object({
+const serverCapabilitiesSchema = z.object({
   identityProviders: z.array(identityProviderNameSchema),
   hasCardPayments: z.boolean(),
   hasSms: z.boolean(),

@@ -8,7 +8,7 @@ export type BookedSession = Pick<
 >;
 
 /** One room or speaker in two sessions at the same time. */
-export interface DoubleBooking<Item> {
+interface DoubleBooking<Item> {
   resourceType: 'room' | 'speaker';
   resourceId: string;
   sessions: [Item, Item];

@@ -18,7 +18,7 @@ export interface GridBlock {
 }
 
 /** A room takes one lane, or more while its sessions overlap. */
-export interface GridColumn {
+interface GridColumn {
   room: Room | undefined;
   laneIndex: number;
   laneCount: number;
@@ -31,7 +31,7 @@ export interface GridSlot extends Omit<GridBlock, 'session'> {
   startText: string;
 }
 
-export interface GridLayout {
+interface GridLayout {
   columns: GridColumn[];
   blocks: GridBlock[];
   ticks: {top: number; instantMs: number; text: string}[];

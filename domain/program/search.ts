@@ -1,7 +1,7 @@
 import {matchesSearchTerms, normalizeSearchText, splitSearchTerms} from '../text';
 import type {IndexedSession} from './programIndex';
 
-export interface SessionFilter {
+interface SessionFilter {
   query: string;
   trackId: string | null;
   roomId: string | null;

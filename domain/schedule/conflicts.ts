@@ -4,7 +4,7 @@ import {hasOverlap} from '../program/intervals';
 export type TimedSession = Pick<Session, 'id' | 'startsAt' | 'endsAt' | 'isCancelled'>;
 
 /** Identifies a pair at its present times, so that an accepted conflict is flagged again when either session moves. */
-export function getConflictKey(left: TimedSession, right: TimedSession): string {
+function getConflictKey(left: TimedSession, right: TimedSession): string {
   return [left, right]
     .map(({id, startsAt, endsAt}) => `${id} ${startsAt} ${endsAt}`)
     .sort()

@@ -5,7 +5,7 @@ import {MINUTE_MS} from '../time';
 import {findConflictingSessions, type TimedSession} from './conflicts';
 
 /** A shorter pause is the walk to the next room. */
-export const MIN_FREE_INTERVAL_MS = 15 * MINUTE_MS;
+const MIN_FREE_INTERVAL_MS = 15 * MINUTE_MS;
 
 export interface FreeInterval<Item> extends Interval {
   type: 'free';
@@ -20,7 +20,7 @@ export interface TimelineSession<Item> extends Interval {
   conflictGroup: Item[] | null;
 }
 
-export type TimelineEntry<Item> = FreeInterval<Item> | TimelineSession<Item>;
+type TimelineEntry<Item> = FreeInterval<Item> | TimelineSession<Item>;
 
 function occupiesTime({isCancelled, startsAt, endsAt}: TimedSession): boolean {
   return !isCancelled && startsAt < endsAt;

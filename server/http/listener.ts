@@ -6,7 +6,7 @@ import type {Stoppable} from '../process';
 
 const DRAIN_TIMEOUT_MS = 10_000;
 
-export interface HttpListener extends Stoppable {
+interface HttpListener extends Stoppable {
   server: Server;
   port: number;
 }

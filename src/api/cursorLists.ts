@@ -4,7 +4,7 @@ import type {RouteDefinition, RouteRequest, RouteResponse, UrlArguments} from '.
 import type {ApiEndpointBuilder, CacheTag} from './baseApi';
 import {useStoredResponse, type QueryState} from './useStoredResponse';
 
-export interface CursorList<Item> extends QueryState<Item[]> {
+interface CursorList<Item> extends QueryState<Item[]> {
   loadNextPage(): void;
 }
 

@@ -54,13 +54,13 @@ export function uploadFile<Route extends RouteDefinition & {upload: {maxBytes: n
   };
 }
 
-export function sanitizeFileName(fileName: string): string {
+function sanitizeFileName(fileName: string): string {
   return Array.from(fileName.replace(/[\\/:*?"<>|#%\s]+/g, ' ').trim())
     .slice(-80)
     .join('');
 }
 
-export type DownloadRoute = Pick<RouteDefinition, 'path'> & {responseType: string};
+type DownloadRoute = Pick<RouteDefinition, 'path'> & {responseType: string};
 
 /** Saves the response of a route that declares `responseType` as a temporary file. Rejects with an `ApiError`. */
 export function downloadFile(

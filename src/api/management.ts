@@ -2,7 +2,7 @@ import {managementRoutes} from '../../domain/api/management';
 import {baseApi, defineQuery} from './baseApi';
 import {useStoredResponse} from './useStoredResponse';
 
-export const managementApi = baseApi.injectEndpoints({
+const managementApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getManagementOverview: defineQuery(build, managementRoutes.getManagementOverview, {
       tags: ['Organization', 'Event'],

@@ -9,7 +9,7 @@ import {Button, type ButtonProps} from './Button';
 import {Icon, type IconComponent} from './Icon';
 import {Column} from './Layout';
 
-export function Illustration({icon, tone = 'accent'}: {icon: IconComponent; tone?: Tone}) {
+function Illustration({icon, tone = 'accent'}: {icon: IconComponent; tone?: Tone}) {
   const {foreground, background} = tones[tone];
   const dotColor = tone === 'accent' ? colors.primary : colors[foreground];
   return (

@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }

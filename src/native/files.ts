@@ -14,7 +14,7 @@ function convertPathToUri(path: string): string {
   return `file://${encodeURI(path)}`;
 }
 
-export function convertUriToPath(uri: string): string {
+function convertUriToPath(uri: string): string {
   return decodeURIComponent(uri.replace('file://', ''));
 }
 

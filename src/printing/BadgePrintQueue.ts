@@ -14,7 +14,7 @@ export interface PrinterSettings {
   printsOnCheckIn: boolean;
 }
 
-export type PrintJobStatus = 'printing' | 'printed' | 'failed';
+type PrintJobStatus = 'printing' | 'printed' | 'failed';
 
 interface PrintQueueState {
   settings: PrinterSettings;

@@ -11,7 +11,7 @@ const ATT_HEADER_BYTE_COUNT = 3;
 const MAX_CHUNK_BYTE_COUNT = 100;
 const WRITE_TIMEOUT_MS = 10_000;
 
-export function getPrintCharacteristic({characteristics}: PrinterConnection) {
+function getPrintCharacteristic({characteristics}: PrinterConnection) {
   const characteristic = characteristics.find(({uuid}) =>
     Object.values(PRINT_CHARACTERISTIC_UUIDS).includes(uuid),
   );

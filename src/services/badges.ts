@@ -1,4 +1,4 @@
-export type PrinterFailure = 'denied' | 'bluetooth_off' | 'unsupported' | 'unpaired';
+type PrinterFailure = 'denied' | 'bluetooth_off' | 'unsupported' | 'unpaired';
 
 export class PrinterError extends Error {
   constructor(readonly failure: PrinterFailure) {

@@ -35,7 +35,7 @@ export interface PushService {
 }
 
 /** Android's limit; iOS allows 64. */
-export const MAX_PENDING_NOTIFICATIONS = 50;
+const MAX_PENDING_NOTIFICATIONS = 50;
 
 export function selectPendingNotifications(
   notifications: readonly ScheduledNotification[],

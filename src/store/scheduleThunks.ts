@@ -27,7 +27,7 @@ const QUEUE_RECORD: RecordFormat<ScheduleState['pendingItems']> = {
   version: 1,
 };
 
-export function loadSchedule(): ScheduleThunk {
+function loadSchedule(): ScheduleThunk {
   return async (dispatch, getState) => {
     const storage = dispatch(getCurrentUserStorage());
     if (storage && !getState().schedule.isLoaded) {

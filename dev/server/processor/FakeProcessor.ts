@@ -27,7 +27,7 @@ export interface FakePayment {
   payment_link_config: {seller_name: string};
 }
 
-export interface FakeRefund {
+interface FakeRefund {
   refund_id: string;
   payment_id: string;
   amount: number;

@@ -8,7 +8,7 @@ import {
   type Sql,
 } from '../../db/query';
 
-export interface ChangeNotice {
+interface ChangeNotice {
   id: string;
   eventId: string;
   hasNewTime: boolean;

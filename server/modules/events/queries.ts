@@ -115,7 +115,7 @@ export async function deleteEventRow(db: Database, eventId: string): Promise<voi
   await executeStatement(db, sql`DELETE FROM events WHERE id = ${eventId}`);
 }
 
-export interface SigningKeyRecord {
+interface SigningKeyRecord {
   keyId: Buffer;
   publicKey: Buffer;
   encryptedPrivateKey: Buffer;

@@ -4,7 +4,7 @@ import type {AppContext} from '../../context';
 import {decryptText, encryptText} from '../../crypto';
 import {getSigningKey, insertSigningKey} from './queries';
 
-export type TicketSigner = (ticketId: string, revision: number) => string;
+type TicketSigner = (ticketId: string, revision: number) => string;
 
 export async function createSigningKey({db, config}: AppContext, eventId: string): Promise<void> {
   const {publicKey, privateKey} = generateKeyPairSync('ed25519', {

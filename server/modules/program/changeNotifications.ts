@@ -12,7 +12,7 @@ import {getEventSummary} from '../events/queries';
 import {sendNotification} from '../notifications/service';
 import {findProgramEntity, groupScheduleOwners, listSpeakerUserIds, type RecipientGroup} from './queries';
 
-export interface SessionEdit {
+interface SessionEdit {
   previous: Session;
   current: Session;
 }

@@ -1,6 +1,6 @@
 import {groupByKeys} from '../../../domain/collections';
 
-export interface MatchableSession {
+interface MatchableSession {
   externalId?: string | null;
   title: string;
   description?: string;

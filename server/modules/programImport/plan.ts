@@ -13,7 +13,7 @@ export interface NamedEntity {
 
 export type ImportedSession = Session & {externalId: string | null};
 
-export interface PlannedSession {
+interface PlannedSession {
   source: string;
   previous: ImportedSession | undefined;
   current: ImportedSession;

@@ -23,7 +23,7 @@ const MAX_SCALE = 3;
 
 type ArtworkSource = Pick<PassSource, 'kind' | 'coverFileId' | 'logoFileId'>;
 
-export interface PassArtwork {
+interface PassArtwork {
   /** Identifies the inputs of `images`. */
   key: string;
   images: PassFiles;

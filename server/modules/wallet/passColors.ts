@@ -4,7 +4,7 @@ import type {PassDocument} from '../../../domain/passDocument';
 export type PassColors = Pick<PassDocument, 'backgroundColor' | 'foregroundColor' | 'labelColor'>;
 
 /** sRGB channels from 0 to 255. */
-export type RgbColor = Record<'r' | 'g' | 'b', number>;
+type RgbColor = Record<'r' | 'g' | 'b', number>;
 
 const MIN_VALUE_CONTRAST = 7;
 const MIN_LABEL_CONTRAST = 4.5;

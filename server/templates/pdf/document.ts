@@ -68,7 +68,7 @@ export function drawOrganizationLogo(
   });
 }
 
-export function drawTurnoutLogo(document: PdfDocument, x: number, y: number, size: number): void {
+function drawTurnoutLogo(document: PdfDocument, x: number, y: number, size: number): void {
   document
     .save()
     .translate(x, y)

@@ -17,7 +17,7 @@ export interface TextStyle {
   minSize?: number;
 }
 
-export interface TextBox extends TextStyle {
+interface TextBox extends TextStyle {
   x: number;
   y: number;
   width: number;

@@ -7,7 +7,7 @@ export interface TextRun {
   font: Font;
 }
 
-export type TextDirection = 'ltr' | 'rtl';
+type TextDirection = 'ltr' | 'rtl';
 
 const REPLACEMENT_CHARACTER = '\ufffd';
 const bidi = createBidi();

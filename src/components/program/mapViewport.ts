@@ -1,4 +1,4 @@
-export const MAX_ZOOM = 5;
+const MAX_ZOOM = 5;
 /** The space beside the plan when it is zoomed out. */
 const FIT_MARGIN = 16;
 /** How far the plan can be dragged past an edge, which brings the label of a pin on that edge into view. */

@@ -14,7 +14,7 @@ import {
   type QueuedCapture,
 } from '../../sync/leadQueue';
 
-export interface LeadScan {
+interface LeadScan {
   ticket: TicketReference | null;
   outcome: CaptureOutcome;
 }

@@ -3,7 +3,7 @@ import {getProgramDayKey, type IndexedSession, type ProgramIndex} from '../../..
 import {findNextSession} from '../../../domain/schedule/timeline';
 import {formatCount} from '../../../domain/text';
 
-export interface RoomAgenda {
+interface RoomAgenda {
   /** Such as "6 sessions today". */
   summary: string;
   entries: {session: IndexedSession; status: 'Now' | 'Next' | 'Ended' | null}[];

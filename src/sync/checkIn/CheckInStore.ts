@@ -40,7 +40,7 @@ export interface CheckInState {
   syncError?: unknown;
 }
 
-export interface CheckInStoreDependencies {
+interface CheckInStoreDependencies {
   storage: RecordStorage;
   loadDeviceId(): Promise<string>;
   /** This device's clock plus its last known offset from the server's. */

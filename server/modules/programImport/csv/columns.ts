@@ -24,7 +24,7 @@ const HEADER_NAMES = {
 };
 
 export type ColumnName = keyof typeof HEADER_NAMES;
-export type ColumnIndexes = Partial<Record<ColumnName, number>>;
+type ColumnIndexes = Partial<Record<ColumnName, number>>;
 
 function normalizeHeader(cell: string): string {
   return normalizeSearchText(cell)
