@@ -26,7 +26,7 @@ export function isEventOpen(
   return event.status === 'published' && Date.parse(event.endsAt) > currentTimeMs;
 }
 
-export function countRemainingSeats(event: Inventory, tier: Inventory): number {
+export function getRemainingCapacity(event: Inventory, tier: Inventory): number {
   return Math.min(...[event, tier].map(({capacity, sold}) => (capacity ?? MAX_TICKETS_PER_EVENT) - sold));
 }
 
@@ -41,7 +41,7 @@ export function getTierAvailability(
   if (tier.salesEnd !== null && Date.parse(tier.salesEnd) <= currentTimeMs) {
     return 'sales_ended';
   }
-  if (countRemainingSeats(event, tier) <= 0) {
+  if (getRemainingCapacity(event, tier) <= 0) {
     return 'sold_out';
   }
   return tier.priceCents > 0 && !event.acceptsCards ? 'cards_unavailable' : 'available';

@@ -8,7 +8,7 @@ import type {EventDetail} from '../../domain/api/events';
 import type {Order} from '../../domain/api/orders';
 import type {TicketStatus} from '../../domain/api/tickets';
 import type {TicketTier} from '../../domain/api/tiers';
-import {countRemainingSeats, getTierAvailability, type TierAvailability} from '../../domain/availability';
+import {getRemainingCapacity, getTierAvailability, type TierAvailability} from '../../domain/availability';
 import {ORDER_STATUS_LABELS, TICKET_STATUS_LABELS} from '../../domain/statusLabels';
 import type {ChipProps} from './Chip';
 
@@ -65,7 +65,7 @@ export function getTierChip(
   currentTimeMs: number,
 ): ChipProps | undefined {
   const availability = getTierAvailability(event, tier, currentTimeMs);
-  const remainingCount = countRemainingSeats(event, tier);
+  const remainingCount = getRemainingCapacity(event, tier);
   return availability === 'available' && remainingCount <= LOW_AVAILABILITY_COUNT
     ? {label: `Only ${remainingCount} left`, tone: 'warning'}
     : UNAVAILABLE_TIER_CHIPS[availability];

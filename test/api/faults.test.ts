@@ -87,7 +87,7 @@ async function injectFaults() {
         await (nodeIndex === 0 && faultsByRound[round]?.());
         await sleep(600 + 600 * Math.random());
         expect(await node.stop('SIGKILL'), 'the process ran until it was killed').toEqual([null, 'SIGKILL']);
-        await node.start();
+        await node.startProcess();
       }
     }),
   );
@@ -119,7 +119,7 @@ test(
   '20 kills, dropped connections and outages of SMTP and the processor lose nothing acknowledged',
   {timeout: 480_000},
   async () => {
-    await Promise.all(nodes.map(node => node.start()));
+    await Promise.all(nodes.map(node => node.startProcess()));
     const {api} = nodes[0];
     const {organizer, event, tier} = await api.createEvent();
     const scenario = {

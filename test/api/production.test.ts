@@ -9,7 +9,7 @@ import {createProductionDeployment} from '../support/productionDeployment';
 import {waitUntil} from '../support/waitUntil';
 
 const {nodes, services, spawnServer} = await createProductionDeployment(2);
-await Promise.all(nodes.map(node => node.start()));
+await Promise.all(nodes.map(node => node.startProcess()));
 const {api} = nodes[0];
 
 async function countRows(source) {

@@ -94,7 +94,7 @@ export async function createProductionDeployment(nodeCount) {
     let exit;
     return {
       api,
-      start() {
+      startProcess() {
         childProcess = spawnServer({PORT: port});
         childProcess.stderr.pipe(process.stderr);
         exit = once(childProcess, 'exit');

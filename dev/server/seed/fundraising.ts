@@ -145,7 +145,7 @@ async function seedRaffle({logins: {owner, attendee}, guests, events: {gala}}: S
 }
 
 /** Spares a new server from rendering a PDF for each sample guest. */
-function skipGuestReceiptEmails({context, guests, events}: SeedContext): Promise<void> {
+function skipAttendeeReceiptEmails({context, guests, events}: SeedContext): Promise<void> {
   return runInTransaction(context, async transaction => {
     await issueReceipts(transaction, events.conference.orgId);
     await issueReceipts(transaction, events.gala.orgId);
@@ -158,5 +158,5 @@ function skipGuestReceiptEmails({context, guests, events}: SeedContext): Promise
 
 export async function seedFundraising(seed: SeedContext): Promise<void> {
   await Promise.all([seedDonations(seed), seedAuction(seed), seedRaffle(seed)]);
-  await skipGuestReceiptEmails(seed);
+  await skipAttendeeReceiptEmails(seed);
 }

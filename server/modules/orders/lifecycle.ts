@@ -54,14 +54,14 @@ export async function transitionOrder(
     throw new Error(`invalid order transition: from=${order.status} to=${status} orderId=${order.id}`);
   }
   const {db, clock} = transaction;
-  const holdsSeats = isOrderOpen(status) || isOrderFulfilled(status);
+  const reservesCapacity = isOrderOpen(status) || isOrderFulfilled(status);
   const next = {
     ...order,
     status,
     expiresAt,
     cancellationReason,
     statusNote: decision.note || null,
-    seatCount: holdsSeats ? order.qty : 0,
+    seatCount: reservesCapacity ? order.qty : 0,
   };
   await insertAuditEntry(db, order.id, status, decision, clock.getCurrentTime());
   await expireUndecidedPayment(db, order.id, clock.getCurrentTime());

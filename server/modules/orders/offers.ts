@@ -1,5 +1,5 @@
 import type {Quote, QuoteInput} from '../../../domain/api/orders';
-import {countRemainingSeats, getTierAvailability} from '../../../domain/availability';
+import {getRemainingCapacity, getTierAvailability} from '../../../domain/availability';
 import {calculateOrderTotal, type OrderTotal} from '../../../domain/pricing';
 import type {AppContext} from '../../context';
 import {requireFound} from '../../http/errors';
@@ -33,7 +33,7 @@ export async function loadPricedOffer(
   if (availability === 'sales_ended') {
     throw new RegistrationClosedError('Sales for this ticket have ended.');
   }
-  if (countRemainingSeats(eventInventory, tier) < input.qty) {
+  if (getRemainingCapacity(eventInventory, tier) < input.qty) {
     throw new SoldOutError();
   }
   if (input.promoCode && !promo) {

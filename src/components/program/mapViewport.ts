@@ -38,8 +38,10 @@ export function calculateGeometry(container: Size, image: Size): MapGeometry {
 }
 
 function clampOffset(offset: number, planLength: number, containerLength: number): number {
-  const slack = containerLength - planLength;
-  return slack >= 0 ? slack / 2 : clampValue(offset, slack - PAN_MARGIN, PAN_MARGIN);
+  const lengthDifference = containerLength - planLength;
+  return lengthDifference >= 0
+    ? lengthDifference / 2
+    : clampValue(offset, lengthDifference - PAN_MARGIN, PAN_MARGIN);
 }
 
 /** Centers the plan along an axis on which it fits, and otherwise keeps it over the container. */

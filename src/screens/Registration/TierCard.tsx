@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {EventDetail} from '../../../domain/api/events';
 import type {TicketTier} from '../../../domain/api/tiers';
-import {countRemainingSeats, getTierAvailability} from '../../../domain/availability';
+import {getRemainingCapacity, getTierAvailability} from '../../../domain/availability';
 import {MAX_TICKETS_PER_ORDER} from '../../../domain/limits';
 import {formatPrice} from '../../../domain/money';
 import {joinDetails} from '../../../domain/text';
@@ -27,7 +27,7 @@ export function TierCard({event, tier, isSelected, qty, onSelect}: TierCardProps
   const currentTimeMs = useCurrentTime();
   const isAvailable = getTierAvailability(event, tier, currentTimeMs) === 'available';
   const isActive = isSelected && isAvailable;
-  const maxQty = Math.min(MAX_TICKETS_PER_ORDER, countRemainingSeats(event, tier));
+  const maxQty = Math.min(MAX_TICKETS_PER_ORDER, getRemainingCapacity(event, tier));
   const chipProps = getTierChip(event, tier, currentTimeMs);
   const chip = chipProps && <Chip {...chipProps} />;
   const description = joinDetails(

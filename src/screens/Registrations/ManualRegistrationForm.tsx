@@ -5,7 +5,7 @@ import type {CustomField} from '../../../domain/api/customFields';
 import type {EventDetail} from '../../../domain/api/events';
 import {OFFLINE_PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
 import {manualRegistrationInputSchema, type ManualRegistration} from '../../../domain/api/registrations';
-import {countRemainingSeats} from '../../../domain/availability';
+import {getRemainingCapacity} from '../../../domain/availability';
 import {MAX_TICKETS_PER_ORDER} from '../../../domain/limits';
 import {formatMoney, formatPrice} from '../../../domain/money';
 import {joinDetails} from '../../../domain/text';
@@ -41,7 +41,7 @@ function buildDefaultValues(event: EventDetail) {
   return {
     buyerName: '',
     buyerEmail: null,
-    tierId: event.tiers.find(tier => countRemainingSeats(event, tier) > 0)?.id,
+    tierId: event.tiers.find(tier => getRemainingCapacity(event, tier) > 0)?.id,
     qty: 1,
     paymentMethod: 'cash' as const,
     answers: blankAnswers,
@@ -127,7 +127,7 @@ export function ManualRegistrationForm({
               label: tier.name,
               description: joinDetails(
                 formatPrice(tier.priceCents, event.currency),
-                countRemainingSeats(event, tier) <= 0 && 'Sold out',
+                getRemainingCapacity(event, tier) <= 0 && 'Sold out',
               ),
             }))}
           />

@@ -76,7 +76,7 @@ export function MyTicketsScreen() {
     [tickets, ordersQuery.data, period, currentTimeMs],
   );
   const [refetchTickets, refetchOrders] = [ticketsQuery.refetch, ordersQuery.refetch];
-  const refresh = useCallback(
+  const refreshTickets = useCallback(
     () => Promise.all([refetchTickets(), refetchOrders()]),
     [refetchTickets, refetchOrders],
   );
@@ -89,7 +89,7 @@ export function MyTicketsScreen() {
             period={period}
             hasAnyTicket={length > 0}
             onPeriodChange={setPeriod}
-            onRefresh={refresh}
+            onRefresh={refreshTickets}
           />
         )}
       </QueryView>
