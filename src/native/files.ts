@@ -70,7 +70,8 @@ export const nativeFiles: FileService = {
     const task = BlobUtil.fetch(method, url, {...headers, 'Content-Type': 'multipart/form-data'}, [
       {
         name: 'file',
-        filename: file.name,
+        // The library writes the name into a quoted header parameter without escaping it.
+        filename: file.name.replace(/["\\\r\n]/g, encodeURIComponent),
         type: file.mimeType,
         data: BlobUtil.wrap(convertUriToPath(file.uri)),
       },
