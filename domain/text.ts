@@ -34,9 +34,14 @@ export function matchesSearchTerms(normalizedText: string, terms: readonly strin
   return terms.every(term => normalizedText.includes(term));
 }
 
+/** Groups thousands with commas. A small integer skips `toLocaleString`, which is slow. */
+export function formatNumber(value: number): string {
+  return Number.isInteger(value) && Math.abs(value) < 1000 ? String(value) : value.toLocaleString('en-US');
+}
+
 /** Formats (2, "ticket") as "2 tickets". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count < 1000 ? count : count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

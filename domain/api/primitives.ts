@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {CURRENCY_CODES} from '../currencies';
 import {MAX_AMOUNT_CENTS, MAX_TICKETS_PER_EVENT} from '../limits';
 import {findTimezoneName} from '../time';
+import {formatNumber} from '../text';
 
 export const idSchema = z.guid().toLowerCase();
 
@@ -26,7 +27,7 @@ export const amountSchema = z
 export const capacitySchema = z
   .int('Enter a whole number.')
   .min(1, 'Enter 1 or more.')
-  .max(MAX_TICKETS_PER_EVENT, `The limit is ${MAX_TICKETS_PER_EVENT.toLocaleString('en-US')}.`);
+  .max(MAX_TICKETS_PER_EVENT, `The limit is ${formatNumber(MAX_TICKETS_PER_EVENT)}.`);
 
 export const currencySchema = z.enum(CURRENCY_CODES, 'Choose a supported currency.');
 
@@ -44,7 +45,7 @@ export function createTextSchema(maxLength: number, typeMessage?: string): z.Zod
   return z
     .string(typeMessage)
     .trim()
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`)
+    .max(maxLength, `Use at most ${formatNumber(maxLength)} characters.`)
     .refine(value => !value.includes('\0'), 'Remove the unsupported character.');
 }
 

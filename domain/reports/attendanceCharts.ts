@@ -1,8 +1,8 @@
 import moment from 'moment-timezone';
 import type {EventReport, TimeBucket} from '../api/reports';
-import {formatCount} from '../text';
+import {formatCount, formatNumber} from '../text';
 import {DAY_MS, type Instant} from '../time';
-import {buildCountRow, formatNumber, type BarChart, type RingChart, type SeriesChart} from './charts';
+import {buildCountRow, type BarChart, type RingChart, type SeriesChart} from './charts';
 import {DAY_MINUTES} from './timeSeries';
 
 const ORDER_STATUS_LABELS: Record<EventReport['orderStatuses'][number]['status'], string> = {

@@ -1,5 +1,6 @@
 import type {AnswerTotal} from '../api/surveys';
 import type {SeriesPoint} from './chartPaths';
+import {formatNumber} from '../text';
 
 interface ChartText {
   title: string;
@@ -41,10 +42,6 @@ export interface SeriesChart extends ChartText {
 export type ReportChart = RingChart | BarChart | SeriesChart;
 
 export const MISSING_VALUE_TEXT = '–';
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
-}
 
 /** Rounds to a whole percent, but shows 0% and 100% only when they are exact. */
 export function formatPercent(fraction: number | null): string {

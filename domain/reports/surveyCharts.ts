@@ -1,9 +1,9 @@
 import type {EventReport} from '../api/reports';
 import type {QuestionResult} from '../api/surveys';
 import {RATINGS} from '../surveys';
-import {formatCount} from '../text';
+import {formatCount, formatNumber} from '../text';
 import {hasEventEnded} from './attendanceCharts';
-import {formatNumber, formatPercent, type BarChart} from './charts';
+import {formatPercent, type BarChart} from './charts';
 
 export function formatRating(averageRating: number): string {
   return `${averageRating.toFixed(1)} of ${RATINGS.length}`;

@@ -5,6 +5,7 @@ import {DAY_BOUNDARY_HOUR} from '../../../domain/program/programIndex';
 import {formatDate, formatDateTime, type EventPeriod} from '../../../domain/time';
 import {quoteValue} from './parsedProgram';
 import type {ImportPlan} from './plan';
+import {formatNumber} from '../../../domain/text';
 
 const MAX_WARNINGS_PER_KIND = 20;
 
@@ -12,7 +13,7 @@ export function limitWarnings<Item>(items: readonly Item[], describeItem: (item:
   const omittedCount = items.length - MAX_WARNINGS_PER_KIND;
   return [
     ...items.slice(0, MAX_WARNINGS_PER_KIND).map(describeItem),
-    ...(omittedCount > 0 ? [`And ${omittedCount.toLocaleString('en-US')} more like that.`] : []),
+    ...(omittedCount > 0 ? [`And ${formatNumber(omittedCount)} more like that.`] : []),
   ];
 }
 

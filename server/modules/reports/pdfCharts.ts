@@ -6,7 +6,6 @@ import {
   findMaxValue,
 } from '../../../domain/reports/chartPaths';
 import {
-  formatNumber,
   formatPercent,
   hasChartData,
   type BarChart,
@@ -15,6 +14,7 @@ import {
   type SeriesChart,
 } from '../../../domain/reports/charts';
 import {drawText, measureTextHeight, measureTextWidth, type PdfDocument} from '../../templates/pdf/text';
+import {formatNumber} from '../../../domain/text';
 
 export interface Bounds {
   x: number;

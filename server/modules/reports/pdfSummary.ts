@@ -2,9 +2,9 @@ import {REVENUE_SOURCE_LABELS, type EventReport} from '../../../domain/api/repor
 import {colors} from '../../../domain/brand/colors';
 import {formatShortMoney} from '../../../domain/money';
 import {hasEventEnded} from '../../../domain/reports/attendanceCharts';
-import {formatNumber, formatPercent, MISSING_VALUE_TEXT} from '../../../domain/reports/charts';
+import {formatPercent, MISSING_VALUE_TEXT} from '../../../domain/reports/charts';
 import {formatRating} from '../../../domain/reports/surveyCharts';
-import {formatCount} from '../../../domain/text';
+import {formatCount, formatNumber} from '../../../domain/text';
 import {appendText} from '../../templates/pdf/blocks';
 import {CONTENT_WIDTH, PAGE_MARGIN} from '../../templates/pdf/document';
 import {drawText, type PdfDocument} from '../../templates/pdf/text';

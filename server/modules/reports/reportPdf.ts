@@ -10,7 +10,7 @@ import {
   buildSessionChart,
   buildTierChart,
 } from '../../../domain/reports/attendanceCharts';
-import {formatNumber, hasChartData, type ReportChart} from '../../../domain/reports/charts';
+import {hasChartData, type ReportChart} from '../../../domain/reports/charts';
 import {
   buildPromoCodeChart,
   buildRevenueSourceChart,
@@ -18,7 +18,7 @@ import {
   listRevenueBreakdowns,
 } from '../../../domain/reports/revenueCharts';
 import {buildQuestionChart, describeSurveyResponses} from '../../../domain/reports/surveyCharts';
-import {formatCount, joinDetails} from '../../../domain/text';
+import {formatCount, formatNumber, joinDetails} from '../../../domain/text';
 import {formatDate, formatEventDays, formatZonedTime} from '../../../domain/time';
 import {appendHeading, appendTable, appendText, ensureSpace} from '../../templates/pdf/blocks';
 import {CONTENT_WIDTH, PAGE_MARGIN, renderLetterheadPdf, type Letterhead} from '../../templates/pdf/document';

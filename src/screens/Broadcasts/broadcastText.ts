@@ -4,7 +4,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import type {AudienceCount, AudienceFilter, Broadcast} from '../../../domain/api/broadcasts';
 import type {EventDetail, EventSummary} from '../../../domain/api/events';
 import {countBroadcastSegments} from '../../../domain/broadcasts';
-import {formatCount, joinDetails} from '../../../domain/text';
+import {formatCount, formatNumber, joinDetails} from '../../../domain/text';
 
 export const PUSH_DELAY_NOTICE =
   'A notification can arrive late when the app is closed. For anything urgent, send an SMS or email too.';
@@ -45,7 +45,7 @@ export function describeReach(count: AudienceCount | undefined): string | undefi
     return count && 'Reaches nobody yet';
   }
   const prefix =
-    count.reachableCount < count.recipientCount ? `${count.reachableCount.toLocaleString('en-US')} of ` : '';
+    count.reachableCount < count.recipientCount ? `${formatNumber(count.reachableCount)} of ` : '';
   return `Reaches ${prefix}${formatCount(count.recipientCount, 'person', 'people')}`;
 }
 

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {formatCount} from '../../../domain/text';
+import {formatCount, formatNumber} from '../../../domain/text';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Row} from '../../components/Layout';
@@ -20,7 +20,7 @@ export function StaffScanner(props: StationProps) {
   return (
     <ScannerScreen
       title="Check-in"
-      subtitle={`${station.checkedInCount.toLocaleString('en-US')} of ${station.ticketCount.toLocaleString('en-US')} in`}
+      subtitle={`${formatNumber(station.checkedInCount)} of ${formatNumber(station.ticketCount)} in`}
       isPaused={sheetName !== null}
       fallbackMessage="You can still find guests by name."
       onScan={text => station.scanCode(text, 'scan')}

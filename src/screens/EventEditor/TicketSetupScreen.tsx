@@ -4,7 +4,7 @@ import type {PromoCode} from '../../../domain/api/promoCodes';
 import type {TicketTier} from '../../../domain/api/tiers';
 import {formatPrice} from '../../../domain/money';
 import {formatDiscount} from '../../../domain/priceLines';
-import {joinDetails} from '../../../domain/text';
+import {formatNumber, joinDetails} from '../../../domain/text';
 import {eventEditorApi} from '../../api/eventEditor';
 import {useEvent} from '../../api/events';
 import {AppText} from '../../components/AppText';
@@ -59,7 +59,7 @@ function TierSection({event}: {event: EventDetail}) {
 }
 
 function formatUsage(count: number, limit: number | null): string {
-  return (limit === null ? [count] : [count, limit]).map(value => value.toLocaleString('en-US')).join(' of ');
+  return (limit === null ? [count] : [count, limit]).map(formatNumber).join(' of ');
 }
 
 function PromoCodeSection({event}: {event: EventDetail}) {

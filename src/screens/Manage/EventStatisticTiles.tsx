@@ -11,6 +11,7 @@ import {Row} from '../../components/Layout';
 import {StatTile} from '../../components/StatTile';
 import {breakpoints} from '../../constants/theme';
 import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
+import {formatNumber} from '../../../domain/text';
 
 const POLLING_INTERVAL_MS = 10_000;
 const UNKNOWN_VALUE = '–';
@@ -26,8 +27,8 @@ export function EventStatisticTiles({event, isOrganizer}: {event: EventDetail; i
       <StatTile
         icon={Ticket}
         label="Registered"
-        value={data?.ticketCount.toLocaleString('en-US') ?? UNKNOWN_VALUE}
-        suffix={capacity ? `of ${capacity.toLocaleString('en-US')}` : undefined}
+        value={data ? formatNumber(data.ticketCount) : UNKNOWN_VALUE}
+        suffix={capacity ? `of ${formatNumber(capacity)}` : undefined}
       />
       {isOrganizer && (
         <StatTile
@@ -42,7 +43,7 @@ export function EventStatisticTiles({event, isOrganizer}: {event: EventDetail; i
         <StatTile
           icon={CheckCheck}
           label="Checked in"
-          value={data?.checkedInCount.toLocaleString('en-US') ?? UNKNOWN_VALUE}
+          value={data ? formatNumber(data.checkedInCount) : UNKNOWN_VALUE}
         />
       )}
     </Row>

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ManagedEvent} from '../../../domain/api/management';
 import {ROLE_LABELS} from '../../../domain/api/organizations';
 import {hasAnyRole, ORGANIZER_ROLES} from '../../../domain/roles';
-import {joinDetails} from '../../../domain/text';
+import {formatNumber, joinDetails} from '../../../domain/text';
 import {AppText} from '../../components/AppText';
 import {EventSummaryCard} from '../../components/EventSummaryCard';
 import {Icon} from '../../components/Icon';
@@ -17,7 +17,7 @@ function describeManagedEvent({roles, status, ticketCount, pendingApprovalCount}
   return status === 'draft'
     ? 'Finish setting up'
     : joinDetails(
-        `${ticketCount.toLocaleString('en-US')} registered`,
+        `${formatNumber(ticketCount)} registered`,
         pendingApprovalCount > 0 && `${pendingApprovalCount} to approve`,
       );
 }

@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import type {ImportReport, SessionField} from '../../../domain/api/programImport';
-import {formatCount, joinDetails} from '../../../domain/text';
+import {formatCount, formatNumber, joinDetails} from '../../../domain/text';
 import {formatDateTime} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
@@ -27,7 +27,7 @@ function PreviewSection({
 }) {
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_LINE_COUNT);
   return totalCount === 0 ? null : (
-    <Section title={`${title} (${totalCount.toLocaleString('en-US')})`}>
+    <Section title={`${title} (${formatNumber(totalCount)})`}>
       <Card>
         {lines.slice(0, visibleCount).map((line, index) => (
           <ListRow key={index} {...line} />
@@ -61,8 +61,8 @@ export function ImportPreview({report, timezone}: {report: ImportReport; timezon
   return (
     <>
       <Row wrap align="stretch">
-        <StatTile label="New" icon={CalendarPlus} value={newCount.toLocaleString('en-US')} />
-        <StatTile label="Changed" icon={Pencil} value={changedCount.toLocaleString('en-US')} />
+        <StatTile label="New" icon={CalendarPlus} value={formatNumber(newCount)} />
+        <StatTile label="Changed" icon={Pencil} value={formatNumber(changedCount)} />
       </Row>
       <AppText variant="detail" color="textMuted">
         {joinDetails(

@@ -10,7 +10,7 @@ import type {TicketTier} from '../../../domain/api/tiers';
 import {ORDER_STATUSES} from '../../../domain/orderTransitions';
 import {sumRegistrationCounts} from '../../../domain/registrationSearch';
 import {ORDER_STATUS_LABELS} from '../../../domain/statusLabels';
-import {formatCount, joinDetails} from '../../../domain/text';
+import {formatCount, formatNumber, joinDetails} from '../../../domain/text';
 import {FilterChip} from '../../components/Chip';
 import {OptionSheet} from '../../components/form/SelectField';
 import {SearchField} from '../../components/form/TextField';
@@ -61,7 +61,7 @@ export function RegistrationFilters({filter, counts, tiers, onChange}: Registrat
             key={status ?? 'all'}
             label={joinDetails(
               status ? ORDER_STATUS_LABELS[status] : 'All',
-              sumRegistrationCounts(counts, {...filter, status}).toLocaleString('en-US'),
+              formatNumber(sumRegistrationCounts(counts, {...filter, status})),
             )}
             isSelected={status === filter.status}
             onPress={() => onChange({status})}

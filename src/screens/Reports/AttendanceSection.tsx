@@ -8,9 +8,9 @@ import {
   buildSessionChart,
   buildTierChart,
 } from '../../../domain/reports/attendanceCharts';
-import {formatNumber} from '../../../domain/reports/charts';
 import {StatTile} from '../../components/StatTile';
 import {CardGrid, ChartCard} from './charts/ChartCard';
+import {formatNumber} from '../../../domain/text';
 
 export function AttendanceSection({report}: {report: EventReport}) {
   const charts = [

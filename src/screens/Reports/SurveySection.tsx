@@ -2,7 +2,7 @@ import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import Percent from 'lucide-react-native/icons/percent';
 import type {EventReport} from '../../../domain/api/reports';
 import type {QuestionResult} from '../../../domain/api/surveys';
-import {formatNumber, formatPercent} from '../../../domain/reports/charts';
+import {formatPercent} from '../../../domain/reports/charts';
 import {buildQuestionChart, describeSurveyResponses} from '../../../domain/reports/surveyCharts';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/StateViews';
@@ -10,6 +10,7 @@ import {StatTile} from '../../components/StatTile';
 import {useAppNavigation} from '../../navigation/types';
 import {CardGrid, ChartCard, ReportCard} from './charts/ChartCard';
 import {CommentQuote} from './CommentQuote';
+import {formatNumber} from '../../../domain/text';
 
 function CommentCard({
   eventId,
