@@ -1,7 +1,7 @@
 import type {TextStyle} from 'react-native';
 import {colors} from '../../domain/brand/colors';
 
-export {categoryColors, colors, googleColors} from '../../domain/brand/colors';
+export {colors, googleColors} from '../../domain/brand/colors';
 export type ColorName = keyof typeof colors;
 
 export const spacing = {xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32} as const;

@@ -1,9 +1,9 @@
 import {readFile} from 'node:fs/promises';
 import sharp from 'sharp';
-import {SCHEDULED_NOTIFICATIONS_KEY} from '../../dev/shared/previewSettings';
 import {serveBundleOffline} from '../support/browser';
 import {expect, test} from '../support/fixtures';
 import {buildFileForm, createProgramEvent} from '../support/programFactories';
+import {listScheduledNotifications} from '../support/notifications';
 
 /** An event from 08:00 to 18:00 UTC a month ahead, and an attendee with a ticket. */
 async function createScenario(api) {
@@ -128,9 +128,7 @@ test('a moved session is marked until seen, and its reminder follows it, opens i
   await attendee.request('put', `/schedule/${session.id}`);
   const listReminderTimes = async () => {
     const serverOffsetMs = Date.parse(await api.getTime()) - Date.now();
-    const reminders = JSON.parse(
-      await page.evaluate(key => localStorage.getItem(key) ?? '[]', SCHEDULED_NOTIFICATIONS_KEY),
-    );
+    const reminders = await listScheduledNotifications(app);
     return reminders.map(({fireAtMs}) =>
       new Date(fireAtMs + serverOffsetMs + 30_000).toISOString().slice(11, 16),
     );
