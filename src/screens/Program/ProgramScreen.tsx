@@ -25,6 +25,8 @@ import {SplitView, useIsSplitLayout} from '../../components/SplitView';
 import {EmptyState} from '../../components/StateViews';
 import {SCREEN_GUTTER} from '../../constants/theme';
 import type {ScreenProps} from '../../navigation/types';
+import {useAppSelector} from '../../store/hooks';
+import {selectScheduledSessions} from '../../store/scheduleSlice';
 import {CalendarExportSheet} from './CalendarExportSheet';
 import {useCurrentInstant, useScheduledSessions} from './programContext';
 import {ProgramProvider} from './ProgramProvider';
@@ -55,15 +57,24 @@ function ProgramTabs({index, tab, onChangeTab}: ProgramViewProps) {
   );
 }
 
-function useSelectedDay(index: ProgramIndex): [ProgramDay | undefined, (dayKey: string) => void] {
+/** The schedule tab opens on the day of the first scheduled session that has not ended. */
+function useSelectedDay(
+  index: ProgramIndex,
+  tab: ProgramTab,
+): [ProgramDay | undefined, (dayKey: string) => void] {
   const now = useCurrentInstant();
   const initialDay = useMemo(() => findInitialDay(index, now), [index, now]);
-  const [dayKey, setDayKey] = useState(initialDay?.key);
+  const scheduledDayKey = useAppSelector(state =>
+    tab === 'schedule'
+      ? selectScheduledSessions(state, index).find(({endsAt}) => endsAt > now)?.dayKey
+      : undefined,
+  );
+  const [dayKey, setDayKey] = useState(scheduledDayKey ?? initialDay?.key);
   return [index.days.find(day => day.key === dayKey) ?? initialDay, setDayKey];
 }
 
 const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
-  const [day, setDayKey] = useSelectedDay(index);
+  const [day, setDayKey] = useSelectedDay(index, tab);
   const [searchText, setSearchText] = useState<string | null>(null);
   const [prefersGrid, setPrefersGrid] = useState(false);
   const [isExportOpen, setIsExportOpen] = useState(false);

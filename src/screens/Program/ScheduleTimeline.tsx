@@ -3,6 +3,7 @@ import {memo, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {IndexedSession, ProgramDay} from '../../../domain/program/programIndex';
 import {buildTimeline, findNextSession, type FreeInterval} from '../../../domain/schedule/timeline';
+import {DAY_MS} from '../../../domain/time';
 import {ItemList} from '../../components/ItemList';
 import {EmptyState} from '../../components/StateViews';
 import {SCREEN_GUTTER, spacing} from '../../constants/theme';
@@ -25,6 +26,7 @@ export const ScheduleTimeline = memo(({day, onBrowse}: {day: ProgramDay; onBrows
     [day, scheduledSessions, acceptedConflictKeys, now],
   );
   const nextStart = findNextSession(scheduledSessions, now)?.startsAt;
+  const isNextStartSoon = nextStart !== undefined && Date.parse(nextStart) - Date.parse(now) <= DAY_MS;
   const currentEntryIndex = entries.findIndex(entry => entry.endsAt > now);
   return (
     <>
@@ -37,7 +39,11 @@ export const ScheduleTimeline = memo(({day, onBrowse}: {day: ProgramDay; onBrows
           entry.type === 'free' ? (
             <FreeIntervalRow interval={entry} now={now} onPress={() => setOpenInterval(entry)} />
           ) : (
-            <TimelineSessionRow entry={entry} now={now} isNext={entry.session.startsAt === nextStart} />
+            <TimelineSessionRow
+              entry={entry}
+              now={now}
+              isNext={isNextStartSoon && entry.session.startsAt === nextStart}
+            />
           )
         }
         ItemSeparatorComponent={null}

@@ -1,5 +1,6 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type {Room} from '../../../domain/api/program';
+import {getProgramDayKey} from '../../../domain/program/programIndex';
 import {ItemList} from '../../components/ItemList';
 import {ListRow} from '../../components/ListRow';
 import {useCurrentInstant, useProgramContext} from '../Program/programContext';
@@ -8,10 +9,16 @@ import {buildRoomAgenda} from './roomAgenda';
 export function RoomList({onSelectRoom}: {onSelectRoom(room: Room): void}) {
   const {index, refreshProgram} = useProgramContext();
   const now = useCurrentInstant();
+  const todayKey = getProgramDayKey(now, index.event.timezone);
   const describeRoom = (room: Room) => {
     const {summary, entries} = buildRoomAgenda(index, room.id, now);
     const entry = entries.find(({status}) => status === 'Now' || status === 'Next');
-    return entry ? `${entry.status}: ${entry.session.title}` : summary;
+    if (entry?.status === 'Now') {
+      return `Now: ${entry.session.title}`;
+    }
+    return entry?.session.dayKey === todayKey
+      ? `Next, ${entry.session.startText}: ${entry.session.title}`
+      : summary;
   };
   return (
     <ItemList
