@@ -24,7 +24,7 @@ test('a talk goes from submission through review and decision to slides that an 
 }) => {
   const {event, organizer, author, reviewers} = await createCfpEvent(api, {reviewerCount: 1});
   await authorApp.signIn(author, `e/${event.code}`);
-  await authorApp.tapButton('Papers');
+  await authorApp.tapButton(/papers$/i);
   await authorApp.tapButton('Write an abstract');
   await authorApp.getField('Title').fill('Beaver dams');
   await authorApp.getField('Abstract').fill('They slow floods.');

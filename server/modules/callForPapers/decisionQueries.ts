@@ -101,12 +101,16 @@ export function findSentDecision(
   db: Database,
   abstractId: string,
 ): Promise<
-  | (Pick<OwnAbstract, 'eventId' | 'eventTitle' | 'userId' | 'title' | 'status'> & {decisionSentAt: string})
+  | (Pick<OwnAbstract, 'eventId' | 'eventTitle' | 'userId' | 'title' | 'status'> & {
+      decisionSentAt: string;
+      sessionId: string | null;
+    })
   | undefined
 > {
   return queryOptionalRow(
     db,
-    sql`SELECT event_id, events.title AS event_title, user_id, abstracts.title, abstracts.status, decision_sent_at
+    sql`SELECT event_id, events.title AS event_title, user_id, abstracts.title, abstracts.status, decision_sent_at,
+          session_id
         FROM abstracts JOIN events ON events.id = event_id WHERE abstracts.id = ${abstractId}`,
   );
 }

@@ -70,12 +70,13 @@ export function notifyAuthor(context: AppContext, abstractId: string): Promise<v
     if (!sentDecision) {
       return;
     }
-    const {eventId, eventTitle, userId, title, status, decisionSentAt} = sentDecision;
+    const {eventId, eventTitle, userId, title, status, decisionSentAt, sessionId} = sentDecision;
+    const nextStepText = sessionId ? 'See its time and' : 'Once it has a time and a room, you can';
     const content =
       status === 'accepted'
         ? {
             title: `Your talk was accepted for ${eventTitle}`,
-            body: `Congratulations! “${title}” was accepted. Once it has a time and a room, you can add your bio and slides under Profile › My talks.`,
+            body: `Congratulations! “${title}” was accepted. ${nextStepText} add your bio and slides under Profile › My talks.`,
           }
         : {
             title: `Your abstract for ${eventTitle}`,

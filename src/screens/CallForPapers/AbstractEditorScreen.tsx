@@ -16,6 +16,7 @@ import {useLocalRecord} from '../../hooks/useLocalRecord';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
 import {saveLocalRecord} from '../../store/localRecordsSlice';
+import {EventSpeakerLink} from '../SpeakerPortal/SpeakerPortalCard';
 import {ABSTRACT_STATUS_CHIPS} from './abstractChips';
 import {ABSTRACT_DRAFT_RECORD} from './abstractDraft';
 import {AbstractForm, type AbstractFormProps} from './AbstractForm';
@@ -37,6 +38,7 @@ function LockedAbstract({cfp, abstract, draft}: AbstractFormProps) {
   return (
     <Screen title={SCREEN_TITLE} subtitle={cfp.event.title}>
       <Banner tone="neutral" icon={LockKeyhole} message={`${reason}, so this can’t be changed.`} />
+      {abstract?.status === 'accepted' && <EventSpeakerLink eventId={cfp.eventId} />}
       {abstract && (
         <AbstractText {...abstract}>
           <Row>

@@ -12,6 +12,7 @@ import {Screen} from '../../components/Screen';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useLocalRecord} from '../../hooks/useLocalRecord';
 import type {ScreenProps} from '../../navigation/types';
+import {EventSpeakerLink} from '../SpeakerPortal/SpeakerPortalCard';
 import {ABSTRACT_DRAFT_RECORD} from './abstractDraft';
 import {DeadlineCard} from './DeadlineCard';
 import {OwnAbstractCard} from './OwnAbstractCard';
@@ -43,6 +44,7 @@ export function CallForPapersScreen({navigation, route}: ScreenProps<'CallForPap
           footer={(isCfpOpen(cfp, currentTimeMs) || draft) && footer}
           onRefresh={() => Promise.all([cfpQuery.refetch(), abstractsQuery.refetch()])}>
           <DeadlineCard cfp={cfp} />
+          <EventSpeakerLink eventId={eventId} />
           <QueryView query={abstractsQuery}>
             {() =>
               abstracts.length > 0 && (

@@ -21,6 +21,7 @@ import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/StateViews';
 import {StatTile} from '../../components/StatTile';
+import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 import {useShareEvent} from '../../hooks/useShareEvent';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {DeadlineCard} from './DeadlineCard';
@@ -33,6 +34,7 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
   const shareEvent = useShareEvent(event);
   const rankingQuery = cfpApi.useGetRankingQuery({params: {id: eventId}});
   const assignmentsQuery = cfpApi.useGetAssignmentsQuery({params: {id: eventId}});
+  useRefetchOnReturn(assignmentsQuery);
   const {reviewers = [], underassignedCount = 0} = assignmentsQuery.data ?? {};
   const sumCounts = (key: 'assignedCount' | 'reviewedCount') =>
     sumBy(reviewers, reviewer => reviewer[key]).toLocaleString('en-US');
@@ -46,7 +48,13 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
       headerRight={
         event.status === 'published' && <IconButton icon={Share2} label="Share event" onPress={shareEvent} />
       }
-      footer={<Button icon={ListOrdered} label="Ranking and decisions" onPress={openRanking} />}
+      footer={
+        event.status === 'published' && rankingQuery.data?.items.length === 0 ? (
+          <Button icon={Share2} label="Share with authors" onPress={shareEvent} />
+        ) : (
+          <Button icon={ListOrdered} label="Ranking and decisions" onPress={openRanking} />
+        )
+      }
       onRefresh={() => Promise.all([rankingQuery.refetch(), assignmentsQuery.refetch()])}>
       {event.status === 'draft' && (
         <Banner tone="warning" message="Authors can submit once the event is published." />
@@ -99,7 +107,12 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
       <ListRow
         icon={Users}
         title="Reviewers"
-        subtitle={assignmentsQuery.data && formatCount(reviewers.length, 'person', 'people')}
+        subtitle={
+          assignmentsQuery.data &&
+          (reviewers.length > 0
+            ? formatCount(reviewers.length, 'person', 'people')
+            : 'Invite people to score the abstracts')
+        }
         trailing={underassignedCount > 0 && <Chip tone="warning" label={`${underassignedCount} to assign`} />}
         onPress={openReviewers}
       />

@@ -28,6 +28,7 @@ import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/SubmitButton';
 import {showToast} from '../../components/toast';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
@@ -39,6 +40,15 @@ const DEFAULT_CRITERIA: Criterion[] = [
   {name: 'Originality', maxScore: 5},
   {name: 'Clarity', maxScore: 5},
 ];
+
+function getDeadlineHint(deadlineMs: number, event: {startsAt: string}, currentTimeMs: number): string {
+  if (deadlineMs < currentTimeMs) {
+    return 'This has passed, so the call is closed. Choose a later day to open it.';
+  }
+  return deadlineMs > Date.parse(event.startsAt)
+    ? 'This is after the event starts, which leaves no time for reviews.'
+    : 'Abstracts lock at the end of this day, in the event’s time zone.';
+}
 
 function CriteriaFields({form}: {form: UseFormReturn<CfpInput, unknown, CfpInput>}) {
   const {fields, append, remove} = useFieldArray({control: form.control, name: 'criteria'});
@@ -87,6 +97,7 @@ function CriteriaFields({form}: {form: UseFormReturn<CfpInput, unknown, CfpInput
 
 function CfpForm({event, cfp}: {event: EventSummary; cfp: Cfp | null}) {
   const navigation = useAppNavigation();
+  const currentTimeMs = useCurrentTime();
   const params = {id: event.id};
   const [saveCfp] = cfpApi.useSaveCfpMutation();
   const [fetchRanking] = cfpApi.useLazyGetRankingQuery();
@@ -134,7 +145,7 @@ function CfpForm({event, cfp}: {event: EventSummary; cfp: Cfp | null}) {
             label="Deadline"
             mode="endOfDay"
             timezone={event.timezone}
-            hint="Abstracts lock at the end of this day, in the event’s time zone."
+            hint={getDeadlineHint(Date.parse(field.value), event, currentTimeMs)}
           />
         )}
       </FormField>

@@ -20,7 +20,7 @@ export function OwnAbstractCard({abstract, subtitle}: {abstract: Abstract; subti
         <Column gap="xxs" align="flex-start" grow>
           <AppText variant="bodyBold">{abstract.title}</AppText>
           <AppText variant="detail" color="textMuted" numberOfLines={2}>
-            {subtitle}
+            {subtitle.replace(/\s+/g, ' ')}
           </AppText>
           <Chip {...ABSTRACT_STATUS_CHIPS[abstract.status]} />
         </Column>

@@ -24,7 +24,7 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import type {ScreenParams, ScreenProps} from '../../navigation/types';
+import {useAppNavigation, type ScreenParams, type ScreenProps} from '../../navigation/types';
 import {ReviewerInvitationSheet} from './ReviewerInvitationSheet';
 
 const MODE_OPTIONS: ChoiceOption<AssignmentSettings['assignmentMode']>[] = [
@@ -51,6 +51,7 @@ function ReviewersForm({
   onRefresh,
   ...params
 }: ScreenParams['Reviewers'] & {overview: AssignmentOverview; onRefresh(): unknown}) {
+  const navigation = useAppNavigation();
   const {reviewers, underassignedCount} = overview;
   const [assignmentMode, setAssignmentMode] = useState(overview.assignmentMode);
   const [reviewsPerAbstract, setReviewsPerAbstract] = useState(overview.reviewsPerAbstract);
@@ -120,6 +121,13 @@ function ReviewersForm({
         {reviewers.map(reviewer => (
           <ReviewerProgress key={reviewer.id} reviewer={reviewer} />
         ))}
+        {reviewers.length > 0 && (
+          <Button
+            variant="text"
+            label="Remove reviewers in Team"
+            onPress={() => navigation.navigate('Team', {orgId: params.orgId})}
+          />
+        )}
       </Section>
       {isInviting && <ReviewerInvitationSheet {...params} onClose={() => setIsInviting(false)} />}
     </Screen>

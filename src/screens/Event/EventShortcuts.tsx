@@ -14,6 +14,8 @@ import {feedShortcut} from '../Feed/feedEntries';
 
 export interface EventShortcut {
   label: string;
+  /** Replaces `label` on a wide tile. */
+  longLabel?: string;
   icon: IconComponent;
   isVisible(event: EventDetail): boolean;
   openScreen(navigation: AppNavigation, eventId: string): void;
@@ -40,6 +42,7 @@ const EVENT_SHORTCUTS: EventShortcut[] = [
   },
   {
     label: 'Papers',
+    longLabel: 'Call for papers',
     icon: FileText,
     isVisible: event => event.features.includes('cfp'),
     openScreen: (navigation, eventId) => navigation.navigate('CallForPapers', {eventId}),
@@ -53,7 +56,7 @@ export function EventShortcuts({event}: {event: EventDetail}) {
   const isHorizontal = shortcuts.length <= 2;
   return shortcuts.length === 0 ? null : (
     <Row gap="xs" align="stretch" wrap>
-      {shortcuts.map(({label, icon, openScreen}) => (
+      {shortcuts.map(({label, longLabel = label, icon, openScreen}) => (
         <Card
           key={label}
           variant="outlined"
@@ -61,7 +64,7 @@ export function EventShortcuts({event}: {event: EventDetail}) {
           onPress={() => openScreen(navigation, event.id)}>
           <Icon icon={icon} size={22} color="textAccent" />
           <AppText variant="label" align="center" style={!isHorizontal && styles.label}>
-            {label}
+            {isHorizontal ? longLabel : label}
           </AppText>
         </Card>
       ))}

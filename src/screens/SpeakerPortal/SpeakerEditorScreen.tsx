@@ -20,7 +20,7 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAppNavigation, type ScreenParams, type ScreenProps} from '../../navigation/types';
 import {pickChangedFields} from '../../utils/pickChangedFields';
 
-const SCREEN_TITLE = 'Bio and photo';
+const SCREEN_TITLE = 'Speaker profile';
 
 function SpeakerForm({
   eventId,
