@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import {getZonedMoment, type EventPeriod} from '../time';
-import {getProgramDayKey, type ProgramDay, type ProgramIndex} from './programIndex';
+import {buildEmptyDay, getProgramDayKey, type ProgramDay, type ProgramIndex} from './programIndex';
 
 /** A longer event is a series with days off, so its days without sessions are not listed. */
 const MAX_EVENT_DAY_COUNT = 14;
@@ -17,12 +17,7 @@ function listEventDayKeys({startsAt, endsAt, timezone}: EventPeriod): string[] {
 export function listEventDays({event, days}: ProgramIndex): ProgramDay[] {
   const emptyDays = listEventDayKeys(event)
     .filter(key => !days.some(day => day.key === key))
-    .map(key => ({
-      key,
-      weekdayText: moment.utc(key).format('ddd'),
-      dateText: moment.utc(key).format('MMM D'),
-      sessions: [],
-    }));
+    .map(buildEmptyDay);
   return [...days, ...emptyDays].sort((left, right) => left.key.localeCompare(right.key));
 }
 

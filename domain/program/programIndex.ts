@@ -39,6 +39,11 @@ export function getProgramDayKey(instant: Instant, timezone: string): string {
   return localTime.subtract(Number(localTime.hour() < DAY_BOUNDARY_HOUR), 'day').format('YYYY-MM-DD');
 }
 
+export function buildEmptyDay(key: string): ProgramDay {
+  const date = moment.utc(Date.parse(key));
+  return {key, weekdayText: date.format('ddd'), dateText: date.format('MMM D'), sessions: []};
+}
+
 /** Sessions share few distinct instants, and converting one to a time zone is the slow step of indexing. */
 function memoizeByInstant<Value>(compute: (instant: string) => Value): (instant: string) => Value {
   const values = new Map<string, Value>();
@@ -65,11 +70,8 @@ export function buildProgramIndex(program: Program): ProgramIndex {
       const formatInstant = memoizeByInstant(instant =>
         (utcOffsets.size > 1 ? formatZonedTime : formatTime)(instant, timezone),
       );
-      const date = moment.utc(Date.parse(key));
       return {
-        key,
-        weekdayText: date.format('ddd'),
-        dateText: date.format('MMM D'),
+        ...buildEmptyDay(key),
         sessions: daySessions.map(session => ({
           ...session,
           room: roomsById.get(session.roomId ?? ''),

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import {listEventDays, suggestSessionStart} from '../../domain/program/eventDays';
 import {buildProgramIndex, findInitialDay} from '../../domain/program/programIndex';
 import {filterSessions} from '../../domain/program/search';
 import {captureSlot, describeUnseenChange} from '../../domain/schedule/changeMarkers';
@@ -177,4 +178,16 @@ test('zoomViewport keeps the part of the plan at the focal point there', () => {
     x: expect.closeTo(x),
     y: expect.closeTo(y),
   });
+});
+
+test('listEventDays adds the days without sessions, and suggestSessionStart keeps the clock time across a DST change', () => {
+  const index = buildIndex('America/Chicago', [['Opening', '2027-03-13T15:00']], {
+    startsAt: '2027-03-13T15:00:00.000Z',
+    endsAt: '2027-03-16T05:00:00.000Z',
+  });
+  expect(listEventDays(index).map(({key}) => suggestSessionStart(index, key))).toEqual([
+    '2027-03-13T16:00:00.000Z',
+    '2027-03-14T14:00:00.000Z',
+    '2027-03-15T14:00:00.000Z',
+  ]);
 });
