@@ -19,6 +19,8 @@ export const ticketSchema = z.object({
   revision: z.int(),
   status: ticketStatusSchema,
   checkedInAt: timestampSchema.nullable(),
+  /** The ID of the user who made the check-in. */
+  checkedInBy: idSchema.nullable(),
   /** False when someone else bought the ticket for its holder. */
   isHeldByBuyer: z.boolean(),
 });

@@ -23,7 +23,9 @@ test('the scanner shows “Scan not saved” and counts nobody while the store i
 
   await setStorageFull(page, false);
   await presentQrCode(page, tickets[1].qrToken);
-  await expect.poll(async () => (await getTicket(tickets[1])).status).toBe('checked_in');
+  await expect
+    .poll(() => getTicket(tickets[1]))
+    .toMatchObject({status: 'checked_in', checkedInBy: staff.user.id});
   expect((await getTicket(tickets[0])).status).toBe('valid');
 });
 

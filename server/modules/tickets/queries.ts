@@ -42,7 +42,7 @@ export async function insertTickets(
 function selectTickets(condition: Sql, extraColumns = sql`tickets.code, qr_token`): Sql {
   return sql`
     SELECT tickets.id, order_id, tickets.event_id, ${EVENT_SUMMARY_JSON} AS event, ticket_tiers.name AS tier_name,
-      holder_name, ${extraColumns}, revision, tickets.status, checked_in_at,
+      holder_name, ${extraColumns}, revision, tickets.status, checked_in_at, checked_in_by,
       holder_user_id IS NOT DISTINCT FROM orders.user_id AS is_held_by_buyer
     FROM tickets
       JOIN orders ON orders.id = tickets.order_id
