@@ -3,7 +3,7 @@ import type {EventSummary} from '../../../domain/api/events';
 import type {Raffle} from '../../../domain/api/raffles';
 import type {Currency} from '../../../domain/currencies';
 import {AuctionItemScreen} from '../../screens/Fundraising/AuctionItemScreen';
-import {GiveScreen, type GiveTabName} from '../../screens/Fundraising/GiveScreen';
+import {FundraisingScreen, type FundraisingTabName} from '../../screens/Fundraising/FundraisingScreen';
 import {AuctionItemEditorScreen} from '../../screens/FundraisingAdmin/AuctionItemEditorScreen';
 import {FundraisingSettingsScreen} from '../../screens/FundraisingAdmin/FundraisingSettingsScreen';
 import {ManageAuctionItemScreen} from '../../screens/FundraisingAdmin/ManageAuctionItemScreen';
@@ -17,7 +17,7 @@ import {defineScreen} from '../types';
 declare module '../types' {
   interface ScreenParams {
     Receipt: {paymentId: string};
-    Give: {eventId: string; tab?: GiveTabName};
+    Fundraising: {eventId: string; tab?: FundraisingTabName};
     AuctionItem: {eventId: string; itemId: string};
     ManageFundraising: {eventId: string};
     FundraisingSettings: {eventId: string};
@@ -32,7 +32,7 @@ declare module '../types' {
 
 export const fundraisingScreens = [
   defineScreen('Receipt', ReceiptScreen, {linkPath: 'receipts/:paymentId'}),
-  defineScreen('Give', GiveScreen, {linkPath: 'events/:eventId/give/:tab?'}),
+  defineScreen('Fundraising', FundraisingScreen, {linkPath: 'events/:eventId/give/:tab?'}),
   defineScreen('AuctionItem', AuctionItemScreen, {linkPath: 'events/:eventId/auction/:itemId'}),
   defineScreen('ManageFundraising', ManageFundraisingScreen, {
     linkPath: 'events/:eventId/manage/fundraising',

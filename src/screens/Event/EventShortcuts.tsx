@@ -38,7 +38,7 @@ const EVENT_SHORTCUTS: EventShortcut[] = [
     label: 'Give',
     icon: Heart,
     isVisible: event => event.features.includes('fundraising'),
-    openScreen: (navigation, eventId) => navigation.navigate('Give', {eventId}),
+    openScreen: (navigation, eventId) => navigation.navigate('Fundraising', {eventId}),
   },
   {
     label: 'Papers',

@@ -44,7 +44,11 @@ function FundraisingMenu({event: {id: eventId, title}}: Pick<Fundraising, 'event
               subtitle: 'Gifts, auction and raffle payments',
               onPress: csvExport.run,
             },
-            {icon: Eye, title: 'See what guests see', onPress: () => navigation.navigate('Give', {eventId})},
+            {
+              icon: Eye,
+              title: 'See what guests see',
+              onPress: () => navigation.navigate('Fundraising', {eventId}),
+            },
           ]}
         />
       )}

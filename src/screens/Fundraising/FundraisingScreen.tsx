@@ -15,14 +15,18 @@ const TABS = [
   {value: 'auction', label: 'Auction', availabilityField: 'hasAuction'},
   {value: 'raffle', label: 'Raffle', availabilityField: 'hasRaffle'},
 ] as const;
-export type GiveTabName = (typeof TABS)[number]['value'];
+export type FundraisingTabName = (typeof TABS)[number]['value'];
 
 const EVENT_STATUS_NOTICES = {
   draft: 'This is a preview. Giving opens when the event is published.',
   cancelled: 'This event was cancelled, so giving has closed.',
 };
 
-function GiveTabs({fundraising, route, navigation}: ScreenProps<'Give'> & {fundraising: Fundraising}) {
+function FundraisingTabs({
+  fundraising,
+  route,
+  navigation,
+}: ScreenProps<'Fundraising'> & {fundraising: Fundraising}) {
   const {event, cause, donationCount} = fundraising;
   const donationForm = useDonationForm(fundraising);
   const tabs = TABS.filter(({availabilityField}) => fundraising[availabilityField]);
@@ -52,10 +56,10 @@ function GiveTabs({fundraising, route, navigation}: ScreenProps<'Give'> & {fundr
   }
 }
 
-export function GiveScreen(props: ScreenProps<'Give'>) {
+export function FundraisingScreen(props: ScreenProps<'Fundraising'>) {
   return (
     <QueryView query={useFundraising(props.route.params.eventId)} screenTitle="Give">
-      {fundraising => <GiveTabs key={fundraising.event.id} {...props} fundraising={fundraising} />}
+      {fundraising => <FundraisingTabs key={fundraising.event.id} {...props} fundraising={fundraising} />}
     </QueryView>
   );
 }
