@@ -97,6 +97,33 @@ test('an empty event day and a free grid slot each set the start of a new sessio
   ]);
 });
 
+test.describe('with the phone in Europe/Berlin', () => {
+  test.use({timezoneId: 'Europe/Berlin'});
+
+  test('the session form stores 09:00 at a Singapore event as 01:00Z, and editor and program show 9:00 AM', async ({
+    app,
+    api,
+    page,
+  }) => {
+    const {event, organizer, getProgram} = await createProgramEvent(api, {
+      timezone: 'Asia/Singapore',
+      startsAt: '2099-05-05T00:00:00Z',
+      endsAt: '2099-05-05T10:00:00Z',
+    });
+    await app.signIn(organizer, `events/${event.id}/manage/program`);
+    await app.tapButton('Add a session');
+    await app.getField('Title').fill('Keynote');
+    await app.pickDate('Starts', '2099-05-05T09:00');
+    await app.tapButton('Add session');
+    await expect(app.getText('9:00 AM – 9:45 AM')).toBeVisible();
+    expect((await getProgram()).sessions).toMatchObject([{startsAt: '2099-05-05T01:00:00.000Z'}]);
+
+    await app.openLink(`events/${event.id}/program`);
+    await expect(app.getText('Singapore time (GMT+08)')).toBeVisible();
+    await expect(page.getByRole('heading', {name: '9:00 AM'})).toBeVisible();
+  });
+});
+
 test('a tap on the uploaded floor plan adds a room there, and a later tap moves its pin', async ({
   app,
   api,

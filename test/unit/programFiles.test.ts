@@ -123,24 +123,69 @@ test('parseProgramFile expands a daily repeat over the event, with its moved occ
   expect(sessions.map(session => session.startsAt.slice(8, 13)).sort()).toEqual(['11T18', '12T19', '13T18']);
 });
 
-test('parseProgramFile returns sessions or throws 422 for any corruption of a valid file', () => {
-  fc.assert(
-    fc.property(
-      fc.constantFrom(...Object.values(EQUIVALENT_FILES).map(String)),
-      fc.nat(),
-      fc.nat(6),
-      fc.string({maxLength: 4}),
-      (text, position, deletedCount, insertedText) => {
-        const offset = position % text.length;
-        try {
-          return (
-            parseSessions(text.slice(0, offset) + insertedText + text.slice(offset + deletedCount)).length > 0
-          );
-        } catch (error) {
-          return error.status === 422;
-        }
-      },
-    ),
-    {numRuns: 1000},
-  );
+const SYNTAX_TOKENS = [
+  '\0',
+  '\n',
+  '\r\n ',
+  '"',
+  ',',
+  ';',
+  ':',
+  '-',
+  '<',
+  '99999',
+  '&#0;',
+  '&#xD800;',
+  '&#x110000;',
+  '<![CDATA[',
+  '\r\nRRULE:FREQ=DAILY;INTERVAL=0\r\n',
+];
+const editArbitrary = fc.record({
+  position: fc.noBias(fc.nat()),
+  deletedCount: fc.nat(6),
+  insertedText: fc.oneof(
+    fc.string({maxLength: 4}),
+    fc.string({unit: 'binary', maxLength: 2}),
+    fc.constantFrom(...SYNTAX_TOKENS),
+  ),
 });
+
+function applyEdit(bytes, {position, deletedCount, insertedText}) {
+  const offset = position % bytes.length;
+  return Buffer.concat([
+    bytes.subarray(0, offset),
+    Buffer.from(insertedText),
+    bytes.subarray(offset + deletedCount),
+  ]);
+}
+
+test.each(['csv', 'xml', 'ics'])(
+  'parseProgramFile returns storable sessions or throws 422 for any corrupted %s file',
+  format => {
+    const validFiles = Object.values(EQUIVALENT_FILES)
+      .map(content => Buffer.from(content))
+      .filter(bytes => parseProgramFile(bytes, EVENT).format === format);
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...validFiles),
+        fc.array(editArbitrary, {minLength: 1, maxLength: 3}),
+        (bytes, edits) => {
+          try {
+            for (const {title, startsAt, endsAt, ...fields} of parseSessions(
+              edits.reduce(applyEdit, bytes),
+            )) {
+              expect(title).not.toBe('');
+              expect(Date.parse(endsAt)).toBeGreaterThanOrEqual(Date.parse(startsAt));
+              expect([title, ...Object.values(fields)].join()).not.toContain('\0');
+            }
+          } catch (error) {
+            if (error.status !== 422) {
+              throw error;
+            }
+          }
+        },
+      ),
+      {numRuns: 1000},
+    );
+  },
+);
