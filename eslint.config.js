@@ -103,6 +103,11 @@ module.exports = [
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take the colour from the theme.',
         },
+        {
+          selector:
+            'CallExpression[callee.name=/^(memo|forwardRef)$/] CallExpression[callee.name="useEffectEvent"]',
+          message: 'In React 19.2, useEffectEvent keeps its first closure inside memo or forwardRef.',
+        },
       ],
     },
   },
