@@ -147,6 +147,19 @@ describe('decisions', () => {
     ).toEqual([null, null]);
   });
 
+  test('POST session keeps the email address of an author without a name out of the program', async () => {
+    const {organizer, submitAbstract, saveDecisions, buildInterval, getProgram} = await createCfpEvent(api);
+    const email = 'unnamed.author@example.org';
+    const author = await api.signIn({email});
+    expect(author.user.name).toBe('');
+    const abstract = await submitAbstract({}, author);
+    await saveDecisions([abstract], 'accepted');
+    await organizer.post(`/abstracts/${abstract.id}/session`, buildInterval(0, 30));
+    const program = await getProgram();
+    expect(program.speakers).toHaveLength(1);
+    expect(JSON.stringify(program)).not.toContain(email);
+  });
+
   test('POST session twice in parallel creates one session and one speaker from an accepted abstract', async () => {
     const {organizer, author, submitAbstract, saveDecisions, buildInterval, getProgram, updateSession} =
       await createCfpEvent(api);

@@ -31,7 +31,8 @@ export function scheduleAbstract(
     const {eventId, userId, authorName, authorEmail, title, body} = abstract;
     const speaker = await ensureUserSpeaker(transaction, eventId, {
       id: userId,
-      name: authorName,
+      // `authorName` falls back to the email address, which must not reach the public program.
+      name: authorName === authorEmail ? 'Speaker to be announced' : authorName,
       email: authorEmail,
     });
     const session = await createSession(transaction, eventId, {
