@@ -82,8 +82,7 @@ const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
   const selectSession = useCallback((session: IndexedSession) => setSelectedSessionId(session.id), []);
   const isSchedule = tab === 'schedule';
   const isSearching = !isSchedule && searchText !== null;
-  const query = isSearching ? searchText.trim() : '';
-  const isGrid = prefersGrid && !isSchedule && !query;
+  const isGrid = prefersGrid && !isSchedule && !isSearching;
   const hasSessionPane = useIsSplitLayout() && !isGrid;
   const zoneText = useMemo(() => describeForeignZone(index), [index]);
   useSearchIndexing(index.sessions);
@@ -125,11 +124,16 @@ const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
           <ProgramTabs index={index} tab={tab} onChangeTab={onChangeTab} />
         )}
       </Column>
-      {!query && <DayTabs days={index.days} selectedKey={day.key} onSelect={setDayKey} />}
+      {!isSearching && <DayTabs days={index.days} selectedKey={day.key} onSelect={setDayKey} />}
       {isSchedule ? (
         <ScheduleTimeline key={day.key} day={day} onBrowse={() => onChangeTab('program')} />
       ) : (
-        <SessionBrowser day={day} query={query} isGrid={isGrid} onChangeIsGrid={setPrefersGrid} />
+        <SessionBrowser
+          day={day}
+          query={searchText?.trim()}
+          isGrid={isGrid}
+          onChangeIsGrid={setPrefersGrid}
+        />
       )}
     </Column>
   );

@@ -84,8 +84,8 @@ function SessionGrid({sessions}: {sessions: readonly IndexedSession[]}) {
 
 interface SessionBrowserProps {
   day: ProgramDay;
-  /** Searches every day when it is not empty. */
-  query: string;
+  /** Undefined while the search is closed. A search covers every day, even before the first keystroke. */
+  query: string | undefined;
   isGrid: boolean;
   onChangeIsGrid(isGrid: boolean): void;
 }
@@ -95,13 +95,15 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
   const {index} = useProgramContext();
   const [trackId, setTrackId] = useState<string | null>(null);
   const [roomId, setRoomId] = useState<string | null>(null);
+  const isSearching = query !== undefined;
+  const candidates = isSearching ? index.sessions : day.sessions;
   const sessions = useMemo(
-    () => filterSessions(query ? index.sessions : day.sessions, {query, trackId, roomId}),
-    [index, day, query, trackId, roomId],
+    () => filterSessions(candidates, {query: query ?? '', trackId, roomId}),
+    [candidates, query, trackId, roomId],
   );
   const sessionsByTrack = useMemo(() => groupByKeys(index.sessions, session => [session.track]), [index]);
   const sessionsByRoom = useMemo(() => groupByKeys(index.sessions, session => [session.room]), [index]);
-  const selectionKey = [day.key, query, trackId, roomId].join();
+  const selectionKey = [day.key, isSearching, query, trackId, roomId].join();
   const hasFilter = trackId !== null || roomId !== null;
   const ViewToggle =
     useWindowDimensions().width < MIN_LABELLED_TOGGLE_WIDTH || hasFilter ? IconButton : FilterChip;
@@ -112,7 +114,7 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
   const results = isGrid ? (
     <SessionGrid key={selectionKey} sessions={sessions} />
   ) : (
-    <SessionList sessions={sessions} selectionKey={selectionKey} isSearchResult={query !== ''} />
+    <SessionList sessions={sessions} selectionKey={selectionKey} isSearchResult={isSearching} />
   );
   return (
     <Column gap="xxs" grow>
@@ -124,7 +126,7 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
         contentContainerStyle={styles.filters}>
         <FacetFilter facet="track" sessionGroups={sessionsByTrack} value={trackId} onChange={setTrackId} />
         <FacetFilter facet="room" sessionGroups={sessionsByRoom} value={roomId} onChange={setRoomId} />
-        {(sessionsByRoom.size > 1 || isGrid) && !query && (
+        {(sessionsByRoom.size > 1 || isGrid) && !isSearching && (
           <View style={styles.viewToggle}>
             <ViewToggle
               label={isGrid ? 'List' : 'Grid'}
@@ -144,7 +146,7 @@ export const SessionBrowser = memo(({day, query, isGrid, onChangeIsGrid}: Sessio
             message={
               query
                 ? `Nothing matches “${query}”. Try a speaker’s name or a shorter word.`
-                : 'Nothing on this day matches your filters.'
+                : `Nothing ${isSearching ? '' : 'on this day '}matches your filters.`
             }
             action={
               hasFilter ? {label: 'Clear filters', variant: 'secondary', onPress: clearFilters} : undefined
