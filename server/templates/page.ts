@@ -26,6 +26,7 @@ const STYLESHEET = markup`
   .button { display: block; width: 100%; padding: 14px; border: 0; border-radius: 14px; background: ${colors.primary};
     color: ${colors.text}; font: 700 16px/24px ${FONT_FAMILY}; text-align: center; text-decoration: none; cursor: pointer; }
   .secondary { margin-top: 12px; background: none; box-shadow: inset 0 0 0 1px ${colors.borderStrong}; font-weight: 500; }
+  .danger { background: ${colors.danger}; color: ${colors.textInverse}; }
   .footnote { margin-top: 16px; font-size: 14px; text-align: center; }
   .error { color: ${colors.danger}; }`;
 

@@ -18,7 +18,7 @@ export function renderDeletionForm({email, code}: DeletionForm, errorMessage?: s
       : markup`<p>To confirm that it’s you, type the sign-in code we sent to <strong>${email}</strong>.</p>
           <input name="email" type="hidden" value="${email}">
           <label>Code<input name="code" inputmode="numeric" autocomplete="one-time-code" value="${code}" required></label>
-          <button class="button">Delete my account</button>
+          <button class="button danger">Delete my account</button>
           <a class="button secondary" href="">Start again</a>`;
   return renderPage({
     title: PAGE_TITLE,
