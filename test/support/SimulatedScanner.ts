@@ -5,7 +5,7 @@ import {getCheckInSynchronizer} from '../../src/sync/checkIn/checkInThunks';
 import {FakePushService} from './FakePushService';
 
 /** The app's real store, queue and HTTP client in Node, over storage and a network that can be made to fail. */
-export class SimulatedScanner {
+class SimulatedScanner {
   networkMode: 'online' | 'offline' | 'dropsResponses' = 'online';
   storageMode: 'working' | 'full' | 'truncatesWrites' | 'unreadable' = 'working';
   writtenLength = 0;

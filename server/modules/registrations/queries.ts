@@ -77,7 +77,7 @@ export function listOrderIds(db: Database, criteria: OrderCriteria): Promise<str
   return queryValues(db, sql`SELECT id FROM orders WHERE ${buildCondition(criteria)} ORDER BY created_at`);
 }
 
-export type AskedField = Pick<CustomField, 'id' | 'label'> & {isArchived: boolean};
+type AskedField = Pick<CustomField, 'id' | 'label'> & {isArchived: boolean};
 
 /** Includes archived questions, last. */
 export function listAskedFields(db: Database, eventId: string): Promise<AskedField[]> {

@@ -16,7 +16,7 @@ import {
 import {drawText, measureTextHeight, measureTextWidth, type PdfDocument} from '../../templates/pdf/text';
 import {formatNumber} from '../../../domain/text';
 
-export interface Bounds {
+interface Bounds {
   x: number;
   y: number;
   width: number;

@@ -10,7 +10,7 @@ import type {Cfp} from '../../../domain/api/callForPapers';
 import type {RankedAbstract} from '../../../domain/api/decisions';
 import {calculateMaxTotal} from '../../../domain/callForPapers';
 import {sumBy} from '../../../domain/sumBy';
-import {formatCount, joinDetails} from '../../../domain/text';
+import {formatCount, formatNumber, joinDetails} from '../../../domain/text';
 import {cfpApi, useOptionalCfp} from '../../api/callForPapers';
 import {Banner} from '../../components/Banner';
 import {Button, IconButton} from '../../components/Button';
@@ -37,7 +37,7 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
   useRefetchOnReturn(assignmentsQuery);
   const {reviewers = [], underassignedCount = 0} = assignmentsQuery.data ?? {};
   const sumCounts = (key: 'assignedCount' | 'reviewedCount') =>
-    sumBy(reviewers, reviewer => reviewer[key]).toLocaleString('en-US');
+    formatNumber(sumBy(reviewers, reviewer => reviewer[key]));
   const openRanking = () => navigation.navigate('Ranking', {eventId});
   const openReviewers = () => navigation.navigate('Reviewers', {eventId, orgId: event.orgId});
 
@@ -63,13 +63,13 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
       <QueryView query={rankingQuery}>
         {({items}) => {
           const countAbstracts = (predicate: (abstract: RankedAbstract) => unknown) =>
-            items.filter(predicate).length.toLocaleString('en-US');
+            formatNumber(items.filter(predicate).length);
           return (
             <Row wrap align="stretch">
               <StatTile
                 label="Abstracts"
                 icon={FileText}
-                value={items.length.toLocaleString('en-US')}
+                value={formatNumber(items.length)}
                 onPress={openRanking}
               />
               <StatTile

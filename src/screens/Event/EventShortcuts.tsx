@@ -12,7 +12,7 @@ import {spacing} from '../../constants/theme';
 import {useAppNavigation, type AppNavigation} from '../../navigation/types';
 import {feedShortcut} from '../Feed/feedEntries';
 
-export interface EventShortcut {
+interface EventShortcut {
   label: string;
   /** Replaces `label` on a wide tile. */
   longLabel?: string;
