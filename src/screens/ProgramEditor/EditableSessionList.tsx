@@ -1,7 +1,8 @@
+import type {FlashListRef} from '@shopify/flash-list';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useMemo, useState} from 'react';
+import {useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {groupByKeys} from '../../../domain/collections';
 import {findDoubleBookings} from '../../../domain/program/doubleBookings';
 import type {IndexedSession, ProgramIndex} from '../../../domain/program/programIndex';
@@ -14,13 +15,14 @@ import {IconButton} from '../../components/Button';
 import type {ChipProps} from '../../components/Chip';
 import {ItemList} from '../../components/ItemList';
 import {SessionCard} from '../../components/program/SessionCard';
+import {SEARCHABLE_LIST_PROPS} from '../../components/searchableList';
 import {SessionMenu} from './SessionMenu';
 
 interface EditableSessionListProps {
   program: ProgramIndex;
   sessions: readonly IndexedSession[];
-  /** Names each session's day. */
-  isSearchResult: boolean;
+  /** When it is not empty, each session names its day. A change returns the list to its start. */
+  query: string;
   onPressSession(session: IndexedSession): void;
   onRefresh(): unknown;
 }
@@ -28,11 +30,13 @@ interface EditableSessionListProps {
 export function EditableSessionList({
   program,
   sessions,
-  isSearchResult,
+  query,
   onPressSession,
   onRefresh,
 }: EditableSessionListProps) {
   const scheduleItemCounts = useScheduleItemCounts(program.event.id);
+  const listRef = useRef<FlashListRef<IndexedSession>>(null);
+  useLayoutEffect(() => listRef.current?.scrollToTop({animated: false}), [query]);
   const [menuSession, setMenuSession] = useState<IndexedSession>();
   const doubleBookingsBySessionId = useMemo(
     () => groupByKeys(findDoubleBookings(program.sessions), booking => booking.sessions.map(({id}) => id)),
@@ -51,7 +55,7 @@ export function EditableSessionList({
       <SessionCard
         session={session}
         details={joinDetails(
-          isSearchResult && formatDay(session.startsAt, program.event.timezone),
+          query && formatDay(session.startsAt, program.event.timezone),
           formatTimeAndRoom(session),
         )}
         chips={[
@@ -73,9 +77,11 @@ export function EditableSessionList({
 
   return (
     <>
+      {/* Without `keyExtractor`, rows are recycled by index and keep their reading order during a search. */}
       <ItemList
+        {...SEARCHABLE_LIST_PROPS}
+        ref={listRef}
         data={sessions}
-        keyExtractor={({id}) => id}
         onRefresh={onRefresh}
         renderItem={({item}) => renderSession(item)}
         ListHeaderComponent={

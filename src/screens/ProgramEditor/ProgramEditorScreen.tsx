@@ -22,6 +22,7 @@ import {EmptyState} from '../../components/StateViews';
 import {SCREEN_GUTTER} from '../../constants/theme';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
+import {useSearchIndexing} from '../Program/useSearchIndexing';
 import {EditableSessionList} from './EditableSessionList';
 import {ProgramToolbar} from './ProgramToolbar';
 import {UnscheduledAbstracts} from './UnscheduledAbstracts';
@@ -48,6 +49,7 @@ function ProgramEditor({
   const hasSessions = program.sessions.length > 0;
   const isSearchable = !isGrid && program.sessions.length >= MIN_SEARCHABLE_SESSION_COUNT;
   const query = isSearchable ? searchText.trim() : '';
+  useSearchIndexing(program.sessions);
   const sessions = useMemo(
     () =>
       query ? filterSessions(program.sessions, {query, trackId: null, roomId: null}) : (day?.sessions ?? []),
@@ -74,10 +76,10 @@ function ProgramEditor({
     />
   ) : (
     <EditableSessionList
-      key={query || day?.key}
+      key={day?.key}
       program={program}
       sessions={sessions}
-      isSearchResult={query !== ''}
+      query={query}
       onPressSession={openSession}
       onRefresh={onRefresh}
     />
