@@ -136,6 +136,19 @@ describe('decisions', () => {
     expect((await saveDecisions(abstracts, null)).body.error.code).toBe('decision_sent');
   });
 
+  test('GET review-assignments keeps counting a review after its decision is sent', async () => {
+    const {organizer, reviewers, eventPath, submitAbstract, sendReview, saveDecisions} =
+      await createCfpEvent(api);
+    const [decidedAbstract] = [await submitAbstract(), await submitAbstract()];
+    await sendReview(reviewers[0], decidedAbstract, [5, 5]);
+    await saveDecisions([decidedAbstract], 'accepted');
+    await organizer.post(`${eventPath}/decisions/send`);
+    expect((await organizer.get(`${eventPath}/review-assignments`)).reviewers).toMatchObject([
+      {assignedCount: 2, reviewedCount: 1},
+      {assignedCount: 1, reviewedCount: 0},
+    ]);
+  });
+
   test('PUT decisions with an abstract of another event changes nothing', async () => {
     const [own, other] = [await createCfpEvent(api), await createCfpEvent(api)];
     expect(

@@ -36,15 +36,20 @@ export function listReviewerIds(db: Database, eventId: string): Promise<string[]
   return queryValues(db, sql`SELECT reviewer_id FROM event_reviewers WHERE event_id = ${eventId} ORDER BY 1`);
 }
 
+/** A review of an abstract whose decision was sent stays in both counts, although its assignment has ended. */
 export function listReviewers(db: Database, eventId: string): Promise<Reviewer[]> {
   return queryRows(
     db,
-    sql`SELECT users.id, ${USER_DISPLAY_NAME} AS name, progress.*
+    sql`SELECT users.id, ${USER_DISPLAY_NAME} AS name,
+          assigned_count + decided_count AS assigned_count, reviewed_count + decided_count AS reviewed_count
         FROM event_reviewers JOIN users ON users.id = reviewer_id, LATERAL (
           SELECT count(*) AS assigned_count, count(*) FILTER (WHERE NOT ${IS_REVIEW_STALE}) AS reviewed_count
           FROM effective_review_assignments AS assignment LEFT JOIN reviews USING (abstract_id, reviewer_id)
           JOIN abstracts ON abstracts.id = abstract_id JOIN cfps ON cfps.id = cfp_id
-          WHERE assignment.event_id = ${eventId} AND assignment.reviewer_id = users.id) AS progress
+          WHERE assignment.event_id = ${eventId} AND assignment.reviewer_id = users.id) AS progress, LATERAL (
+          SELECT count(*) AS decided_count FROM reviews JOIN abstracts ON abstracts.id = abstract_id
+          WHERE abstracts.event_id = ${eventId} AND reviews.reviewer_id = users.id
+            AND abstracts.status IN ('accepted', 'rejected')) AS decided_reviews
         WHERE event_id = ${eventId} ORDER BY name`,
   );
 }

@@ -22,12 +22,12 @@ function PreviewSection({
   lines,
 }: {
   title: string;
-  totalCount: number;
+  totalCount?: number;
   lines: Pick<ListRowProps, 'title' | 'subtitle'>[];
 }) {
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_LINE_COUNT);
-  return totalCount === 0 ? null : (
-    <Section title={`${title} (${formatNumber(totalCount)})`}>
+  return lines.length === 0 ? null : (
+    <Section title={totalCount ? `${title} (${formatNumber(totalCount)})` : title}>
       <Card>
         {lines.slice(0, visibleCount).map((line, index) => (
           <ListRow key={index} {...line} />
@@ -81,11 +81,7 @@ export function ImportPreview({report, timezone}: {report: ImportReport; timezon
           message={`${formatCount(notifiedUserCount, 'person', 'people')} will be told of changes to sessions they starred.`}
         />
       )}
-      <PreviewSection
-        title="Warnings"
-        totalCount={warnings.length}
-        lines={warnings.map(title => ({title}))}
-      />
+      <PreviewSection title="Warnings" lines={warnings.map(title => ({title}))} />
       <PreviewSection
         title="New sessions"
         totalCount={newCount}

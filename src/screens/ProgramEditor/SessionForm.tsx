@@ -122,7 +122,9 @@ export function SessionForm({program, params, abstract}: SessionFormProps) {
             label="Starts"
             timezone={timezone}
             hint={
-              hasOverlap(draft, program.event) ? undefined : 'This is outside the event’s dates and hours.'
+              endsAt <= startsAt || hasOverlap(draft, program.event)
+                ? undefined
+                : 'This is outside the event’s dates and hours.'
             }
             onChange={value => {
               moveStart(value ?? startsAt);

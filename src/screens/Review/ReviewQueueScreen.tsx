@@ -49,7 +49,7 @@ function ReviewQueue({
         <EmptyState
           icon={ClipboardCheck}
           title="Nothing to review"
-          message="Abstracts appear here when they are assigned to you."
+          message="Abstracts appear here when they are assigned to you, and leave once the authors have their decision."
         />
       }
       renderItem={({item}) => (
