@@ -66,6 +66,13 @@ test('two tickets in the buyer’s name make one lead, and a guest’s ticket ma
   ]);
 });
 
+test('a buyer’s only ticket in a guest’s name makes a lead without the buyer’s email', async () => {
+  const {holder, ticket, scanCode, listLeads} = await createLeadScenario();
+  await holder.request('patch', `/tickets/${ticket.id}`, {holderName: 'Sam Brennan'});
+  await scanCode(ticket.qrToken);
+  expect(await listLeads()).toMatchObject([{name: 'Sam Brennan', email: null}]);
+});
+
 test('after a transfer, the old token and code get 409 and the earlier lead keeps the former holder', async () => {
   const {holder, ticket, scanCode, listLeads} = await createLeadScenario();
   await scanCode(ticket.qrToken);

@@ -42,8 +42,10 @@ const ENTITY_FACTORIES = {
   tickets: async ({getEntity}) => (await getEntity('purchases')).tickets[0],
   intents: async ({getEntity}) => (await getEntity('purchases')).intent,
   payments: ({getEntity}) => getEntity('intents'),
-  refunds: async ({organizer, getId}) =>
-    (await organizer.post(`/orders/${await getId('orders')}/refund`)).refunds[0],
+  async refunds(factoryContext) {
+    const {order} = await ENTITY_FACTORIES.purchases(factoryContext);
+    return (await factoryContext.organizer.post(`/orders/${order.id}/refund`)).refunds[0];
+  },
   async contributions({api, callers, getId}) {
     const {paymentIntentId} = await callers.self.post('/donations', {
       eventId: await getId('events'),

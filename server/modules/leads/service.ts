@@ -8,7 +8,7 @@ import type {
 } from '../../../domain/api/leads';
 import type {RateLimitRule} from '../../../domain/api/route';
 import {hashTicketToken} from '../../../domain/leads';
-import {normalizeSearchText} from '../../../domain/text';
+import {normalizeSearchText, splitSearchTerms} from '../../../domain/text';
 import {parseTicketToken} from '../../../domain/ticketToken';
 import type {AppContext} from '../../context';
 import {areSecretsEqual} from '../../crypto';
@@ -50,10 +50,13 @@ async function resolveTicket(
   return ticket;
 }
 
-/** Of several tickets in one account, the holder's own carry the account's name or, failing that, the first name. */
+/** Of several tickets in one account, the holder's own carry the account's name or, failing that, its given name. */
 function isGuestTicket({holderName, accountName, heldTicketNames}: ScannedTicket): boolean {
   const names = heldTicketNames.map(normalizeSearchText);
-  const ownName = names.find(name => name === normalizeSearchText(accountName ?? '')) ?? names[0];
+  const [givenName = ''] = splitSearchTerms(accountName ?? '');
+  const ownName =
+    names.find(name => name === normalizeSearchText(accountName ?? '')) ??
+    names.find(name => !givenName || splitSearchTerms(name).includes(givenName));
   return normalizeSearchText(holderName) !== ownName;
 }
 
