@@ -15,8 +15,7 @@ export function createPassSigner(certificate: PassCertificate): PassSigner {
     filename: path.join(__dirname, 'signingWorker.ts'),
     execArgv: ['--require', require.resolve('tsx/cjs')],
     minThreads: 1,
-    maxThreads: 2,
-    idleTimeout: 60_000,
+    maxThreads: 1,
     resourceLimits: {maxYoungGenerationSizeMb: 4},
   });
   return {
