@@ -9,7 +9,9 @@ runProcess(async () => {
   const server = await startDevServer({
     ...settings,
     createPreview: previewDirectory
-      ? async () => ({handler: express.Router().use(PREVIEW_BASE_PATH, express.static(previewDirectory))})
+      ? async () => ({
+          handler: express.Router().use(PREVIEW_BASE_PATH, express.static(previewDirectory, {maxAge: '1h'})),
+        })
       : undefined,
   });
   console.log(`Turnout's server is running at ${server.url}`);

@@ -6,6 +6,7 @@ import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectScheduledEventIds, selectScheduledSessionIds} from '../store/scheduleSlice';
 import {reconcileSchedule, selectScheduledPrograms} from './sessionReminders';
+import {subscribeInSequence} from './subscribeInSequence';
 
 const SCHEDULE_POLLING = {pollingInterval: 30_000, skipPollingIfUnfocused: true};
 const PROGRAM_POLLING = {pollingInterval: 120_000, skipPollingIfUnfocused: true};
@@ -13,19 +14,15 @@ const PROGRAM_POLLING = {pollingInterval: 120_000, skipPollingIfUnfocused: true}
 /** Stores the program of every event with a ticket or a scheduled session, syncs the schedule, and sets its reminders. */
 export function useProgramSync(): void {
   const dispatch = useAppDispatch();
-  const joinedEventIds = [...new Set([...useUpcomingEventIds(), ...useAppSelector(selectScheduledEventIds)])]
-    .sort()
-    .join();
+  const joinedEventIds = [
+    ...new Set([...useUpcomingEventIds(), ...useAppSelector(selectScheduledEventIds)]),
+  ].join();
   scheduleApi.endpoints.syncSchedule.useQuerySubscription(undefined, SCHEDULE_POLLING);
 
   useEffect(() => {
-    const subscriptions = joinedEventIds
-      .split(',')
-      .filter(Boolean)
-      .map(eventId =>
-        dispatch(programApi.endpoints.getProgram.initiate(eventId, {subscriptionOptions: PROGRAM_POLLING})),
-      );
-    return () => subscriptions.forEach(subscription => subscription.unsubscribe());
+    return subscribeInSequence(joinedEventIds.split(',').filter(Boolean), eventId =>
+      dispatch(programApi.endpoints.getProgram.initiate(eventId, {subscriptionOptions: PROGRAM_POLLING})),
+    );
   }, [dispatch, joinedEventIds]);
 
   const programs = useAppSelector(selectScheduledPrograms, shallowEqual);

@@ -11,6 +11,7 @@ import {useCurrentTime} from '../hooks/useCurrentTime';
 import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {reloadStoredTickets} from './ticketSync';
+import {subscribeInSequence} from './subscribeInSequence';
 
 const IDLE_POLLING_MS = 60_000;
 
@@ -56,9 +57,8 @@ export function useTicketSync(): void {
   }, [dispatch, orders]);
 
   useEffect(() => {
-    const subscriptions = (hasReachedServer ? eventIds : []).map(idOrCode =>
+    return subscribeInSequence(hasReachedServer ? eventIds : [], idOrCode =>
       dispatch(eventApi.endpoints.getEvent.initiate({params: {idOrCode}})),
     );
-    return () => subscriptions.forEach(subscription => subscription.unsubscribe());
   }, [dispatch, eventIds, hasReachedServer]);
 }

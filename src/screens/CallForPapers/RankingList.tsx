@@ -11,7 +11,6 @@ import {FilterChip} from '../../components/Chip';
 import {SearchField} from '../../components/form/TextField';
 import {ItemList} from '../../components/ItemList';
 import {Column, Row} from '../../components/Layout';
-import {SEARCHABLE_LIST_PROPS} from '../../components/searchableList';
 import {EmptyState} from '../../components/StateViews';
 import {useSearchResults} from '../../hooks/useSearchResults';
 import {RankingRow} from './RankingRow';
@@ -105,7 +104,6 @@ export function RankingList({
   );
   return (
     <ItemList
-      {...SEARCHABLE_LIST_PROPS}
       data={visibleAbstracts}
       keyExtractor={({id}) => id}
       onRefresh={onRefresh}

@@ -10,7 +10,6 @@ import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {ItemList} from '../../components/ItemList';
 import {Divider, Row} from '../../components/Layout';
-import {SEARCHABLE_LIST_PROPS} from '../../components/searchableList';
 import {colors, SCREEN_GUTTER, spacing} from '../../constants/theme';
 import {useCurrentInstant, useProgramContext} from './programContext';
 import {SchedulableSessionCard} from './SchedulableSessionCard';
@@ -101,7 +100,6 @@ export const SessionList = memo(({sessions, selectionKey, isSearchResult}: Sessi
     <View style={styles.container}>
       <ItemList
         key={listKey}
-        {...SEARCHABLE_LIST_PROPS}
         ref={listRef}
         data={rows}
         renderItem={renderRow}

@@ -15,7 +15,6 @@ import {IconButton} from '../../components/Button';
 import type {ChipProps} from '../../components/Chip';
 import {ItemList} from '../../components/ItemList';
 import {SessionCard} from '../../components/program/SessionCard';
-import {SEARCHABLE_LIST_PROPS} from '../../components/searchableList';
 import {SessionMenu} from './SessionMenu';
 
 interface EditableSessionListProps {
@@ -79,7 +78,6 @@ export function EditableSessionList({
     <>
       {/* Without `keyExtractor`, rows are recycled by index and keep their reading order during a search. */}
       <ItemList
-        {...SEARCHABLE_LIST_PROPS}
         ref={listRef}
         data={sessions}
         onRefresh={onRefresh}

@@ -10,9 +10,6 @@ import {EmptyState} from '../../components/StateViews';
 import {useAppNavigation} from '../../navigation/types';
 import {RegistrationRow} from './RegistrationRow';
 
-/** Few rows beyond the screen, because a keystroke in the search field renders all of them again. */
-const DRAW_DISTANCE = 120;
-
 interface RegistrationRowsProps {
   event: EventDetail;
   items: RegistrationSummary[];
@@ -76,7 +73,6 @@ export const RegistrationRows = memo(
           isSelected={checkedIds?.has(item.id)}
         />
       )}
-      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={undefined}
       ItemSeparatorComponent={null}
       ListEmptyComponent={<EmptyRegistrationList event={event} filter={filter} />}
