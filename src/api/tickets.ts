@@ -8,10 +8,11 @@ export const ticketApi = baseApi.injectEndpoints({
   }),
 });
 
-export function useTickets(pollingInterval = 0) {
+/** With `skip`, only the stored list is read. */
+export function useTickets(options: {pollingInterval?: number; skip?: boolean} = {}) {
   return useStoredResponse(
     ticketRoutes.listTickets,
     {},
-    ticketApi.useListTicketsQuery(undefined, {pollingInterval, skipPollingIfUnfocused: true}),
+    ticketApi.useListTicketsQuery(undefined, {...options, skipPollingIfUnfocused: true}),
   );
 }

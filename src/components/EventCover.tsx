@@ -43,10 +43,19 @@ interface EventCoverProps {
   minHeight?: number;
   /** False when an enclosing card clips the corners. */
   isRounded?: boolean;
+  /** False omits the art and the photo, leaving the palette's shade. */
+  hasBackground?: boolean;
 }
 
 /** The art is `minHeight` tall. Further lines of text extend the cover below it, so they never overlap it. */
-export function EventCover({event, subtitle, chip, minHeight = 176, isRounded = true}: EventCoverProps) {
+export function EventCover({
+  event,
+  subtitle,
+  chip,
+  minHeight = 176,
+  isRounded = true,
+  hasBackground = true,
+}: EventCoverProps) {
   return (
     <Column
       gap="none"
@@ -55,7 +64,7 @@ export function EventCover({event, subtitle, chip, minHeight = 176, isRounded = 
         {minHeight, backgroundColor: COVER_PALETTES[event.kind].shade},
         isRounded && styles.rounded,
       ]}>
-      <CoverBackground kind={event.kind} coverUrl={event.coverUrl} height={minHeight} />
+      {hasBackground && <CoverBackground kind={event.kind} coverUrl={event.coverUrl} height={minHeight} />}
       <Row align="flex-start" style={{minHeight: minHeight - TEXT_HEIGHT}}>
         {chip && <Chip tone="plain" {...chip} />}
       </Row>

@@ -35,7 +35,7 @@ export function useTicketSync(): void {
   const hasReachedServer = useAppSelector(state => selectTicketQuery(state).data !== undefined);
   const isForeground = useAppSelector(state => state.device.isForeground);
   const previousOrderStates = useRef<string>(undefined);
-  useTickets(IDLE_POLLING_MS);
+  useTickets({pollingInterval: IDLE_POLLING_MS});
   useServerConfig();
 
   useEffect(() => {

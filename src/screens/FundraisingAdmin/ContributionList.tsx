@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
-import {useState, type ReactNode} from 'react';
+import {memo, useState, type ReactNode} from 'react';
 import type {EventSummary} from '../../../domain/api/events';
 import type {Contribution, ContributionPurpose, Fundraising} from '../../../domain/api/fundraising';
 import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
@@ -36,7 +36,11 @@ function getRefundLabel({hasFailedRefund}: Contribution): string {
   return REFUND_STATUS_LABELS[hasFailedRefund ? 'failed' : 'succeeded'];
 }
 
-function ContributionRow({contribution, event, onPress}: ContributionProps & {onPress(): void}) {
+interface ContributionRowProps extends ContributionProps {
+  onSelect(paymentId: string): void;
+}
+
+const ContributionRow = memo(({contribution, event, onSelect}: ContributionRowProps) => {
   const {paidAt, method, isAnonymous, hasFailedRefund, purpose, detail} = contribution;
   const netCents = contribution.amountCents - contribution.refundedCents;
   return (
@@ -56,10 +60,10 @@ function ContributionRow({contribution, event, onPress}: ContributionProps & {on
           <Chip label={getRefundLabel(contribution)} tone={hasFailedRefund ? 'danger' : 'neutral'} />
         )
       }
-      onPress={onPress}
+      onPress={() => onSelect(contribution.paymentId)}
     />
   );
-}
+});
 
 function ContributionSheet({contribution, event, onClose}: ContributionProps & {onClose(): void}) {
   const navigation = useAppNavigation();
@@ -122,7 +126,7 @@ export function ContributionList({fundraising, purpose, emptyState, children}: C
         onEndReached={loadAll}
         keyExtractor={contribution => contribution.paymentId}
         renderItem={({item}) => (
-          <ContributionRow contribution={item} event={event} onPress={() => setSelectedId(item.paymentId)} />
+          <ContributionRow contribution={item} event={event} onSelect={setSelectedId} />
         )}
         emptyState={
           isSearching ? (

@@ -17,6 +17,7 @@ import {QrCodeImage} from '../../components/QrCodeImage';
 import {StatusMessage} from '../../components/StateViews';
 import {TICKET_STATUS_CHIPS} from '../../components/statusChips';
 import {colors, radii, shadows, spacing} from '../../constants/theme';
+import {useHasPainted} from '../../hooks/useHasPainted';
 
 const MAX_QR_SIZE = 272;
 /** The QR code with its two lines of text, so that every page has the same height. */
@@ -39,6 +40,18 @@ function PerforationLine({width}: {width: number}) {
         <Circle key={x} cx={x} cy={NOTCH_RADIUS} r={NOTCH_RADIUS} fill={colors.primarySurface} />
       ))}
     </Svg>
+  );
+}
+
+function TicketCover({event}: Pick<ListedTicket, 'event'>) {
+  return (
+    <EventCover
+      event={event}
+      minHeight={112}
+      isRounded={false}
+      hasBackground={useHasPainted()}
+      subtitle={formatDateTime(event.startsAt, event.timezone)}
+    />
   );
 }
 
@@ -101,12 +114,7 @@ export const TicketCard = memo(({ticket, width, isStored}: TicketCardProps) => {
   const {event} = ticket;
   return (
     <View style={[styles.card, {width}]}>
-      <EventCover
-        event={event}
-        minHeight={112}
-        isRounded={false}
-        subtitle={formatDateTime(event.startsAt, event.timezone)}
-      />
+      <TicketCover event={event} />
       <Row style={styles.holder}>
         <Column gap="none" grow>
           <AppText variant="title">{ticket.holderName}</AppText>

@@ -16,7 +16,8 @@ interface TicketPagerProps {
 
 export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: TicketPagerProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const neighborCount = useHasPainted() ? 1 : 0;
+  const hasPainted = useHasPainted();
+  const neighborCount = hasPainted ? 1 : 0;
   const pageWidth = Math.min(useWindowDimensions().width, sizes.narrowContent);
   const scrollToPage = (index: number, animated: boolean) =>
     scrollRef.current?.scrollTo({x: index * pageWidth, animated});
@@ -45,7 +46,7 @@ export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: T
           </View>
         ))}
       </ScrollView>
-      {tickets.length > 1 && (
+      {hasPainted && tickets.length > 1 && (
         <Row gap="none" justify="center" wrap style={styles.indicators}>
           {tickets.map((ticket, index) => (
             <Touchable

@@ -140,13 +140,18 @@ function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: Tick
 
 export function TicketScreen({route}: ScreenProps<'Ticket'>) {
   const {eventId, orderId} = route.params;
-  const query = useTickets(useCheckInPolling(eventId));
+  // The first frame shows the stored QR code; the refetch follows it.
+  const hasPainted = useHasPainted();
+  const query = useTickets({pollingInterval: useCheckInPolling(eventId), skip: !hasPainted});
+  const isFetching = query.isFetching || !hasPainted;
   const tickets = query.data && selectEventTickets(flattenTicketList(query.data), eventId);
   // The stored list predates a ticket that was issued a moment ago.
   const hasRequestedTicket = tickets?.some(ticket => !orderId || ticket.orderId === orderId);
-  const isAwaitingTicket = tickets?.length === 0 && (query.isFetching || Boolean(query.error));
+  const isAwaitingTicket = tickets?.length === 0 && (isFetching || Boolean(query.error));
   return (
-    <QueryView query={{...query, data: isAwaitingTicket ? undefined : tickets}} screenTitle="Ticket">
+    <QueryView
+      query={{...query, isFetching, data: isAwaitingTicket ? undefined : tickets}}
+      screenTitle="Ticket">
       {eventTickets => (
         <TicketContent
           key={String(hasRequestedTicket)}
