@@ -8,6 +8,8 @@ ALTER TABLE payments
   ADD COLUMN is_receipt_email_due boolean NOT NULL DEFAULT false;
 CREATE UNIQUE INDEX payments_receipt_number ON payments (org_id, receipt_number) WHERE receipt_number IS NOT NULL;
 CREATE INDEX payments_unnumbered ON payments (org_id) WHERE status = 'succeeded' AND receipt_number IS NULL;
+CREATE INDEX payments_contributions ON payments (event_id, purpose, succeeded_at DESC, id)
+  WHERE is_fulfilled AND purpose IN ('donation', 'auction', 'raffle');
 CREATE INDEX payments_receipt_email_due ON payments (id) WHERE is_receipt_email_due;
 
 -- An event without a row accepts donations, but its page does not offer them.

@@ -11,6 +11,7 @@ import {PayoutSetupBanner} from '../Manage/PayoutNotice';
 import {ManageAuctionTab} from './ManageAuctionTab';
 import {ManageDonationsTab} from './ManageDonationsTab';
 import {ManageRaffleTab} from './ManageRaffleTab';
+import {useContributionPrefetch} from './useContributions';
 
 const TABS = [
   {value: 'donation', label: 'Gifts'},
@@ -40,6 +41,7 @@ function ManageTabs({fundraising}: {fundraising: Fundraising}) {
 }
 
 export function ManageFundraisingScreen({route}: ScreenProps<'ManageFundraising'>) {
+  useContributionPrefetch(route.params.eventId, 'donation');
   return (
     <QueryView query={useFundraising(route.params.eventId)} screenTitle="Fundraising">
       {fundraising => <ManageTabs fundraising={fundraising} />}

@@ -9,6 +9,14 @@ function getSearchText({payerName, payerEmail}: Contribution): string {
   return [payerName, payerEmail].join(' ');
 }
 
+/** Requests the newest contributions before their list mounts. */
+export function useContributionPrefetch(eventId: string, purpose: ContributionPurpose): void {
+  const prefetchContributions = fundraisingApi.usePrefetch('listContributions');
+  useEffect(() => {
+    prefetchContributions({params: {id: eventId}, query: {purpose, limit: INITIAL_ROW_COUNT}});
+  }, [prefetchContributions, eventId, purpose]);
+}
+
 /** Loads the newest contributions, and all of them once the user searches or `loadAll` is called. */
 export function useContributions({event, raisedCentsByPurpose}: Fundraising, purpose: ContributionPurpose) {
   const [limit, setLimit] = useState<number | undefined>(INITIAL_ROW_COUNT);
