@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Ticket from 'lucide-react-native/icons/ticket';
-import {useForm, useWatch} from 'react-hook-form';
+import {useForm, useWatch, type DefaultValues} from 'react-hook-form';
+import type {z} from 'zod';
 import type {CustomField} from '../../../domain/api/customFields';
 import type {EventDetail} from '../../../domain/api/events';
 import {OFFLINE_PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
@@ -28,6 +29,8 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 
 const PAYMENT_LABELS = {...OFFLINE_PAYMENT_METHOD_LABELS, complimentary: 'Complimentary'};
 
+type InputSchema = typeof manualRegistrationInputSchema;
+
 interface ManualRegistrationFormProps {
   event: EventDetail;
   title: string;
@@ -36,14 +39,14 @@ interface ManualRegistrationFormProps {
   onRegistered(registration: ManualRegistration): unknown;
 }
 
-function buildDefaultValues(event: EventDetail) {
+function buildDefaultValues(event: EventDetail): DefaultValues<z.input<InputSchema>> {
   const blankAnswers = Object.fromEntries(event.customFields.map(field => [field.id, '']));
   return {
     buyerName: '',
     buyerEmail: null,
     tierId: event.tiers.find(tier => getRemainingCapacity(event, tier) > 0)?.id,
     qty: 1,
-    paymentMethod: 'cash' as const,
+    paymentMethod: 'cash',
     answers: blankAnswers,
     holderNames: Array.from({length: MAX_TICKETS_PER_ORDER}, () => ''),
     ticketAnswers: Array.from({length: MAX_TICKETS_PER_ORDER}, () => ({...blankAnswers})),
@@ -58,7 +61,7 @@ export function ManualRegistrationForm({
   onRegistered,
 }: ManualRegistrationFormProps) {
   const [createRegistration] = registrationApi.useCreateManualRegistrationMutation();
-  const form = useForm({
+  const form = useForm<z.input<InputSchema>, unknown, z.output<InputSchema>>({
     resolver: zodResolver(manualRegistrationInputSchema),
     defaultValues: buildDefaultValues(event),
   });
