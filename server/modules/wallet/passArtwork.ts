@@ -46,7 +46,8 @@ async function renderScales(name: string, image: Sharp, cornerRadius: number): P
       .clone()
       .resize(width, height)
       .composite([{input: Buffer.from(mask), blend: 'dest-in'}])
-      .png()
+      // Signing hashes every byte in JavaScript, and a palette makes a photo about a third of the size.
+      .png({palette: true, effort: 1})
       .toBuffer();
     return [scale === 1 ? `${name}.png` : `${name}@${scale}x.png`, content] as const;
   });
