@@ -31,7 +31,7 @@ test('program, schedule and map screens pass axe', async ({app, api, page, captu
   await app.tapButton('Close search');
   await app.openTab('My Schedule');
   await captureScreen('program-schedule');
-  await tapRow('sessions fit');
+  await tapRow(/sessions? fit/);
   await captureScreen('program-free-interval');
   await app.tapButton('Close');
   await app.tapButton('Add to calendar');
