@@ -22,6 +22,8 @@ const PERIOD_OPTIONS = [
   {value: 'upcoming', label: 'Upcoming'},
   {value: 'past', label: 'Past'},
 ] as const;
+/** Three cards fill a phone's screen. */
+const LIST_OVERRIDE_PROPS = {initialDrawBatchSize: 3};
 
 function EmptyTicketList({period, hasAnyTicket}: {period: TicketPeriod; hasAnyTicket: boolean}) {
   const navigation = useAppNavigation();
@@ -52,6 +54,7 @@ interface TicketListProps {
 const TicketList = memo(({items, period, hasAnyTicket, onPeriodChange, onRefresh}: TicketListProps) => (
   <ItemList
     data={items}
+    overrideProps={LIST_OVERRIDE_PROPS}
     keyExtractor={item => item.key}
     renderItem={({item}) => <TicketListCard item={item} />}
     ListHeaderComponent={

@@ -110,7 +110,11 @@ function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: Tick
       title={tickets.length > 1 ? `Ticket ${pageIndex + 1} of ${tickets.length}` : 'Ticket'}
       hasOfflineNotice={false}
       onRefresh={onRefresh}
-      headerRight={<IconButton icon={Ellipsis} label="Ticket options" onPress={() => setIsMenuOpen(true)} />}>
+      headerRight={
+        hasPainted && (
+          <IconButton icon={Ellipsis} label="Ticket options" onPress={() => setIsMenuOpen(true)} />
+        )
+      }>
       {tickets.filter(isHeldTicket).some(({status}) => status !== 'void') && (
         <SurveyLinkCard event={ticket.event} />
       )}
