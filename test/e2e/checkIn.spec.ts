@@ -116,6 +116,7 @@ test('a code in 30 frames prints one badge on the remembered printer, and a fail
   await app.tapButton('Badge not printed — retry');
   await expect(app.getText(/^There’s no printer yet/)).toBeVisible();
   await app.tapButton('Pair printer');
+  await expect(app.getText(/^There’s no printer yet/)).toBeHidden();
   await app.tapButton('Zebra ZD421');
   await app.tapButton('Print a test badge');
   await expect.poll(() => badges.length).toBe(1);
