@@ -28,6 +28,8 @@ const environmentSchema = z.object({
 runProcess(async () => {
   const environment = readEnvironment(environmentSchema);
   const logger = createLogger(environment.LOG_LEVEL);
+  // graphile-worker does not await the write of a job's outcome, so a connection lost during it would end the process.
+  process.on('unhandledRejection', err => logger.error({err}, 'unhandled promise rejection'));
   const config = readServerConfig();
   const adapters = {
     config,

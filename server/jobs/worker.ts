@@ -49,9 +49,6 @@ async function scanUntilAborted(
 }
 
 export async function startWorker(context: AppContext, modules: readonly ServerModule[]): Promise<Stoppable> {
-  // graphile-worker does not await the write of a job's outcome, so a connection lost during it would end the process.
-  const logRejection = (err: unknown) => context.logger.error({err}, 'unhandled promise rejection');
-  process.on('unhandledRejection', logRejection);
   const runner = await run({
     pgPool: context.pool,
     taskList: buildTaskList(context, modules),
@@ -67,7 +64,6 @@ export async function startWorker(context: AppContext, modules: readonly ServerM
       scanController.abort();
       await scanLoop;
       await runner.stop();
-      process.off('unhandledRejection', logRejection);
     },
   };
 }
