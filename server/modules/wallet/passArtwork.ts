@@ -46,7 +46,7 @@ async function renderScales(name: string, image: Sharp, cornerRadius: number): P
       .clone()
       .resize(width, height)
       .composite([{input: Buffer.from(mask), blend: 'dest-in'}])
-      // Signing hashes every byte in JavaScript, and a palette makes a photo about a third of the size.
+      // Signing hashes every byte in JavaScript, and a palette stores one byte per pixel instead of four.
       .png({palette: true, effort: 1})
       .toBuffer();
     return [scale === 1 ? `${name}.png` : `${name}@${scale}x.png`, content] as const;
