@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useAppSelector, useIsOffline} from '../store/hooks';
+import {useStableIds} from './useStableIds';
 
 /** Marks `unreadIds` as read while the screen is in view, and returns the IDs that stay marked until the user leaves. */
 export function useUnreadMarks(
@@ -11,19 +12,18 @@ export function useUnreadMarks(
   const isForeground = useAppSelector(state => state.device.isForeground);
   const isOffline = useIsOffline();
   const [markedIds, setMarkedIds] = useState<ReadonlySet<string>>(new Set(unreadIds));
-  const joinedIds = unreadIds.join();
+  const ids = useStableIds(unreadIds);
 
   useEffect(() => {
     if (!isFocused) {
       setMarkedIds(new Set());
-    } else if (joinedIds) {
-      const ids = joinedIds.split(',');
+    } else if (ids.length > 0) {
       setMarkedIds(previousIds => new Set([...previousIds, ...ids]));
       if (isForeground && !isOffline) {
         markRead({body: {ids}});
       }
     }
-  }, [isFocused, isForeground, isOffline, joinedIds, markRead]);
+  }, [isFocused, isForeground, isOffline, ids, markRead]);
 
   return markedIds;
 }

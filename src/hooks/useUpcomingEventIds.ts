@@ -1,6 +1,6 @@
-import {useMemo} from 'react';
 import {useTickets} from '../api/tickets';
 import {useCurrentTime} from './useCurrentTime';
+import {useStableIds} from './useStableIds';
 
 /** IDs of the unfinished events for which the user holds a ticket. The array is stable while they are unchanged. */
 export function useUpcomingEventIds(): string[] {
@@ -9,6 +9,5 @@ export function useUpcomingEventIds(): string[] {
   const upcomingTickets = tickets.filter(
     ({status, event}) => status !== 'void' && Date.parse(event.endsAt) > currentTimeMs,
   );
-  const joinedIds = [...new Set(upcomingTickets.map(ticket => ticket.eventId))].join();
-  return useMemo(() => (joinedIds ? joinedIds.split(',') : []), [joinedIds]);
+  return useStableIds(upcomingTickets.map(ticket => ticket.eventId));
 }

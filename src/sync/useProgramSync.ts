@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {shallowEqual} from 'react-redux';
 import {programApi} from '../api/program';
 import {scheduleApi} from '../api/schedule';
+import {useStableIds} from '../hooks/useStableIds';
 import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectScheduledEventIds, selectScheduledSessionIds} from '../store/scheduleSlice';
@@ -14,16 +15,14 @@ const PROGRAM_POLLING = {pollingInterval: 120_000, skipPollingIfUnfocused: true}
 /** Stores the program of every event with a ticket or a scheduled session, syncs the schedule, and sets its reminders. */
 export function useProgramSync(): void {
   const dispatch = useAppDispatch();
-  const joinedEventIds = [
-    ...new Set([...useUpcomingEventIds(), ...useAppSelector(selectScheduledEventIds)]),
-  ].join();
+  const eventIds = useStableIds([...useUpcomingEventIds(), ...useAppSelector(selectScheduledEventIds)]);
   scheduleApi.endpoints.syncSchedule.useQuerySubscription(undefined, SCHEDULE_POLLING);
 
   useEffect(() => {
-    return subscribeInSequence(joinedEventIds.split(',').filter(Boolean), eventId =>
+    return subscribeInSequence(eventIds, eventId =>
       dispatch(programApi.endpoints.getProgram.initiate(eventId, {subscriptionOptions: PROGRAM_POLLING})),
     );
-  }, [dispatch, joinedEventIds]);
+  }, [dispatch, eventIds]);
 
   const programs = useAppSelector(selectScheduledPrograms, shallowEqual);
   // A return to the foreground refills the limited set of pending reminders.
