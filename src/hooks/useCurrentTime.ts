@@ -1,10 +1,10 @@
 import {useEffect, useState} from 'react';
-import {useAppSelector} from '../store/hooks';
+import {useAppSelector, useIsForeground} from '../store/hooks';
 
 /** The server's time in epoch milliseconds, updated every `intervalMs` and on return to the foreground. */
 export function useCurrentTime(intervalMs = 30_000): number {
   const serverTimeOffsetMs = useAppSelector(state => state.device.serverTimeOffsetMs);
-  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isForeground = useIsForeground();
   const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
   useEffect(() => {
     // Keeping a value that is still current avoids a second render on mount.

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useAppSelector, useIsOffline} from '../store/hooks';
+import {useIsForeground, useIsOffline} from '../store/hooks';
 import {useStableIds} from './useStableIds';
 
 /** Marks `unreadIds` as read while the screen is in view, and returns the IDs that stay marked until the user leaves. */
@@ -9,7 +9,7 @@ export function useUnreadMarks(
   markRead: (request: {body: {ids: string[]}}) => unknown,
 ): ReadonlySet<string> {
   const isFocused = useIsFocused();
-  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isForeground = useIsForeground();
   const isOffline = useIsOffline();
   const [markedIds, setMarkedIds] = useState<ReadonlySet<string>>(new Set(unreadIds));
   const ids = useStableIds(unreadIds);

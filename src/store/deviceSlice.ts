@@ -28,3 +28,7 @@ export const deviceSlice = createSlice({
 });
 
 export const {updateDeviceState} = deviceSlice.actions;
+
+export function getServerTimeMs({device}: {device: DeviceState}): number {
+  return Date.now() + device.serverTimeOffsetMs;
+}

@@ -20,3 +20,7 @@ export function useCurrentUser(): User {
 export function useIsOffline(): boolean {
   return useAppSelector(state => state.device.isOffline);
 }
+
+export function useIsForeground(): boolean {
+  return useAppSelector(state => state.device.isForeground);
+}

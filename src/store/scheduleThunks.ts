@@ -8,6 +8,7 @@ import {getNextChangeTime, mergeScheduleChanges} from '../../domain/schedule/mer
 import {sendRequest} from '../api/sendRequest';
 import {getCurrentUserStorage} from './authThunks';
 import type {AppThunk} from './dependencies';
+import {getServerTimeMs} from './deviceSlice';
 import type {RecordFormat} from './recordStorage';
 import {
   selectScheduledSessionIds,
@@ -77,7 +78,7 @@ function addSeenSlots(
 
 export function queueScheduleChanges(sessions: readonly IndexedSession[], isRemoved: boolean): ScheduleThunk {
   return saveSchedule(state => {
-    const currentTimeMs = Date.now() + state.device.serverTimeOffsetMs;
+    const currentTimeMs = getServerTimeMs(state);
     const changes = sessions.map(({id, eventId}) => ({
       sessionId: id,
       eventId,

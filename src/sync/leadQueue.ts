@@ -4,6 +4,7 @@ import {baseApi} from '../api/baseApi';
 import {sendRequest} from '../api/sendRequest';
 import {getCurrentUserStorage} from '../store/authThunks';
 import type {AppThunk} from '../store/dependencies';
+import {getServerTimeMs} from '../store/deviceSlice';
 import {saveLocalRecord} from '../store/localRecordsSlice';
 import {type RecordStorage, type RecordFormat} from '../store/recordStorage';
 import {generateId} from '../utils/generateId';
@@ -51,7 +52,7 @@ export function enqueueCapture(
   note?: string,
 ): AppThunk<Promise<QueuedCapture>> {
   return async (dispatch, getState) => {
-    const scannedAt = new Date(Date.now() + getState().device.serverTimeOffsetMs).toISOString();
+    const scannedAt = new Date(getServerTimeMs(getState())).toISOString();
     const capture = {id: generateId(), sponsorId, ticket, note, scannedAt};
     await dispatch(updateQueue(dispatch(getCurrentUserStorage()), captures => [...captures, capture]));
     return capture;

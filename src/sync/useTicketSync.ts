@@ -9,7 +9,7 @@ import {useServerConfig} from '../api/serverConfig';
 import {ticketApi, useTickets} from '../api/tickets';
 import {useCurrentTime} from '../hooks/useCurrentTime';
 import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {useAppDispatch, useAppSelector, useIsForeground} from '../store/hooks';
 import {reloadStoredTickets} from './ticketSync';
 import {subscribeInSequence} from './subscribeInSequence';
 
@@ -33,7 +33,7 @@ export function useTicketSync(): void {
   const currentTimeMs = useCurrentTime();
   const eventIds = useUpcomingEventIds();
   const hasReachedServer = useAppSelector(state => selectTicketQuery(state).data !== undefined);
-  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isForeground = useIsForeground();
   const previousOrderStates = useRef<string>(undefined);
   useTickets({pollingInterval: IDLE_POLLING_MS});
   useServerConfig();

@@ -20,8 +20,8 @@ import {Screen} from '../../components/Screen';
 import {useIsSplitLayout} from '../../components/SplitView';
 import {EmptyState} from '../../components/StateViews';
 import {SCREEN_GUTTER} from '../../constants/theme';
-import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
+import {useCurrentInstant} from '../Program/programContext';
 import {useSearchIndexing} from '../Program/useSearchIndexing';
 import {EditableSessionList} from './EditableSessionList';
 import {ProgramToolbar} from './ProgramToolbar';
@@ -41,7 +41,7 @@ function ProgramEditor({
 }) {
   const navigation = useAppNavigation();
   const {id: eventId, title, timezone} = program.event;
-  const now = new Date(useCurrentTime()).toISOString();
+  const now = useCurrentInstant();
   const [isGrid, setIsGrid] = useState(useIsSplitLayout());
   const [searchText, setSearchText] = useState('');
   const days = useMemo(() => listEventDays(program), [program]);

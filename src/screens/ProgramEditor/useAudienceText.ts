@@ -2,12 +2,12 @@ import type {Session} from '../../../domain/api/program';
 import {shouldNotifyOfChange, type SessionSlot} from '../../../domain/program/sessionChanges';
 import {formatCount} from '../../../domain/text';
 import {useScheduleItemCounts} from '../../api/programEditor';
-import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useCurrentInstant} from '../Program/programContext';
 
 /** Says how many users have `session` in their schedule, and whether changing it to `nextSlot` notifies them. */
 export function useAudienceText(session: Session, nextSlot: SessionSlot): string {
   const counts = useScheduleItemCounts(session.eventId);
-  const now = new Date(useCurrentTime()).toISOString();
+  const now = useCurrentInstant();
   const count = counts?.[session.id] ?? 0;
   if (count === 0) {
     return counts
