@@ -4,8 +4,8 @@ import {z} from 'zod';
 import {emailSchema} from '../../domain/api/primitives';
 import {useFormSubmit} from '../hooks/useFormSubmit';
 import {FormField} from './form/FormField';
+import {FormSheet} from './form/FormSheet';
 import {EMAIL_INPUT_PROPS, TextField} from './form/TextField';
-import {Sheet} from './Sheet';
 import {SubmitButton} from './SubmitButton';
 import {showToast} from './toast';
 
@@ -27,13 +27,14 @@ export function InvitationSheet({title, hint, onInvite, onClose}: InvitationShee
     showToast('Invitation sent');
   });
   return (
-    <Sheet
+    <FormSheet
       title={title}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={<SubmitButton action={submission} label="Send invitation" />}>
       <FormField form={form} name="email">
         {field => <TextField {...field} {...EMAIL_INPUT_PROPS} autoFocus label="Email" hint={hint} />}
       </FormField>
-    </Sheet>
+    </FormSheet>
   );
 }

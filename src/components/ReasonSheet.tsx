@@ -1,10 +1,9 @@
 import {useState, type ReactNode} from 'react';
 import {MAX_REASON_LENGTH} from '../../domain/api/editing';
 import {useAsyncAction} from '../hooks/useAsyncAction';
-import {confirmDiscard} from '../hooks/useDiscardGuard';
 import {AppText} from './AppText';
+import {FormSheet} from './form/FormSheet';
 import {TextField} from './form/TextField';
-import {Sheet} from './Sheet';
 import {SubmitButton} from './SubmitButton';
 
 interface ReasonSheetProps {
@@ -35,15 +34,12 @@ export function ReasonSheet({
     await onConfirm(reason);
     onClose();
   }, 'inline');
-  const closeSheet = async () => {
-    if (!reason.trim() || (await confirmDiscard())) {
-      onClose();
-    }
-  };
+
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      onClose={closeSheet}
+      isDirty={reason.trim() !== ''}
+      onClose={onClose}
       footer={
         <SubmitButton
           action={submission}
@@ -63,6 +59,6 @@ export function ReasonSheet({
         value={reason}
         onChange={setReason}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -42,3 +42,13 @@ export function requestConfirmation(options: ConfirmationOptions): Promise<boole
     confirmationStore.setRequest({...options, resolve});
   });
 }
+
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Discard your changes?',
+    message: 'What you entered here won’t be saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}

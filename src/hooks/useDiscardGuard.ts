@@ -1,16 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {requestConfirmation} from '../components/confirmation';
-
-export function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: 'Discard your changes?',
-    message: 'What you entered here won’t be saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
-}
+import {confirmDiscard} from '../components/confirmation';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 

@@ -132,6 +132,8 @@ test('an organizer opens a call, invites a reviewer and assigns an abstract by h
   await app.tapButton(/^Reviewers/);
   await app.tapButton('Invite');
   await app.getField('Email').fill(reviewer.user.email);
+  await app.tapButton('Close');
+  await app.confirmDialog('Keep editing');
   await app.tapButton('Send invitation');
   await expect(app.getText('0 of 1 reviewed')).toBeVisible();
   await app.chooseOption('By hand');

@@ -4,11 +4,10 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {leadNoteSchema} from '../../../domain/api/leads';
 import {FormField} from '../../components/form/FormField';
+import {FormSheet} from '../../components/form/FormSheet';
 import {TextField} from '../../components/form/TextField';
-import {Sheet} from '../../components/Sheet';
 import {SubmitButton} from '../../components/SubmitButton';
 import {showToast} from '../../components/toast';
-import {confirmDiscard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 
 const noteFormSchema = z.object({note: leadNoteSchema});
@@ -34,9 +33,10 @@ export function NoteSheet({title, initialNote, onSave, onClose, secondaryAction,
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={<SubmitButton action={submission} label="Save note" />}>
       {children}
       <FormField form={form} name="note">
@@ -51,6 +51,6 @@ export function NoteSheet({title, initialNote, onSave, onClose, secondaryAction,
         )}
       </FormField>
       {secondaryAction}
-    </Sheet>
+    </FormSheet>
   );
 }

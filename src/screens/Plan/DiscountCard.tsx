@@ -8,11 +8,10 @@ import {planApi} from '../../api/plans';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {FormField} from '../../components/form/FormField';
+import {FormSheet} from '../../components/form/FormSheet';
 import {TextField} from '../../components/form/TextField';
 import {ListRow, type ListRowProps} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
 import {SubmitButton} from '../../components/SubmitButton';
-import {confirmDiscard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 
 const DISCOUNT_TEXT = `${PLAN_CONFIGURATION.discountPercent}%`;
@@ -42,9 +41,10 @@ function DiscountRequestSheet({orgId, onClose}: {orgId: string; onClose(): void}
     onClose();
   });
   return (
-    <Sheet
+    <FormSheet
       title={`Request ${DISCOUNT_TEXT} off`}
-      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={<SubmitButton action={submission} label="Send request" />}>
       <AppText color="textMuted">
         Tell us how we can confirm that you’re a nonprofit or a school. Wait for the answer before you
@@ -60,7 +60,7 @@ function DiscountRequestSheet({orgId, onClose}: {orgId: string; onClose(): void}
           />
         )}
       </FormField>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 import {Button} from '../../components/Button';
 import {requestConfirmation} from '../../components/confirmation';
-import {Sheet} from '../../components/Sheet';
+import {FormSheet} from '../../components/form/FormSheet';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useAsyncAction, type AsyncAction} from '../../hooks/useAsyncAction';
-import {confirmDiscard} from '../../hooks/useDiscardGuard';
 
 interface ResourceSheetProps {
   noun: 'room' | 'track';
@@ -42,9 +41,10 @@ export function ResourceSheet({
     }
   });
   return (
-    <Sheet
+    <FormSheet
       title={`${resource ? 'Edit' : 'New'} ${noun}`}
-      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <SubmitButton
           action={submission}
@@ -53,6 +53,6 @@ export function ResourceSheet({
         />
       }>
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

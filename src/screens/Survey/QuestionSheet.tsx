@@ -7,9 +7,8 @@ import {ChipField} from '../../components/form/ChipField';
 import {SwitchField} from '../../components/form/ChoiceFields';
 import {ChoiceListField} from '../../components/form/ChoiceListField';
 import {FormField} from '../../components/form/FormField';
+import {FormSheet} from '../../components/form/FormSheet';
 import {TextField} from '../../components/form/TextField';
-import {Sheet} from '../../components/Sheet';
-import {confirmDiscard} from '../../hooks/useDiscardGuard';
 
 export const QUESTION_TYPE_LABELS = {rating: 'Rating', choice: 'Choice', text: 'Text'};
 const NEW_QUESTION: SurveyQuestionInput = {label: '', type: 'rating', required: false, options: []};
@@ -31,9 +30,10 @@ export function QuestionSheet({question, hasAnswers, onChange, onClose}: Questio
   const {isDirty, errors} = form.formState;
   const type = useWatch({control: form.control, name: 'type'});
   return (
-    <Sheet
+    <FormSheet
       title={question ? 'Edit question' : 'New question'}
-      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={<Button label="Done" onPress={form.handleSubmit(onChange)} />}>
       {hasAnswers && (
         <Banner message="People have answered this question. You can fix its wording, but not remove it or change its type." />
@@ -57,6 +57,6 @@ export function QuestionSheet({question, hasAnswers, onChange, onClose}: Questio
       {question && !hasAnswers && (
         <Button variant="dangerText" label="Remove this question" onPress={() => onChange(null)} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
