@@ -5,12 +5,13 @@ import type {EventDetail} from '../../../domain/api/events';
 import {useEvent} from '../../api/events';
 import {useServerConfig} from '../../api/serverConfig';
 import {AppText} from '../../components/AppText';
-import {Banner, ErrorBanner} from '../../components/Banner';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Section} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {SwitchField} from '../../components/form/ChoiceFields';
 import {DateTimeField} from '../../components/form/DateTimeField';
+import {DraftSubmitButtons} from '../../components/form/DraftSubmitButtons';
 import {FormField} from '../../components/form/FormField';
 import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
@@ -18,7 +19,6 @@ import {Column} from '../../components/Layout';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {SubmitButton} from '../../components/SubmitButton';
 import type {ScreenParams, ScreenProps} from '../../navigation/types';
 import {
   AUDIENCE_LABELS,
@@ -100,23 +100,12 @@ function BroadcastEditor({
   const isSms = values.channel === 'sms';
   const isUnavailable = useServerConfig()?.hasSms === false && isSms;
   const footer = (
-    <>
-      <ErrorBanner error={!submission.error && draftSubmission.error} />
-      <SubmitButton
-        action={submission}
-        label={values.isScheduled ? 'Schedule' : 'Send now'}
-        disabled={isUnavailable || draftSubmission.isRunning}
-        summary={
-          <Button
-            variant="secondary"
-            label="Save draft"
-            disabled={submission.isRunning}
-            isLoading={draftSubmission.isRunning}
-            onPress={draftSubmission.run}
-          />
-        }
-      />
-    </>
+    <DraftSubmitButtons
+      submission={submission}
+      draftSubmission={draftSubmission}
+      submitLabel={values.isScheduled ? 'Schedule' : 'Send now'}
+      isSubmitDisabled={isUnavailable}
+    />
   );
   return (
     <Screen title={broadcastId ? 'Edit broadcast' : 'New broadcast'} subtitle={event.title} footer={footer}>

@@ -10,11 +10,12 @@ import {
   type Cfp,
 } from '../../../domain/api/callForPapers';
 import {cfpApi} from '../../api/callForPapers';
-import {Banner, ErrorBanner} from '../../components/Banner';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {confirmDiscard, requestConfirmation} from '../../components/confirmation';
 import {CountedTextField} from '../../components/form/CountedTextField';
+import {DraftSubmitButtons} from '../../components/form/DraftSubmitButtons';
 import {FormField} from '../../components/form/FormField';
 import {TextField} from '../../components/form/TextField';
 import {Row} from '../../components/Layout';
@@ -109,25 +110,15 @@ export function AbstractForm({cfp, abstract, draft}: AbstractFormProps) {
       subtitle={cfp.event.title}
       onBack={leaveForm}
       footer={
-        <>
-          <ErrorBanner error={!submission.error && draftSubmission.error} />
-          <SubmitButton
-            action={submission}
-            label={isSubmitted ? 'Save changes' : 'Submit'}
-            disabled={draftSubmission.isRunning}
-            summary={
-              !isSubmitted && (
-                <Button
-                  variant="secondary"
-                  label="Save draft"
-                  disabled={submission.isRunning}
-                  isLoading={draftSubmission.isRunning}
-                  onPress={draftSubmission.run}
-                />
-              )
-            }
+        isSubmitted ? (
+          <SubmitButton action={submission} label="Save changes" />
+        ) : (
+          <DraftSubmitButtons
+            submission={submission}
+            draftSubmission={draftSubmission}
+            submitLabel="Submit"
           />
-        </>
+        )
       }>
       {abstract && (
         <Row>
