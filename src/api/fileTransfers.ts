@@ -60,7 +60,7 @@ function sanitizeFileName(fileName: string): string {
     .join('');
 }
 
-type DownloadRoute = Pick<RouteDefinition, 'path'> & {responseType: string};
+export type DownloadRoute = Pick<RouteDefinition, 'path'> & {responseType: string};
 
 /** Saves the response of a route that declares `responseType` as a temporary file. Rejects with an `ApiError`. */
 export function downloadFile(
@@ -81,16 +81,6 @@ export function downloadFile(
     }
     return {uri: result.uri, name, mimeType: route.responseType};
   };
-}
-
-/** Downloads a file and opens the share sheet with it. */
-export function shareDownload(
-  route: DownloadRoute,
-  urlArguments: UrlArguments,
-  fileName: string,
-): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {services}) =>
-    services.files.shareFile(await dispatch(downloadFile(route, urlArguments, fileName)));
 }
 
 /** Downloads a file and opens it in the app for its type, or in the share sheet when there is none. */

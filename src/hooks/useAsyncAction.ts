@@ -9,10 +9,12 @@ export interface AsyncAction<Args extends unknown[] = []> {
   clearError(): void;
 }
 
+export type ErrorDisplay = 'toast' | 'inline';
+
 /** Tracks one user-initiated action. A failure shows as a toast, unless the screen shows `error` inline. */
 export function useAsyncAction<Args extends unknown[] = []>(
   action: (...args: Args) => Promise<unknown>,
-  errorDisplay: 'toast' | 'inline' = 'toast',
+  errorDisplay: ErrorDisplay = 'toast',
 ): AsyncAction<Args> {
   const [state, setState] = useState<{isRunning: boolean; error?: unknown}>({isRunning: false});
   const isRunningRef = useRef(false);

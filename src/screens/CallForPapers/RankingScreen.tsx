@@ -6,16 +6,14 @@ import {decisionRoutes, type RankedAbstract} from '../../../domain/api/decisions
 import {hasUnsentDecision} from '../../../domain/callForPapers';
 import {indexById, toggleItem} from '../../../domain/collections';
 import {cfpApi} from '../../api/callForPapers';
-import {shareDownload} from '../../api/fileTransfers';
 import {IconButton} from '../../components/Button';
 import {DetailPane} from '../../components/DetailPane';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {SplitView, useIsSplitLayout} from '../../components/SplitView';
 import {EmptyState} from '../../components/StateViews';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useShareDownload} from '../../hooks/useShareDownload';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
-import {useAppDispatch} from '../../store/hooks';
 import {AbstractDecisionView} from './AbstractDecisionScreen';
 import {BulkDecisionButtons, SendDecisionsButton} from './DecisionButtons';
 import {RankingList} from './RankingList';
@@ -30,15 +28,12 @@ function Ranking({
   onRefresh(): unknown;
 }) {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const isSplit = useIsSplitLayout();
   const [openId, setOpenId] = useState<string>();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const isSelecting = selectedIds !== null;
   const unsentAbstracts = abstracts.filter(hasUnsentDecision);
-  const csvExport = useAsyncAction(() =>
-    dispatch(shareDownload(decisionRoutes.exportRanking, {params: {id: eventId}}, 'Abstracts.csv')),
-  );
+  const csvExport = useShareDownload(decisionRoutes.exportRanking, {params: {id: eventId}}, 'Abstracts.csv');
 
   const pressRow = useCallback(
     (abstractId: string) => {

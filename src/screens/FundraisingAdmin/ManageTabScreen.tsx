@@ -4,26 +4,19 @@ import Eye from 'lucide-react-native/icons/eye';
 import Target from 'lucide-react-native/icons/target';
 import {useState, type ComponentProps} from 'react';
 import {fundraisingRoutes, type Fundraising} from '../../../domain/api/fundraising';
-import {shareDownload} from '../../api/fileTransfers';
 import {IconButton} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {MenuSheet} from '../../components/Sheet';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useShareDownload} from '../../hooks/useShareDownload';
 import {useAppNavigation} from '../../navigation/types';
-import {useAppDispatch} from '../../store/hooks';
 
 function FundraisingMenu({event: {id: eventId, title}}: Pick<Fundraising, 'event'>) {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
-  const csvExport = useAsyncAction(() =>
-    dispatch(
-      shareDownload(
-        fundraisingRoutes.exportContributions,
-        {params: {id: eventId}},
-        `${title} fundraising.csv`,
-      ),
-    ),
+  const csvExport = useShareDownload(
+    fundraisingRoutes.exportContributions,
+    {params: {id: eventId}},
+    `${title} fundraising.csv`,
   );
   return (
     <>

@@ -13,7 +13,7 @@ import {MEGABYTE} from '../../../domain/limits';
 import {formatCount} from '../../../domain/text';
 import {baseApi} from '../../api/baseApi';
 import {useEvent} from '../../api/events';
-import {shareDownload, uploadFile} from '../../api/fileTransfers';
+import {uploadFile} from '../../api/fileTransfers';
 import {ErrorBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {SwitchField} from '../../components/form/ChoiceFields';
@@ -24,6 +24,7 @@ import {EmptyState} from '../../components/StateViews';
 import {SubmitButton} from '../../components/SubmitButton';
 import {showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useShareDownload} from '../../hooks/useShareDownload';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/context';
 import type {PickedFile} from '../../services/files';
@@ -68,8 +69,10 @@ function ProgramImport({event}: {event: EventSummary}) {
       showToast('Program imported');
     }
   }, 'inline');
-  const templateDownload = useAsyncAction(() =>
-    dispatch(shareDownload(programImportRoutes.getImportTemplate, {params}, 'Program template.csv')),
+  const templateDownload = useShareDownload(
+    programImportRoutes.getImportTemplate,
+    {params},
+    'Program template.csv',
   );
 
   if (!dryRun) {

@@ -6,7 +6,6 @@ import {StyleSheet, View} from 'react-native';
 import type {EventDetail} from '../../../domain/api/events';
 import {registrationRoutes, type RegistrationSummary} from '../../../domain/api/registrations';
 import {useEvent} from '../../api/events';
-import {shareDownload} from '../../api/fileTransfers';
 import {Button} from '../../components/Button';
 import {OptionRow} from '../../components/form/ChoiceFields';
 import {Row} from '../../components/Layout';
@@ -15,9 +14,8 @@ import {Screen} from '../../components/Screen';
 import {SplitView, useIsSplitLayout} from '../../components/SplitView';
 import {EmptyState} from '../../components/StateViews';
 import {SCREEN_GUTTER} from '../../constants/theme';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useShareDownload} from '../../hooks/useShareDownload';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
-import {useAppDispatch} from '../../store/hooks';
 import {ApprovalButtons} from './ApprovalButtons';
 import {RegistrationDetailPane} from './RegistrationDetailScreen';
 import {RegistrationFilters} from './RegistrationFilters';
@@ -29,7 +27,6 @@ const TITLE = 'Registrations';
 
 const RegistrationList = memo(({event}: {event: EventDetail}) => {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const isSplit = useIsSplitLayout();
   const list = useRegistrationList(event.id);
   const [activeOrderId, setActiveOrderId] = useState<string>();
@@ -41,14 +38,10 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
       isSplit ? setActiveOrderId(orderId) : navigation.navigate('RegistrationDetail', {orderId}),
     [isSplit, navigation],
   );
-  const exportAction = useAsyncAction(() =>
-    dispatch(
-      shareDownload(
-        registrationRoutes.exportRegistrations,
-        {params: {id: event.id}, query: filter},
-        `${event.title} registrations.csv`,
-      ),
-    ),
+  const exportAction = useShareDownload(
+    registrationRoutes.exportRegistrations,
+    {params: {id: event.id}, query: filter},
+    `${event.title} registrations.csv`,
   );
 
   const footer =

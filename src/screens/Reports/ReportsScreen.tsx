@@ -7,7 +7,6 @@ import {buildRoutePath} from '../../../domain/api/route';
 import {buildCheckInChart, buildRegistrationChart} from '../../../domain/reports/attendanceCharts';
 import {buildRevenueSourceChart} from '../../../domain/reports/revenueCharts';
 import {formatDateTime} from '../../../domain/time';
-import {shareDownload} from '../../api/fileTransfers';
 import {useReport} from '../../api/reports';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/Button';
@@ -16,9 +15,8 @@ import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {SubmitButton} from '../../components/SubmitButton';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useShareDownload} from '../../hooks/useShareDownload';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
-import {useAppDispatch} from '../../store/hooks';
 import {AttendanceSection} from './AttendanceSection';
 import {CardGrid, ChartCard} from './charts/ChartCard';
 import {RevenueSection} from './RevenueSection';
@@ -56,15 +54,11 @@ function ReportContent({
 }) {
   const {event, generatedAt} = report;
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const [sectionName, setSectionName] = useState<SectionName>('Overview');
   const SelectedSection = SECTIONS[sectionName];
   const request = {params: {id: event.id}};
   const fileName = `${event.title} report.pdf`;
-  const sharing = useAsyncAction(
-    () => dispatch(shareDownload(reportRoutes.getReportPdf, request, fileName)),
-    'inline',
-  );
+  const sharing = useShareDownload(reportRoutes.getReportPdf, request, fileName, 'inline');
   const openPreview = () =>
     navigation.navigate('PdfViewer', {
       title: 'Board report',

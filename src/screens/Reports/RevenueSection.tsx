@@ -9,7 +9,6 @@ import {
   listRevenueBreakdowns,
 } from '../../../domain/reports/revenueCharts';
 import {formatCount} from '../../../domain/text';
-import {shareDownload} from '../../api/fileTransfers';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -17,8 +16,7 @@ import {Card} from '../../components/Card';
 import {Column} from '../../components/Layout';
 import {ValueRow} from '../../components/ListRow';
 import {StatTile} from '../../components/StatTile';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useAppDispatch} from '../../store/hooks';
+import {useShareDownload} from '../../hooks/useShareDownload';
 import {CardGrid, ChartCard, ReportCard} from './charts/ChartCard';
 
 export function RevenueSection({report}: {report: EventReport}) {
@@ -26,9 +24,10 @@ export function RevenueSection({report}: {report: EventReport}) {
     revenue,
     event: {id, title, currency},
   } = report;
-  const dispatch = useAppDispatch();
-  const csvExport = useAsyncAction(() =>
-    dispatch(shareDownload(reportRoutes.exportTransactions, {params: {id}}, `${title} transactions.csv`)),
+  const csvExport = useShareDownload(
+    reportRoutes.exportTransactions,
+    {params: {id}},
+    `${title} transactions.csv`,
   );
   const describeTotals = ({paymentCount, grossCents, refundedCents}: RevenueTotals) =>
     `${formatCount(paymentCount, 'payment')} · ${refundedCents > 0 ? `${formatShortMoney(grossCents, currency)} less ${formatShortMoney(refundedCents, currency)} refunded` : 'no refunds'}`;
