@@ -35,6 +35,8 @@ export const PARTIAL_REFUND_CHIP: Required<ChipProps> = {
   label: 'Partly refunded',
 };
 
+export const FAILED_REFUND_CHIP: ChipProps = {label: 'Refund failed', tone: 'danger'};
+
 export function getOrderChip({
   status,
   paymentStatus,

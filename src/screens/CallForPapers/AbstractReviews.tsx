@@ -14,7 +14,7 @@ import {SubmitButton} from '../../components/SubmitButton';
 import {showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {getReviewChip} from '../Review/getReviewChip';
-import {describeReviewStatistics} from './RankingRow';
+import {describeReviewStatistics} from './describeReviewStatistics';
 
 function ReviewCard({review}: {review: AbstractDetail['reviews'][number]}) {
   const {reviewerName, total, criteria, scores, comment} = review;

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import type {RankedAbstract} from '../../../domain/api/decisions';
-import {formatCount, joinDetails} from '../../../domain/text';
+import {joinDetails} from '../../../domain/text';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
@@ -8,6 +8,7 @@ import {CheckIndicator} from '../../components/form/ChoiceFields';
 import {Column, Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {getDecisionChip} from './abstractChips';
+import {describeReviewStatistics} from './describeReviewStatistics';
 
 interface RankingRowProps {
   abstract: RankedAbstract;
@@ -15,16 +16,6 @@ interface RankingRowProps {
   /** Undefined unless the list is in selection mode. */
   isChecked: boolean | undefined;
   onPress(abstractId: string): void;
-}
-
-export function describeReviewStatistics({
-  reviewCount,
-  spread,
-}: Pick<RankedAbstract, 'reviewCount' | 'spread'>): string {
-  return joinDetails(
-    reviewCount === 0 ? 'No reviews yet' : formatCount(reviewCount, 'review'),
-    reviewCount > 1 && `spread ${spread}`,
-  );
 }
 
 export const RankingRow = memo(({abstract, isHighlighted, isChecked, onPress}: RankingRowProps) => {

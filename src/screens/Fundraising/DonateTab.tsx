@@ -1,8 +1,7 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import Heart from 'lucide-react-native/icons/heart';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {Platform} from 'react-native';
-import {donationFieldsSchema, type DonationFields} from '../../../domain/api/donations';
+import type {DonationFields} from '../../../domain/api/donations';
 import type {Fundraising} from '../../../domain/api/fundraising';
 import {formatShortMoney} from '../../../domain/money';
 import {formatDay} from '../../../domain/time';
@@ -16,30 +15,16 @@ import {TextField} from '../../components/form/TextField';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/StateViews';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {usePurchasePayment} from '../../hooks/usePurchasePayment';
 import {useAppNavigation} from '../../navigation/types';
 import {CardPaymentButton} from './CardPaymentButton';
 import type {FundraisingTabProps} from './GoalCard';
 import {SuggestedAmounts} from './SuggestedAmounts';
+import type {useDonationForm} from './useDonationForm';
 
 /** App Review Guideline 3.2.2(iv): an iOS app collects donations outside the app. */
 const DONATION_PRESENTATION = Platform.OS === 'ios' ? 'browser' : 'sheet';
-
-/** Called above the tabs, so that switching tabs keeps what was typed. */
-export function useDonationForm({suggestedAmountsCents}: Fundraising) {
-  const form = useForm({
-    resolver: zodResolver(donationFieldsSchema),
-    defaultValues: {
-      amountCents: suggestedAmountsCents[1] ?? suggestedAmountsCents[0],
-      note: '',
-      isAnonymous: false,
-    },
-  });
-  useDiscardGuard(Boolean(form.formState.dirtyFields.note));
-  return form;
-}
 
 function RecentDonors({fundraising: {recentDonors, event}}: {fundraising: Fundraising}) {
   return recentDonors.length === 0 ? null : (

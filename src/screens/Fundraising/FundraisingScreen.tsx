@@ -6,9 +6,10 @@ import {QueryView} from '../../components/QueryView';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import type {ScreenProps} from '../../navigation/types';
 import {AuctionTab} from './AuctionTab';
-import {DonateTab, useDonationForm} from './DonateTab';
+import {DonateTab} from './DonateTab';
 import {GoalCard} from './GoalCard';
 import {RaffleTab} from './RaffleTab';
+import {useDonationForm} from './useDonationForm';
 
 const TABS = [
   {value: 'donate', label: 'Donate', availabilityField: 'acceptsDonations'},

@@ -13,6 +13,15 @@ import type {ChipProps} from '../../components/Chip';
 
 const COUNTDOWN_THRESHOLD_MS = 10 * MINUTE_MS;
 
+export const ITEM_STATUS_CHIPS: Record<AuctionItem['status'], ChipProps> = {
+  open: {label: 'Open', tone: 'info'},
+  awaiting_payment: {label: 'Unpaid', tone: 'warning'},
+  paid: {label: 'Paid', tone: 'success'},
+  unsold: {label: 'Unsold'},
+  refunded: {label: 'Refunded'},
+  cancelled: {label: 'Withdrawn'},
+};
+
 const BIDDER_CHIPS: Record<BidderStatus, ChipProps> = {
   winning: {label: 'Winning', tone: 'success'},
   outbid: {label: 'Outbid', tone: 'danger'},

@@ -4,15 +4,12 @@ import {offlinePaymentMethodSchema} from '../../../domain/api/payments';
 import {formatMoney} from '../../../domain/money';
 import {fundraisingApi} from '../../api/fundraising';
 import {Button} from '../../components/Button';
+import {ConfirmedActionButton} from '../../components/ConfirmedActionButton';
 import {Column, Row} from '../../components/Layout';
 import {useAppNavigation} from '../../navigation/types';
 import {openReceiptPdf} from '../Orders/ReceiptScreen';
-import {ConfirmedActionButton} from './ConfirmedActionButton';
+import {getBidderName} from './getBidderName';
 import {RefundButton} from './RefundButton';
-
-export function getBidderName({bidderName, bidderEmail}: BidDetail): string {
-  return bidderName || (bidderEmail ?? 'Deleted account');
-}
 
 interface ItemActionProps {
   item: AuctionItem;

@@ -10,14 +10,15 @@ import {Avatar} from '../../components/Avatar';
 import {Button, IconButton} from '../../components/Button';
 import {Card, Section} from '../../components/Card';
 import {Chip} from '../../components/Chip';
+import {ConfirmedActionButton} from '../../components/ConfirmedActionButton';
 import {ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {AuctionItemCover} from '../Fundraising/AuctionItemViews';
-import {AuctionItemActions, getBidderName} from './AuctionItemActions';
-import {ConfirmedActionButton} from './ConfirmedActionButton';
-import {ITEM_STATUS_CHIPS} from './ManageAuctionTab';
+import {ITEM_STATUS_CHIPS} from '../Fundraising/describeAuctionItem';
+import {AuctionItemActions} from './AuctionItemActions';
+import {getBidderName} from './getBidderName';
 
 function BidRow({bid, item, fundraising}: AuctionItemView & {bid: BidDetail}) {
   const [voidBid] = fundraisingApi.useVoidBidMutation();

@@ -4,24 +4,16 @@ import {useState} from 'react';
 import type {AuctionItem} from '../../../domain/api/auctions';
 import {useAuctionItems} from '../../api/fundraising';
 import {Button} from '../../components/Button';
-import {FilterChip, type ChipProps} from '../../components/Chip';
+import {FilterChip} from '../../components/Chip';
 import {Row} from '../../components/Layout';
 import {EmptyState} from '../../components/StateViews';
 import {useAppNavigation} from '../../navigation/types';
 import {AuctionItemRow} from '../Fundraising/AuctionItemViews';
+import {ITEM_STATUS_CHIPS} from '../Fundraising/describeAuctionItem';
 import {FundraisingList} from '../Fundraising/FundraisingList';
 import type {FundraisingTabProps} from '../Fundraising/GoalCard';
 import {useListSearch} from '../Fundraising/useListSearch';
 import {ManageTabScreen} from './ManageTabScreen';
-
-export const ITEM_STATUS_CHIPS: Record<AuctionItem['status'], ChipProps> = {
-  open: {label: 'Open', tone: 'info'},
-  awaiting_payment: {label: 'Unpaid', tone: 'warning'},
-  paid: {label: 'Paid', tone: 'success'},
-  unsold: {label: 'Unsold'},
-  refunded: {label: 'Refunded'},
-  cancelled: {label: 'Withdrawn'},
-};
 
 const FILTER_STATUSES = ['open', 'awaiting_payment', 'paid'] as const;
 

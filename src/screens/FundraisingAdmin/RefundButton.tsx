@@ -1,6 +1,6 @@
 import type {ContributionPurpose} from '../../../domain/api/fundraising';
 import {fundraisingApi} from '../../api/fundraising';
-import {ConfirmedActionButton} from './ConfirmedActionButton';
+import {ConfirmedActionButton} from '../../components/ConfirmedActionButton';
 
 const REFUND_EFFECTS: Record<ContributionPurpose, string> = {
   donation: 'The gift stops counting toward your goal.',

@@ -15,9 +15,10 @@ import {ScanResultCard} from '../../components/scanner/ScanResultCard';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useIsOffline} from '../../store/hooks';
 import {SponsorQueryView, type SponsorViewProps} from '../Sponsors/SponsorQueryView';
+import {describeCaptureOutcome} from './describeCaptureOutcome';
 import {NoteSheet} from './NoteSheet';
 import {TicketCodeSheet} from './TicketCodeSheet';
-import {describeCaptureOutcome, useLeadScanner} from './useLeadScanner';
+import {useLeadScanner} from './useLeadScanner';
 import {useQueuedScans} from './useQueuedScans';
 
 function LeadScanner({sponsor}: SponsorViewProps) {

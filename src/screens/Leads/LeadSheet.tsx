@@ -5,10 +5,10 @@ import type {Lead} from '../../../domain/api/leads';
 import {formatDateTime} from '../../../domain/time';
 import {sponsorApi} from '../../api/sponsors';
 import {Banner} from '../../components/Banner';
+import {ConfirmedActionButton} from '../../components/ConfirmedActionButton';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
-import {ConfirmedActionButton} from '../FundraisingAdmin/ConfirmedActionButton';
 import type {SponsorViewProps} from '../Sponsors/SponsorQueryView';
 import {NoteSheet} from './NoteSheet';
 

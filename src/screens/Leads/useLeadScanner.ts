@@ -2,7 +2,6 @@ import {useRef, useState} from 'react';
 import type {TicketReference} from '../../../domain/api/leads';
 import {parseTicketReference} from '../../../domain/leads';
 import {baseApi} from '../../api/baseApi';
-import type {ScanResultCardProps} from '../../components/scanner/ScanResultCard';
 import {SCAN_TONES} from '../../components/scanner/scanTones';
 import {useServices} from '../../services/context';
 import {useAppDispatch} from '../../store/hooks';
@@ -13,6 +12,7 @@ import {
   type CaptureOutcome,
   type QueuedCapture,
 } from '../../sync/leadQueue';
+import {describeCaptureOutcome} from './describeCaptureOutcome';
 
 interface LeadScan {
   ticket: TicketReference | null;
@@ -24,29 +24,6 @@ const STORAGE_FAILURE_OUTCOME: CaptureOutcome = {
   kind: 'rejected',
   message: 'This phone couldn’t save the scan. Free up some space and scan again.',
 };
-
-export function describeCaptureOutcome(outcome: CaptureOutcome): ScanResultCardProps {
-  switch (outcome.kind) {
-    case 'captured': {
-      const {isNew, name, email} = outcome.lead;
-      return {
-        tone: isNew ? 'success' : 'warning',
-        status: isNew ? 'New lead' : 'Already a lead',
-        title: name,
-        detail: email ?? 'No email on this ticket. Ask, and add it as a note.',
-      };
-    }
-    case 'queued':
-      return {
-        tone: 'success',
-        status: 'Saved on this phone',
-        title: 'Scanned',
-        detail: 'Their name appears once it syncs.',
-      };
-    case 'rejected':
-      return {tone: 'danger', status: 'Not saved', title: 'No lead', detail: outcome.message};
-  }
-}
 
 export function useLeadScanner(sponsorId: string) {
   const dispatch = useAppDispatch();

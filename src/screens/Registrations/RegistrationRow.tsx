@@ -9,11 +9,9 @@ import {AppText} from '../../components/AppText';
 import {Chip, type ChipProps} from '../../components/Chip';
 import {CheckIndicator} from '../../components/form/ChoiceFields';
 import {Column} from '../../components/Layout';
-import {getOrderChip, PARTIAL_REFUND_CHIP} from '../../components/statusChips';
+import {FAILED_REFUND_CHIP, getOrderChip, PARTIAL_REFUND_CHIP} from '../../components/statusChips';
 import {Touchable} from '../../components/Touchable';
 import {SCREEN_GUTTER, sizes, spacing} from '../../constants/theme';
-
-export const FAILED_REFUND_CHIP: ChipProps = {label: 'Refund failed', tone: 'danger'};
 
 function getRegistrationChip(registration: RegistrationSummary): ChipProps {
   if (registration.hasFailedRefund) {

@@ -4,8 +4,8 @@ import {ORGANIZER_ROLES} from '../../../domain/roles';
 import {useEventStatistics} from '../../api/management';
 import {registrationApi} from '../../api/registrations';
 import {Chip} from '../../components/Chip';
+import {FAILED_REFUND_CHIP} from '../../components/statusChips';
 import type {EventTool} from '../Manage/types';
-import {FAILED_REFUND_CHIP} from './RegistrationRow';
 
 function RegistrationBadge({event}: {event: EventDetail}) {
   const {data} = useEventStatistics(event.id);

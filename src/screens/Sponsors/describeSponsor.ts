@@ -1,6 +1,7 @@
 import type {Sponsor} from '../../../domain/api/sponsors';
 import type {BannerProps} from '../../components/Banner';
 import type {ChipProps} from '../../components/Chip';
+import {FAILED_REFUND_CHIP} from '../../components/statusChips';
 
 const REVIEW_CHIPS: Record<Sponsor['reviewStatus'], ChipProps> = {
   pending: {label: 'In review', tone: 'warning'},
@@ -10,7 +11,7 @@ const REVIEW_CHIPS: Record<Sponsor['reviewStatus'], ChipProps> = {
 
 export function getSponsorChip({status, reviewStatus, hasFailedRefund}: Sponsor): ChipProps {
   if (hasFailedRefund) {
-    return {label: 'Refund failed', tone: 'danger'};
+    return FAILED_REFUND_CHIP;
   }
   return status === 'refunded' ? {label: 'Refunded'} : REVIEW_CHIPS[reviewStatus];
 }

@@ -1,7 +1,7 @@
-import {Button, type ButtonProps} from '../../components/Button';
-import {requestConfirmation, type ConfirmationOptions} from '../../components/confirmation';
-import {showToast} from '../../components/toast';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useAsyncAction} from '../hooks/useAsyncAction';
+import {Button, type ButtonProps} from './Button';
+import {requestConfirmation, type ConfirmationOptions} from './confirmation';
+import {showToast} from './toast';
 
 interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isLoading'> {
   confirmation: ConfirmationOptions;
