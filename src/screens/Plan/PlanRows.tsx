@@ -1,5 +1,4 @@
 import Gem from 'lucide-react-native/icons/gem';
-import type {Organization} from '../../../domain/api/organizations';
 import {PLAN_CONFIGURATION} from '../../../domain/plans';
 import {joinDetails} from '../../../domain/text';
 import {usePlan} from '../../api/plans';
@@ -8,7 +7,7 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
 import {describePlan} from './describePlan';
 
-export function PlanRow({organization: {id: orgId}}: {organization: Organization}) {
+export function PlanRow({orgId}: {orgId: string}) {
   const navigation = useAppNavigation();
   const currentTimeMs = useCurrentTime();
   const {data: plan} = usePlan(orgId);
