@@ -1,6 +1,5 @@
 import {cfpRoutes, type Cfp} from '../../domain/api/callForPapers';
 import {decisionRoutes} from '../../domain/api/decisions';
-import {organizationRoutes} from '../../domain/api/organizations';
 import {reviewRoutes} from '../../domain/api/reviews';
 import {isAccessError} from './apiError';
 import {baseApi, defineMutation, defineQuery} from './baseApi';
@@ -20,7 +19,6 @@ export const cfpApi = baseApi.injectEndpoints({
     getAssignments: defineQuery(build, reviewRoutes.getAssignments, {tags: ['Cfp', 'Organization']}),
     saveAssignments: defineMutation(build, reviewRoutes.saveAssignments, ['Cfp']),
     assignReviewers: defineMutation(build, reviewRoutes.assignReviewers, ['Cfp']),
-    inviteReviewer: defineMutation(build, organizationRoutes.createMembership, ['Organization']),
     getRanking: defineQuery(build, decisionRoutes.getRanking, {tags: ['Cfp', 'Program']}),
     getAbstractDetail: defineQuery(build, decisionRoutes.getAbstractDetail, {tags: ['Cfp', 'Program']}),
     saveDecisions: defineMutation(build, decisionRoutes.saveDecisions, ['Cfp']),

@@ -88,11 +88,11 @@ export function getProgramIndex(program: Program): ProgramIndex {
   return index;
 }
 
-export function useProgram(eventId: string, pollingInterval = 0): QueryState<ProgramIndex> {
+export function useProgram(eventId: string): QueryState<ProgramIndex> {
   const {data, error, isFetching, refetch} = useStoredResponse(
     programRoutes.getProgram,
     {params: {id: eventId}},
-    programApi.useGetProgramQuery(eventId, {pollingInterval, skipPollingIfUnfocused: true}),
+    programApi.useGetProgramQuery(eventId),
   );
   return {data: useMemo(() => data && getProgramIndex(data), [data]), error, isFetching, refetch};
 }

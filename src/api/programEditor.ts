@@ -1,11 +1,9 @@
-import {eventRoutes} from '../../domain/api/events';
 import {programRoutes} from '../../domain/api/program';
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 
 export const programEditorApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getProgramManagement: defineQuery(build, programRoutes.getProgramManagement, {tags: ['Program']}),
-    updateMapImage: defineMutation(build, eventRoutes.updateEvent, ['Program', 'Event']),
     createRoom: defineMutation(build, programRoutes.createRoom, ['Program', 'Event']),
     updateRoom: defineMutation(build, programRoutes.updateRoom, ['Program']),
     deleteRoom: defineMutation(build, programRoutes.deleteRoom, ['Program']),

@@ -8,7 +8,7 @@ export interface PickedFile extends LocalFile {
   byteCount: number | null;
 }
 
-export interface TransferRequest {
+interface TransferRequest {
   url: string;
   headers: Record<string, string>;
 }
@@ -19,7 +19,7 @@ export interface UploadOptions {
   signal?: AbortSignal;
 }
 
-export interface TransferResponse {
+interface TransferResponse {
   status: number;
   bodyText: string;
 }

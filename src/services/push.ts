@@ -39,8 +39,8 @@ const MAX_PENDING_NOTIFICATIONS = 50;
 
 export function selectPendingNotifications(
   notifications: readonly ScheduledNotification[],
-  currentTimeMs = Date.now(),
 ): ScheduledNotification[] {
+  const currentTimeMs = Date.now();
   return notifications
     .filter(({fireAtMs}) => fireAtMs > currentTimeMs)
     .sort((left, right) => left.fireAtMs - right.fireAtMs)

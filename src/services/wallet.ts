@@ -3,7 +3,7 @@ import type {LocalFile} from './files';
 /** `opened` means that another app received the file; Android does not report what the user did there. */
 export type AddPassResult = 'added' | 'opened' | 'cancelled' | 'unavailable';
 
-export interface PassKey {
+interface PassKey {
   passTypeIdentifier: string;
   serialNumber: string;
 }

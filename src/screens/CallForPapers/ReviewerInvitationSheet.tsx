@@ -1,4 +1,4 @@
-import {cfpApi} from '../../api/callForPapers';
+import {organizationApi} from '../../api/organizations';
 import {InvitationSheet} from '../../components/InvitationSheet';
 import type {ScreenParams} from '../../navigation/types';
 
@@ -7,13 +7,13 @@ export function ReviewerInvitationSheet({
   orgId,
   onClose,
 }: ScreenParams['Reviewers'] & {onClose(): void}) {
-  const [inviteReviewer] = cfpApi.useInviteReviewerMutation();
+  const [createMembership] = organizationApi.useCreateMembershipMutation();
   return (
     <InvitationSheet
       title="Invite a reviewer"
       hint="They see this event’s abstracts without the authors’ names."
       onInvite={email =>
-        inviteReviewer({params: {id: orgId}, body: {email, role: 'reviewer', eventId}}).unwrap()
+        createMembership({params: {id: orgId}, body: {email, role: 'reviewer', eventId}}).unwrap()
       }
       onClose={onClose}
     />

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Program, Room} from '../../../domain/api/program';
 import {colors} from '../../../domain/brand/colors';
+import {eventEditorApi} from '../../api/eventEditor';
 import {useProgram} from '../../api/program';
 import {programEditorApi} from '../../api/programEditor';
 import {AppText} from '../../components/AppText';
@@ -40,7 +41,7 @@ function RoomEditor({program: {event, mapImage, rooms}}: {program: Program}) {
   const [selectedRoomId, setSelectedRoomId] = useState<string>();
   const [sheetProps, setSheetProps] = useState<{room?: Room; position?: PinPosition}>();
   const [updateRoom] = programEditorApi.useUpdateRoomMutation();
-  const [updateMapImage] = programEditorApi.useUpdateMapImageMutation();
+  const [updateEvent] = eventEditorApi.useUpdateEventMutation();
   const selectedRoom = mapImage && rooms.find(({id}) => id === selectedRoomId);
 
   const pinPlacement = useAsyncAction(async ({id}: Room, position: PinPosition) =>
@@ -56,7 +57,7 @@ function RoomEditor({program: {event, mapImage, rooms}}: {program: Program}) {
         isDestructive: true,
       }))
     ) {
-      await updateMapImage({params: {id: eventId}, body: {mapFileId}}).unwrap();
+      await updateEvent({params: {id: eventId}, body: {mapFileId}}).unwrap();
     }
   });
 

@@ -8,7 +8,7 @@ import {getTierAvailability} from '../../../domain/availability';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useCurrentUser} from '../../store/hooks';
 
-export interface RegistrationDraft {
+interface RegistrationDraft {
   tierId: string;
   qty: number;
   promoText: string;
