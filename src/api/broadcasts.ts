@@ -3,7 +3,7 @@ import {broadcastRoutes, type AudienceCount, type AudienceFilter} from '../../do
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 import {useStoredResponse} from './useStoredResponse';
 
-const AUDIENCE_POLLING_MS = 10_000;
+const AUDIENCE_POLLING_INTERVAL_MS = 10_000;
 
 export const broadcastApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -33,6 +33,6 @@ export function useAudienceCount(
 ): AudienceCount | undefined {
   return broadcastApi.useCountAudienceQuery(
     audience === 'tier' && !tierId ? skipToken : {params: {id: eventId}, query: {channel, audience, tierId}},
-    {pollingInterval: AUDIENCE_POLLING_MS, skipPollingIfUnfocused: true},
+    {pollingInterval: AUDIENCE_POLLING_INTERVAL_MS, skipPollingIfUnfocused: true},
   ).currentData;
 }

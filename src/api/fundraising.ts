@@ -8,8 +8,8 @@ import type {ApiError} from './apiError';
 import {baseApi, defineMutation, defineQuery, type CacheTag} from './baseApi';
 import {useStoredResponse, type QueryState} from './useStoredResponse';
 
-const AUCTION_POLL_INTERVAL_MS = 3000;
-const PROGRESS_POLL_INTERVAL_MS = 8000;
+const AUCTION_POLLING_INTERVAL_MS = 3000;
+const PROGRESS_POLLING_INTERVAL_MS = 8000;
 
 const ITEM_NOT_FOUND_ERROR: ApiError = {
   status: 404,
@@ -51,7 +51,7 @@ export const fundraisingApi = baseApi.injectEndpoints({
 });
 
 /** Query options that poll only while the screen is in front and the phone is online. */
-export function usePollingOptions(intervalMs = AUCTION_POLL_INTERVAL_MS) {
+export function usePollingOptions(intervalMs = AUCTION_POLLING_INTERVAL_MS) {
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   return {pollingInterval: isFocused && !isOffline ? intervalMs : 0, skipPollingIfUnfocused: true};
@@ -59,13 +59,16 @@ export function usePollingOptions(intervalMs = AUCTION_POLL_INTERVAL_MS) {
 
 export function useFundraising(eventId: string) {
   const request = {params: {id: eventId}};
-  const query = fundraisingApi.useGetFundraisingQuery(request, usePollingOptions(PROGRESS_POLL_INTERVAL_MS));
+  const query = fundraisingApi.useGetFundraisingQuery(
+    request,
+    usePollingOptions(PROGRESS_POLLING_INTERVAL_MS),
+  );
   return useStoredResponse(fundraisingRoutes.getFundraising, request, query);
 }
 
 export function useRaffle(eventId: string) {
   const request = {params: {id: eventId}};
-  const query = fundraisingApi.useGetRaffleQuery(request, usePollingOptions(PROGRESS_POLL_INTERVAL_MS));
+  const query = fundraisingApi.useGetRaffleQuery(request, usePollingOptions(PROGRESS_POLLING_INTERVAL_MS));
   return useStoredResponse(raffleRoutes.getRaffle, request, query);
 }
 

@@ -9,7 +9,7 @@ const receiptApi = baseApi.injectEndpoints({
   }),
 });
 
-const PENDING_POLL_INTERVAL_MS = 3000;
+const PENDING_POLLING_INTERVAL_MS = 3000;
 
 export function useReceipts() {
   return useStoredResponse(receiptRoutes.listReceipts, {}, receiptApi.useListReceiptsQuery());
@@ -20,7 +20,7 @@ export function useReceipt(paymentId: string) {
   const request = {params: {id: paymentId}};
   const isPending = receiptApi.endpoints.getReceipt.useQueryState(request).data?.status === 'processing';
   const query = receiptApi.useGetReceiptQuery(request, {
-    pollingInterval: isPending ? PENDING_POLL_INTERVAL_MS : 0,
+    pollingInterval: isPending ? PENDING_POLLING_INTERVAL_MS : 0,
     skipPollingIfUnfocused: true,
   });
   return useStoredResponse(receiptRoutes.getReceipt, request, query);

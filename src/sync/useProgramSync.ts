@@ -9,18 +9,20 @@ import {selectScheduledEventIds, selectScheduledSessionIds} from '../store/sched
 import {reconcileSchedule, selectScheduledPrograms} from './sessionReminders';
 import {subscribeInSequence} from './subscribeInSequence';
 
-const SCHEDULE_POLLING = {pollingInterval: 30_000, skipPollingIfUnfocused: true};
-const PROGRAM_POLLING = {pollingInterval: 120_000, skipPollingIfUnfocused: true};
+const SCHEDULE_POLLING_OPTIONS = {pollingInterval: 30_000, skipPollingIfUnfocused: true};
+const PROGRAM_POLLING_OPTIONS = {pollingInterval: 120_000, skipPollingIfUnfocused: true};
 
 /** Stores the program of every event with a ticket or a scheduled session, syncs the schedule, and sets its reminders. */
 export function useProgramSync(): void {
   const dispatch = useAppDispatch();
   const eventIds = useStableIds([...useUpcomingEventIds(), ...useAppSelector(selectScheduledEventIds)]);
-  scheduleApi.endpoints.syncSchedule.useQuerySubscription(undefined, SCHEDULE_POLLING);
+  scheduleApi.endpoints.syncSchedule.useQuerySubscription(undefined, SCHEDULE_POLLING_OPTIONS);
 
   useEffect(() => {
     return subscribeInSequence(eventIds, eventId =>
-      dispatch(programApi.endpoints.getProgram.initiate(eventId, {subscriptionOptions: PROGRAM_POLLING})),
+      dispatch(
+        programApi.endpoints.getProgram.initiate(eventId, {subscriptionOptions: PROGRAM_POLLING_OPTIONS}),
+      ),
     );
   }, [dispatch, eventIds]);
 

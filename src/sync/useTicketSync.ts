@@ -13,7 +13,7 @@ import {useAppDispatch, useAppSelector, useIsForeground} from '../store/hooks';
 import {reloadStoredTickets} from './ticketSync';
 import {subscribeInSequence} from './subscribeInSequence';
 
-const IDLE_POLLING_MS = 60_000;
+const IDLE_POLLING_INTERVAL_MS = 60_000;
 
 const selectTicketQuery = ticketApi.endpoints.listTickets.select();
 
@@ -22,20 +22,20 @@ function getOrderPollingInterval(orders: readonly Order[], currentTimeMs: number
   if (upcomingOrders.some(order => order.paymentStatus === 'processing')) {
     return 3000;
   }
-  return upcomingOrders.some(order => isOrderOpen(order.status)) ? 5000 : IDLE_POLLING_MS;
+  return upcomingOrders.some(order => isOrderOpen(order.status)) ? 5000 : IDLE_POLLING_INTERVAL_MS;
 }
 
 /** Stores each ticket, and its event, as soon as it is issued, whichever screen is open. */
 export function useTicketSync(): void {
   const dispatch = useAppDispatch();
-  const [pollingInterval, setPollingInterval] = useState(IDLE_POLLING_MS);
+  const [pollingInterval, setPollingInterval] = useState(IDLE_POLLING_INTERVAL_MS);
   const orders = useOrders(pollingInterval).data?.items;
   const currentTimeMs = useCurrentTime();
   const eventIds = useUpcomingEventIds();
   const hasReachedServer = useAppSelector(state => selectTicketQuery(state).data !== undefined);
   const isForeground = useIsForeground();
   const previousOrderStates = useRef<string>(undefined);
-  useTickets({pollingInterval: IDLE_POLLING_MS});
+  useTickets({pollingInterval: IDLE_POLLING_INTERVAL_MS});
   useServerConfig();
 
   useEffect(() => {

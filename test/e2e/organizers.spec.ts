@@ -60,13 +60,13 @@ test('acceptance check 2: a new account publishes a $20 tier with capacity 1, A 
   });
   await expect(app.getText(event.code)).toBeVisible();
 
-  const [buyerApp, lateApp] = [await createDevice(), await createDevice()];
+  const [buyerApp, secondBuyerApp] = [await createDevice(), await createDevice()];
   await buyerApp.signIn(await api.createUser('Ana Díaz'), `e/${event.code}`);
   await submitRegistration(buyerApp, 'Pay $20.00');
   await buyerApp.submitCard();
   await expect(buyerApp.getText('You’re going!')).toBeVisible();
-  await lateApp.signIn(await api.createUser('Noah Feldman'), `e/${event.code}`);
-  await expect(lateApp.getButton('Sold out')).toBeDisabled();
+  await secondBuyerApp.signIn(await api.createUser('Noah Feldman'), `e/${event.code}`);
+  await expect(secondBuyerApp.getButton('Sold out')).toBeDisabled();
 
   await app.tapButton('Back');
   await expect(app.getText('$20')).toBeVisible();
@@ -82,8 +82,8 @@ test('acceptance check 2: a new account publishes a $20 tier with capacity 1, A 
   await app.tapButton('Try again');
   await expect(app.getText('Refunded')).toHaveCount(2);
   await expect(app.getText('Refunded by Rowan Ellis')).toBeVisible();
-  await lateApp.resumeApp();
-  await expect(lateApp.getButton('Register')).toBeEnabled();
+  await secondBuyerApp.resumeApp();
+  await expect(secondBuyerApp.getButton('Register')).toBeEnabled();
 });
 
 test('acceptance check 3: SAVE50 from the editor totals $10.00, and an expired code shows "Code not valid"', async ({

@@ -29,22 +29,22 @@ export function SystemSheet({
   );
 }
 
-/** Resolves with what the content passes to `close`, or with null when the user closes the sheet. */
+/** Resolves with what the content passes to `closeSheet`, or with null when the user closes the sheet. */
 export function presentSystemSheet<Result>(
   title: string,
-  renderContent: (close: (result: Result) => void) => ReactNode,
+  renderContent: (closeSheet: (result: Result) => void) => ReactNode,
 ): Promise<Result | null> {
   return new Promise(resolve => {
     const container = getOverlayContainer().appendChild(document.createElement('div'));
     const root = createRoot(container);
-    const close = (result: Result | null) => {
+    const closeSheet = (result: Result | null) => {
       root.unmount();
       container.remove();
       resolve(result);
     };
     root.render(
-      <SystemSheet title={title} onClose={() => close(null)}>
-        {renderContent(close)}
+      <SystemSheet title={title} onClose={() => closeSheet(null)}>
+        {renderContent(closeSheet)}
       </SystemSheet>,
     );
   });
@@ -64,5 +64,5 @@ function WebSheetFrame({url, onReturn}: {url: string; onReturn(returnUrl: string
 
 /** Shows `url` until it redirects back to the app, and resolves with that redirect's URL. */
 export function presentWebSheet(title: string, url: string): Promise<string | null> {
-  return presentSystemSheet<string>(title, close => <WebSheetFrame url={url} onReturn={close} />);
+  return presentSystemSheet<string>(title, closeSheet => <WebSheetFrame url={url} onReturn={closeSheet} />);
 }

@@ -13,12 +13,12 @@ import type {ScreenProps} from '../../navigation/types';
 import {BroadcastCard} from './BroadcastCard';
 import {BroadcastSheet} from './BroadcastSheet';
 
-const SENDING_POLLING_MS = 1000;
-const IDLE_POLLING_MS = 5000;
+const SENDING_POLLING_INTERVAL_MS = 1000;
+const IDLE_POLLING_INTERVAL_MS = 5000;
 
 function BroadcastList({event}: {event: EventDetail}) {
   const isSending = useBroadcasts(event.id).data?.items.some(({status}) => status === 'sending');
-  const query = useBroadcasts(event.id, isSending ? SENDING_POLLING_MS : IDLE_POLLING_MS);
+  const query = useBroadcasts(event.id, isSending ? SENDING_POLLING_INTERVAL_MS : IDLE_POLLING_INTERVAL_MS);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedBroadcast = query.data?.items.find(({id}) => id === selectedId);
   return (

@@ -14,7 +14,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {EventFields} from './EventFields';
 import {buildEventValues, eventFormSchema, type EventFormOutput} from './eventFormValues';
 
-const TITLE = 'Event details';
+const SCREEN_TITLE = 'Event details';
 
 function EventDetailsForm({event}: {event: EventDetail}) {
   const [updateEvent] = eventEditorApi.useUpdateEventMutation();
@@ -27,7 +27,7 @@ function EventDetailsForm({event}: {event: EventDetail}) {
     showToast(isAnnounced ? 'Saved. We’re telling your attendees.' : 'Event saved');
   };
   return (
-    <EntityFormScreen form={form} serverValues={serverValues} title={TITLE} saveValues={saveValues}>
+    <EntityFormScreen form={form} serverValues={serverValues} title={SCREEN_TITLE} saveValues={saveValues}>
       {hasAttendees && (
         <Banner message="If you change the time or place, we update every ticket and tell your attendees." />
       )}
@@ -38,7 +38,7 @@ function EventDetailsForm({event}: {event: EventDetail}) {
 
 export function EventDetailsScreen({route}: ScreenProps<'EventDetails'>) {
   return (
-    <QueryView query={useEvent(route.params.eventId)} screenTitle={TITLE}>
+    <QueryView query={useEvent(route.params.eventId)} screenTitle={SCREEN_TITLE}>
       {event => <EventDetailsForm event={event} />}
     </QueryView>
   );

@@ -15,7 +15,7 @@ import {QueryView} from '../../components/QueryView';
 import {useEditedItem} from '../../hooks/useEditedItem';
 import type {ScreenProps} from '../../navigation/types';
 
-const TITLE = 'Promo code';
+const SCREEN_TITLE = 'Promo code';
 const DISCOUNT_KIND_LABELS = {percent: 'Percentage', amount: 'Fixed amount'};
 
 const NEW_PROMO_VALUES = {code: '', percentOff: NaN, amountOffCents: null, maxUses: null, expiresAt: null};
@@ -49,7 +49,7 @@ function PromoCodeForm({
     <EntityFormScreen
       form={form}
       serverValues={promo}
-      title={TITLE}
+      title={SCREEN_TITLE}
       saveValues={body =>
         (promo
           ? updatePromoCode({params: {id: promo.id}, body})
@@ -139,9 +139,9 @@ function PromoCodeForm({
 export function PromoCodeEditorScreen({route: {params}}: ScreenProps<'PromoCodeEditor'>) {
   const promoQuery = eventEditorApi.useListPromoCodesQuery({params: {id: params.eventId}});
   return (
-    <QueryView query={useEvent(params.eventId)} screenTitle={TITLE}>
+    <QueryView query={useEvent(params.eventId)} screenTitle={SCREEN_TITLE}>
       {event => (
-        <QueryView query={promoQuery} screenTitle={TITLE}>
+        <QueryView query={promoQuery} screenTitle={SCREEN_TITLE}>
           {({items}) => <PromoCodeForm event={event} promoCodes={items} promoId={params.promoId} />}
         </QueryView>
       )}

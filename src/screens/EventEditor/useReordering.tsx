@@ -10,8 +10,8 @@ export function useReordering<Item extends {id: string}>(
   const [isEnabled, setIsEnabled] = useState(false);
   const [orderedIds, setOrderedIds] = useState<string[]>([]);
   const [lastSave, setLastSave] = useState<Promise<unknown>>();
-  const getPosition = ({id}: Item) => (orderedIds.includes(id) ? orderedIds.indexOf(id) : orderedIds.length);
-  const items = [...serverItems].sort((left, right) => getPosition(left) - getPosition(right));
+  const getSortIndex = ({id}: Item) => (orderedIds.includes(id) ? orderedIds.indexOf(id) : orderedIds.length);
+  const items = [...serverItems].sort((left, right) => getSortIndex(left) - getSortIndex(right));
   const canReorder = items.length > 1;
 
   const moveItem = (fromIndex: number, toIndex: number) => {

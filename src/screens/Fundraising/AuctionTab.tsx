@@ -26,12 +26,12 @@ function getSearchText({title, description}: AuctionItem): string {
  */
 function useFeaturedItem(items: readonly AuctionItem[], isSettled: boolean): AuctionItem | undefined {
   const [pinnedId, setPinnedId] = useState<string>();
-  const findByStatus = (status: BidderStatus) => items.find(item => getBidderStatus(item) === status);
+  const findItemByStatus = (status: BidderStatus) => items.find(item => getBidderStatus(item) === status);
   const openItems = items.filter(({status}) => status === 'open');
   const featuredItem =
     openItems.find(({id}) => id === pinnedId) ??
-    findByStatus('payment_due') ??
-    findByStatus('outbid') ??
+    findItemByStatus('payment_due') ??
+    findItemByStatus('outbid') ??
     openItems[0];
   if (isSettled && featuredItem?.id !== pinnedId) {
     setPinnedId(featuredItem?.id);

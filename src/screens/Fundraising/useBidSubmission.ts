@@ -10,10 +10,10 @@ export function useBidSubmission(item: AuctionItem): (amountCents: number) => Pr
   const [createBid] = fundraisingApi.useCreateBidMutation();
   return async amountCents => {
     const amountText = formatShortMoney(amountCents, item.currency);
-    const leadNotice = getBidderStatus(item) === 'winning' ? 'You already have the high bid. ' : '';
+    const highBidNotice = getBidderStatus(item) === 'winning' ? 'You already have the high bid. ' : '';
     const isConfirmed = await requestConfirmation({
       title: `Bid ${amountText} on ${item.title}?`,
-      message: `${leadNotice}If this bid wins, you agree to pay ${amountText}.`,
+      message: `${highBidNotice}If this bid wins, you agree to pay ${amountText}.`,
       confirmLabel: 'Place bid',
     });
     if (isConfirmed) {

@@ -13,7 +13,7 @@ import {Row} from '../../components/Layout';
 import {QueryView} from '../../components/QueryView';
 import type {ScreenProps} from '../../navigation/types';
 
-const TITLE = 'Goal and gifts';
+const SCREEN_TITLE = 'Goal and gifts';
 
 function SettingsForm({fundraising}: {fundraising: Fundraising}) {
   const {id, currency} = fundraising.event;
@@ -25,7 +25,7 @@ function SettingsForm({fundraising}: {fundraising: Fundraising}) {
   return (
     <EntityFormScreen
       form={form}
-      title={TITLE}
+      title={SCREEN_TITLE}
       successMessage="Settings saved"
       saveValues={body => saveSettings({params: {id}, body}).unwrap()}>
       <FormField form={form} name="acceptsDonations">
@@ -86,7 +86,7 @@ function SettingsForm({fundraising}: {fundraising: Fundraising}) {
 
 export function FundraisingSettingsScreen({route}: ScreenProps<'FundraisingSettings'>) {
   return (
-    <QueryView query={useFundraising(route.params.eventId)} screenTitle={TITLE}>
+    <QueryView query={useFundraising(route.params.eventId)} screenTitle={SCREEN_TITLE}>
       {fundraising => <SettingsForm fundraising={fundraising} />}
     </QueryView>
   );

@@ -17,7 +17,7 @@ import {useShareEvent} from '../../hooks/useShareEvent';
 import type {ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/context';
 
-const TITLE = 'Share event';
+const SCREEN_TITLE = 'Share event';
 
 function EventLinks({event}: {event: EventDetail}) {
   const {clipboard, serverUrl} = useServices();
@@ -43,7 +43,7 @@ function EventLinks({event}: {event: EventDetail}) {
   return (
     <Screen
       variant="ticket"
-      title={TITLE}
+      title={SCREEN_TITLE}
       footer={<Button icon={Share2} label="Share link" onPress={shareEvent} />}>
       {event.status === 'draft' && (
         <Banner tone="warning" message="This link works for everyone once the event is published." />
@@ -68,7 +68,7 @@ function EventLinks({event}: {event: EventDetail}) {
 
 export function ShareEventScreen({route}: ScreenProps<'ShareEvent'>) {
   return (
-    <QueryView query={useEvent(route.params.eventId)} screenTitle={TITLE}>
+    <QueryView query={useEvent(route.params.eventId)} screenTitle={SCREEN_TITLE}>
       {event => <EventLinks event={event} />}
     </QueryView>
   );

@@ -4,15 +4,15 @@ import {showToast} from '../../components/toast';
 import type {ScreenProps} from '../../navigation/types';
 import {ManualRegistrationForm} from './ManualRegistrationForm';
 
-const TITLE = 'Add a registration';
+const SCREEN_TITLE = 'Add a registration';
 
 export function AddRegistrationScreen({navigation, route}: ScreenProps<'AddRegistration'>) {
   return (
-    <QueryView query={useEvent(route.params.eventId)} screenTitle={TITLE}>
+    <QueryView query={useEvent(route.params.eventId)} screenTitle={SCREEN_TITLE}>
       {event => (
         <ManualRegistrationForm
           event={event}
-          title={TITLE}
+          title={SCREEN_TITLE}
           submitLabel="Add registration"
           onRegistered={({buyerName}) => {
             navigation.goBack();

@@ -18,7 +18,7 @@ import {FailedRefundBanner} from './FailedRefundBanner';
 import {RegistrationActions} from './RegistrationActions';
 import {RegistrationHistory} from './RegistrationHistory';
 
-const TITLE = 'Registration';
+const SCREEN_TITLE = 'Registration';
 const REFUND_POLLING_INTERVAL_MS = 2000;
 
 /** Polls while a refund awaits the processor's answer. */
@@ -93,9 +93,9 @@ export function RegistrationDetailPane({orderId}: {orderId: string}) {
 export function RegistrationDetailScreen({route}: ScreenProps<'RegistrationDetail'>) {
   const query = useRegistration(route.params.orderId);
   return (
-    <QueryView query={query} screenTitle={TITLE}>
+    <QueryView query={query} screenTitle={SCREEN_TITLE}>
       {registration => (
-        <Screen title={TITLE} footer={renderFooter(registration)} onRefresh={query.refetch}>
+        <Screen title={SCREEN_TITLE} footer={renderFooter(registration)} onRefresh={query.refetch}>
           <RegistrationContent registration={registration} />
         </Screen>
       )}

@@ -23,7 +23,7 @@ import {RegistrationRows} from './RegistrationRows';
 import {useApprovalSelection} from './useApprovalSelection';
 import {useRegistrationList} from './useRegistrationList';
 
-const TITLE = 'Registrations';
+const SCREEN_TITLE = 'Registrations';
 
 const RegistrationList = memo(({event}: {event: EventDetail}) => {
   const navigation = useAppNavigation();
@@ -94,7 +94,7 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
   );
   return (
     <Screen
-      title={TITLE}
+      title={SCREEN_TITLE}
       subtitle={event.title}
       layout="fill"
       width={isSplit ? 'wide' : 'narrow'}
@@ -129,7 +129,7 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
 
 export function RegistrationListScreen({route}: ScreenProps<'RegistrationList'>) {
   return (
-    <QueryView query={useEvent(route.params.eventId)} screenTitle={TITLE}>
+    <QueryView query={useEvent(route.params.eventId)} screenTitle={SCREEN_TITLE}>
       {event => <RegistrationList key={event.id} event={event} />}
     </QueryView>
   );

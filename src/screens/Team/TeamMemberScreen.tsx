@@ -30,7 +30,7 @@ import {useCurrentUser} from '../../store/hooks';
 import {StaffPinResetButton} from '../Kiosk/StaffPinResetButton';
 import {getMemberName} from './describeTeam';
 
-const TITLE = 'Team member';
+const SCREEN_TITLE = 'Team member';
 
 function MemberForm({
   orgId,
@@ -70,7 +70,7 @@ function MemberForm({
   return (
     <EntityFormScreen
       form={form}
-      title={member ? TITLE : 'Invite someone'}
+      title={member ? SCREEN_TITLE : 'Invite someone'}
       submitLabel={member ? 'Save' : 'Send invitation'}
       saveValues={async ({email = '', role, eventId}) => {
         const body = {role, eventId: role === 'owner' ? null : eventId};
@@ -165,7 +165,9 @@ function MemberForm({
 
 export function TeamMemberScreen({route: {params}}: ScreenProps<'TeamMember'>) {
   return (
-    <QueryView query={organizationApi.useGetTeamQuery({params: {id: params.orgId}})} screenTitle={TITLE}>
+    <QueryView
+      query={organizationApi.useGetTeamQuery({params: {id: params.orgId}})}
+      screenTitle={SCREEN_TITLE}>
       {({items}) => <MemberForm {...params} members={items} />}
     </QueryView>
   );
