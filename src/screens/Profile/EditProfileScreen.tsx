@@ -1,32 +1,24 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {profileUpdateSchema} from '../../../domain/api/accounts';
+import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {PhoneField} from '../../components/form/PhoneField';
 import {NAME_INPUT_PROPS, TextField} from '../../components/form/TextField';
-import {Screen} from '../../components/Screen';
-import {SubmitButton} from '../../components/SubmitButton';
-import {showToast} from '../../components/toast';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useSaveProfile} from '../../hooks/useSaveProfile';
-import type {ScreenProps} from '../../navigation/types';
 import {useCurrentUser} from '../../store/hooks';
 
-export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
+export function EditProfileScreen() {
   const {name, phone} = useCurrentUser();
   const saveProfile = useSaveProfile();
   const form = useForm({resolver: zodResolver(profileUpdateSchema), defaultValues: {name, phone}});
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
-  const submission = useFormSubmit(form, async changes => {
-    await saveProfile(changes);
-    disableGuard();
-    navigation.goBack();
-    showToast('Profile saved');
-  });
 
   return (
-    <Screen title="Name and phone" footer={<SubmitButton action={submission} label="Save" />}>
+    <EntityFormScreen
+      form={form}
+      title="Name and phone"
+      successMessage="Profile saved"
+      saveValues={saveProfile}>
       <FormField form={form} name="name">
         {field => (
           <TextField
@@ -47,6 +39,6 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
           />
         )}
       </FormField>
-    </Screen>
+    </EntityFormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
+import type {z} from 'zod';
 import {getFileId} from '../../../domain/api/files';
 import {MAX_SPEAKER_BIO_LENGTH, speakerInputSchema, type ManagedSpeaker} from '../../../domain/api/program';
 import {getErrorMessage} from '../../api/apiError';
@@ -8,16 +9,13 @@ import {programEditorApi} from '../../api/programEditor';
 import {speakerPortalApi, useSpeakerPortal} from '../../api/speakerPortal';
 import {SwitchField} from '../../components/form/ChoiceFields';
 import {CountedTextField} from '../../components/form/CountedTextField';
+import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {ImageField} from '../../components/form/ImageField';
-import {EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, TextField} from '../../components/form/TextField';
+import {NAME_INPUT_PROPS, OptionalEmailField, TextField} from '../../components/form/TextField';
 import {QueryView} from '../../components/QueryView';
-import {Screen} from '../../components/Screen';
-import {SubmitButton} from '../../components/SubmitButton';
 import {showToast} from '../../components/toast';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {useFormSubmit} from '../../hooks/useFormSubmit';
-import {useAppNavigation, type ScreenParams, type ScreenProps} from '../../navigation/types';
+import type {ScreenParams, ScreenProps} from '../../navigation/types';
 import {pickChangedFields} from '../../utils/pickChangedFields';
 
 const SCREEN_TITLE = 'Speaker profile';
@@ -27,7 +25,6 @@ function SpeakerForm({
   isOrganizer,
   speaker,
 }: ScreenParams['SpeakerEditor'] & {speaker?: ManagedSpeaker}) {
-  const navigation = useAppNavigation();
   const [createSpeaker] = programEditorApi.useCreateSpeakerMutation();
   const [updateSpeaker] = programEditorApi.useUpdateSpeakerMutation();
   const [inviteSpeaker] = speakerPortalApi.useInviteSpeakerMutation();
@@ -39,9 +36,7 @@ function SpeakerForm({
   });
   const typedEmail = useWatch({control: form.control, name: 'email'});
   const hasNewEmail = Boolean(typedEmail) && typedEmail !== email;
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
-
-  const submission = useFormSubmit(form, async body => {
+  const saveValues = async (body: z.output<typeof speakerInputSchema>) => {
     const {id} = await (
       speaker
         ? updateSpeaker({
@@ -60,31 +55,20 @@ function SpeakerForm({
     } else {
       showToast('Profile saved');
     }
-    disableGuard();
-    navigation.goBack();
-  });
+  };
 
   return (
-    <Screen
+    <EntityFormScreen
+      form={form}
       title={speaker ? SCREEN_TITLE : 'New speaker'}
-      footer={
-        <SubmitButton action={submission} label={hasNewEmail && shouldInvite ? 'Save and invite' : 'Save'} />
-      }>
+      submitLabel={hasNewEmail && shouldInvite ? 'Save and invite' : 'Save'}
+      saveValues={saveValues}>
       <FormField form={form} name="name">
         {field => <TextField {...field} {...NAME_INPUT_PROPS} label="Name" />}
       </FormField>
       {isOrganizer && (
         <FormField form={form} name="email">
-          {field => (
-            <TextField
-              {...field}
-              {...EMAIL_INPUT_PROPS}
-              onChange={text => field.onChange(text || null)}
-              isOptional
-              label="Email"
-              hint="Attendees never see it."
-            />
-          )}
+          {field => <OptionalEmailField {...field} label="Email" hint="Attendees never see it." />}
         </FormField>
       )}
       {hasNewEmail && (
@@ -104,7 +88,7 @@ function SpeakerForm({
       <FormField form={form} name="bio">
         {field => <CountedTextField {...field} isTall label="Bio" limit={MAX_SPEAKER_BIO_LENGTH} />}
       </FormField>
-    </Screen>
+    </EntityFormScreen>
   );
 }
 

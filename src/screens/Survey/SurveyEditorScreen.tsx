@@ -9,7 +9,6 @@ import {EntityFormScreen} from '../../components/form/EntityFormScreen';
 import {FormField} from '../../components/form/FormField';
 import {DecimalField} from '../../components/form/NumberFields';
 import {QueryView} from '../../components/QueryView';
-import {showToast} from '../../components/toast';
 import type {ScreenProps} from '../../navigation/types';
 import {QuestionListField} from './QuestionListField';
 
@@ -23,12 +22,14 @@ function SurveyEditorForm({survey}: {survey: Survey}) {
     resolver: zodResolver(surveyInputSchema) as Resolver<SurveyInput>,
     defaultValues: serverValues,
   });
-  const saveValues = async (body: SurveyInput) => {
-    await saveSurvey({params: {id: event.id}, body}).unwrap();
-    showToast('Survey saved');
-  };
+
   return (
-    <EntityFormScreen form={form} serverValues={serverValues} title={SCREEN_TITLE} saveValues={saveValues}>
+    <EntityFormScreen
+      form={form}
+      serverValues={serverValues}
+      title={SCREEN_TITLE}
+      successMessage="Survey saved"
+      saveValues={body => saveSurvey({params: {id: event.id}, body}).unwrap()}>
       <Section title="Questions">
         <AppText variant="detail" color="textMuted">
           {survey.isOpen
