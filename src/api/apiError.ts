@@ -24,6 +24,11 @@ export function createResponseError(status: number, body: unknown): ApiError {
   };
 }
 
+/** For an entity that is absent from a loaded list. */
+export function createNotFoundError(message: string): ApiError {
+  return {status: 404, code: 'not_found', message};
+}
+
 export function isApiError(error: unknown): error is ApiError {
   return (
     typeof error === 'object' && error !== null && 'status' in error && 'code' in error && 'message' in error

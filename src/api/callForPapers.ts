@@ -1,9 +1,11 @@
-import {cfpRoutes, type Cfp} from '../../domain/api/callForPapers';
+import {cfpRoutes, type Abstract, type Cfp} from '../../domain/api/callForPapers';
 import {decisionRoutes} from '../../domain/api/decisions';
 import {reviewRoutes} from '../../domain/api/reviews';
-import {isAccessError} from './apiError';
+import {createNotFoundError, isAccessError} from './apiError';
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 import {useStoredResponse, type QueryState} from './useStoredResponse';
+
+const ABSTRACT_NOT_FOUND_ERROR = createNotFoundError('This abstract was deleted.');
 
 export const cfpApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -40,4 +42,15 @@ export function useOptionalCfp(eventId: string): QueryState<Cfp | null> {
 
 export function useOwnAbstracts() {
   return useStoredResponse(cfpRoutes.listOwnAbstracts, {}, cfpApi.useListOwnAbstractsQuery());
+}
+
+/** Reads one abstract from the stored list of the user's abstracts. Without `abstractId`, the data is null. */
+export function useOwnAbstract(abstractId: string | undefined): QueryState<Abstract | null> {
+  const query = useOwnAbstracts();
+  const abstract = abstractId ? query.data?.items.find(({id}) => id === abstractId) : null;
+  return {
+    ...query,
+    data: abstract,
+    error: query.error ?? (abstract === undefined ? ABSTRACT_NOT_FOUND_ERROR : undefined),
+  };
 }

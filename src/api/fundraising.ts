@@ -4,18 +4,14 @@ import {donationRoutes} from '../../domain/api/donations';
 import {fundraisingRoutes, type Fundraising} from '../../domain/api/fundraising';
 import {raffleRoutes} from '../../domain/api/raffles';
 import {useIsOffline} from '../store/hooks';
-import type {ApiError} from './apiError';
+import {createNotFoundError} from './apiError';
 import {baseApi, defineMutation, defineQuery, type CacheTag} from './baseApi';
 import {useStoredResponse, type QueryState} from './useStoredResponse';
 
 const AUCTION_POLLING_INTERVAL_MS = 3000;
 const PROGRESS_POLLING_INTERVAL_MS = 8000;
 
-const ITEM_NOT_FOUND_ERROR: ApiError = {
-  status: 404,
-  code: 'not_found',
-  message: 'This item is no longer in the auction.',
-};
+const ITEM_NOT_FOUND_ERROR = createNotFoundError('This item is no longer in the auction.');
 
 const tags: CacheTag[] = ['Fundraising'];
 const SETUP_TAGS: CacheTag[] = ['Fundraising', 'Event'];

@@ -1,13 +1,9 @@
 import {orderRoutes, type Order} from '../../domain/api/orders';
-import type {ApiError} from './apiError';
+import {createNotFoundError} from './apiError';
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 import {useStoredResponse, type QueryState} from './useStoredResponse';
 
-const ORDER_NOT_FOUND_ERROR: ApiError = {
-  status: 404,
-  code: 'not_found',
-  message: 'We couldn’t find that order in your account.',
-};
+const ORDER_NOT_FOUND_ERROR = createNotFoundError('We couldn’t find that order in your account.');
 
 export const orderApi = baseApi.injectEndpoints({
   endpoints: build => ({

@@ -176,3 +176,14 @@ test('a cancelled or refused replacement keeps the earlier slides', async ({app,
   await expect(app.getText(/isn’t a PDF.*earlier slides are still in place/)).toBeVisible();
   expect(await getSlidesUrl()).toBe(slidesUrl);
 });
+
+test('the abstract editor reports an abstract that another device deleted', async ({app, api}) => {
+  const {event, author, submitAbstract} = await createCfpEvent(api, {reviewerCount: 0});
+  const abstract = await submitAbstract({status: 'draft'});
+  await app.signIn(author, `events/${event.id}/cfp`);
+  await app.tapButton(/^Beaver dams/);
+  await expect(app.getField('Title')).toHaveValue('Beaver dams');
+  await author.request('delete', `/abstracts/${abstract.id}`);
+  await app.resumeApp();
+  await expect(app.getText('This abstract was deleted.')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import {isCfpOpen, isDecided} from '../../../domain/callForPapers';
-import {useCfp, useOwnAbstracts} from '../../api/callForPapers';
+import {useCfp, useOwnAbstract} from '../../api/callForPapers';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card, Section} from '../../components/Card';
@@ -59,27 +59,29 @@ function LockedAbstract({cfp, abstract, draft}: AbstractFormProps) {
   );
 }
 
-export function AbstractEditorScreen({route}: ScreenProps<'AbstractEditor'>) {
-  const {eventId, abstractId} = route.params;
-  const cfpQuery = useCfp(eventId);
-  const abstractsQuery = useOwnAbstracts();
-  const draft = useLocalRecord(ABSTRACT_DRAFT_RECORD, abstractId ?? eventId);
-  const currentTimeMs = useCurrentTime();
-  const abstract = abstractsQuery.data?.items.find(({id}) => id === abstractId);
+function AbstractEditor({cfp, abstract}: Omit<AbstractFormProps, 'draft'>) {
+  const draft = useLocalRecord(ABSTRACT_DRAFT_RECORD, abstract?.id ?? cfp.eventId);
+  const isEditable = isCfpOpen(cfp, useCurrentTime()) && !(abstract && isDecided(abstract));
+  if (draft === undefined) {
+    return (
+      <Screen title={SCREEN_TITLE}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  const props = {cfp, abstract, draft};
+  return isEditable ? <AbstractForm {...props} /> : <LockedAbstract {...props} />;
+}
+
+export function AbstractEditorScreen({route: {params}}: ScreenProps<'AbstractEditor'>) {
+  const abstractQuery = useOwnAbstract(params.abstractId);
   return (
-    <QueryView query={cfpQuery} screenTitle={SCREEN_TITLE}>
-      {cfp => {
-        if (draft === undefined || (abstractId && !abstract)) {
-          return (
-            <Screen title={SCREEN_TITLE}>
-              <LoadingState />
-            </Screen>
-          );
-        }
-        const isEditable = isCfpOpen(cfp, currentTimeMs) && !(abstract && isDecided(abstract));
-        const props = {cfp, abstract, draft};
-        return isEditable ? <AbstractForm {...props} /> : <LockedAbstract {...props} />;
-      }}
+    <QueryView query={useCfp(params.eventId)} screenTitle={SCREEN_TITLE}>
+      {cfp => (
+        <QueryView query={abstractQuery} screenTitle={SCREEN_TITLE}>
+          {abstract => <AbstractEditor cfp={cfp} abstract={abstract} />}
+        </QueryView>
+      )}
     </QueryView>
   );
 }

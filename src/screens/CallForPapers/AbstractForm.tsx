@@ -31,7 +31,7 @@ import {ABSTRACT_DRAFT_RECORD, type AbstractDraft} from './abstractDraft';
 
 export interface AbstractFormProps {
   cfp: Cfp;
-  abstract: Abstract | undefined;
+  abstract: Abstract | null;
   draft: AbstractDraft | null;
 }
 
