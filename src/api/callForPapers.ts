@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {cfpRoutes, type Abstract, type Cfp} from '../../domain/api/callForPapers';
 import {decisionRoutes} from '../../domain/api/decisions';
 import {reviewRoutes} from '../../domain/api/reviews';
@@ -34,10 +35,18 @@ export function useCfp(eventId: string) {
   return useStoredResponse(cfpRoutes.getCfp, request, cfpApi.useGetCfpQuery(request));
 }
 
-/** As `useCfp`, with null as the data of an event that has no call for papers. */
+/**
+ * As `useCfp`, with null as the data of an event that has no call for papers. Like any data, the null outlives a
+ * failed refetch, so that a form stays mounted.
+ */
 export function useOptionalCfp(eventId: string): QueryState<Cfp | null> {
   const query = useCfp(eventId);
-  return isAccessError(query.error) ? {...query, data: null, error: undefined} : query;
+  const isAbsent = isAccessError(query.error);
+  const [wasAbsent, setWasAbsent] = useState(isAbsent);
+  if (isAbsent && !wasAbsent) {
+    setWasAbsent(true);
+  }
+  return isAbsent || (wasAbsent && !query.data) ? {...query, data: null, error: undefined} : query;
 }
 
 export function useOwnAbstracts() {

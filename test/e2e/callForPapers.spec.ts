@@ -187,3 +187,27 @@ test('the abstract editor reports an abstract that another device deleted', asyn
   await app.resumeApp();
   await expect(app.getText('This abstract was deleted.')).toBeVisible();
 });
+
+test('the form of a new call keeps its input when the save and the refetch both fail', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {event, organizer} = await api.createEvent();
+  await app.signIn(organizer, `events/${event.id}/manage/cfp`);
+  await app.tapButton('Set up the call');
+  await app.pickDate('Deadline', event.startsAt.slice(0, 10));
+  await app.getField('Description').fill('Talks of 20 minutes');
+  await page.route('**/events/*/cfp', route => route.abort());
+  await Promise.all([
+    page.waitForEvent(
+      'requestfailed',
+      request => request.method() === 'GET' && request.url().endsWith('/cfp'),
+    ),
+    app.tapButton('Open the call'),
+  ]);
+  await page.unroute('**/events/*/cfp');
+  await app.tapButton('Retry');
+  await expect(app.getText('Call for papers saved')).toBeVisible();
+  expect((await organizer.get(`/events/${event.id}/cfp`)).description).toBe('Talks of 20 minutes');
+});
