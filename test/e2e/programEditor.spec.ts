@@ -171,3 +171,18 @@ test('the CSV template imports after a dry run that changes nothing', async ({ap
   await expect(app.getText('Program imported')).toBeVisible();
   await expect(app.getText((await getProgram()).sessions[0].title)).toBeVisible();
 });
+
+test('restoring a session from its edited form asks before discarding the edits', async ({app, api}) => {
+  const {event, organizer, addSession, updateSession, getProgram} = await createProgramEvent(api);
+  await updateSession(await addSession('Keynote', 0, 60), {isCancelled: true});
+  await app.signIn(organizer, `events/${event.id}/manage/program`);
+  await app.getText('Keynote').click();
+  await app.getField('Title').fill('Opening keynote');
+  await app.tapButton('Duplicate, cancel or delete');
+  await app.tapButton('Restore session');
+  await app.confirmDialog('Restore session');
+  await app.confirmDialog('Keep editing');
+  await app.tapButton('Save');
+  await expect(app.getText('Opening keynote')).toBeVisible();
+  expect((await getProgram()).sessions).toMatchObject([{title: 'Opening keynote', isCancelled: false}]);
+});

@@ -177,7 +177,8 @@ export function SessionForm({program, params, abstract}: SessionFormProps) {
           duplicateNavigation="replace"
           session={session}
           onClose={() => setIsMenuOpen(false)}
-          onChanged={closeForm}
+          onStatusChanged={navigation.goBack}
+          onDeleted={closeForm}
         />
       )}
     </Screen>

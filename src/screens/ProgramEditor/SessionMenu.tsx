@@ -16,21 +16,27 @@ interface SessionMenuProps {
   /** `replace` puts the duplicate's form in the position of the current screen. */
   duplicateNavigation: 'push' | 'replace';
   onClose(): void;
-  /** Called after the session was cancelled, reinstated or deleted. */
-  onChanged?(): void;
+  /** Called after the session was cancelled or restored. */
+  onStatusChanged?(): void;
+  onDeleted?(): void;
 }
 
-export function SessionMenu({session, duplicateNavigation, onClose, onChanged}: SessionMenuProps) {
+export function SessionMenu({
+  session,
+  duplicateNavigation,
+  onClose,
+  onStatusChanged,
+  onDeleted,
+}: SessionMenuProps) {
   const navigation = useAppNavigation();
   const {id, eventId, title, isCancelled} = session;
   const [updateSession] = programEditorApi.useUpdateSessionMutation();
   const [deleteSession] = programEditorApi.useDeleteSessionMutation();
   const audienceText = useAudienceText(session, {...session, isCancelled: !isCancelled});
   const action = useAsyncAction(
-    async (confirmation: ConfirmationOptions, applyChange: () => {unwrap(): Promise<unknown>}) => {
+    async (confirmation: ConfirmationOptions, applyChange: () => Promise<unknown>) => {
       if (await requestConfirmation({message: audienceText, cancelLabel: 'Go back', ...confirmation})) {
-        await applyChange().unwrap();
-        onChanged?.();
+        await applyChange();
         showToast('Program updated');
       }
     },
@@ -58,7 +64,10 @@ export function SessionMenu({session, duplicateNavigation, onClose, onChanged}: 
                 confirmLabel: `${statusVerb} session`,
                 isDestructive: !isCancelled,
               },
-              () => updateSession({params: {id}, body: {isCancelled: !isCancelled}}),
+              () =>
+                updateSession({params: {id}, body: {isCancelled: !isCancelled}})
+                  .unwrap()
+                  .then(() => onStatusChanged?.()),
             ),
         },
         {
@@ -73,7 +82,10 @@ export function SessionMenu({session, duplicateNavigation, onClose, onChanged}: 
                 confirmLabel: 'Delete',
                 isDestructive: true,
               },
-              () => deleteSession({params: {id}}),
+              () =>
+                deleteSession({params: {id}})
+                  .unwrap()
+                  .then(() => onDeleted?.()),
             ),
         },
       ]}
