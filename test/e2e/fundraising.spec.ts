@@ -185,3 +185,26 @@ test('an organizer adds a photo, voids a mistyped bid, offers the item to the ne
     photoUrl: expect.any(String),
   });
 });
+
+test('the settings form adopts another admin’s goal, and its save keeps both admins’ changes', async ({
+  app,
+  api,
+}) => {
+  const {event, organizer} = await createFundraiser(api);
+  const settingsPath = `/events/${event.id}/fundraising`;
+  await app.signIn(organizer, `events/${event.id}/manage/fundraising`);
+  await app.tapButton('Set up giving');
+  await app.getField('What the money is for').fill('New canoes');
+  await app.getField('Amount 1').fill('15');
+  const settings = await organizer.get(settingsPath);
+  await organizer.request('put', settingsPath, {...settings, goalCents: 500_000});
+  await app.resumeApp();
+  await expect(app.getField('Goal')).toHaveValue('5000.00');
+  await app.tapButton('Save');
+  await expect(app.getText('Settings saved')).toBeVisible();
+  expect(await organizer.get(settingsPath)).toMatchObject({
+    cause: 'New canoes',
+    goalCents: 500_000,
+    suggestedAmountsCents: [1500, ...settings.suggestedAmountsCents.slice(1)],
+  });
+});

@@ -20,7 +20,9 @@ function SettingsForm({fundraising}: {fundraising: Fundraising}) {
   const [saveSettings] = fundraisingApi.useSaveFundraisingSettingsMutation();
   const form = useForm({
     resolver: zodResolver(fundraisingSettingsSchema),
-    defaultValues: fundraisingSettingsSchema.parse(fundraising),
+    // A save replaces every setting, so the unedited ones follow the server.
+    values: fundraisingSettingsSchema.parse(fundraising),
+    resetOptions: {keepDirtyValues: true},
   });
   return (
     <EntityFormScreen
