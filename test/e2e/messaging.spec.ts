@@ -138,3 +138,20 @@ test('registration saves the phone number and registers for push, and Profile tu
   await expect(smsSwitch).not.toBeChecked();
   expect(await sendBroadcast(scenario, {channel: 'sms'})).toMatchObject({sentCount: 0, skippedCount: 1});
 });
+
+test('the broadcast form shows the error of an overlong subject after a switch to SMS', async ({
+  app,
+  api,
+}) => {
+  const {organizer, event} = await createFreeEvent(api);
+  await app.signIn(organizer, `events/${event.id}/manage/broadcasts`);
+  await app.tapButton('New broadcast');
+  await app.getField('Subject').fill('x'.repeat(151));
+  await app.getField('Message').fill('Doors open at 6.');
+  await app.openTab('SMS');
+  await app.tapButton('Save draft');
+  await expect(app.page.getByRole('alert')).toContainText('150');
+  await app.getField('Subject').fill('');
+  await app.tapButton('Save draft');
+  await expect(app.getText('Draft saved')).toBeVisible();
+});

@@ -117,11 +117,14 @@ function BroadcastEditor({
         <Banner tone="warning" message="Text messages aren’t set up on this server. Use email instead." />
       )}
       <AudienceFields {...state} event={event} />
-      {!isSms && (
-        <FormField form={form} name="subject">
-          {field => <TextField {...field} isOptional label="Subject" placeholder={event.title} />}
-        </FormField>
-      )}
+      {/* An SMS has no subject, but an invalid one that was typed for another channel blocks the form. */}
+      <FormField form={form} name="subject">
+        {field =>
+          (!isSms || field.error) && (
+            <TextField {...field} isOptional label="Subject" placeholder={event.title} />
+          )
+        }
+      </FormField>
       <FormField form={form} name="body">
         {field => <TextField {...field} multiline label="Message" />}
       </FormField>
