@@ -127,13 +127,13 @@ export class RecordStorage {
   ): Promise<Result> {
     const key = this.buildKey(format, recordId);
     const result = Promise.resolve(this.pendingOperations.get(key)).then(() => operation(key));
-    this.pendingOperations.set(
-      key,
-      result.then(
-        () => undefined,
-        () => undefined,
-      ),
-    );
+    const removeIfLast = () => {
+      if (this.pendingOperations.get(key) === completion) {
+        this.pendingOperations.delete(key);
+      }
+    };
+    const completion: Promise<void> = result.then(removeIfLast, removeIfLast);
+    this.pendingOperations.set(key, completion);
     return result;
   }
 }

@@ -72,3 +72,13 @@ test('removeRecordsOfKind("cache") removes a write in progress and keeps queues 
     ]),
   ).toEqual([undefined, 'unsent', 'other']);
 });
+
+test('RecordStorage retains no entry for a record whose operations have settled', async () => {
+  const {storage} = createRecordStorage();
+  await Promise.all([
+    storage.writeRecord(QUEUE_RECORD, 'scan', 'first'),
+    storage.readRecord(QUEUE_RECORD, 'first'),
+    storage.writeRecord(QUEUE_RECORD, 'scan', 'second'),
+  ]);
+  expect(storage.pendingOperations.size).toBe(0);
+});
