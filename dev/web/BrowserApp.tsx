@@ -5,6 +5,7 @@ import {useWindowDimensions} from 'react-native';
 import {App} from '../../App';
 import {installAuthSession} from './installAuthSession';
 import {createBrowserServices} from './services/createBrowserServices';
+import {subscribeToSettings} from './services/previewSetting';
 
 const services = createBrowserServices();
 
@@ -13,7 +14,7 @@ const hasInsets = new URLSearchParams(location.search).has('insets');
 const insets = {top: hasInsets ? 46 : 0, bottom: hasInsets ? 26 : 0, left: 0, right: 0};
 document.documentElement.style.setProperty('--top-inset', `${insets.top}px`);
 
-window.addEventListener('previewsettingchange', () => NetInfo.refresh());
+subscribeToSettings(() => NetInfo.refresh());
 
 function BrowserApp() {
   const {width, height} = useWindowDimensions();

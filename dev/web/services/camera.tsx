@@ -1,8 +1,7 @@
 import jsQR from 'jsqr';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import type {CameraFailure, CameraService, QrCameraProps} from '../../../src/services/camera';
-import {formatSettingCookie} from '../../shared/previewSettings';
-import {usePreviewSetting} from './previewSetting';
+import {usePreviewSetting, writePreviewSetting} from './previewSetting';
 
 const FRAME_INTERVAL_MS = 100;
 const DEFAULT_FRAME_COUNT = 6;
@@ -107,9 +106,6 @@ function BrowserQrCamera({position, isTorchOn, onDecode, onFailureChange}: QrCam
 export const browserCamera: CameraService = {
   QrCamera: BrowserQrCamera,
   /** Stands for the user granting access in the system settings. */
-  async openSettings() {
-    document.cookie = `${formatSettingCookie('camera', 'panel')}; path=/`;
-    window.dispatchEvent(new Event('previewsettingchange'));
-  },
+  openSettings: async () => writePreviewSetting('camera', 'panel'),
   playVibration: pattern => document.documentElement.setAttribute('data-vibration', pattern.join()),
 };

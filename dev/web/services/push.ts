@@ -5,12 +5,9 @@ import {
   type ScheduledNotification,
 } from '../../../src/services/push';
 import {createPushTransport} from '../../../src/services/pushTransport';
-import {
-  formatSettingCookie,
-  readPreviewSetting,
-  SCHEDULED_NOTIFICATIONS_KEY,
-} from '../../shared/previewSettings';
+import {readPreviewSetting, SCHEDULED_NOTIFICATIONS_KEY} from '../../shared/previewSettings';
 import {browserSecureStorage} from './device';
+import {writePreviewSetting} from './previewSetting';
 import './push.css';
 
 const BANNER_DURATION_MS = 6000;
@@ -59,7 +56,7 @@ export function createBrowserPush(): PushService {
   }, DUE_CHECK_INTERVAL_MS);
 
   const grantPermission = () => {
-    document.cookie = `${formatSettingCookie('notifications', 'granted')}; path=/`;
+    writePreviewSetting('notifications', 'granted');
     // On a phone, the app returns to the foreground after the prompt or the settings.
     document.dispatchEvent(new Event('visibilitychange'));
   };

@@ -1,24 +1,14 @@
-import {useEffect, useState} from 'react';
 import {subscriptionStatusSchema} from '../../../domain/api/plans';
-import {devClient} from './appFrame';
-import {OptionGroup, PanelSection} from './controls';
-
-async function exchangePurchaseStatus(status?: string): Promise<string> {
-  return (await devClient.post<{status: string}>('/dev/billing/behavior', {status})).status;
-}
+import {BehaviorOptions, PanelSection} from './controls';
 
 export function BillingSection() {
-  const [status, setStatus] = useState('');
-  useEffect(() => {
-    exchangePurchaseStatus().then(setStatus);
-  }, []);
   return (
     <PanelSection title="Store billing">
-      <OptionGroup<string>
+      <BehaviorOptions
         label="Purchase"
         options={subscriptionStatusSchema.options}
-        value={status}
-        onChange={newStatus => exchangePurchaseStatus(newStatus).then(setStatus)}
+        path="/dev/billing/behavior"
+        fieldName="status"
       />
     </PanelSection>
   );

@@ -1,5 +1,6 @@
-import {devClient, getAppWindow} from './appFrame';
+import {getAppWindow} from './appFrame';
 import {PanelSection} from './controls';
+import {devClient} from './devClient';
 import {usePolledResource} from './usePolledResource';
 
 const STEP_SECONDS = {'5 min': 300, '15 min': 900, '1 hour': 3600, '1 day': 86_400, '1 week': 604_800};

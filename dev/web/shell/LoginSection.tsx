@@ -1,6 +1,7 @@
 import {TEST_LOGINS} from '../../shared/testLogins';
-import {APP_FRAME_URL, devClient, getAppWindow, openInApp} from './appFrame';
+import {APP_FRAME_URL, getAppWindow, openInApp} from './appFrame';
 import {PanelSection} from './controls';
+import {devClient} from './devClient';
 
 const SEEDED_EVENT_CODES = ['SUMMIT', 'LIGHTS', 'CHAPTER', 'GRANTS', 'HARVEST'];
 

@@ -1,25 +1,15 @@
-import {useEffect, useState} from 'react';
-import {devClient} from './appFrame';
-import {OptionGroup, PanelSection, SettingOptions} from './controls';
-
-async function exchangeRefundStatus(refundStatus?: string): Promise<string> {
-  return (await devClient.post<{refundStatus: string}>('/dev/payments/behavior', {refundStatus}))
-    .refundStatus;
-}
+import {BehaviorOptions, PanelSection, SettingOptions} from './controls';
+import {devClient} from './devClient';
 
 export function PaymentSection() {
-  const [refundStatus, setRefundStatus] = useState('');
-  useEffect(() => {
-    exchangeRefundStatus().then(setRefundStatus);
-  }, []);
   return (
     <PanelSection title="Payments">
       <SettingOptions name="payment" label="Card" />
-      <OptionGroup
+      <BehaviorOptions
         label="Refund"
         options={['succeeded', 'failed', 'pending']}
-        value={refundStatus}
-        onChange={status => exchangeRefundStatus(status).then(setRefundStatus)}
+        path="/dev/payments/behavior"
+        fieldName="refundStatus"
       />
       <button onClick={() => devClient.post('/dev/payments/pending', {outcome: 'succeed'})}>
         Approve all pending

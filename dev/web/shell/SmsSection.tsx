@@ -1,6 +1,6 @@
 import type {RecordedSms} from '../../shared/previewSettings';
-import {devClient} from './appFrame';
 import {PanelSection} from './controls';
+import {devClient} from './devClient';
 import {usePolledResource} from './usePolledResource';
 
 function promptForReply({to, body: receivedText}: RecordedSms): void {

@@ -1,9 +1,5 @@
-import {ApiClient} from '../../shared/apiClient';
-
 export const APP_FRAME_ID = 'app-frame';
 export const APP_FRAME_URL = `${location.pathname}?app&insets`;
-
-export const devClient = new ApiClient(location.origin);
 
 export function getAppWindow(): Window | null | undefined {
   return document.querySelector<HTMLIFrameElement>(`#${APP_FRAME_ID}`)?.contentWindow;

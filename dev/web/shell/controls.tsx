@@ -1,11 +1,7 @@
-import {useState, type ReactNode} from 'react';
-import {
-  formatSettingCookie,
-  PREVIEW_SETTINGS,
-  readPreviewSetting,
-  type PreviewSettingName,
-} from '../../shared/previewSettings';
-import {getAppWindow} from './appFrame';
+import {useCallback, useEffect, useState, type ReactNode} from 'react';
+import {PREVIEW_SETTINGS, type PreviewSettingName} from '../../shared/previewSettings';
+import {usePreviewSetting, writePreviewSetting} from '../services/previewSetting';
+import {devClient} from './devClient';
 
 export function PanelSection({title, children}: {title: string; children: ReactNode}) {
   return (
@@ -42,13 +38,39 @@ export function OptionGroup<Value extends string>({
 }
 
 export function SettingOptions({name, label}: {name: PreviewSettingName; label: string}) {
-  const [value, setValue] = useState<string>(() => readPreviewSetting(document.cookie, name));
-  const changeSetting = (newValue: string) => {
-    document.cookie = `${formatSettingCookie(name, newValue)}; path=/`;
-    setValue(newValue);
-    getAppWindow()?.dispatchEvent(new Event('previewsettingchange'));
-  };
+  const value = usePreviewSetting(name);
   return (
-    <OptionGroup label={label} options={PREVIEW_SETTINGS[name]} value={value} onChange={changeSetting} />
+    <OptionGroup
+      label={label}
+      options={PREVIEW_SETTINGS[name]}
+      value={value}
+      onChange={newValue => writePreviewSetting(name, newValue)}
+    />
+  );
+}
+
+interface BehaviorOptionsProps {
+  label: string;
+  options: readonly string[];
+  /** A dev route that sets the posted fields of a fake, and answers with all of them. */
+  path: string;
+  fieldName: string;
+}
+
+export function BehaviorOptions({path, fieldName, ...groupProps}: BehaviorOptionsProps) {
+  const [behavior, setBehavior] = useState<Record<string, string>>({});
+  const updateBehavior = useCallback(
+    (changes: typeof behavior) => devClient.post<typeof behavior>(path, changes).then(setBehavior),
+    [path],
+  );
+  useEffect(() => {
+    updateBehavior({});
+  }, [updateBehavior]);
+  return (
+    <OptionGroup
+      {...groupProps}
+      value={behavior[fieldName] ?? ''}
+      onChange={value => updateBehavior({[fieldName]: value})}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {devClient} from './appFrame';
+import {devClient} from './devClient';
 
 const POLLING_INTERVAL_MS = 1500;
 

@@ -1,0 +1,3 @@
+import {ApiClient} from '../../shared/apiClient';
+
+export const devClient = new ApiClient(location.origin);
