@@ -10,14 +10,7 @@ async function openScanner(app, api, holderNames?) {
   const scenario = await createCheckInScenario(api, holderNames);
   await app.signIn(scenario.staff, `check-in/${scenario.event.id}`);
   await app.getText('Ready to scan').waitFor();
-  return {...scenario, result: app.page.getByRole('status', {name: 'Scan result'})};
-}
-
-function setPreviewSetting(app, name, value) {
-  return app.page.evaluate(cookie => {
-    document.cookie = cookie;
-    window.dispatchEvent(new Event('previewsettingchange'));
-  }, `turnout_${name}=${value}; path=/`);
+  return {...scenario, result: app.getScanResult()};
 }
 
 test('acceptance check 7: a second scan of a ticket is amber with the first check-in time', async ({
@@ -87,7 +80,7 @@ test('the scanner without camera access offers settings, search and walk-in regi
   page,
 }) => {
   const {result, listLog} = await openScanner(app, api, ['Łukasz Żak']);
-  await setPreviewSetting(app, 'camera', 'denied');
+  await app.setPreviewSetting('camera', 'denied');
   await expect(app.getButton('Open settings')).toBeVisible();
   await app.tapButton('Search by name');
   await app.getField('Name, buyer or code').fill('zak lukasz');
@@ -128,11 +121,11 @@ test('a code in 30 frames prints one badge on the remembered printer, and a fail
   await page.waitForFunction('decodeCount === 30');
   await expect.poll(() => badges.length).toBe(2);
 
-  await setPreviewSetting(app, 'printer', 'failing');
+  await app.setPreviewSetting('printer', 'failing');
   await presentQrCode(page, tickets[2].qrToken);
   await expect(app.getText('3 of 3 in')).toBeVisible();
   await expect(app.getButton('Badge not printed — retry')).toBeVisible();
-  await setPreviewSetting(app, 'printer', 'ready');
+  await app.setPreviewSetting('printer', 'ready');
   await app.tapButton('Badge not printed — retry');
   await expect.poll(() => badges.length).toBe(3);
   expect((await Promise.all(badges.map(decodeQrCode))).map(({data}) => data)).toEqual([

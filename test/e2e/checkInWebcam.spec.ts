@@ -3,7 +3,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
-import {getLaunchOptions, serveBundleOffline} from '../support/browser';
+import {getLaunchOptions} from '../support/browser';
 import {createCheckInScenario} from '../support/checkInScenario';
 import {expect, test} from '../support/fixtures';
 
@@ -57,12 +57,11 @@ test('acceptance check 6: a ticket in the webcam of an offline scanner is green 
   await openScanner();
   await expect(app.getText('0 of 1 in')).toBeVisible();
 
-  await serveBundleOffline(context, app.serverUrl);
-  await context.setOffline(true);
-  await context.addCookies([{name: 'turnout_camera', value: 'webcam', url: app.serverUrl}]);
+  await app.disableNetwork();
+  await app.setPreviewSetting('camera', 'webcam');
   await page.reload();
   await openScanner();
-  const result = page.getByRole('status', {name: 'Scan result'});
+  const result = app.getScanResult();
   await expect(result).toContainText('Checked inJonas LindqvistPatron');
   await expect(result).toHaveCSS('background-color', 'rgb(46, 125, 50)');
   await expect(app.getText(/^Offline · 1 scan queued/)).toBeVisible();

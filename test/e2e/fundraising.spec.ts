@@ -54,11 +54,8 @@ test('a declined and retried donation ends in a receipt, which the organizer exp
   await expect(organizerApp.getText('$40 raised of $5,000')).toBeVisible();
   await organizerApp.tapButton('Close');
   await organizerApp.tapButton('Fundraising options');
-  const [download] = await Promise.all([
-    organizerApp.page.waitForEvent('download'),
-    organizerApp.tapButton(/^Export/),
-  ]);
-  expect(download.suggestedFilename()).toBe('Watershed Summit fundraising.csv');
+  const {fileName} = await organizerApp.downloadFile(/^Export/);
+  expect(fileName).toBe('Watershed Summit fundraising.csv');
 });
 
 test('acceptance check 9: over a $100 high bid, $105 is rejected and $110 leads, wins and is paid', async ({

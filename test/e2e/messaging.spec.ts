@@ -1,5 +1,4 @@
 import moment from 'moment-timezone';
-import {serveBundleOffline} from '../support/browser';
 import {expect, test} from '../support/fixtures';
 import {
   createFreeEvent,
@@ -8,7 +7,7 @@ import {
   registerAttendee,
   sendBroadcast,
 } from '../support/messaging';
-import {getNotificationBanner, setNotificationPermission} from '../support/notifications';
+import {getNotificationBanner} from '../support/notifications';
 
 test('acceptance check 10: an SMS 2 minutes ahead is rejected; 1 hour ahead it is scheduled, then sent', async ({
   app,
@@ -88,14 +87,13 @@ test('with notifications denied the banner shows once, and the feed opens offlin
   const {organizer, event, orderInput} = await createFreeEvent(api);
   const attendee = await registerAttendee(api, orderInput);
   await organizer.post(`/events/${event.id}/posts`, {body: 'Bring boots.'});
-  await setNotificationPermission(app, 'denied');
+  await app.setPreviewSetting('notifications', 'denied');
   await app.signIn(attendee);
   await app.openTab('Feed, 1 unread');
   await expect(app.getText('Notifications are off')).toBeVisible();
   await expect(page.getByRole('tab', {name: 'Feed', exact: true})).toBeVisible();
 
-  await serveBundleOffline(context, app.serverUrl);
-  await context.setOffline(true);
+  await app.disableNetwork();
   await page.reload();
   await organizer.post(`/events/${event.id}/posts`, {body: 'Bring a hat.'});
   await app.openTab('Feed');
@@ -117,7 +115,7 @@ test('registration saves the phone number and registers for push, and Profile tu
 }) => {
   const scenario = await createFreeEvent(api);
   const attendee = await api.createUser();
-  await setNotificationPermission(app, 'undetermined');
+  await app.setPreviewSetting('notifications', 'undetermined');
   await app.signIn(attendee, `e/${scenario.event.code}`);
   await app.tapButton('Register');
   await app.tapButton('Continue');

@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import sharp from 'sharp';
 import {expect, test} from '../support/fixtures';
 import {generateEmail} from '../support/TestApi';
@@ -200,7 +199,6 @@ test('the editor reorders questions, duplicates the event, deletes the copy and 
 test('a cash registration added in the app is found without accents, renamed and exported', async ({
   app,
   api,
-  page,
 }) => {
   const {organizer, event} = await api.createEvent();
   await organizer.post(`/events/${event.id}/custom-fields`, {
@@ -222,8 +220,8 @@ test('a cash registration added in the app is found without accents, renamed and
   await app.tapButton(/^Save/);
   await expect(app.getText('Zoë Żak')).toBeVisible();
   await app.tapButton('Back');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.tapButton('Export CSV')]);
-  expect(await readFile(await download.path(), 'utf8')).toMatch(/\nZoë Żak,.*,Cash,20,,Nuts\r\n$/);
+  const {content} = await app.downloadFile('Export CSV');
+  expect(String(content)).toMatch(/\nZoë Żak,.*,Cash,20,,Nuts\r\n$/);
 });
 
 test('an invitation accepted under another address opens the Manage tab with staff tools, and removal closes it', async ({
@@ -237,7 +235,7 @@ test('an invitation accepted under another address opens the Manage tab with sta
   await app.tapButton('Invite someone');
   await app.getField('Email').fill(email);
   await app.tapButton('Send invitation');
-  const [claimPath] = /claim\/[\w-]+/.exec(decodeURIComponent((await api.waitForEmail(email)).text));
+  const claimPath = await api.waitForClaimPath(email);
 
   const staffApp = await createDevice();
   await staffApp.signIn(await api.createUser('Tomás Rivera'), claimPath);

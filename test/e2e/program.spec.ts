@@ -1,6 +1,4 @@
-import {readFile} from 'node:fs/promises';
 import sharp from 'sharp';
-import {serveBundleOffline} from '../support/browser';
 import {expect, test} from '../support/fixtures';
 import {buildFileForm, createProgramEvent} from '../support/programFactories';
 import {listScheduledNotifications} from '../support/notifications';
@@ -29,11 +27,10 @@ const getToggle = (app, title) => app.page.getByRole('checkbox', {name: `Star ${
 const tapRow = (app, name) =>
   app.page.getByRole('button', {name}).and(app.page.locator(':not(.push-banner)')).click();
 
-async function restartOffline({page, serverUrl}) {
-  await serveBundleOffline(page.context(), serverUrl);
-  await page.context().setOffline(true);
-  await page.goto('about:blank');
-  await page.goto(`${serverUrl}/app/?app`);
+async function restartOffline(app) {
+  await app.disableNetwork();
+  await app.page.goto('about:blank');
+  await app.openLink();
 }
 
 test('a schedule item added offline survives a restart, reaches a second device, and loses to a later removal', async ({
@@ -100,15 +97,8 @@ test('a schedule conflict is flagged, resolved, undone and accepted, and a free 
   await expect(app.getText('My Schedule · 3')).toBeVisible();
 
   await app.tapButton('Add to calendar');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    tapRow(app, 'Export a calendar file'),
-  ]);
-  expect((await readFile(await download.path(), 'utf8')).match(/(?<=SUMMARY:)\w+/g)).toEqual([
-    'Permits',
-    'Dams',
-    'Mayflies',
-  ]);
+  const {content} = await app.downloadFile(/^Export a calendar file/);
+  expect(String(content).match(/(?<=SUMMARY:)\w+/g)).toEqual(['Permits', 'Dams', 'Mayflies']);
   await tapRow(app, 'Copy subscription link');
   await expect(app.getText('Link copied')).toBeVisible();
   const {pathname} = new URL(await page.evaluate(() => navigator.clipboard.readText()));

@@ -156,15 +156,12 @@ test('a tap on the uploaded floor plan adds a room there, and a later tap moves 
   await expect.poll(getPinTenths).toEqual([[7, 8]]);
 });
 
-test('the CSV template imports after a dry run that changes nothing', async ({app, api, page}) => {
+test('the CSV template imports after a dry run that changes nothing', async ({app, api}) => {
   const {event, organizer, getProgram} = await createProgramEvent(api);
   await app.signIn(organizer, `events/${event.id}/manage/program`);
   await app.tapButton('Import');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    app.tapButton('Get the CSV template'),
-  ]);
-  await app.pickFile('Choose a file', await download.path());
+  const {fileName, content} = await app.downloadFile('Get the CSV template');
+  await app.pickFile('Choose a file', {name: fileName, mimeType: 'text/csv', buffer: content});
   await expect(app.getText(/^New sessions/)).toBeVisible();
   expect((await getProgram()).sessions).toEqual([]);
   await app.tapButton('Apply import');

@@ -1,13 +1,7 @@
-import {readFile} from 'node:fs/promises';
 import {decodeQrCode} from '../support/decodeQrCode';
 import {expect, test} from '../support/fixtures';
 import {readPdf} from '../support/readPdf';
 import {createRunningEvent} from '../support/reportScenario';
-
-async function downloadFile(app, buttonName) {
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tapButton(buttonName)]);
-  return readFile(await download.path());
-}
 
 test('acceptance check 11: a checked-in attendee’s certificate is locked until the survey is submitted, then downloads', async ({
   app,
@@ -47,7 +41,7 @@ test('acceptance check 11: a checked-in attendee’s certificate is locked until
   const pageImageUrl = await page.locator('canvas[aria-busy=false]').evaluate(canvas => canvas.toDataURL());
   const verificationUrl = (await decodeQrCode(Buffer.from(pageImageUrl.split(',')[1], 'base64'))).data;
   expect(await (await fetch(verificationUrl)).text()).toContain('1.5 credit hours');
-  expect((await readPdf(await downloadFile(app, 'Save'))).text).toContain(
+  expect((await readPdf((await app.downloadFile('Save')).content)).text).toContain(
     'Łukasz Żak attended Watershed Summit',
   );
 
@@ -74,9 +68,11 @@ test('acceptance check 12: 10 tickets with 7 checked in show a 70% check-in rate
   await expect(app.getText('70%')).toBeVisible();
   await app.tapButton('Show registrations as a list');
   await expect(app.getText('10 tickets')).toBeVisible();
-  expect((await readPdf(await downloadFile(app, 'Share report'))).text).toContain('Check-in rate 70%');
+  expect((await readPdf((await app.downloadFile('Share report')).content)).text).toContain(
+    'Check-in rate 70%',
+  );
   await app.openTab('Revenue');
-  expect(String(await downloadFile(app, 'Export transactions (CSV)'))).toContain(
+  expect(String((await app.downloadFile('Export transactions (CSV)')).content)).toContain(
     `Card,200,,USD,${intent.id}`,
   );
   await app.page.context().setOffline(true);

@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {presentQrCode} from '../support/camera';
 import {expect, test} from '../support/fixtures';
 import {createFundraiser} from '../support/fundraising';
@@ -93,8 +92,8 @@ test('leads scanned online and offline survive a restart and reach the CSV with 
   await app.getField('Search leads').fill('lukasz');
   await expect(app.getText('Łukasz Żak')).toBeVisible();
   await expect(app.getText('Zoë Brennan')).toBeHidden();
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tapButton('Export leads')]);
-  const csvText = await readFile(await download.path(), 'utf8');
+  const {content} = await app.downloadFile('Export leads');
+  const csvText = String(content);
   expect(csvText).toContain(`Zoë Brennan,${first.holder.user.email},Wants a quote,Marcus Chen,`);
   expect(csvText).toContain(`Łukasz Żak,${second.holder.user.email},Send the case study,Marcus Chen,`);
 });

@@ -3,8 +3,6 @@ import {presentQrCode} from '../support/camera';
 import {createCheckInScenario} from '../support/checkInScenario';
 import {expect, test} from '../support/fixtures';
 
-const getScanResult = page => page.getByRole('status', {name: 'Scan result'});
-
 test('the scanner shows “Scan not saved” and counts nobody while the store is full', async ({
   app,
   api,
@@ -18,7 +16,7 @@ test('the scanner shows “Scan not saved” and counts nobody while the store i
   await app.getText('Ready to scan').waitFor();
   await setStorageFull(page, true);
   await presentQrCode(page, tickets[0].qrToken);
-  await expect(getScanResult(page)).toContainText('Scan not saved');
+  await expect(app.getScanResult()).toContainText('Scan not saved');
   await expect(app.getText('0 of 2 in')).toBeVisible();
 
   await setStorageFull(page, false);
@@ -48,5 +46,5 @@ test('the app downloads tickets again and scans when every stored record of the 
   await app.openLink(`check-in/${event.id}`);
   await app.getText('Ready to scan').waitFor();
   await presentQrCode(page, tickets[0].qrToken);
-  await expect(getScanResult(page)).toContainText('Checked inJonas Lindqvist');
+  await expect(app.getScanResult()).toContainText('Checked inJonas Lindqvist');
 });

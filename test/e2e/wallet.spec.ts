@@ -1,5 +1,3 @@
-import {text} from 'node:stream/consumers';
-import {serveBundleOffline} from '../support/browser';
 import {decodeQrCode} from '../support/decodeQrCode';
 import {expect, test} from '../support/fixtures';
 import {generateEmail} from '../support/TestApi';
@@ -42,23 +40,21 @@ test('Add to Wallet reports a cancellation, adds all passes, and the pass follow
   await app.tapButton('Remove');
   await expect(app.getButton('Add to Wallet')).toBeVisible();
 
-  const [download] = await Promise.all([page.waitForEvent('download'), app.tapButton('Calendar')]);
-  expect(await text(await download.createReadStream())).toContain('LOCATION:Town Hall');
+  const {content} = await app.downloadFile('Calendar');
+  expect(String(content)).toContain('LOCATION:Town Hall');
 });
 
 test('Add to Wallet explains a missing wallet app and an offline restart, and the QR code stays', async ({
   app,
   api,
   page,
-  context,
 }) => {
   const {tickets} = await openTickets(app, api, ['Maya Okafor']);
-  await context.addCookies([{name: 'turnout_wallet', value: 'missing', url: api.serverUrl}]);
+  await app.setPreviewSetting('wallet', 'missing');
   await app.tapButton('Add to Wallet');
   await expect(app.getText(/^No wallet app was found/)).toBeVisible();
 
-  await serveBundleOffline(context, api.serverUrl);
-  await context.setOffline(true);
+  await app.disableNetwork();
   await page.emulateMedia({colorScheme: 'dark'});
   await page.reload();
   await app.tapButton(/Watershed Summit/);
@@ -95,7 +91,7 @@ test('a buyer sends their only ticket, finds it in My Tickets, corrects the name
   await expect(app.getText('Chidi Ezeh')).toBeVisible();
 
   const recipientApp = await createDevice();
-  const [claimPath] = /claim\/[\w-]+/.exec(decodeURIComponent((await api.waitForEmail(email)).text));
+  const claimPath = await api.waitForClaimPath(email);
   await recipientApp.signIn(await api.createUser('Chidi Ezeh'), claimPath);
   await recipientApp.tapButton('Accept');
   await expect(recipientApp.page.getByRole('img', {name: 'QR code for Chidi Ezeh'})).toBeVisible();

@@ -10,7 +10,7 @@ test('check-in, printer and kiosk screens pass axe', async ({app, api, page, con
   const validTickets = tickets.filter(({status}) => status === 'valid');
   const captureScan = async (name, text, expectedText) => {
     await presentQrCode(page, text);
-    await expect(page.getByRole('status', {name: 'Scan result'})).toContainText(expectedText);
+    await expect(app.getScanResult()).toContainText(expectedText);
     await captureScreen(name);
   };
   const captureAfterTap = async (name, buttonName) => {
@@ -46,7 +46,7 @@ test('check-in, printer and kiosk screens pass axe', async ({app, api, page, con
   await expect(app.getButton('TSC Alpha-30L')).toBeVisible();
   await captureScreen('printer-discovery');
   await captureAfterTap('printer-paired', 'Zebra ZD421');
-  await context.addCookies([{name: 'turnout_camera', value: 'denied', url: app.serverUrl}]);
+  await app.setPreviewSetting('camera', 'denied');
   await captureAfterTap('check-in-camera-denied', 'Back');
   await app.tapButton('Open settings');
 

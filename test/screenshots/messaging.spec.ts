@@ -1,9 +1,8 @@
 import {TEST_LOGINS} from '../../dev/shared/testLogins';
-import {setNotificationPermission} from '../support/notifications';
 import {test} from '../support/screenshotFixtures';
 
 test('feed and notification screens', async ({app, api, captureScreen}) => {
-  await setNotificationPermission(app, 'denied');
+  await app.setPreviewSetting('notifications', 'denied');
   await app.signIn(await api.signIn(TEST_LOGINS.attendee));
   await app.getButton(/^Notifications, \d+ unread/).waitFor();
   await captureScreen('messaging-bell');

@@ -1,4 +1,6 @@
+import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
+import {serveBundleOffline} from './browser';
 
 /** Operates the app in one browser page. Locators match only what is visible, since covered screens stay mounted. */
 export class AppDriver {
@@ -30,6 +32,10 @@ export class AppDriver {
 
   getField(name) {
     return this.page.getByRole('textbox', {name, exact: true});
+  }
+
+  getScanResult() {
+    return this.page.getByRole('status', {name: 'Scan result'});
   }
 
   tapButton(name) {
@@ -64,13 +70,31 @@ export class AppDriver {
     await fileChooser.setFiles(file);
   }
 
+  /** Taps a button and returns the file that it downloads. */
+  async downloadFile(buttonName) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tapButton(buttonName)]);
+    return {fileName: download.suggestedFilename(), content: await readFile(await download.path())};
+  }
+
+  /** Changes a setting of the dev panel, before or after the app has loaded. */
+  async setPreviewSetting(name, value) {
+    await this.page.context().addCookies([{name: `turnout_${name}`, value, url: this.serverUrl}]);
+    await this.page.evaluate(() => window.dispatchEvent(new Event('previewsettingchange')));
+  }
+
+  /** Disconnects the phone. The app's bundle still loads, so the app can restart. */
+  async disableNetwork() {
+    await serveBundleOffline(this.page.context(), this.serverUrl);
+    await this.page.context().setOffline(true);
+  }
+
   /** The page inside the payment or sign-in sheet. */
   getWebSheet() {
     return this.page.frameLocator('iframe[name=web-sheet]');
   }
 
   async submitCard(outcome = 'succeed') {
-    await this.page.context().addCookies([{name: 'turnout_payment', value: outcome, url: this.serverUrl}]);
+    await this.setPreviewSetting('payment', outcome);
     await this.getWebSheet().getByRole('button', {name: /^Pay/}).click();
     await this.page.locator('iframe[name=web-sheet]').waitFor({state: 'detached'});
   }

@@ -93,4 +93,9 @@ export class TestApi extends ApiClient {
       (await this.listEmails(recipient)).find(email => subjectPattern.test(email.subject)),
     );
   }
+
+  /** The link path in an emailed ticket or invitation. */
+  async waitForClaimPath(recipient) {
+    return /claim\/[\w-]+/.exec(decodeURIComponent((await this.waitForEmail(recipient)).text))[0];
+  }
 }

@@ -8,8 +8,3 @@ export function listScheduledNotifications({page}) {
 export function getNotificationBanner({page}, titlePrefix = '') {
   return page.getByRole('button', {name: `Notification: ${titlePrefix}`});
 }
-
-/** `permission` is `granted`, `undetermined` or `denied`. */
-export function setNotificationPermission({page, serverUrl}, permission) {
-  return page.context().addCookies([{name: 'turnout_notifications', value: permission, url: serverUrl}]);
-}
