@@ -2,6 +2,13 @@ import sharp from 'sharp';
 import {expect, test} from '../support/fixtures';
 import {createAuction, createFundraiser} from '../support/fundraising';
 
+async function buildPhotoFile() {
+  const buffer = await sharp({create: {width: 80, height: 60, channels: 3, background: 'teal'}})
+    .png()
+    .toBuffer();
+  return {name: 'cabin.png', mimeType: 'image/png', buffer};
+}
+
 async function openFundraiser({api, createDevice}) {
   const {event, organizer} = await createFundraiser(api);
   const organizerApp = await createDevice();
@@ -158,10 +165,7 @@ test('an organizer adds a photo, voids a mistyped bid, offers the item to the ne
   await app.openTab('Auction');
   await app.tapButton(/Lake cabin/);
   await app.tapButton('Edit item');
-  const buffer = await sharp({create: {width: 80, height: 60, channels: 3, background: 'teal'}})
-    .png()
-    .toBuffer();
-  await app.pickFile('Add a picture', {name: 'cabin.png', mimeType: 'image/png', buffer});
+  await app.pickFile('Add a picture', await buildPhotoFile());
   await expect(app.getButton('Replace')).toBeVisible();
   await app.tapButton('Save item');
   await app.getButton('Void').first().click();
@@ -204,4 +208,20 @@ test('the settings form adopts another admin’s goal, and its save keeps both a
     goalCents: 500_000,
     suggestedAmountsCents: [1500, ...settings.suggestedAmountsCents.slice(1)],
   });
+});
+
+test('the item form disables Save until its photo has uploaded', async ({app, api, page}) => {
+  const {event, organizer, getItem} = await createAuction(api);
+  await app.signIn(organizer, `events/${event.id}/manage/fundraising`);
+  await app.openTab('Auction');
+  await app.tapButton(/Lake cabin/);
+  await app.tapButton('Edit item');
+  const stalledRoutes = [];
+  await page.route('**/images', route => stalledRoutes.push(route));
+  await app.pickFile('Add a picture', await buildPhotoFile());
+  await expect.poll(() => stalledRoutes.length).toBe(1);
+  await expect(app.getButton('Save item')).toBeDisabled();
+  await stalledRoutes[0].continue();
+  await app.tapButton('Save item');
+  await expect.poll(getItem).toMatchObject({photoUrl: expect.any(String)});
 });

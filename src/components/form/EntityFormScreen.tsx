@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {isApiError} from '../../api/apiError';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -11,6 +11,7 @@ import {requestConfirmation, type ConfirmationOptions} from '../confirmation';
 import {Screen} from '../Screen';
 import {SubmitButton} from '../SubmitButton';
 import {showToast} from '../toast';
+import {UploadListenerContext} from './uploadContext';
 
 interface EntityFormScreenProps<Values extends FieldValues, Output, Result> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -51,7 +52,8 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
   const navigation = useAppNavigation();
   // `keepDirtyValues` needs a subscription to `dirtyFields`.
   const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
-  const disableGuard = useDiscardGuard(hasEdits);
+  const [isUploading, setIsUploading] = useState(false);
+  const disableGuard = useDiscardGuard(hasEdits || isUploading);
   const submission = useFormSubmit(form, async values => {
     const result = await saveValues(values);
     disableGuard();
@@ -89,11 +91,11 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
         <Button label="Load their changes" onPress={loadServerValues} />
       </>
     ) : (
-      <SubmitButton action={submission} label={submitLabel} />
+      <SubmitButton action={submission} label={submitLabel} disabled={isUploading} />
     );
   return (
     <Screen {...screenProps} footer={footer}>
-      {children}
+      <UploadListenerContext value={setIsUploading}>{children}</UploadListenerContext>
       {removal && (
         <Button
           variant="dangerText"

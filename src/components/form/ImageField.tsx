@@ -1,5 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import {useState} from 'react';
+import {useContext, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {fileRoutes} from '../../../domain/api/files';
 import {buildRoutePath} from '../../../domain/api/route';
@@ -17,6 +17,7 @@ import {ProgressBar} from '../ProgressBar';
 import {RemoteImage} from '../RemoteImage';
 import {Touchable} from '../Touchable';
 import {FieldFrame, type FieldProps} from './FieldFrame';
+import {UploadListenerContext} from './uploadContext';
 
 const PREVIEW_HEIGHT = 80;
 
@@ -43,6 +44,9 @@ export function ImageField({
       onChange(image.id);
     }
   }, 'inline');
+  const isUploading = progress !== null;
+  const reportUpload = useContext(UploadListenerContext);
+  useEffect(() => reportUpload?.(isUploading), [reportUpload, isUploading]);
 
   return (
     <FieldFrame {...frameProps} error={upload.error ? getErrorMessage(upload.error) : error}>

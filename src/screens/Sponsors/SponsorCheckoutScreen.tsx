@@ -1,7 +1,9 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import {useState} from 'react';
 import type {SponsorProfile} from '../../../domain/api/sponsors';
 import {formatShortMoney} from '../../../domain/money';
 import {sponsorApi} from '../../api/sponsors';
+import {UploadListenerContext} from '../../components/form/uploadContext';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -14,7 +16,8 @@ import {SponsorProfileFields, useSponsorProfileForm} from './SponsorProfileField
 export function SponsorCheckoutScreen({navigation, route}: ScreenProps<'SponsorCheckout'>) {
   const {event, sponsorPackage} = route.params;
   const form = useSponsorProfileForm();
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const [isUploading, setIsUploading] = useState(false);
+  const disableGuard = useDiscardGuard(form.formState.isDirty || isUploading);
   const [createSponsor] = sponsorApi.useCreateSponsorMutation();
   const payPackage = usePurchasePayment(
     async (body: SponsorProfile) =>
@@ -38,11 +41,14 @@ export function SponsorCheckoutScreen({navigation, route}: ScreenProps<'SponsorC
         <SubmitButton
           action={submission}
           icon={CreditCard}
+          disabled={isUploading}
           label={`Pay ${formatShortMoney(sponsorPackage.priceCents, event.currency)}`}
         />
       }>
       <PackageCard sponsorPackage={sponsorPackage} currency={event.currency} />
-      <SponsorProfileFields form={form} />
+      <UploadListenerContext value={setIsUploading}>
+        <SponsorProfileFields form={form} />
+      </UploadListenerContext>
     </Screen>
   );
 }
