@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidNotificationSetting,
   AndroidStyle,
   AuthorizationStatus,
   EventType,
@@ -61,15 +62,23 @@ async function buildNotification({id, title, body, linkPath}: LocalNotification)
   };
 }
 
+/** An inexact alarm may fire an hour late, but Notifee silently drops an exact one that is not permitted. */
+async function getAlarmType(): Promise<AlarmType> {
+  const {android} = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+}
+
 async function replaceTriggers(notifications: readonly ScheduledNotification[]): Promise<void> {
+  const alarmType = await getAlarmType();
   await notifee.cancelTriggerNotifications();
   for (const notification of selectPendingNotifications(notifications)) {
     await notifee.createTriggerNotification(await buildNotification(notification), {
       type: TriggerType.TIMESTAMP,
       // Notifee rejects a timestamp that has passed during this loop.
       timestamp: Math.max(notification.fireAtMs, Date.now() + 1000),
-      // An inexact alarm fires in Doze and needs no grant from the user.
-      alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      alarmManager: {type: alarmType},
     });
   }
 }
