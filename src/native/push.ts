@@ -87,14 +87,21 @@ async function replaceTriggers(notifications: readonly ScheduledNotification[]):
 export function createNativePush(serverUrl: string): PushService {
   let pressListener: Parameters<PushService['onPress']>[0] | undefined;
   let unreportedPress: Notification | undefined;
-  let lastPressedId: string | undefined;
+  const pressedIds = new Set<string>();
   const executor = new SerialExecutor();
 
   const reportPress = (notification: Notification | undefined) => {
     unreportedPress = pressListener ? undefined : notification;
     if (notification?.id) {
-      lastPressedId = notification.id;
+      pressedIds.add(notification.id);
       pressListener?.({id: notification.id, linkPath: String(notification.data?.linkPath)});
+    }
+  };
+  // Android returns the notification of the activity's intent at every call.
+  const reportInitialPress = async () => {
+    const notification = (await notifee.getInitialNotification())?.notification;
+    if (notification?.id && !pressedIds.has(notification.id)) {
+      reportPress(notification);
     }
   };
   const handleEvent = async ({type, detail}: Event) => {
@@ -121,12 +128,7 @@ export function createNativePush(serverUrl: string): PushService {
       pressListener = listener;
       reportPress(unreportedPress);
       if (Platform.OS === 'android') {
-        notifee
-          .getInitialNotification()
-          .then(
-            initial => initial?.notification.id !== lastPressedId && reportPress(initial?.notification),
-            console.warn,
-          );
+        reportInitialPress().catch(console.warn);
       }
       return () => {
         pressListener = undefined;
