@@ -15,14 +15,18 @@ export const nativeClipboard: ClipboardService = {
 /** Without the ordering, a screen that replaces another would read full brightness as the value to restore. */
 const brightnessExecutor = new SerialExecutor();
 
+function restoreBrightness(brightness: number | null): Promise<void> {
+  return brightness === null ? restoreSystemBrightnessAsync() : setBrightnessAsync(brightness);
+}
+
 export const nativeDisplay: DisplayService = {
   maximizeBrightness() {
     const previousBrightness = brightnessExecutor.runTask(async () => {
-      const brightness = await getBrightnessAsync();
+      // Android only overrides the window's brightness, and its getter rejects when a system setting is absent.
+      const brightness = Platform.OS === 'android' ? null : await getBrightnessAsync();
       await setBrightnessAsync(1);
       return brightness;
     });
-    const restoreBrightness = Platform.OS === 'android' ? restoreSystemBrightnessAsync : setBrightnessAsync;
     return () => {
       brightnessExecutor.runTask(() => previousBrightness.then(restoreBrightness)).catch(console.warn);
     };
