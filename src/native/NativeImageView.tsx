@@ -8,6 +8,7 @@ export function NativeImageView({uri, fit, label, style}: ImageViewProps) {
       recyclingKey={uri}
       contentFit={fit}
       cachePolicy="memory-disk"
+      accessible={Boolean(label)}
       alt={label}
       style={style}
     />
