@@ -85,11 +85,15 @@ export const nativeFiles: FileService = {
   },
 
   async downloadFile({url, headers}, fileName) {
-    const response = await BlobUtil.config({path: getCachePath(fileName), timeout: REQUEST_TIMEOUT_MS}).fetch(
-      'GET',
-      url,
-      headers,
-    );
+    const task = BlobUtil.config({path: getCachePath(fileName)}).fetch('GET', url, headers);
+    // On Android the library's `timeout` covers only the connection of a download, never a read.
+    const startIdleTimer = () => setTimeout(() => task.cancel(), REQUEST_TIMEOUT_MS);
+    let idleTimer = startIdleTimer();
+    task.progress(() => {
+      clearTimeout(idleTimer);
+      idleTimer = startIdleTimer();
+    });
+    const response = await task.finally(() => clearTimeout(idleTimer));
     const {status} = response.info();
     return status === 200
       ? {uri: convertPathToUri(response.path())}
