@@ -6,6 +6,10 @@ import Share from 'react-native-share';
 import {REQUEST_TIMEOUT_MS} from '../api/httpClient';
 import type {FileService} from '../services/files';
 
+/** The server stores no more. The picker encodes at full quality, so a larger photo can exceed the upload limit. */
+const MAX_IMAGE_EDGE = 2400;
+const NO_VIEWER_ERROR_CODE = Platform.OS === 'ios' ? 'EINVAL' : 'ENOAPP';
+
 function getCachePath(fileName: string): string {
   return `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
 }
@@ -23,8 +27,8 @@ export const nativeFiles: FileService = {
     // The compatible representation converts HEIC, which the server cannot decode, to JPEG.
     const {assets, errorCode} = await launchImageLibrary({
       mediaType: 'photo',
-      maxWidth: 4096,
-      maxHeight: 4096,
+      maxWidth: MAX_IMAGE_EDGE,
+      maxHeight: MAX_IMAGE_EDGE,
       assetRepresentationMode: 'compatible',
     });
     if (errorCode) {
@@ -113,7 +117,7 @@ export const nativeFiles: FileService = {
         : BlobUtil.android.actionViewIntent(path, mimeType));
       return true;
     } catch (error) {
-      if (isErrorWithCode(error) && error.code === 'ENOAPP') {
+      if (isErrorWithCode(error) && error.code === NO_VIEWER_ERROR_CODE) {
         return false;
       }
       throw error;
