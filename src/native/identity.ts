@@ -2,8 +2,11 @@ import {authorize} from 'react-native-app-auth';
 import {OAUTH_REDIRECT_URL} from '../../domain/appLinks';
 import type {IdentityService} from '../services/identity';
 
-/** AppAuth reports a closed browser as general error -3 on iOS and "User cancelled flow" on Android. */
-const CANCELLATION_PATTERN = /access_denied|error -3|cancel/i;
+/**
+ * AppAuth reports a closed browser as general error -3 on iOS. Android reports "User cancelled flow", or
+ * "Data intent is null" when the app's launcher icon closes the browser.
+ */
+const CANCELLATION_PATTERN = /access_denied|error -3|cancel|data intent is null/i;
 
 export const nativeIdentity: IdentityService = {
   async authorize(authorizationUrl) {
