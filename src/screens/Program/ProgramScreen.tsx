@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {memo, useCallback, useMemo, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   findInitialDay,
   type IndexedSession,
@@ -15,7 +15,6 @@ import {useProgram} from '../../api/program';
 import {scheduleApi} from '../../api/schedule';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/Button';
-import {SearchField} from '../../components/form/TextField';
 import {Column} from '../../components/Layout';
 import {DayTabs} from '../../components/program/DayTabs';
 import {QueryView} from '../../components/QueryView';
@@ -75,13 +74,13 @@ function useSelectedDay(
 
 const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
   const [day, setDayKey] = useSelectedDay(index, tab);
-  const [searchText, setSearchText] = useState<string | null>(null);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [prefersGrid, setPrefersGrid] = useState(false);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const [selectedSessionId, setSelectedSessionId] = useState<string>();
   const selectSession = useCallback((session: IndexedSession) => setSelectedSessionId(session.id), []);
   const isSchedule = tab === 'schedule';
-  const isSearching = !isSchedule && searchText !== null;
+  const isSearching = !isSchedule && isSearchOpen;
   const isGrid = prefersGrid && !isSchedule && !isSearching;
   const hasSessionPane = useIsSplitLayout() && !isGrid;
   const zoneText = useMemo(() => describeForeignZone(index), [index]);
@@ -104,36 +103,28 @@ const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
     <IconButton
       icon={isSearching ? X : Search}
       label={isSearching ? 'Close search' : 'Search'}
-      onPress={() => setSearchText(isSearching ? null : '')}
+      onPress={() => setIsSearchOpen(!isSearching)}
     />
   );
   const list = (
     <Column gap="xs" grow>
-      <Column gap="xs" style={styles.gutter}>
-        {index.event.status === 'cancelled' && (
+      {index.event.status === 'cancelled' && (
+        <View style={styles.gutter}>
           <Banner tone="danger" message="This event has been cancelled." />
-        )}
-        {isSearching ? (
-          <SearchField
-            autoFocus
-            label="Search sessions and speakers"
-            value={searchText}
-            onChange={setSearchText}
-          />
-        ) : (
-          <ProgramTabs index={index} tab={tab} onChangeTab={onChangeTab} />
-        )}
-      </Column>
-      {!isSearching && <DayTabs days={index.days} selectedKey={day.key} onSelect={setDayKey} />}
+        </View>
+      )}
+      {!isSearching && (
+        <>
+          <View style={styles.gutter}>
+            <ProgramTabs index={index} tab={tab} onChangeTab={onChangeTab} />
+          </View>
+          <DayTabs days={index.days} selectedKey={day.key} onSelect={setDayKey} />
+        </>
+      )}
       {isSchedule ? (
         <ScheduleTimeline key={day.key} day={day} onBrowse={() => onChangeTab('program')} />
       ) : (
-        <SessionBrowser
-          day={day}
-          query={searchText?.trim()}
-          isGrid={isGrid}
-          onChangeIsGrid={setPrefersGrid}
-        />
+        <SessionBrowser day={day} isSearching={isSearching} isGrid={isGrid} onChangeIsGrid={setPrefersGrid} />
       )}
     </Column>
   );

@@ -17,6 +17,7 @@ import {
   buildSessionListRows,
   findCurrentRowIndex,
   isRunningGroup,
+  isRunningSession,
   type SessionListRow,
 } from './sessionListRows';
 
@@ -24,8 +25,11 @@ interface SessionListProps {
   sessions: readonly IndexedSession[];
   /** The list returns to its start, or to the current time, whenever this changes. */
   selectionKey: string;
-  /** Search results span all days, so their headings name the day. */
-  isSearchResult: boolean;
+  /**
+   * A whole day has a heading for each start time. Filtered sessions seldom start together, so each card
+   * states its own time, and search results, which span all days, their day too.
+   */
+  scope: 'day' | 'filter' | 'search';
 }
 
 function getRowKey({type, session}: SessionListRow): string {
@@ -48,19 +52,24 @@ const TimeHeading = memo(
   ),
 );
 
-export const SessionList = memo(({sessions, selectionKey, isSearchResult}: SessionListProps) => {
+export const SessionList = memo(({sessions, selectionKey, scope}: SessionListProps) => {
   const {index, refreshProgram} = useProgramContext();
   const {timezone} = index.event;
   const now = useCurrentInstant();
   const listRef = useRef<FlashListRef<SessionListRow>>(null);
   const [scrolledAwayKey, setScrolledAwayKey] = useState<string>();
-  const rows = useMemo(() => buildSessionListRows(sessions), [sessions]);
+  const groupedRows = useMemo(() => buildSessionListRows(sessions), [sessions]);
+  const rows = useMemo(
+    () => (scope === 'day' ? groupedRows : groupedRows.filter(row => row.type === 'session')),
+    [groupedRows, scope],
+  );
   const headingIndexes = useMemo(
     () => rows.flatMap((row, rowIndex) => (row.type === 'heading' ? rowIndex : [])),
     [rows],
   );
-  const isToday = !isSearchResult && sessions[0]?.dayKey === getProgramDayKey(now, timezone);
-  const currentRowIndex = isToday ? findCurrentRowIndex(rows, now) : -1;
+  const isToday = scope !== 'search' && sessions[0]?.dayKey === getProgramDayKey(now, timezone);
+  const currentRow = isToday ? groupedRows[findCurrentRowIndex(groupedRows, now)] : undefined;
+  const currentRowIndex = currentRow ? rows.findIndex(row => row.session === currentRow.session) : -1;
 
   // Today's list mounts afresh at the current time. Any other recycles its cards, which is quicker.
   const listKey = isToday ? selectionKey : undefined;
@@ -80,24 +89,30 @@ export const SessionList = memo(({sessions, selectionKey, isSearchResult}: Sessi
   };
 
   const renderRow = useCallback<ListRenderItem<SessionListRow>>(
-    ({item: row, target}) =>
-      row.type === 'heading' ? (
-        <TimeHeading
-          text={joinDetails(
-            isSearchResult && formatDay(row.session.startsAt, timezone),
-            row.session.startText,
-          )}
-          isRunning={isRunningGroup(row, now)}
-          isSticky={target === 'StickyHeader'}
-        />
-      ) : (
-        <SchedulableSessionCard session={row.session} style={styles.session} />
-      ),
-    [isSearchResult, now, timezone],
+    ({item: row, target}) => {
+      const {session} = row;
+      if (row.type === 'heading') {
+        return (
+          <TimeHeading
+            text={session.startText}
+            isRunning={isRunningGroup(row, now)}
+            isSticky={target === 'StickyHeader'}
+          />
+        );
+      }
+      const overline = joinDetails(
+        scope !== 'day' && isRunningSession(session, now) && 'Now',
+        scope === 'search' && formatDay(session.startsAt, timezone),
+        scope !== 'day' && session.startText,
+        session.track?.name,
+      );
+      return <SchedulableSessionCard session={session} overline={overline} style={styles.session} />;
+    },
+    [scope, now, timezone],
   );
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, scope !== 'day' && styles.ungrouped]}>
       <ItemList
         key={listKey}
         ref={listRef}
@@ -129,6 +144,7 @@ export const SessionList = memo(({sessions, selectionKey, isSearchResult}: Sessi
 
 const styles = StyleSheet.create({
   container: {flex: 1, overflow: 'hidden'},
+  ungrouped: {marginTop: spacing.xs},
   content: {paddingBottom: 2 * spacing.xxl},
   heading: {minHeight: 38, paddingHorizontal: SCREEN_GUTTER, backgroundColor: colors.background},
   session: {marginHorizontal: SCREEN_GUTTER, marginBottom: spacing.xs},

@@ -21,11 +21,12 @@ export function buildSessionListRows(sessions: readonly IndexedSession[]): Sessi
   return rows;
 }
 
-export function isRunningGroup(row: SessionListRow | undefined, now: string): boolean {
-  return (
-    row?.type === 'heading' &&
-    row.sessions.some(session => !session.isCancelled && containsInstant(session, now))
-  );
+export function isRunningSession(session: IndexedSession, now: string): boolean {
+  return !session.isCancelled && containsInstant(session, now);
+}
+
+export function isRunningGroup(row: SessionListRow, now: string): boolean {
+  return row.type === 'heading' && row.sessions.some(session => isRunningSession(session, now));
 }
 
 /** The latest heading with a running session, else the next to start; -1 when all have ended. */
