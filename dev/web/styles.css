@@ -88,5 +88,5 @@ input {
 /* A covered screen keeps its layout, as on a phone. With no size, a virtualized list would mount every row. */
 #root div[style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
