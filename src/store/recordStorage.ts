@@ -2,6 +2,8 @@ import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 
 /** At three UTF-8 bytes for each UTF-16 unit, a chunk stays under 1 MB. */
 const CHUNK_LENGTH = 300_000;
+/** The limit of SQLite's variables in one statement, up to Android 11. */
+const MAX_KEYS_PER_CALL = 999;
 
 export interface RecordFormat<Value> {
   name: string;
@@ -84,16 +86,16 @@ export class RecordStorage {
 
   removeRecord(format: RecordFormat<unknown>, recordId = ''): Promise<void> {
     return this.runInOrder(format, recordId, async key =>
-      this.store.removeMany([key, ...(await this.listKeys(`${key}#`))]),
+      this.removeKeys([key, ...(await this.listKeys(`${key}#`))]),
     );
   }
 
-  /** Removes many records in one operation of the store. */
+  /** Removes many records with one listing of the store's keys. */
   async removeRecords(format: RecordFormat<unknown>, recordIds: readonly string[]): Promise<void> {
     const keys = new Set(recordIds.map(recordId => this.buildKey(format, recordId)));
     await Promise.all(Array.from(keys, key => this.pendingOperations.get(key)));
     const storedKeys = await this.listKeys(this.buildKey(format, ''));
-    await this.store.removeMany(storedKeys.filter(key => keys.has(key.replace(/#\d+$/, ''))));
+    await this.removeKeys(storedKeys.filter(key => keys.has(key.replace(/#\d+$/, ''))));
   }
 
   async listRecordIds(format: RecordFormat<unknown>): Promise<string[]> {
@@ -109,11 +111,17 @@ export class RecordStorage {
 
   async removeRecordsOfKind(kind: RecordFormat<unknown>['kind']): Promise<void> {
     await Promise.all(this.pendingOperations.values());
-    await this.store.removeMany(await this.listKeys(`${this.ownerId}/${kind}/`));
+    await this.removeKeys(await this.listKeys(`${this.ownerId}/${kind}/`));
   }
 
   private buildKey({kind, name}: RecordFormat<unknown>, recordId: string): string {
     return `${this.ownerId}/${kind}/${name}/${recordId}`;
+  }
+
+  private async removeKeys(keys: string[]): Promise<void> {
+    for (let start = 0; start < keys.length; start += MAX_KEYS_PER_CALL) {
+      await this.store.removeMany(keys.slice(start, start + MAX_KEYS_PER_CALL));
+    }
   }
 
   private async listKeys(prefix: string): Promise<string[]> {

@@ -82,3 +82,14 @@ test('RecordStorage retains no entry for a record whose operations have settled'
   ]);
   expect(storage.pendingOperations.size).toBe(0);
 });
+
+test('removeRecordsOfKind removes 2,500 records in calls of at most 999 keys', async () => {
+  const {store, storage} = createRecordStorage();
+  await Promise.all(
+    Array.from({length: 2500}, (_, index) => storage.writeRecord(QUEUE_RECORD, index, String(index))),
+  );
+  const removeMany = vi.spyOn(store, 'removeMany');
+  await storage.removeRecordsOfKind('queue');
+  expect(removeMany.mock.calls.map(([keys]) => keys.length)).toEqual([999, 999, 502]);
+  expect(store.values.size).toBe(0);
+});
