@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {showErrorToast} from '../components/toast';
+import {showRetryableErrorToast} from '../components/toast';
 
 export interface AsyncAction<Args extends unknown[] = []> {
   /** Ignored while the action is running. Never rejects. */
@@ -18,7 +18,7 @@ export function useAsyncAction<Args extends unknown[] = []>(
 ): AsyncAction<Args> {
   const [state, setState] = useState<{isRunning: boolean; error?: unknown}>({isRunning: false});
   const isRunningRef = useRef(false);
-  const run = async (...args: Args) => {
+  const run = async (...args: Args): Promise<void> => {
     if (isRunningRef.current) {
       return;
     }
@@ -30,7 +30,7 @@ export function useAsyncAction<Args extends unknown[] = []>(
     } catch (error) {
       setState({isRunning: false, error});
       if (errorDisplay === 'toast') {
-        showErrorToast(error);
+        showRetryableErrorToast(error, () => run(...args));
       }
     } finally {
       isRunningRef.current = false;

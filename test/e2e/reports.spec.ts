@@ -72,9 +72,9 @@ test('acceptance check 12: 10 tickets with 7 checked in show a 70% check-in rate
     'Check-in rate 70%',
   );
   await app.openTab('Revenue');
-  expect(String((await app.downloadFile('Export transactions (CSV)')).content)).toContain(
-    `Card,200,,USD,${intent.id}`,
-  );
+  await app.page.route('**/*.csv', route => route.abort(), {times: 1});
+  await app.tapButton('Export transactions (CSV)');
+  expect(String((await app.downloadFile('Retry')).content)).toContain(`Card,200,,USD,${intent.id}`);
   await app.page.context().setOffline(true);
   await app.tapButton('Back');
   await app.tapButton('Reports');
