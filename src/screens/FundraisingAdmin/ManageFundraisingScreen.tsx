@@ -11,7 +11,6 @@ import {PayoutSetupBanner} from '../Manage/PayoutNotice';
 import {ManageAuctionTab} from './ManageAuctionTab';
 import {ManageDonationsTab} from './ManageDonationsTab';
 import {ManageRaffleTab} from './ManageRaffleTab';
-import {useContributionPrefetch} from './useContributions';
 
 const TABS = [
   {value: 'donation', label: 'Gifts'},
@@ -41,7 +40,6 @@ function ManageTabs({fundraising}: {fundraising: Fundraising}) {
 }
 
 export function ManageFundraisingScreen({route}: ScreenProps<'ManageFundraising'>) {
-  useContributionPrefetch(route.params.eventId, 'donation');
   return (
     <QueryView query={useFundraising(route.params.eventId)} screenTitle="Fundraising">
       {fundraising => <ManageTabs fundraising={fundraising} />}

@@ -4,13 +4,13 @@ import {ORGANIZER_ROLES} from '../../../domain/roles';
 import {fundraisingApi} from '../../api/fundraising';
 import {Chip} from '../../components/Chip';
 import type {EventTool} from '../Manage/types';
+import {useDonationPreload} from './useContributions';
 
 function UnpaidItemBadge({event}: {event: EventDetail}) {
   const request = {params: {id: event.id}};
   const options = {skip: !event.features.includes('fundraising')};
   const {data} = fundraisingApi.useListAuctionItemsQuery(request, options);
-  // Preloads the totals, which the screen needs before it requests its list.
-  fundraisingApi.endpoints.getFundraising.useQuerySubscription(request, options);
+  useDonationPreload(event.id, options);
   const unpaidCount = data?.items.filter(item => item.status === 'awaiting_payment').length;
   return unpaidCount ? <Chip tone="warning" label={`${unpaidCount} unpaid`} /> : null;
 }

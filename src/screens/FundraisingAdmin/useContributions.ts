@@ -9,12 +9,14 @@ function getSearchText({payerName, payerEmail}: Contribution): string {
   return [payerName, payerEmail].join(' ');
 }
 
-/** Requests the newest contributions before their list mounts. */
-export function useContributionPrefetch(eventId: string, purpose: ContributionPurpose): void {
-  const prefetchContributions = fundraisingApi.usePrefetch('listContributions');
-  useEffect(() => {
-    prefetchContributions({params: {id: eventId}, query: {purpose, limit: INITIAL_ROW_COUNT}});
-  }, [prefetchContributions, eventId, purpose]);
+/** Keeps the totals and the newest donations cached, so that the screen's first frame has them. */
+export function useDonationPreload(eventId: string, options: {skip: boolean}): void {
+  const params = {id: eventId};
+  fundraisingApi.endpoints.getFundraising.useQuerySubscription({params}, options);
+  fundraisingApi.endpoints.listContributions.useQuerySubscription(
+    {params, query: {purpose: 'donation', limit: INITIAL_ROW_COUNT}},
+    options,
+  );
 }
 
 /** Loads the newest contributions, and all of them once the user searches or `loadAll` is called. */
