@@ -19,11 +19,15 @@ interface TierSalesState extends Inventory {
 export type TierAvailability =
   'available' | 'sold_out' | 'sales_ended' | 'cards_unavailable' | 'event_closed';
 
+export function hasEventEnded({endsAt}: {endsAt: string}, currentTimeMs: number): boolean {
+  return Date.parse(endsAt) <= currentTimeMs;
+}
+
 export function isEventOpen(
   event: Pick<EventSalesState, 'status' | 'endsAt'>,
   currentTimeMs: number,
 ): boolean {
-  return event.status === 'published' && Date.parse(event.endsAt) > currentTimeMs;
+  return event.status === 'published' && !hasEventEnded(event, currentTimeMs);
 }
 
 export function getRemainingCapacity(event: Inventory, tier: Inventory): number {

@@ -1,5 +1,6 @@
 import type {EventSummary} from './api/events';
 import type {AnswerTotal, SurveyAnswers, SurveyQuestion} from './api/surveys';
+import {hasEventEnded} from './availability';
 
 export const RATING_LABELS = ['Poor', 'Fair', 'Good', 'Very good', 'Excellent'];
 export const RATINGS = RATING_LABELS.map((_, index) => index + 1);
@@ -37,7 +38,7 @@ export const DEFAULT_SURVEY_QUESTIONS: SurveyQuestion[] = [
 ];
 
 export function isSurveyOpen(event: Pick<EventSummary, 'status' | 'endsAt'>, currentTimeMs: number): boolean {
-  return event.status === 'published' && Date.parse(event.endsAt) <= currentTimeMs;
+  return event.status === 'published' && hasEventEnded(event, currentTimeMs);
 }
 
 const ANSWER_ERROR_MESSAGES = {

@@ -4,6 +4,7 @@ export const SCHEDULED_NOTIFICATIONS_KEY = 'scheduledNotifications';
 
 /** Per-browser settings that the dev panel keeps in cookies. The first value is the default. */
 export const PREVIEW_SETTINGS = {
+  alarms: ['exact', 'inexact'],
   camera: ['panel', 'webcam', 'denied'],
   printer: ['ready', 'failing', 'off', 'denied'],
   network: ['online', 'slow', 'stalled', 'offline'],

@@ -29,14 +29,19 @@ export function searchTickets(
   const wholeWords = terms.map(term => ` ${term} `);
   const codePrefix = normalizeCode(query);
   const matchesByRank: [TicketSearchEntry[], TicketSearchEntry[], TicketSearchEntry[]] = [[], [], []];
+  const getRank = (searchText: string) => {
+    if (!matchesSearchTerms(searchText, wordStarts)) {
+      return 2;
+    }
+    return matchesSearchTerms(searchText, wholeWords) ? 0 : 1;
+  };
   let matchCount = 0;
   for (const entry of terms.length > 0 ? entries : []) {
     const searchText = getSearchText(entry);
     const matchesCode =
       codePrefix.length >= MIN_CODE_PREFIX_LENGTH && entry.ticket.code.startsWith(codePrefix);
     if (matchesCode || matchesSearchTerms(searchText, terms)) {
-      const isExact = matchesCode || matchesSearchTerms(searchText, wholeWords);
-      const matches = matchesByRank[isExact ? 0 : matchesSearchTerms(searchText, wordStarts) ? 1 : 2];
+      const matches = matchesByRank[matchesCode ? 0 : getRank(searchText)];
       matchCount++;
       if (matches.length < MAX_RESULT_COUNT) {
         matches.push(entry);

@@ -23,6 +23,11 @@ export const notificationApi = baseApi.injectEndpoints({
         data: await (extra as StoreDependencies).services.push.getPermission(),
       }),
     }),
+    getHasExactAlarms: build.query<boolean, void>({
+      queryFn: async (_, {extra}) => ({
+        data: await (extra as StoreDependencies).services.push.hasExactAlarms(),
+      }),
+    }),
   }),
 });
 

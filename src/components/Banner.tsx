@@ -7,6 +7,7 @@ import {colors, radii, spacing, tones, type Tone} from '../constants/theme';
 import {AppText} from './AppText';
 import {Icon, type IconComponent} from './Icon';
 import {Row} from './Layout';
+import {Touchable} from './Touchable';
 
 export interface BannerProps {
   message: string;
@@ -29,6 +30,26 @@ export function Banner({message, tone = 'info', icon, trailing}: BannerProps) {
       </AppText>
       {trailing}
     </Row>
+  );
+}
+
+/** A banner that is a button as a whole. */
+export function ActionBanner({
+  actionLabel,
+  onPress,
+  ...props
+}: BannerProps & {actionLabel: string; onPress(): void}) {
+  return (
+    <Touchable onPress={onPress}>
+      <Banner
+        {...props}
+        trailing={
+          <AppText variant="labelBold" color={tones[props.tone ?? 'info'].foreground}>
+            {actionLabel}
+          </AppText>
+        }
+      />
+    </Touchable>
   );
 }
 

@@ -15,30 +15,15 @@ export const Icon = memo(
   },
 );
 
-export function IconTile({
-  icon,
-  tone = 'accent',
-  size = 42,
-}: {
-  icon: IconComponent;
-  tone?: Tone;
-  size?: number;
-}) {
+export function IconTile({icon, tone = 'accent'}: {icon: IconComponent; tone?: Tone}) {
   const {foreground, background} = tones[tone];
   return (
-    <View
-      style={[
-        styles.tile,
-        {
-          width: size,
-          height: size,
-          borderRadius: Math.max(radii.control, size * 0.3),
-          backgroundColor: colors[background],
-        },
-      ]}>
-      <Icon icon={icon} size={Math.round(size * 0.48)} color={foreground} />
+    <View style={[styles.tile, {backgroundColor: colors[background]}]}>
+      <Icon icon={icon} color={foreground} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({tile: {alignItems: 'center', justifyContent: 'center'}});
+const styles = StyleSheet.create({
+  tile: {width: 42, height: 42, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control},
+});

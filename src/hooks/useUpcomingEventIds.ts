@@ -1,3 +1,4 @@
+import {hasEventEnded} from '../../domain/availability';
 import {useTickets} from '../api/tickets';
 import {useCurrentTime} from './useCurrentTime';
 import {useStableIds} from './useStableIds';
@@ -7,7 +8,7 @@ export function useUpcomingEventIds(): string[] {
   const currentTimeMs = useCurrentTime();
   const tickets = useTickets().data?.items ?? [];
   const upcomingTickets = tickets.filter(
-    ({status, event}) => status !== 'void' && Date.parse(event.endsAt) > currentTimeMs,
+    ({status, event}) => status !== 'void' && !hasEventEnded(event, currentTimeMs),
   );
   return useStableIds(upcomingTickets.map(ticket => ticket.eventId));
 }

@@ -104,11 +104,6 @@ export const nativeFiles: FileService = {
       : {status, bodyText: await BlobUtil.fs.readFile(response.path(), 'utf8')};
   },
 
-  async writeTextFile(fileName, text) {
-    await BlobUtil.fs.writeFile(getCachePath(fileName), text, 'utf8');
-    return convertPathToUri(getCachePath(fileName));
-  },
-
   async openFile({uri, mimeType}) {
     const path = convertUriToPath(uri);
     try {

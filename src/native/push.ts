@@ -62,16 +62,16 @@ async function buildNotification({id, title, body, linkPath}: LocalNotification)
   };
 }
 
-/** An inexact alarm may fire an hour late, but Notifee silently drops an exact one that is not permitted. */
-async function getAlarmType(): Promise<AlarmType> {
-  const {android} = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.ENABLED
-    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+/** Notifee reports the setting as enabled on iOS. */
+async function hasExactAlarms(): Promise<boolean> {
+  return (await notifee.getNotificationSettings()).android.alarm === AndroidNotificationSetting.ENABLED;
 }
 
 async function replaceTriggers(notifications: readonly ScheduledNotification[]): Promise<void> {
-  const alarmType = await getAlarmType();
+  // An inexact alarm may fire an hour late, but Notifee silently drops an exact one that is not permitted.
+  const alarmType = (await hasExactAlarms())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   await notifee.cancelTriggerNotifications();
   for (const notification of selectPendingNotifications(notifications)) {
     await notifee.createTriggerNotification(await buildNotification(notification), {
@@ -124,6 +124,8 @@ export function createNativePush(serverUrl: string): PushService {
     },
     openSettings: () =>
       Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
+    hasExactAlarms,
+    openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     onPress(listener) {
       pressListener = listener;
       reportPress(unreportedPress);

@@ -36,8 +36,6 @@ export interface FileService {
   ): Promise<TransferResponse>;
   /** Returns the URI of a temporary copy on success, else the error response. */
   downloadFile(request: TransferRequest, fileName: string): Promise<{uri: string} | TransferResponse>;
-  /** Returns the URI of a temporary file that holds `text`. */
-  writeTextFile(fileName: string, text: string): Promise<string>;
   /** Hands `file` to the app that opens its type. Returns false when the phone has none. */
   openFile(file: LocalFile): Promise<boolean>;
   shareFile(file: LocalFile): Promise<void>;

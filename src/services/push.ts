@@ -21,6 +21,9 @@ export interface PushService {
   /** Shows the system prompt while the permission is undetermined. */
   requestPermission(): Promise<PushPermission>;
   openSettings(): Promise<void>;
+  /** False while the system may fire a scheduled notification late, which `openAlarmSettings` lets the user end. */
+  hasExactAlarms(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
   /** Returns the token that identifies this installation. */
   register(): Promise<string>;
   /** Listens to the server's stream as the user of `authToken`. */

@@ -2,6 +2,7 @@ import {leadRoutes, type CapturedLead, type LeadCapture, type TicketReference} f
 import {isApiError} from '../api/apiError';
 import {baseApi} from '../api/baseApi';
 import {sendRequest} from '../api/sendRequest';
+import {usePeriodicThunk} from '../hooks/usePeriodicThunk';
 import {getCurrentUserStorage} from '../store/authThunks';
 import type {AppThunk} from '../store/dependencies';
 import {getServerTimeMs} from '../store/deviceSlice';
@@ -9,7 +10,6 @@ import {saveLocalRecord} from '../store/localRecordsSlice';
 import {type RecordStorage, type RecordFormat} from '../store/recordStorage';
 import {generateId} from '../utils/generateId';
 import {SerialExecutor} from '../utils/SerialExecutor';
-import {usePeriodicThunk} from './checkIn/useCheckInSync';
 
 const FLUSH_INTERVAL_MS = 10_000;
 /** Responses that a retry cannot change. */

@@ -99,6 +99,7 @@ test('a schedule conflict is flagged, resolved, undone and accepted, and a free 
   await app.tapButton('Add to calendar');
   const {content} = await app.downloadFile(/^Export a calendar file/);
   expect(String(content).match(/(?<=SUMMARY:)\w+/g)).toEqual(['Permits', 'Dams', 'Mayflies']);
+  await app.tapButton('Add to calendar');
   await tapRow(app, 'Copy subscription link');
   await expect(app.getText('Link copied')).toBeVisible();
   const {pathname} = new URL(await page.evaluate(() => navigator.clipboard.readText()));
@@ -233,6 +234,7 @@ test('the program opens at the running session during the event, and filters and
   await app.tapButton('All rooms');
   await app.chooseOption('Lakeview');
   await expect(app.getText(/^Talk/)).toHaveText(['Talk 3']);
+  await expect(app.getButton(/^9:30 AM Talk 3/)).toBeVisible();
   await app.openTab('My Schedule');
   await expect(app.getButton(/Happening now Talk 12/i)).toBeVisible();
   await expect(app.getButton(/Talk 13.*Up next/)).toBeVisible();
@@ -240,4 +242,18 @@ test('the program opens at the running session during the event, and filters and
   await app.tapButton('Search');
   await app.getField('Search sessions and speakers').fill('CAFE');
   await expect(app.getText(/^Talk/)).toHaveText(['Talk 3']);
+  await app.getField('Search sessions and speakers').fill('talk 12');
+  await expect(app.getButton(/^Now · \w{3}, \w{3} \d+ · 2:00 PM Talk 12/i)).toBeVisible();
+});
+
+test('My Schedule requests exact alarms until they are allowed', async ({app, api}) => {
+  const {attendee, eventPath, addSession} = await createScenario(api);
+  await addSession('Permits', 60, 120);
+  await app.setPreviewSetting('alarms', 'inexact');
+  await app.signIn(attendee, `${eventPath}/program`);
+  await getToggle(app, 'Permits').click();
+  await app.openTab('My Schedule');
+  await tapRow(app, 'Reminders may come late');
+  await expect(app.getButton(/Reminders may come late/)).toHaveCount(0);
+  await expect(app.getButton('Remind me 10 min before')).toBeVisible();
 });

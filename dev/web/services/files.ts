@@ -43,8 +43,6 @@ export const browserFiles: FileService = {
       : {status: response.status, bodyText: await response.text()};
   },
 
-  writeTextFile: async (_fileName, text) => URL.createObjectURL(new Blob([text])),
-
   openFile: file => browserFiles.shareFile(file).then(() => true),
 
   shareFile: async ({uri, name}) =>

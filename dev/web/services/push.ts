@@ -25,6 +25,11 @@ function writeScheduled(notifications: readonly ScheduledNotification[]): void {
   localStorage.setItem(SCHEDULED_NOTIFICATIONS_KEY, JSON.stringify(notifications));
 }
 
+/** On a phone, the app returns to the foreground after a prompt or the settings. */
+function resumeApp(): void {
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /** Uses the real stream, and shows each notification as a banner in place of the operating system's. */
 export function createBrowserPush(): PushService {
   const pressListeners = new Set<Parameters<PushService['onPress']>[0]>();
@@ -57,8 +62,7 @@ export function createBrowserPush(): PushService {
 
   const grantPermission = () => {
     writePreviewSetting('notifications', 'granted');
-    // On a phone, the app returns to the foreground after the prompt or the settings.
-    document.dispatchEvent(new Event('visibilitychange'));
+    resumeApp();
   };
 
   return {
@@ -71,6 +75,11 @@ export function createBrowserPush(): PushService {
       return getPermission();
     },
     openSettings: async () => grantPermission(),
+    hasExactAlarms: async () => readPreviewSetting(document.cookie, 'alarms') === 'exact',
+    async openAlarmSettings() {
+      writePreviewSetting('alarms', 'exact');
+      resumeApp();
+    },
     onPress(listener) {
       pressListeners.add(listener);
       return () => pressListeners.delete(listener);

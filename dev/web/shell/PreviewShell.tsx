@@ -40,6 +40,7 @@ export function PreviewShell() {
           <PanelSection title="Device">
             <SettingOptions name="network" label="Network" />
             <SettingOptions name="notifications" label="Push" />
+            <SettingOptions name="alarms" label="Alarms" />
             <OptionGroup label="Size" options={DEVICES} value={device} onChange={setDevice} />
             <button onClick={restartApp}>Restart the app</button>
           </PanelSection>

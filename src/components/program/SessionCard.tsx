@@ -21,7 +21,6 @@ export interface SessionCardProps {
   chips?: (ChipProps | false | null | undefined)[];
   /** A control of one touch target in the top right corner. */
   trailing?: ReactNode;
-  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -37,7 +36,6 @@ export function SessionCard({
   ),
   chips = [],
   trailing,
-  isSelected,
   style,
   onPress,
 }: SessionCardProps) {
@@ -47,11 +45,7 @@ export function SessionCard({
     <View style={style}>
       <Touchable
         onPress={onPress}
-        style={[
-          styles.card,
-          isSelected && styles.selected,
-          {borderLeftColor: track?.color ?? colors.borderStrong},
-        ]}>
+        style={[styles.card, {borderLeftColor: track?.color ?? colors.borderStrong}]}>
         {overline ? (
           <AppText
             variant="captionBold"
@@ -102,7 +96,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },
-  selected: {borderColor: colors.primary, backgroundColor: colors.surface},
   overline: {textTransform: 'uppercase'},
   cancelled: {textDecorationLine: 'line-through'},
   chips: {marginTop: 6},

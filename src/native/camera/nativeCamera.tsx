@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {Linking, Platform, StyleSheet, Vibration} from 'react-native';
 import {Camera, useCameraDevice, useCameraPermission} from 'react-native-vision-camera';
 import type {CameraService, QrCameraProps} from '../../services/camera';
-import {useAppSelector} from '../../store/hooks';
+import {useIsForeground} from '../../store/hooks';
 import {useQrOutput} from './useQrOutput';
 
 /** `useCameraDevice` returns undefined both while it loads and when there is no such camera. */
@@ -18,7 +18,7 @@ function NativeQrCamera({position, isTorchOn, onDecode, onFailureChange}: QrCame
   // Describes the configured device, which lags behind `device` when `position` changes.
   const [hasTorch, setHasTorch] = useState(false);
   // Android keeps the camera and the torch on in the background.
-  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isForeground = useIsForeground();
   const device = useCameraDevice(position);
   const qrOutput = useQrOutput(onDecode);
   const shouldRequest = canRequestPermission && !wasRequested;

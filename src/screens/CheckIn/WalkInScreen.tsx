@@ -3,7 +3,7 @@ import {QueryView} from '../../components/QueryView';
 import type {ScreenProps} from '../../navigation/types';
 import {ManualRegistrationForm} from '../Registrations/ManualRegistrationForm';
 
-const TITLE = 'Walk-in';
+const SCREEN_TITLE = 'Walk-in';
 
 export function WalkInScreen({
   navigation,
@@ -12,11 +12,11 @@ export function WalkInScreen({
   },
 }: ScreenProps<'WalkIn'>) {
   return (
-    <QueryView query={useEvent(eventId)} screenTitle={TITLE}>
+    <QueryView query={useEvent(eventId)} screenTitle={SCREEN_TITLE}>
       {event => (
         <ManualRegistrationForm
           event={event}
-          title={TITLE}
+          title={SCREEN_TITLE}
           submitLabel="Register and check in"
           onRegistered={({tickets}) =>
             navigation.popTo('CheckIn', {eventId, walkInTicketIds: tickets.map(({id}) => id)})

@@ -3,12 +3,12 @@ import type {CheckInMethod} from '../../../domain/api/checkIns';
 import {getSearchText} from '../../../domain/checkIn/ticketSearch';
 import {prepareSignatureVerification} from '../../../domain/ticketToken';
 import {SCAN_TONES} from '../../components/scanner/scanTones';
+import {usePeriodicThunk} from '../../hooks/usePeriodicThunk';
 import {useServices} from '../../services/context';
 import {useAppDispatch} from '../../store/hooks';
 import type {CheckInStore, ScanResult} from '../../sync/checkIn/CheckInStore';
 import {getCheckInSynchronizer} from '../../sync/checkIn/checkInThunks';
 import type {TicketCacheHeader} from '../../sync/checkIn/TicketCache';
-import {usePeriodicThunk} from '../../sync/checkIn/useCheckInSync';
 import {useBadgePrintQueue} from '../Badges/useBadgePrintQueue';
 import {completeScanResult, getTierName, RESULT_TONES} from './describeScan';
 

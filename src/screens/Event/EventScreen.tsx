@@ -1,6 +1,7 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useEffect} from 'react';
 import {EVENT_KIND_LABELS, type EventDetail} from '../../../domain/api/events';
+import {hasEventEnded} from '../../../domain/availability';
 import {useEvent} from '../../api/events';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
@@ -32,9 +33,7 @@ function getStatusBanner(event: EventDetail, currentTimeMs: number): BannerProps
   if (event.status === 'draft') {
     return {tone: 'warning', message: 'This is a draft. Only your team can see it.'};
   }
-  return Date.parse(event.endsAt) <= currentTimeMs
-    ? {tone: 'neutral', message: 'This event has ended.'}
-    : null;
+  return hasEventEnded(event, currentTimeMs) ? {tone: 'neutral', message: 'This event has ended.'} : null;
 }
 
 function EventContent({event, onRefresh}: {event: EventDetail; onRefresh(): unknown}) {

@@ -1,5 +1,6 @@
 import {Fragment} from 'react';
 import type {EventDetail} from '../../../domain/api/events';
+import {hasEventEnded} from '../../../domain/availability';
 import {formatPrice} from '../../../domain/money';
 import {AppText} from '../../components/AppText';
 import {Section} from '../../components/Card';
@@ -10,7 +11,7 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 
 export function TierPriceList({event}: {event: EventDetail}) {
   const currentTimeMs = useCurrentTime();
-  if (event.tiers.length === 0 || event.status === 'cancelled' || Date.parse(event.endsAt) <= currentTimeMs) {
+  if (event.tiers.length === 0 || event.status === 'cancelled' || hasEventEnded(event, currentTimeMs)) {
     return null;
   }
   return (

@@ -6,13 +6,13 @@ import {formatShortMoney} from '../../../domain/money';
 import {useAuctionItems} from '../../api/fundraising';
 import {FilterChip} from '../../components/Chip';
 import {Row} from '../../components/Layout';
+import {QueryList} from '../../components/QueryList';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/StateViews';
 import {useAppNavigation} from '../../navigation/types';
 import {AuctionItemRow} from './AuctionItemViews';
 import {getBidderChip} from './describeAuctionItem';
 import {FeaturedItemCard} from './FeaturedItemCard';
-import {FundraisingList} from './FundraisingList';
 import type {FundraisingTabProps} from './GoalCard';
 import {useListSearch} from './useListSearch';
 
@@ -52,7 +52,7 @@ export function AuctionTab({fundraising, header}: FundraisingTabProps) {
   const openItem = ({id}: AuctionItem) => navigation.navigate('AuctionItem', {eventId, itemId: id});
   return (
     <Screen title="Give" layout="fill">
-      <FundraisingList
+      <QueryList
         query={query}
         data={matches.filter(
           item => item !== featuredItem && (!isOwnBidFilterOn || item.viewerBidCents !== null),
@@ -103,7 +103,7 @@ export function AuctionTab({fundraising, header}: FundraisingTabProps) {
             onPress={() => openItem(featuredItem)}
           />
         )}
-      </FundraisingList>
+      </QueryList>
     </Screen>
   );
 }

@@ -15,10 +15,10 @@ import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {Column} from '../../components/Layout';
 import {ListRow, ValueRow} from '../../components/ListRow';
+import {QueryList} from '../../components/QueryList';
 import {Sheet} from '../../components/Sheet';
 import {EmptyState} from '../../components/StateViews';
 import {useAppNavigation} from '../../navigation/types';
-import {FundraisingList} from '../Fundraising/FundraisingList';
 import {openReceiptPdf} from '../Orders/ReceiptScreen';
 import {RefundButton} from './RefundButton';
 import {useContributions} from './useContributions';
@@ -120,7 +120,7 @@ export function ContributionList({fundraising, purpose, emptyState, children}: C
   const selectedContribution = selectedId && matches.find(({paymentId}) => paymentId === selectedId);
   return (
     <>
-      <FundraisingList
+      <QueryList
         query={query}
         data={matches}
         onEndReached={loadAll}
@@ -141,7 +141,7 @@ export function ContributionList({fundraising, purpose, emptyState, children}: C
         }>
         {children}
         {searchField}
-      </FundraisingList>
+      </QueryList>
       {selectedContribution ? (
         <ContributionSheet
           contribution={selectedContribution}

@@ -6,11 +6,11 @@ import {useAuctionItems} from '../../api/fundraising';
 import {Button} from '../../components/Button';
 import {FilterChip} from '../../components/Chip';
 import {Row} from '../../components/Layout';
+import {QueryList} from '../../components/QueryList';
 import {EmptyState} from '../../components/StateViews';
 import {useAppNavigation} from '../../navigation/types';
 import {AuctionItemRow} from '../Fundraising/AuctionItemViews';
 import {ITEM_STATUS_CHIPS} from '../Fundraising/describeAuctionItem';
-import {FundraisingList} from '../Fundraising/FundraisingList';
 import type {FundraisingTabProps} from '../Fundraising/GoalCard';
 import {useListSearch} from '../Fundraising/useListSearch';
 import {ManageTabScreen} from './ManageTabScreen';
@@ -52,7 +52,7 @@ export function ManageAuctionTab({fundraising: {event}, header}: FundraisingTabP
           />
         )
       }>
-      <FundraisingList
+      <QueryList
         query={query}
         data={filterItems(filterStatus)}
         keyExtractor={item => item.id}
@@ -89,7 +89,7 @@ export function ManageAuctionTab({fundraising: {event}, header}: FundraisingTabP
             ))}
           </Row>
         )}
-      </FundraisingList>
+      </QueryList>
     </ManageTabScreen>
   );
 }

@@ -8,13 +8,13 @@ import {formatCount, joinDetails} from '../../../domain/text';
 import {useLeads} from '../../api/sponsors';
 import {Button, IconButton} from '../../components/Button';
 import {SearchField} from '../../components/form/TextField';
+import {QueryList} from '../../components/QueryList';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/StateViews';
 import {useSearchResults} from '../../hooks/useSearchResults';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useAppDispatch} from '../../store/hooks';
 import {enqueueCapture} from '../../sync/leadQueue';
-import {FundraisingList} from '../Fundraising/FundraisingList';
 import {SponsorQueryView, type SponsorViewProps} from '../Sponsors/SponsorQueryView';
 import {LeadCard, QueuedScanCard} from './LeadCards';
 import {LeadSheet} from './LeadSheet';
@@ -64,7 +64,7 @@ function LeadList(props: SponsorViewProps) {
           }
         />
       }>
-      <FundraisingList<Lead | QueuedScan>
+      <QueryList<Lead | QueuedScan>
         query={query}
         data={searchText ? matches : [...queuedScans, ...matches]}
         keyExtractor={({id}) => id}
@@ -89,7 +89,7 @@ function LeadList(props: SponsorViewProps) {
         {(leads.length > 0 || searchText !== '') && (
           <SearchField label="Search leads" value={searchText} onChange={setSearchText} />
         )}
-      </FundraisingList>
+      </QueryList>
       {selectedItem &&
         ('captureIds' in selectedItem ? (
           <NoteSheet

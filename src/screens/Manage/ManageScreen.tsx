@@ -3,6 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import type {ManagedEvent} from '../../../domain/api/management';
+import {hasEventEnded} from '../../../domain/availability';
 import {useEvent} from '../../api/events';
 import {useManagementOverview} from '../../api/management';
 import {IconButton} from '../../components/Button';
@@ -36,7 +37,7 @@ function filterEvents(
   currentTimeMs: number,
 ): ManagedEvent[] {
   const isUpcoming = ({status, endsAt}: ManagedEvent) =>
-    status === 'draft' || Date.parse(endsAt) > currentTimeMs;
+    status === 'draft' || !hasEventEnded({endsAt}, currentTimeMs);
   return period === 'upcoming'
     ? events.filter(isUpcoming)
     : events.filter(event => !isUpcoming(event)).reverse();

@@ -5,6 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Rocket from 'lucide-react-native/icons/rocket';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type {EventDetail} from '../../../domain/api/events';
+import {hasEventEnded} from '../../../domain/availability';
 import {needsPayoutSetup} from '../../../domain/eventSetup';
 import {formatCount} from '../../../domain/text';
 import {formatEventHours} from '../../../domain/time';
@@ -32,7 +33,7 @@ export function PublishChecklist({event}: {event: EventDetail}) {
   const [publishEvent] = eventEditorApi.usePublishEventMutation();
   const canManageOrganization = useCanManageOrganization(event.orgId);
   const {id: eventId, orgId, tiers, customFields, acceptsCards} = event;
-  const hasEnded = Date.parse(event.endsAt) <= useCurrentTime();
+  const hasEnded = hasEventEnded(event, useCurrentTime());
   const hasTiers = tiers.length > 0;
 
   const publication = useAsyncAction(async () => {

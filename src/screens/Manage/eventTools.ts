@@ -1,4 +1,5 @@
 import type {EventDetail} from '../../../domain/api/events';
+import {hasEventEnded} from '../../../domain/availability';
 import {hasAnyRole, ORGANIZER_ROLES} from '../../../domain/roles';
 import {broadcastTool} from '../Broadcasts/broadcastTool';
 import {cfpTool, reviewTool} from '../CallForPapers/cfpTools';
@@ -28,7 +29,7 @@ export function groupEventTools(
   const filterTools = (tools: (EventTool | false)[]) =>
     tools.filter(tool => tool !== false).filter(tool => hasAnyRole(viewerRoles, tool.roles));
   const isDraft = status === 'draft';
-  const hasEnded = status === 'published' && Date.parse(endsAt) <= currentTimeMs;
+  const hasEnded = status === 'published' && hasEventEnded({endsAt}, currentTimeMs);
   const hasProgram = features.includes('program');
   const hasCfp = features.includes('cfp');
   const mainTools = filterTools([

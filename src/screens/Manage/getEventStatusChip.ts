@@ -1,4 +1,5 @@
 import type {EventSummary} from '../../../domain/api/events';
+import {hasEventEnded} from '../../../domain/availability';
 import type {ChipProps} from '../../components/Chip';
 
 const EVENT_STATUS_CHIPS: Record<EventSummary['status'], ChipProps> = {
@@ -8,7 +9,7 @@ const EVENT_STATUS_CHIPS: Record<EventSummary['status'], ChipProps> = {
 };
 
 export function getEventStatusChip({status, endsAt}: EventSummary, currentTimeMs: number): ChipProps {
-  return status === 'published' && Date.parse(endsAt) <= currentTimeMs
+  return status === 'published' && hasEventEnded({endsAt}, currentTimeMs)
     ? {label: 'Ended', tone: 'neutral'}
     : EVENT_STATUS_CHIPS[status];
 }

@@ -1,6 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type {Order} from '../../../domain/api/orders';
+import {hasEventEnded} from '../../../domain/availability';
 import type {StatusMessageProps} from '../../components/StateViews';
 import {getOrderChip} from '../../components/statusChips';
 
@@ -36,7 +37,7 @@ function describeStatus(order: Order, currentTimeMs: number): OrderDescription {
       return describeUnpaidOrder(order);
     case 'paid':
     case 'confirmed':
-      return Date.parse(endsAt) > currentTimeMs
+      return !hasEventEnded({endsAt}, currentTimeMs)
         ? {
             icon: PartyPopper,
             title: 'You’re going!',

@@ -12,7 +12,7 @@ import {requestConfirmation} from '../../components/confirmation';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {LoadingState} from '../../components/StateViews';
-import {showToast} from '../../components/toast';
+import {showErrorToast, showToast} from '../../components/toast';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useServices} from '../../services/context';
@@ -39,8 +39,13 @@ export function CalendarExportSheet({onClose}: {onClose(): void}) {
     await clipboard.writeText(await getSubscriptionUrl());
     showToast('Link copied');
   };
-  const openCalendarFile = () =>
-    dispatch(openDownload(scheduleRoutes.exportSchedule, request, `${event.title} schedule.ics`));
+  const openCalendarFile = () => {
+    // iOS presents the file from the root view controller, which cannot present while the sheet is open.
+    onClose();
+    return dispatch(
+      openDownload(scheduleRoutes.exportSchedule, request, `${event.title} schedule.ics`),
+    ).catch(showErrorToast);
+  };
   const confirmRevocation = async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Turn off your calendar link?',

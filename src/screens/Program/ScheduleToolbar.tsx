@@ -1,3 +1,4 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -9,16 +10,16 @@ import {describeUnseenChange} from '../../../domain/schedule/changeMarkers';
 import {REMINDER_LEAD_MINUTES} from '../../../domain/schedule/reminders';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {formatDay, formatDuration, MINUTE_MS} from '../../../domain/time';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
+import {notificationApi} from '../../api/notifications';
+import {ActionBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {FilterChip} from '../../components/Chip';
 import {OptionSheet} from '../../components/form/SelectField';
 import {Column, Row} from '../../components/Layout';
 import {showErrorToast} from '../../components/toast';
-import {Touchable} from '../../components/Touchable';
 import {SCREEN_GUTTER} from '../../constants/theme';
 import {usePushPermission} from '../../hooks/usePushPermission';
+import {useServices} from '../../services/context';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {markSessionsSeen, setReminderLeadMinutes} from '../../store/scheduleThunks';
 import {useProgramContext, useScheduledSessions} from './programContext';
@@ -33,6 +34,19 @@ const REMINDER_OPTIONS = [
   {value: null, label: 'No reminders'},
 ];
 
+function InexactAlarmNotice() {
+  const {push} = useServices();
+  return notificationApi.useGetHasExactAlarmsQuery().data === false ? (
+    <ActionBanner
+      tone="warning"
+      icon={AlarmClock}
+      message="Reminders may come late until you allow alarms."
+      actionLabel="Allow"
+      onPress={() => push.openAlarmSettings().catch(showErrorToast)}
+    />
+  ) : null;
+}
+
 function ReminderSetting() {
   const dispatch = useAppDispatch();
   const leadMinutes = useAppSelector(state => state.schedule.reminderLeadMinutes);
@@ -41,24 +55,27 @@ function ReminderSetting() {
   const isBlocked = leadMinutes !== null && permission !== undefined && permission !== 'granted';
   const isActive = leadMinutes !== null && !isBlocked;
   return (
-    <Row gap="xxs" wrap>
-      <FilterChip
-        icon={isActive ? Bell : BellOff}
-        label={isActive ? `Remind me ${formatLeadTime(leadMinutes)}` : 'Reminders off'}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
-      {isBlocked && <Button isCompact variant="text" label="Allow notifications" onPress={enablePush} />}
-      {isOpen && (
-        <OptionSheet<number | null>
-          title="Remind me"
-          options={REMINDER_OPTIONS}
-          value={leadMinutes}
-          onChange={value => dispatch(setReminderLeadMinutes(value)).catch(showErrorToast)}
-          onClose={() => setIsOpen(false)}
+    <>
+      <Row gap="xxs" wrap>
+        <FilterChip
+          icon={isActive ? Bell : BellOff}
+          label={isActive ? `Remind me ${formatLeadTime(leadMinutes)}` : 'Reminders off'}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsOpen(true)}
         />
-      )}
-    </Row>
+        {isBlocked && <Button isCompact variant="text" label="Allow notifications" onPress={enablePush} />}
+        {isOpen && (
+          <OptionSheet<number | null>
+            title="Remind me"
+            options={REMINDER_OPTIONS}
+            value={leadMinutes}
+            onChange={value => dispatch(setReminderLeadMinutes(value)).catch(showErrorToast)}
+            onClose={() => setIsOpen(false)}
+          />
+        )}
+      </Row>
+      {isActive && <InexactAlarmNotice />}
+    </>
   );
 }
 
@@ -81,17 +98,12 @@ function UnseenChangesNotice() {
   const title = `${formatCount(sessions.length, 'session')} changed`;
   return (
     <>
-      <Touchable onPress={() => setIsOpen(true)}>
-        <Banner
-          icon={ArrowRightLeft}
-          message={title}
-          trailing={
-            <AppText variant="labelBold" color="info">
-              Review
-            </AppText>
-          }
-        />
-      </Touchable>
+      <ActionBanner
+        icon={ArrowRightLeft}
+        message={title}
+        actionLabel="Review"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <SessionSheet
           title={title}

@@ -19,15 +19,14 @@ import {findConflictingSessions} from '../../../domain/schedule/conflicts';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {formatDay, formatDuration} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
+import {ActionBanner, Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {Column, Row} from '../../components/Layout';
 import {LinkedText} from '../../components/LinkedText';
 import {ListRow} from '../../components/ListRow';
-import {Touchable} from '../../components/Touchable';
 import {useAppNavigation} from '../../navigation/types';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppDispatch, useIsForeground} from '../../store/hooks';
 import {markSessionsSeen} from '../../store/scheduleThunks';
 import {useCurrentInstant, useProgramContext} from './programContext';
 import {RelatedSessions, SpeakerSection} from './SessionSections';
@@ -39,7 +38,7 @@ function SessionNotices({session}: {session: IndexedSession}) {
   const {resolveConflict} = useProgramContext();
   const {unseenChange, conflictingSessions} = useScheduleStatus(session);
   const [shownChange, setShownChange] = useState(unseenChange);
-  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
   useEffect(() => {
     if (unseenChange && isVisible) {
@@ -55,18 +54,13 @@ function SessionNotices({session}: {session: IndexedSession}) {
     <>
       {shownChange ? <Banner icon={ArrowRightLeft} message={shownChange} /> : null}
       {conflictingSessions.length > 0 && (
-        <Touchable onPress={() => resolveConflict([session, ...conflictingSessions])}>
-          <Banner
-            tone="warning"
-            icon={TriangleAlert}
-            message={`Overlaps ${formatCount(conflictingSessions.length, 'starred session')}`}
-            trailing={
-              <AppText variant="labelBold" color="warning">
-                Choose
-              </AppText>
-            }
-          />
-        </Touchable>
+        <ActionBanner
+          tone="warning"
+          icon={TriangleAlert}
+          message={`Overlaps ${formatCount(conflictingSessions.length, 'starred session')}`}
+          actionLabel="Choose"
+          onPress={() => resolveConflict([session, ...conflictingSessions])}
+        />
       )}
     </>
   );

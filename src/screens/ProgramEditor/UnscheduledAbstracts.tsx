@@ -3,10 +3,8 @@ import {useState} from 'react';
 import {formatCount} from '../../../domain/text';
 import {cfpApi} from '../../api/callForPapers';
 import {useEvent} from '../../api/events';
-import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
+import {ActionBanner} from '../../components/Banner';
 import {OptionSheet} from '../../components/form/SelectField';
-import {Touchable} from '../../components/Touchable';
 import {useAppNavigation, type ScreenParams} from '../../navigation/types';
 
 /** Offers the accepted abstracts that have no session, for scheduling on `dayKey`. */
@@ -19,17 +17,12 @@ export function UnscheduledAbstracts({eventId, dayKey}: ScreenParams['ProgramEdi
     currentData?.items.filter(({decision, sessionId}) => decision === 'accepted' && !sessionId) ?? [];
   return abstracts.length === 0 ? null : (
     <>
-      <Touchable onPress={() => setIsSheetOpen(true)}>
-        <Banner
-          icon={CalendarPlus}
-          message={`${formatCount(abstracts.length, 'talk')} to schedule`}
-          trailing={
-            <AppText variant="labelBold" color="info">
-              Choose
-            </AppText>
-          }
-        />
-      </Touchable>
+      <ActionBanner
+        icon={CalendarPlus}
+        message={`${formatCount(abstracts.length, 'talk')} to schedule`}
+        actionLabel="Choose"
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <OptionSheet
           title="Accepted talks"

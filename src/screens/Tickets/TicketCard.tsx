@@ -17,7 +17,6 @@ import {QrCodeImage} from '../../components/QrCodeImage';
 import {StatusMessage} from '../../components/StateViews';
 import {TICKET_STATUS_CHIPS} from '../../components/statusChips';
 import {colors, radii, shadows, spacing} from '../../constants/theme';
-import {useHasPainted} from '../../hooks/useHasPainted';
 
 const MAX_QR_SIZE = 272;
 /** The QR code with its two lines of text, so that every page has the same height. */
@@ -40,18 +39,6 @@ function PerforationLine({width}: {width: number}) {
         <Circle key={x} cx={x} cy={NOTCH_RADIUS} r={NOTCH_RADIUS} fill={colors.primarySurface} />
       ))}
     </Svg>
-  );
-}
-
-function TicketCover({event}: Pick<ListedTicket, 'event'>) {
-  return (
-    <EventCover
-      event={event}
-      minHeight={112}
-      isRounded={false}
-      hasBackground={useHasPainted()}
-      subtitle={formatDateTime(event.startsAt, event.timezone)}
-    />
   );
 }
 
@@ -110,25 +97,33 @@ function TicketCardBody({ticket, width, isStored}: TicketCardProps) {
   );
 }
 
-export const TicketCard = memo(({ticket, width, isStored}: TicketCardProps) => {
-  const {event} = ticket;
-  return (
-    <View style={[styles.card, {width}]}>
-      <TicketCover event={event} />
-      <Row style={styles.holder}>
-        <Column gap="none" grow>
-          <AppText variant="title">{ticket.holderName}</AppText>
-          <AppText variant="detail" color="textMuted">
-            {ticket.tierName}
-          </AppText>
-        </Column>
-        <Chip {...TICKET_STATUS_CHIPS[event.status === 'cancelled' ? 'void' : ticket.status]} />
-      </Row>
-      <PerforationLine width={width} />
-      <TicketCardBody ticket={ticket} width={width} isStored={isStored} />
-    </View>
-  );
-});
+export const TicketCard = memo(
+  ({ticket, width, isStored, hasCoverBackground}: TicketCardProps & {hasCoverBackground: boolean}) => {
+    const {event} = ticket;
+    return (
+      <View style={[styles.card, {width}]}>
+        <EventCover
+          event={event}
+          minHeight={112}
+          isRounded={false}
+          hasBackground={hasCoverBackground}
+          subtitle={formatDateTime(event.startsAt, event.timezone)}
+        />
+        <Row style={styles.holder}>
+          <Column gap="none" grow>
+            <AppText variant="title">{ticket.holderName}</AppText>
+            <AppText variant="detail" color="textMuted">
+              {ticket.tierName}
+            </AppText>
+          </Column>
+          <Chip {...TICKET_STATUS_CHIPS[event.status === 'cancelled' ? 'void' : ticket.status]} />
+        </Row>
+        <PerforationLine width={width} />
+        <TicketCardBody ticket={ticket} width={width} isStored={isStored} />
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: {

@@ -4,19 +4,18 @@ import type {ListedTicket, Ticket} from '../../../domain/api/tickets';
 import {Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {colors, radii, SCREEN_GUTTER, sizes, spacing} from '../../constants/theme';
-import {useHasPainted} from '../../hooks/useHasPainted';
 import {TicketCard} from './TicketCard';
 
 interface TicketPagerProps {
   tickets: ListedTicket[];
   storedTickets: readonly Ticket[];
   pageIndex: number;
+  hasPainted: boolean;
   onPageChange(pageIndex: number): void;
 }
 
-export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: TicketPagerProps) {
+export function TicketPager({tickets, storedTickets, pageIndex, hasPainted, onPageChange}: TicketPagerProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const hasPainted = useHasPainted();
   const neighborCount = hasPainted ? 1 : 0;
   const pageWidth = Math.min(useWindowDimensions().width, sizes.narrowContent);
   const scrollToPage = (index: number, animated: boolean) =>
@@ -37,6 +36,7 @@ export function TicketPager({tickets, storedTickets, pageIndex, onPageChange}: T
             {Math.abs(index - pageIndex) <= neighborCount && (
               <TicketCard
                 ticket={ticket}
+                hasCoverBackground={hasPainted}
                 width={pageWidth - 2 * SCREEN_GUTTER}
                 isStored={storedTickets.some(
                   ({id, revision}) => id === ticket.id && revision === ticket.revision,

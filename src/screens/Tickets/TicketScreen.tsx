@@ -18,8 +18,7 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useHasPainted} from '../../hooks/useHasPainted';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/context';
-import {useAppSelector} from '../../store/hooks';
-import {useCheckInPolling} from '../CheckIn/useCheckInPolling';
+import {useIsForeground} from '../../store/hooks';
 import {LeadSharingCard} from '../Leads/LeadSharingCard';
 import {SurveyLinkCard} from '../Survey/SurveyLinkCard';
 import {HeldTicketActions} from './HeldTicketActions';
@@ -27,11 +26,12 @@ import {TicketEventLinks} from './TicketEventLinks';
 import {flattenTicketList, selectEventTickets} from './ticketListItems';
 import {TicketPager} from './TicketPager';
 import {TransferredTicketActions} from './transfers/TransferredTicketActions';
+import {useCheckInPolling} from './useCheckInPolling';
 
 /** Keeps the display bright and awake while a QR code is in front, so that a scanner can read it. */
 function useScannableDisplay(hasQrCode: boolean): void {
   const {display} = useServices();
-  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground && hasQrCode;
   useEffect(() => (isVisible ? display.maximizeBrightness() : undefined), [display, isVisible]);
   useEffect(() => (isVisible ? display.preventSleep() : undefined), [display, isVisible]);
@@ -77,14 +77,15 @@ interface TicketContentProps {
   tickets: ListedTicket[];
   storedTickets: readonly Ticket[];
   initialOrderId?: string;
+  /** While false, only what a scan needs is rendered. */
+  hasPainted: boolean;
   onRefresh(): unknown;
 }
 
-function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: TicketContentProps) {
+function TicketContent({tickets, storedTickets, initialOrderId, hasPainted, onRefresh}: TicketContentProps) {
   const [selectedTicketId, setSelectedTicketId] = useState(
     () => (tickets.find(({orderId}) => orderId === initialOrderId) ?? tickets[0])?.id,
   );
-  const hasPainted = useHasPainted();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const pageIndex = Math.max(
     0,
@@ -124,6 +125,7 @@ function TicketContent({tickets, storedTickets, initialOrderId, onRefresh}: Tick
         tickets={tickets}
         storedTickets={storedTickets}
         pageIndex={pageIndex}
+        hasPainted={hasPainted}
         onPageChange={index => setSelectedTicketId((tickets[index] ?? ticket).id)}
       />
       {hasPainted && (
@@ -162,6 +164,7 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>) {
           tickets={eventTickets}
           storedTickets={query.storedData?.items ?? []}
           initialOrderId={orderId}
+          hasPainted={hasPainted}
           onRefresh={query.refetch}
         />
       )}

@@ -1,6 +1,7 @@
 import type {EventSummary} from '../../../domain/api/events';
 import type {Order} from '../../../domain/api/orders';
 import type {ListedTicket, TicketList} from '../../../domain/api/tickets';
+import {hasEventEnded} from '../../../domain/availability';
 import {isOrderOpen} from '../../../domain/orderTransitions';
 
 export type TicketPeriod = 'upcoming' | 'past';
@@ -24,7 +25,7 @@ export function selectEventTickets(tickets: readonly ListedTicket[], eventId: st
 
 function getPeriod(item: TicketListItem, currentTimeMs: number): TicketPeriod {
   const isVoid = 'tickets' in item && item.tickets.every(ticket => ticket.status === 'void');
-  return isVoid || Date.parse(item.event.endsAt) <= currentTimeMs ? 'past' : 'upcoming';
+  return isVoid || hasEventEnded(item.event, currentTimeMs) ? 'past' : 'upcoming';
 }
 
 /** Upcoming items come soonest first, past items latest first. */

@@ -5,6 +5,7 @@ import {isAccessError} from '../../api/apiError';
 import {sendRequest} from '../../api/sendRequest';
 import {getCurrentUserStorage} from '../../store/authThunks';
 import type {AppThunk} from '../../store/dependencies';
+import {getServerTimeMs} from '../../store/deviceSlice';
 import type {KioskThunk} from '../../store/kioskSlice';
 import type {RecordFormat, RecordStorage} from '../../store/recordStorage';
 import {generateId} from '../../utils/generateId';
@@ -50,7 +51,7 @@ export function getCheckInSynchronizer(eventId: string): KioskThunk<CheckInSynch
       const store = new CheckInStore(eventId, {
         storage: getUserStorage(user.id),
         loadDeviceId: () => dispatch(loadDeviceId()),
-        getServerTimeMs: () => Date.now() + getState().device.serverTimeOffsetMs,
+        getServerTimeMs: () => getServerTimeMs(getState()),
       });
       synchronizer = new CheckInSynchronizer(
         store,
@@ -85,9 +86,7 @@ export function eraseStaleTicketCaches(): KioskThunk<Promise<void>> {
     const storage = dispatch(getCurrentUserStorage());
     for (const eventId of (await storage?.listRecordIds(CACHE_HEADER_RECORD)) ?? []) {
       const endsAt = (await storage?.readRecord(CACHE_HEADER_RECORD, eventId))?.event?.endsAt;
-      const isExpired =
-        !endsAt ||
-        Date.now() + getState().device.serverTimeOffsetMs > Date.parse(endsAt) + CACHE_RETENTION_MS;
+      const isExpired = !endsAt || getServerTimeMs(getState()) > Date.parse(endsAt) + CACHE_RETENTION_MS;
       const synchronizer = dispatch(getCheckInSynchronizer(eventId));
       if (
         (isExpired || (await dispatch(checkAccessRevoked(eventId)))) &&

@@ -1,14 +1,10 @@
 import type {ListedTicket} from '../../../../domain/api/tickets';
-import type {ApiError} from '../../../api/apiError';
+import {createNotFoundError} from '../../../api/apiError';
 import {useTickets} from '../../../api/tickets';
 import type {QueryState} from '../../../api/useStoredResponse';
 import {flattenTicketList} from '../ticketListItems';
 
-const TICKET_NOT_FOUND_ERROR: ApiError = {
-  status: 404,
-  code: 'not_found',
-  message: 'This ticket is no longer in your account.',
-};
+const TICKET_NOT_FOUND_ERROR = createNotFoundError('This ticket is no longer in your account.');
 
 export function useListedTicket(ticketId: string): QueryState<ListedTicket> {
   const query = useTickets();

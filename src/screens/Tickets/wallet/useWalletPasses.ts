@@ -4,8 +4,9 @@ import {buildPassSerialNumber, walletRoutes} from '../../../../domain/api/wallet
 import {NETWORK_ERROR} from '../../../api/apiError';
 import {downloadFile} from '../../../api/fileTransfers';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useStableIds} from '../../../hooks/useStableIds';
 import {useServices} from '../../../services/context';
-import {useAppDispatch, useAppSelector, useIsOffline} from '../../../store/hooks';
+import {useAppDispatch, useIsForeground, useIsOffline} from '../../../store/hooks';
 import {addPassesInOrder, type AddPassesOutcome} from './addPasses';
 
 /** Queries the wallet again after each action and each return to the app, since the user can remove a pass there. */
@@ -15,17 +16,16 @@ function useInstalledSerialNumbers(
   isBusy: boolean,
 ): string[] {
   const {wallet} = useServices();
-  const isForeground = useAppSelector(state => state.device.isForeground);
+  const isForeground = useIsForeground();
   const [installedSerialNumbers, setInstalledSerialNumbers] = useState<string[]>([]);
-  const joinedSerialNumbers = tickets.map(buildPassSerialNumber).join();
+  const serialNumbers = useStableIds(tickets.map(buildPassSerialNumber));
   useEffect(() => {
     if (isForeground && !isBusy) {
-      const serialNumbers = joinedSerialNumbers.split(',');
       Promise.all(serialNumbers.map(serialNumber => wallet.hasPass({passTypeIdentifier, serialNumber})))
         .then(results => setInstalledSerialNumbers(serialNumbers.filter((_, index) => results[index])))
         .catch(console.warn);
     }
-  }, [wallet, passTypeIdentifier, joinedSerialNumbers, isForeground, isBusy]);
+  }, [wallet, passTypeIdentifier, serialNumbers, isForeground, isBusy]);
   return installedSerialNumbers;
 }
 

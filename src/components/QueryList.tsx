@@ -1,12 +1,12 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import type {QueryState} from '../../api/useStoredResponse';
-import {ItemList} from '../../components/ItemList';
-import {Column} from '../../components/Layout';
-import {QueryView} from '../../components/QueryView';
-import {SCREEN_GUTTER, spacing} from '../../constants/theme';
+import type {QueryState} from '../api/useStoredResponse';
+import {ItemList} from './ItemList';
+import {Column} from './Layout';
+import {QueryView} from './QueryView';
+import {SCREEN_GUTTER, spacing} from '../constants/theme';
 
-type FundraisingListProps<Item> = Pick<
+type QueryListProps<Item> = Pick<
   ComponentProps<typeof ItemList<Item>>,
   'data' | 'renderItem' | 'keyExtractor' | 'onEndReached'
 > & {
@@ -17,12 +17,7 @@ type FundraisingListProps<Item> = Pick<
   children: ReactNode;
 };
 
-export function FundraisingList<Item>({
-  query,
-  emptyState,
-  children,
-  ...listProps
-}: FundraisingListProps<Item>) {
+export function QueryList<Item>({query, emptyState, children, ...listProps}: QueryListProps<Item>) {
   return (
     <ItemList
       {...listProps}
