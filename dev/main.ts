@@ -1,12 +1,15 @@
 import path from 'node:path';
+import {installJobRejectionHandler} from '../server/jobs/rejectionHandler';
 import {runProcess} from '../server/process';
 import {readDevSettings} from './server/settings';
 import {startDevServer} from './server/startDevServer';
 
 runProcess(async () => {
   const {createServer} = await import('vite');
+  const settings = readDevSettings();
+  installJobRejectionHandler(settings.logger);
   const server = await startDevServer({
-    ...readDevSettings(),
+    ...settings,
     async createPreview(httpServer) {
       const vite = await createServer({
         configFile: path.join(__dirname, 'web/vite.config.mts'),

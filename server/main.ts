@@ -12,6 +12,7 @@ import {migrateDatabase} from './db/migrate';
 import {connectPool} from './db/pool';
 import {readEnvironment} from './environment';
 import {startHttpListener} from './http/listener';
+import {installJobRejectionHandler} from './jobs/rejectionHandler';
 import {createLogger} from './logger';
 import {runProcess} from './process';
 
@@ -28,8 +29,7 @@ const environmentSchema = z.object({
 runProcess(async () => {
   const environment = readEnvironment(environmentSchema);
   const logger = createLogger(environment.LOG_LEVEL);
-  // graphile-worker does not await the write of a job's outcome, so a connection lost during it would end the process.
-  process.on('unhandledRejection', err => logger.error({err}, 'unhandled promise rejection'));
+  installJobRejectionHandler(logger);
   const config = readServerConfig();
   const adapters = {
     config,

@@ -1,4 +1,5 @@
 import express from 'express';
+import {installJobRejectionHandler} from '../../server/jobs/rejectionHandler';
 import {runProcess} from '../../server/process';
 import {PREVIEW_BASE_PATH} from '../shared/previewSettings';
 import {readDevSettings} from './settings';
@@ -6,6 +7,7 @@ import {startDevServer} from './startDevServer';
 
 runProcess(async () => {
   const {previewDirectory, ...settings} = readDevSettings();
+  installJobRejectionHandler(settings.logger);
   const server = await startDevServer({
     ...settings,
     createPreview: previewDirectory
