@@ -6,7 +6,7 @@ import {parseInput} from '../../server/http/validation';
 import {createAuthSession} from '../../server/modules/accounts/authSessions';
 import {updateUser, upsertUserByEmail} from '../../server/modules/accounts/queries';
 import {getOrganization} from '../../server/modules/organizations/queries';
-import {setUpPayoutAccount} from '../../server/modules/payments/payoutAccounts';
+import {setUpPayoutAccount} from '../../server/modules/payouts/accounts';
 import {renderMessagePage} from '../../server/templates/page';
 import {OAUTH_RETURN_PATH} from '../shared/previewSettings';
 import type {AdjustableClock} from './adjustableClock';

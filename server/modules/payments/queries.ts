@@ -1,4 +1,3 @@
-import type {Organization} from '../../../domain/api/organizations';
 import {
   buildAssignments,
   buildInsertValues,
@@ -80,24 +79,4 @@ export async function expireUndecidedPayment(db: Database, purchaseId: string, n
 
 export function selectDuePaymentIds(now: Date): Sql {
   return sql`SELECT id FROM payments WHERE next_reconciliation_at <= ${now}`;
-}
-
-/** Stores `accountId` unless the organization already has one, and returns the one in force. */
-export async function claimPayoutAccount(db: Database, orgId: string, accountId: string): Promise<string> {
-  const row = await queryRow<{payoutAccountId: string}>(
-    db,
-    sql`UPDATE organizations
-        SET payout_account_id = coalesce(payout_account_id, ${accountId}),
-          payout_status = CASE payout_status WHEN 'none' THEN 'pending' ELSE payout_status END
-        WHERE id = ${orgId} RETURNING payout_account_id`,
-  );
-  return row.payoutAccountId;
-}
-
-export async function updatePayoutStatus(
-  db: Database,
-  orgId: string,
-  status: Organization['payoutStatus'],
-): Promise<void> {
-  await executeStatement(db, sql`UPDATE organizations SET payout_status = ${status} WHERE id = ${orgId}`);
 }

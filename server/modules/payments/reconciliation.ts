@@ -1,17 +1,14 @@
-import type {IncomingHttpHeaders} from 'node:http';
 import type {PaymentStatus} from '../../../domain/api/payments';
-import {idSchema} from '../../../domain/api/primitives';
 import {formatMoney} from '../../../domain/money';
 import {HOUR_MS} from '../../../domain/time';
 import type {ProcessorPayment} from '../../adapters/paymentProcessor';
 import type {AppContext, Transaction} from '../../context';
 import {runInSavepoint, runInTransaction} from '../../db/transaction';
-import {HttpError, UnauthenticatedError} from '../../http/errors';
+import {HttpError} from '../../http/errors';
 import {defineJob} from '../../jobs/job';
 import {sendNotification} from '../notifications/service';
-import {getCallbackSigningKey} from './payoutAccounts';
 import {getPaymentHandler, lockPurchase, requireProcessor} from './purchases';
-import {findFulfilledPayment, findOrganizationPayment, getPayment, updatePayment} from './queries';
+import {findFulfilledPayment, getPayment, updatePayment} from './queries';
 import {recordProcessorRefunds, requestRefund} from './refunds';
 import type {PaymentRecord} from './types';
 
@@ -134,25 +131,4 @@ export async function reconcilePayment(context: AppContext, paymentId: string): 
   }
   const state = await fetchProcessorState(context, payment);
   return runInTransaction(context, transaction => applyProcessorState(transaction, payment, state));
-}
-
-/** A callback only names a payment; its state is retrieved, so duplicate and reordered callbacks are harmless. */
-export async function processCallback(
-  context: AppContext,
-  orgId: string,
-  body: Buffer,
-  headers: IncomingHttpHeaders,
-): Promise<void> {
-  const callback = requireProcessor(context).verifyCallback(
-    body,
-    headers,
-    getCallbackSigningKey(context, orgId),
-  );
-  if (!callback) {
-    throw new UnauthenticatedError('The callback’s signature is not valid.');
-  }
-  const paymentId = idSchema.safeParse(callback.paymentId).data;
-  if (paymentId && (await findOrganizationPayment(context.db, orgId, paymentId))) {
-    await reconcilePayment(context, paymentId);
-  }
 }

@@ -1,18 +1,13 @@
-import {organizationRoutes} from '../../../domain/api/organizations';
 import {paymentIntentSchema, paymentRoutes} from '../../../domain/api/payments';
 import {PAYMENT_RETURN_PATH} from '../../../domain/appLinks';
 import {handleRoute} from '../../http/handler';
 import {markup} from '../../templates/markup';
 import {renderMessagePage} from '../../templates/page';
-import {setUpPayoutAccount} from './payoutAccounts';
+import {processCallback} from './callbacks';
 import {getPayment} from './queries';
-import {processCallback, reconcilePayment} from './reconciliation';
+import {reconcilePayment} from './reconciliation';
 
 export const routes = [
-  handleRoute(organizationRoutes.createPayoutAccount, ({context, params}) =>
-    setUpPayoutAccount(context, params.id),
-  ),
-
   handleRoute(paymentRoutes.getPaymentIntent, async ({context, params}) =>
     paymentIntentSchema.parse(await getPayment(context.db, params.id)),
   ),

@@ -1,8 +1,8 @@
 import {handleJob} from '../../jobs/job';
 import type {ServerModule} from '../../module';
+import {pollPayoutAccount, pollPayoutAccountJob} from './accounts';
 import {selectDuePayoutAccountIds, selectRefundScope} from './queries';
 import {routes} from './routes';
-import {pollPayoutAccount, pollPayoutAccountJob} from './service';
 
 export const payoutsModule: ServerModule = {
   routes,

@@ -1,5 +1,14 @@
+import type {Organization} from '../../../domain/api/organizations';
 import type {FailedRefund, PayoutBalance} from '../../../domain/api/payouts';
-import {executeStatement, queryRows, queryValues, sql, type Database, type Sql} from '../../db/query';
+import {
+  executeStatement,
+  queryRow,
+  queryRows,
+  queryValues,
+  sql,
+  type Database,
+  type Sql,
+} from '../../db/query';
 
 export function selectRefundScope(refundId: string): Sql {
   return sql`SELECT org_id, event_id, NULL::uuid AS owner_id
@@ -68,4 +77,24 @@ export async function reopenFailedRefund(
         WHERE id = ${refundId} AND status = 'failed'`,
   );
   return rowCount > 0;
+}
+
+/** Stores `accountId` unless the organization already has one, and returns the one in force. */
+export async function claimPayoutAccount(db: Database, orgId: string, accountId: string): Promise<string> {
+  const row = await queryRow<{payoutAccountId: string}>(
+    db,
+    sql`UPDATE organizations
+        SET payout_account_id = coalesce(payout_account_id, ${accountId}),
+          payout_status = CASE payout_status WHEN 'none' THEN 'pending' ELSE payout_status END
+        WHERE id = ${orgId} RETURNING payout_account_id`,
+  );
+  return row.payoutAccountId;
+}
+
+export async function updatePayoutStatus(
+  db: Database,
+  orgId: string,
+  status: Organization['payoutStatus'],
+): Promise<void> {
+  await executeStatement(db, sql`UPDATE organizations SET payout_status = ${status} WHERE id = ${orgId}`);
 }

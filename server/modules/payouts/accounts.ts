@@ -2,14 +2,17 @@ import type {PayoutAccount} from '../../../domain/api/organizations';
 import {paymentRoutes} from '../../../domain/api/payments';
 import {buildRoutePath} from '../../../domain/api/route';
 import type {AppContext} from '../../context';
-import {deriveSecret, generateCode} from '../../crypto';
+import {generateCode} from '../../crypto';
+import {runInTransaction} from '../../db/transaction';
+import {defineJob} from '../../jobs/job';
+import {sendNotification} from '../notifications/service';
 import {getOrganization} from '../organizations/queries';
-import {requireProcessor} from './purchases';
-import {claimPayoutAccount, updatePayoutStatus} from './queries';
+import {listOrganizerIds} from '../organizations/teamQueries';
+import {getCallbackSigningKey} from '../payments/callbacks';
+import {requireProcessor} from '../payments/purchases';
+import {claimPayoutAccount, scheduleNextPoll, updatePayoutStatus} from './queries';
 
-export function getCallbackSigningKey({config}: AppContext, orgId: string): string {
-  return deriveSecret(config, 'payment-callback', orgId);
-}
+export const pollPayoutAccountJob = defineJob('poll_payout_account');
 
 async function createProcessorAccount(
   context: AppContext,
@@ -35,4 +38,28 @@ export async function setUpPayoutAccount(context: AppContext, orgId: string): Pr
   const status = (await processor.isAccountActive(accountId)) ? 'active' : 'pending';
   await updatePayoutStatus(context.db, orgId, status);
   return {status, onboardingUrl: processor.getOnboardingUrl(accountId)};
+}
+
+/** The processor sends no callback when onboarding completes, so a pending account is polled. */
+export async function pollPayoutAccount(context: AppContext, orgId: string): Promise<void> {
+  await scheduleNextPoll(context.db, orgId, context.clock.getCurrentTime());
+  const {name, payoutAccountId, payoutStatus} = await getOrganization(context.db, orgId);
+  if (
+    payoutStatus !== 'pending' ||
+    !(await context.paymentProcessor?.isAccountActive(payoutAccountId ?? ''))
+  ) {
+    return;
+  }
+  await runInTransaction(context, async transaction => {
+    await updatePayoutStatus(transaction.db, orgId, 'active');
+    await sendNotification(transaction, {
+      userIds: await listOrganizerIds(transaction.db, orgId),
+      eventId: null,
+      kind: 'team',
+      title: 'Payouts are active',
+      body: `${name} can now take card payments.`,
+      linkPath: `orgs/${orgId}/payouts`,
+      deduplicationKey: `payout-account ${orgId}`,
+    });
+  });
 }
