@@ -13,7 +13,9 @@ const outcomeSchema = z.object({
 const behaviorSchema = z
   .object({refundStatus: z.enum(['succeeded', 'pending', 'failed']), isAvailable: z.boolean()})
   .partial();
-const reversalSchema = z.object({kind: z.enum(['refund', 'dispute']), amount: z.int().positive()});
+const reversalSchema = outcomeSchema
+  .pick({callbackCount: true})
+  .extend({kind: z.enum(['refund', 'dispute']), amount: z.int().positive()});
 
 /** Routes under `/dev/payments` that play the card holder, the bank and the processor's dashboard. */
 export function createControlRouter(processor: FakeProcessor): Router {
@@ -45,7 +47,7 @@ export function createControlRouter(processor: FakeProcessor): Router {
       response.json({callbackStatuses: await processor.sendCallbacks(params.intentId, callbackCount)});
     })
     .post('/:intentId/reversals', async ({params, body}, response) => {
-      const {kind, amount} = parseInput(reversalSchema, body);
+      const {kind, amount, callbackCount} = parseInput(reversalSchema, body);
       const payment = await processor.getPayment(params.intentId);
       if (kind === 'refund') {
         await processor.saveRefund(payment, {refund_id: `ref_${randomUUID()}`, amount, status: 'succeeded'});
@@ -61,6 +63,6 @@ export function createControlRouter(processor: FakeProcessor): Router {
           created_at: new Date().toISOString(),
         });
       }
-      response.json({callbackStatuses: await processor.sendCallbacks(params.intentId)});
+      response.json({callbackStatuses: await processor.sendCallbacks(params.intentId, callbackCount)});
     });
 }

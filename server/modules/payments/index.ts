@@ -1,8 +1,8 @@
 import {createEventResourceQuery} from '../../http/authorization';
 import {handleJob} from '../../jobs/job';
 import type {ServerModule} from '../../module';
-import {selectDuePaymentIds} from './queries';
-import {reconcilePayment, reconcilePaymentJob} from './reconciliation';
+import {selectDuePaymentIds, selectRefundPollPaymentIds} from './queries';
+import {pollRefunds, pollRefundsJob, reconcilePayment, reconcilePaymentJob} from './reconciliation';
 import {selectDueRefundIds} from './refundQueries';
 import {submitRefund, submitRefundJob} from './refunds';
 import {routes} from './routes';
@@ -12,10 +12,12 @@ export const paymentsModule: ServerModule = {
   resources: {payment: createEventResourceQuery('payments', 'user_id')},
   jobs: [
     handleJob(reconcilePaymentJob, (context, {id}) => reconcilePayment(context, id)),
+    handleJob(pollRefundsJob, (context, {id}) => pollRefunds(context, id)),
     handleJob(submitRefundJob, (context, {id}) => submitRefund(context, id)),
   ],
   dueJobs: [
     {job: reconcilePaymentJob, selectDueIds: selectDuePaymentIds},
+    {job: pollRefundsJob, selectDueIds: selectRefundPollPaymentIds},
     {job: submitRefundJob, selectDueIds: selectDueRefundIds},
   ],
 };

@@ -1,6 +1,6 @@
 import type {PaymentStatus} from '../../../domain/api/payments';
 import {formatMoney} from '../../../domain/money';
-import {HOUR_MS} from '../../../domain/time';
+import {DAY_MS, HOUR_MS, type Instant} from '../../../domain/time';
 import type {ProcessorPayment} from '../../adapters/paymentProcessor';
 import type {AppContext, Transaction} from '../../context';
 import {runInSavepoint, runInTransaction} from '../../db/transaction';
@@ -13,8 +13,11 @@ import {recordProcessorRefunds, requestRefund} from './refunds';
 import type {PaymentRecord} from './types';
 
 const MIN_RECONCILIATION_INTERVAL_MS = 30_000;
+/** Days since a payment succeeded. */
+const REFUND_POLL_DAYS = [1, 2, 4, 8, 16, 32, 64, 128, 256];
 
 export const reconcilePaymentJob = defineJob('reconcile_payment');
+export const pollRefundsJob = defineJob('poll_payment_refunds');
 
 function isUndecided(status: PaymentStatus): boolean {
   return status === 'open' || status === 'processing';
@@ -24,6 +27,14 @@ function isUndecided(status: PaymentStatus): boolean {
 export function getNextReconciliationTime(createdAt: string | Date, now: Date): Date {
   const ageMs = now.getTime() - new Date(createdAt).getTime();
   return new Date(now.getTime() + Math.min(Math.max(ageMs / 4, MIN_RECONCILIATION_INTERVAL_MS), HOUR_MS));
+}
+
+/** Null after the last of `REFUND_POLL_DAYS`. */
+function getNextRefundPollTime(succeededAt: Instant, now: Date): Date | null {
+  const pollTimes = REFUND_POLL_DAYS.map(
+    dayCount => new Date(new Date(succeededAt).getTime() + dayCount * DAY_MS),
+  );
+  return pollTimes.find(pollTime => pollTime > now) ?? null;
 }
 
 async function refundUnfulfilledPayment(transaction: Transaction, payment: PaymentRecord): Promise<void> {
@@ -67,12 +78,13 @@ async function recordSuccess(
   {amountCents, currency}: ProcessorPayment,
 ): Promise<PaymentRecord> {
   const {db, clock} = transaction;
+  const now = clock.getCurrentTime();
   const payment = await updatePayment(db, requested.id, {
     status: 'succeeded',
     amountCents,
     currency,
-    succeededAt: clock.getCurrentTime(),
-    nextReconciliationAt: null,
+    succeededAt: now,
+    nextReconciliationAt: getNextRefundPollTime(now, now),
   });
   const isExpectedAmount = amountCents === requested.amountCents && currency === requested.currency;
   const fulfilledPayment = isExpectedAmount ? await attemptFulfillment(transaction, payment) : undefined;
@@ -131,4 +143,17 @@ export async function reconcilePayment(context: AppContext, paymentId: string): 
   }
   const state = await fetchProcessorState(context, payment);
   return runInTransaction(context, transaction => applyProcessorState(transaction, payment, state));
+}
+
+/** Records the refunds and lost disputes of a succeeded payment whose callbacks were all lost. A failure retries in an hour. */
+export async function pollRefunds(context: AppContext, paymentId: string): Promise<void> {
+  const now = context.clock.getCurrentTime();
+  const nextReconciliationAt = await reconcilePayment(context, paymentId).then(
+    ({succeededAt}) => getNextRefundPollTime(succeededAt ?? now, now),
+    err => {
+      context.logger.warn({err, paymentId}, 'refund poll failed');
+      return new Date(now.getTime() + HOUR_MS);
+    },
+  );
+  await updatePayment(context.db, paymentId, {nextReconciliationAt});
 }
