@@ -143,3 +143,17 @@ test('GET /calendars/:token/schedule.ics follows a moved session, and returns 40
   expect((await attendee.request('put', subscriptionPath)).url).not.toBe(url);
   expect((await api.send('get', calendarPath)).status).toBe(404);
 });
+
+test('the subscription URL of a draft event answers 404 after its user leaves the team', async () => {
+  const {organizer, organization, event, attendee, session} = await createScenario({isDraft: true});
+  const membership = await organizer.post(`/orgs/${organization.id}/memberships`, {
+    email: attendee.user.email,
+    role: 'staff',
+  });
+  await attendee.request('put', `/schedule/${session.id}`);
+  const {url} = await attendee.request('put', `/events/${event.id}/schedule/subscription`);
+  const calendarPath = new URL(url).pathname;
+  expect(parseCalendar(await api.get(calendarPath))).toHaveLength(1);
+  await organizer.request('delete', `/memberships/${membership.id}`);
+  expect((await api.send('get', calendarPath)).status).toBe(404);
+});

@@ -4,7 +4,6 @@ import type {AppContext} from '../../context';
 import {decryptText, encryptText, generateToken, hashText} from '../../crypto';
 import {requireFound} from '../../http/errors';
 import {renderCalendar} from '../../templates/calendar';
-import {getEventSummary} from '../events/queries';
 import {getVisibleEvent} from '../events/service';
 import {
   findSubscribedSchedule,
@@ -25,12 +24,13 @@ export async function exportSchedule(
   };
 }
 
-export async function renderSubscribedCalendar({db, clock}: AppContext, token: string): Promise<string> {
+export async function renderSubscribedCalendar(context: AppContext, token: string): Promise<string> {
+  const {db, clock} = context;
   const key = requireFound(
     await findSubscribedSchedule(db, hashText(token)),
     'This calendar link is no longer active.',
   );
-  const {title} = await getEventSummary(db, key.eventId);
+  const {title} = await getVisibleEvent(context, key.eventId, key.userId);
   return renderCalendar(await listCalendarEntries(db, key), clock.getCurrentTime(), title);
 }
 
