@@ -1,4 +1,4 @@
-import {executeStatement, queryValues, sql, type Database} from '../../server/db/query';
+import {executeStatement, queryOptionalValue, queryValues, sql, type Database} from '../../server/db/query';
 
 /** JSON documents that keep the fakes' state across restarts, in a schema apart from the product's. */
 export interface FakeStateStore {
@@ -19,8 +19,7 @@ export async function createFakeStateStore(db: Database): Promise<FakeStateStore
   const buildInsert = (key: string, value: unknown) =>
     sql`INSERT INTO dev.state VALUES (${key}, ${JSON.stringify(value)})`;
   return {
-    getValue: async <Value>(key: string) =>
-      (await queryValues<Value>(db, sql`SELECT value FROM dev.state WHERE key = ${key}`))[0],
+    getValue: key => queryOptionalValue(db, sql`SELECT value FROM dev.state WHERE key = ${key}`),
     listValues: keyPrefix =>
       queryValues(
         db,

@@ -36,18 +36,30 @@ export async function queryOptionalRow<Row>(db: Database, statement: Sql): Promi
   return (await queryRows<Row>(db, statement))[0];
 }
 
-/** For a statement that always yields a row; none is a programming error. */
-export async function queryRow<Row>(db: Database, statement: Sql): Promise<Row> {
-  const row = await queryOptionalRow<Row>(db, statement);
-  if (!row) {
+function getFirstRow<Row>([row]: Row[], statement: Sql): Row {
+  if (row === undefined) {
     throw new Error(`expected one row: rowCount=0 statement=${statement.text}`);
   }
   return row;
 }
 
+/** For a statement that always yields a row; none is a programming error. */
+export async function queryRow<Row>(db: Database, statement: Sql): Promise<Row> {
+  return getFirstRow(await queryRows<Row>(db, statement), statement);
+}
+
 /** Returns the first column of every row. */
 export async function queryValues<Value>(db: Database, statement: Sql): Promise<Value[]> {
   return (await sendStatement(db, statement)).rows.map(values => values[0] as Value);
+}
+
+export async function queryOptionalValue<Value>(db: Database, statement: Sql): Promise<Value | undefined> {
+  return (await queryValues<Value>(db, statement))[0];
+}
+
+/** As `queryRow`, for the first column. */
+export async function queryValue<Value>(db: Database, statement: Sql): Promise<Value> {
+  return getFirstRow(await queryValues<Value>(db, statement), statement);
 }
 
 /** Returns the number of affected rows. */

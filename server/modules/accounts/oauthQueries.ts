@@ -3,7 +3,7 @@ import {
   buildInsertValues,
   executeStatement,
   queryOptionalRow,
-  queryValues,
+  queryOptionalValue,
   sql,
   type Database,
   type Sql,
@@ -41,16 +41,15 @@ export function buildOauthFlowCleanup(now: Date): Sql {
   return sql`DELETE FROM oauth_flows WHERE expires_at <= ${now}`;
 }
 
-export async function findIdentityUserId(
+export function findIdentityUserId(
   db: Database,
   provider: IdentityProviderName,
   subject: string,
 ): Promise<string | undefined> {
-  const [userId] = await queryValues<string>(
+  return queryOptionalValue(
     db,
     sql`SELECT user_id FROM identities WHERE provider = ${provider} AND subject = ${subject}`,
   );
-  return userId;
 }
 
 export async function upsertIdentity(

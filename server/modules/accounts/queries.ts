@@ -3,7 +3,8 @@ import {
   buildAssignments,
   buildInsertValues,
   executeStatement,
-  queryRow,
+  queryOptionalValue,
+  queryValue,
   queryValues,
   sql,
   type Database,
@@ -13,8 +14,8 @@ import {
 const USER_JSON = sql`json_build_object('id', users.id, 'name', users.name, 'email', users.email,
   'phone', users.phone, 'pushToken', users.push_token, 'authProvider', coalesce(users.auth_provider, 'email'))`;
 
-async function writeUser(db: Database, statement: Sql): Promise<User> {
-  return (await queryRow<{user: User}>(db, sql`${statement} RETURNING ${USER_JSON} AS user`)).user;
+function writeUser(db: Database, statement: Sql): Promise<User> {
+  return queryValue(db, sql`${statement} RETURNING ${USER_JSON}`);
 }
 
 /** Returns the user with `email`, creating one that its owner gets at their first sign-in. Null always creates. */
@@ -89,13 +90,13 @@ export async function insertChallenge(
 }
 
 /** Counts one attempt against each of the address's challenges, and returns the key of the one that matches. */
-export async function attemptChallengeCode(
+export function attemptChallengeCode(
   db: Database,
   email: string,
   codeHash: string,
   maxAttempts: number,
 ): Promise<Buffer | undefined> {
-  const [linkTokenHash] = await queryValues<Buffer>(
+  return queryOptionalValue(
     db,
     sql`WITH attempted AS (
           UPDATE email_challenges SET attempt_count = attempt_count + 1
@@ -103,20 +104,18 @@ export async function attemptChallengeCode(
           RETURNING link_token_hash, code_hash)
         SELECT link_token_hash FROM attempted WHERE code_hash = ${codeHash}`,
   );
-  return linkTokenHash;
 }
 
 /** Deletes the unexpired challenge and returns its email address. */
-export async function consumeChallenge(
+export function consumeChallenge(
   db: Database,
   linkTokenHash: Buffer,
   now: Date,
 ): Promise<string | undefined> {
-  const [email] = await queryValues<string>(
+  return queryOptionalValue(
     db,
     sql`DELETE FROM email_challenges WHERE link_token_hash = ${linkTokenHash} AND expires_at > ${now} RETURNING email`,
   );
-  return email;
 }
 
 export function buildChallengeCleanup(now: Date): Sql {

@@ -5,6 +5,7 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRows,
+  queryValue,
   sql,
   type Database,
   type Sql,
@@ -52,7 +53,7 @@ export async function lockItem(db: Database, itemId: string): Promise<AuctionIte
 }
 
 export function countItems(db: Database, eventId: string): Promise<number> {
-  return executeStatement(db, sql`SELECT FROM auction_items WHERE event_id = ${eventId}`);
+  return queryValue(db, sql`SELECT count(*) FROM auction_items WHERE event_id = ${eventId}`);
 }
 
 export async function insertItem(

@@ -5,6 +5,7 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRows,
+  queryValue,
   sql,
   type Database,
 } from '../../db/query';
@@ -19,7 +20,10 @@ export function findAbstract(db: Database, abstractId: string): Promise<Abstract
 }
 
 export function countAuthorAbstracts(db: Database, eventId: string, userId: string): Promise<number> {
-  return executeStatement(db, sql`SELECT FROM abstracts WHERE event_id = ${eventId} AND user_id = ${userId}`);
+  return queryValue(
+    db,
+    sql`SELECT count(*) FROM abstracts WHERE event_id = ${eventId} AND user_id = ${userId}`,
+  );
 }
 
 export async function insertAbstract(db: Database, abstract: Abstract & {createdAt: Date}): Promise<void> {

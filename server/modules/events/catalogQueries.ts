@@ -1,7 +1,15 @@
 import type {CustomField, CustomFieldInput} from '../../../domain/api/customFields';
 import type {PromoCode, PromoCodeInput} from '../../../domain/api/promoCodes';
 import type {TicketTier, TierInput} from '../../../domain/api/tiers';
-import {buildInsertValues, executeStatement, queryRow, queryRows, sql, type Database} from '../../db/query';
+import {
+  buildInsertValues,
+  executeStatement,
+  queryRow,
+  queryRows,
+  queryValue,
+  sql,
+  type Database,
+} from '../../db/query';
 
 interface EventChildKey {
   id: string;
@@ -29,13 +37,8 @@ export async function insertTier(db: Database, tier: TierInput & EventChildKey):
   await executeStatement(db, sql`INSERT INTO ticket_tiers ${buildInsertValues(tier)}`);
 }
 
-export async function getTier(db: Database, tierId: string): Promise<TicketTier> {
-  return (
-    await queryRow<{tier: TicketTier}>(
-      db,
-      sql`SELECT ${TIER_JSON} AS tier FROM ticket_tiers WHERE id = ${tierId}`,
-    )
-  ).tier;
+export function getTier(db: Database, tierId: string): Promise<TicketTier> {
+  return queryValue(db, sql`SELECT ${TIER_JSON} FROM ticket_tiers WHERE id = ${tierId}`);
 }
 
 export async function insertPromoCode(

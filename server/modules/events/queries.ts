@@ -6,6 +6,7 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
+  queryValue,
   sql,
   type Database,
   type Sql,
@@ -39,13 +40,12 @@ export async function insertEvent(
   );
 }
 
-export async function getEventSummary(db: Database, eventId: string): Promise<EventSummary> {
-  const row = await queryRow<{event: EventSummary}>(
+export function getEventSummary(db: Database, eventId: string): Promise<EventSummary> {
+  return queryValue(
     db,
-    sql`SELECT ${EVENT_SUMMARY_JSON} AS event
+    sql`SELECT ${EVENT_SUMMARY_JSON}
         FROM events JOIN organizations ON organizations.id = events.org_id WHERE events.id = ${eventId}`,
   );
-  return row.event;
 }
 
 /** Returns the event whatever its status, with `joinUrl` not yet withheld from the viewer. */

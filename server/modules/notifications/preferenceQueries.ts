@@ -1,5 +1,5 @@
 import type {NotificationPreferences} from '../../../domain/api/notifications';
-import {executeStatement, queryRow, queryValues, sql, type Database, type Sql} from '../../db/query';
+import {executeStatement, queryOptionalValue, queryRow, sql, type Database, type Sql} from '../../db/query';
 
 export function buildSmsConsentCondition(userId: Sql, phone: Sql): Sql {
   return sql`(NOT EXISTS (SELECT FROM sms_opt_outs WHERE sms_opt_outs.phone = ${phone})
@@ -48,6 +48,6 @@ export async function setEmailPreference(
   );
 }
 
-export async function findOrganizationName(db: Database, orgId: string): Promise<string | undefined> {
-  return (await queryValues<string>(db, sql`SELECT name FROM organizations WHERE id = ${orgId}`))[0];
+export function findOrganizationName(db: Database, orgId: string): Promise<string | undefined> {
+  return queryOptionalValue(db, sql`SELECT name FROM organizations WHERE id = ${orgId}`);
 }

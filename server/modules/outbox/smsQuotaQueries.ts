@@ -1,11 +1,11 @@
-import {executeStatement, queryValues, sql, type Database} from '../../db/query';
+import {executeStatement, queryOptionalValue, sql, type Database} from '../../db/query';
 
 export async function getUsedSegmentCount(db: Database, orgId: string, usageDate: string): Promise<number> {
-  const [segmentCount = 0] = await queryValues<number>(
+  const segmentCount = await queryOptionalValue<number>(
     db,
     sql`SELECT segment_count FROM sms_usage WHERE org_id = ${orgId} AND usage_date = ${usageDate}`,
   );
-  return segmentCount;
+  return segmentCount ?? 0;
 }
 
 /** Returns false, and adds nothing, when the day's total would exceed `quota`. */

@@ -2,9 +2,9 @@ import type {Organization} from '../../../domain/api/organizations';
 import type {FailedRefund, PayoutBalance} from '../../../domain/api/payouts';
 import {
   executeStatement,
-  queryRow,
+  queryOptionalValue,
   queryRows,
-  queryValues,
+  queryValue,
   sql,
   type Database,
   type Sql,
@@ -54,13 +54,11 @@ export function listFailedRefunds(db: Database, orgId: string): Promise<FailedRe
   );
 }
 
-export async function findFailedRefundPaymentId(db: Database, refundId: string): Promise<string | undefined> {
-  return (
-    await queryValues<string>(
-      db,
-      sql`SELECT payment_id FROM refunds WHERE id = ${refundId} AND status = 'failed'`,
-    )
-  )[0];
+export function findFailedRefundPaymentId(db: Database, refundId: string): Promise<string | undefined> {
+  return queryOptionalValue(
+    db,
+    sql`SELECT payment_id FROM refunds WHERE id = ${refundId} AND status = 'failed'`,
+  );
 }
 
 /** The processor would answer the old reference with the old failure. Returns false unless the refund had failed. */
@@ -80,15 +78,14 @@ export async function reopenFailedRefund(
 }
 
 /** Stores `accountId` unless the organization already has one, and returns the one in force. */
-export async function claimPayoutAccount(db: Database, orgId: string, accountId: string): Promise<string> {
-  const row = await queryRow<{payoutAccountId: string}>(
+export function claimPayoutAccount(db: Database, orgId: string, accountId: string): Promise<string> {
+  return queryValue(
     db,
     sql`UPDATE organizations
         SET payout_account_id = coalesce(payout_account_id, ${accountId}),
           payout_status = CASE payout_status WHEN 'none' THEN 'pending' ELSE payout_status END
         WHERE id = ${orgId} RETURNING payout_account_id`,
   );
-  return row.payoutAccountId;
 }
 
 export async function updatePayoutStatus(

@@ -4,8 +4,9 @@ import {
   buildInsertValues,
   executeStatement,
   queryOptionalRow,
-  queryRow,
+  queryOptionalValue,
   queryRows,
+  queryValue,
   queryValues,
   raw,
   sql,
@@ -43,22 +44,21 @@ const PROGRAM_VERSION = sql`format('"%s-%s-%s"', events.id, events.version,
   (SELECT change_xid FROM program_versions WHERE event_id = events.id))`;
 
 /** Returns undefined when the event does not exist, or is a draft and `viewerId` is not on its team. */
-export async function findProgramVersion(
+export function findProgramVersion(
   db: Database,
   eventId: string,
   viewerId: string | null,
 ): Promise<string | undefined> {
-  const [version] = await queryValues<string>(
+  return queryOptionalValue(
     db,
     sql`SELECT ${PROGRAM_VERSION} FROM events WHERE id = ${eventId}
         AND (status <> 'draft' OR cardinality(${selectRoles(viewerId, sql`events.org_id`, sql`events.id`)}) > 0)`,
   );
-  return version;
 }
 
 /** The `Program` as JSON text. It is one statement, so its parts and its version come from one snapshot. */
-export async function getProgramJson(db: Database, eventId: string): Promise<string> {
-  const {json} = await queryRow<{json: string}>(
+export function getProgramJson(db: Database, eventId: string): Promise<string> {
+  return queryValue(
     db,
     sql`SELECT json_build_object(
           'version', ${PROGRAM_VERSION},
@@ -74,26 +74,20 @@ export async function getProgramJson(db: Database, eventId: string): Promise<str
           'sessions', ARRAY(
             SELECT ${ENTITY_JSON.sessions} FROM sessions WHERE event_id = events.id
             ORDER BY starts_at, (SELECT position FROM rooms WHERE rooms.id = room_id) NULLS FIRST, title, id)
-        )::text AS json FROM events WHERE id = ${eventId}`,
+        )::text FROM events WHERE id = ${eventId}`,
   );
-  return json;
 }
 
 export async function getProgram(db: Database, eventId: string): Promise<Program> {
   return JSON.parse(await getProgramJson(db, eventId));
 }
 
-export async function findProgramEntity<Table extends ProgramTable>(
+export function findProgramEntity<Table extends ProgramTable>(
   db: Database,
   table: Table,
   id: string,
 ): Promise<ProgramEntities[Table] | undefined> {
-  return (
-    await queryValues<ProgramEntities[Table]>(
-      db,
-      sql`SELECT ${ENTITY_JSON[table]} FROM ${raw(table)} WHERE id = ${id}`,
-    )
-  )[0];
+  return queryOptionalValue(db, sql`SELECT ${ENTITY_JSON[table]} FROM ${raw(table)} WHERE id = ${id}`);
 }
 
 export function listManagedSpeakers(db: Database, eventId: string): Promise<ManagedSpeaker[]> {
@@ -103,10 +97,8 @@ export function listManagedSpeakers(db: Database, eventId: string): Promise<Mana
   );
 }
 
-export async function countProgramRows(db: Database, table: ProgramTable, eventId: string): Promise<number> {
-  return (
-    await queryRow<{count: number}>(db, sql`SELECT count(*) FROM ${raw(table)} WHERE event_id = ${eventId}`)
-  ).count;
+export function countProgramRows(db: Database, table: ProgramTable, eventId: string): Promise<number> {
+  return queryValue(db, sql`SELECT count(*) FROM ${raw(table)} WHERE event_id = ${eventId}`);
 }
 
 export function insertProgramRow(

@@ -1,5 +1,12 @@
 import type {SpeakerDetail, SpeakerPortal} from '../../../domain/api/speakerPortal';
-import {executeStatement, queryOptionalRow, queryValues, sql, type Database} from '../../db/query';
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryOptionalValue,
+  queryValues,
+  sql,
+  type Database,
+} from '../../db/query';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
 import {ENTITY_JSON} from '../program/queries';
 
@@ -33,8 +40,8 @@ export function listUserPortals(db: Database, userId: string): Promise<SpeakerPo
   );
 }
 
-export async function findSpeakerPortal(db: Database, speakerId: string): Promise<SpeakerPortal | undefined> {
-  return (await queryValues<SpeakerPortal>(db, sql`${SELECT_PORTALS} WHERE speakers.id = ${speakerId}`))[0];
+export function findSpeakerPortal(db: Database, speakerId: string): Promise<SpeakerPortal | undefined> {
+  return queryOptionalValue(db, sql`${SELECT_PORTALS} WHERE speakers.id = ${speakerId}`);
 }
 
 export async function recordReminders(db: Database, speakerIds: readonly string[], now: Date): Promise<void> {

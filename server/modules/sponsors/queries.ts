@@ -6,6 +6,7 @@ import {
   executeStatement,
   queryRow,
   queryRows,
+  queryValue,
   sql,
   type Database,
   type Sql,
@@ -76,10 +77,8 @@ export async function insertSponsor(
   await executeStatement(db, sql`INSERT INTO sponsors ${buildInsertValues(sponsor)}`);
 }
 
-export async function getSponsorPackageId(db: Database, sponsorId: string): Promise<string> {
-  return (
-    await queryRow<{packageId: string}>(db, sql`SELECT package_id FROM sponsors WHERE id = ${sponsorId}`)
-  ).packageId;
+export function getSponsorPackageId(db: Database, sponsorId: string): Promise<string> {
+  return queryValue(db, sql`SELECT package_id FROM sponsors WHERE id = ${sponsorId}`);
 }
 
 export async function updateSponsorStatus(

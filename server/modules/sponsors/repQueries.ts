@@ -1,8 +1,8 @@
 import {
   buildInsertValues,
   executeStatement,
+  queryOptionalValue,
   queryRow,
-  queryValues,
   sql,
   type Database,
   type Sql,
@@ -14,12 +14,12 @@ export function selectRepMembershipId(sponsorId: Sql | string, userId: string): 
     WHERE sponsor_id = ${sponsorId} AND memberships.user_id = ${userId}`;
 }
 
-export async function findRepMembershipId(
+export function findRepMembershipId(
   db: Database,
   sponsorId: string,
   userId: string,
 ): Promise<string | undefined> {
-  return (await queryValues<string>(db, selectRepMembershipId(sponsorId, userId)))[0];
+  return queryOptionalValue(db, selectRepMembershipId(sponsorId, userId));
 }
 
 export function upsertRep(db: Database, sponsorId: string, membershipId: string): Promise<{id: string}> {
