@@ -1,14 +1,15 @@
 import {z} from 'zod';
-import {AUTHENTICATED_ACCESS, requireCredential, requireRole} from './access';
+import {AUTHENTICATED_ACCESS, requireCredential} from './access';
 import {idSchema} from './primitives';
 import {defineRoute} from './route';
+import {TICKET_HOLDER_ACCESS} from './tickets';
 
 export const certificateRoutes = {
   getCertificate: defineRoute({
     method: 'get',
     path: '/tickets/:id/certificate',
     summary: 'Download the certificate of a checked-in ticket whose holder has submitted the survey',
-    access: requireRole([], 'certificate', {allowsResourceOwner: true}),
+    access: TICKET_HOLDER_ACCESS,
     responseType: 'application/pdf',
     rateLimit: {requestCount: 40, windowSeconds: 600},
   }),

@@ -31,6 +31,11 @@ export function selectRoles(userId: string | null, orgId: Sql, eventId: Sql): Sq
       AND (memberships.event_id IS NULL OR memberships.event_id = ${eventId}))`;
 }
 
+/** `selectRoles` for the enclosing query's `events` row. */
+export function selectEventRoles(userId: string | null): Sql {
+  return selectRoles(userId, sql`events.org_id`, sql`events.id`);
+}
+
 /** Throws 404 for a caller unrelated to the resource, and 403 for one whose roles do not suffice. */
 export async function authorizeAccess(
   db: Database,

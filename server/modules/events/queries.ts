@@ -11,7 +11,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query';
-import {selectRoles} from '../../http/authorization';
+import {selectEventRoles} from '../../http/authorization';
 import {CUSTOM_FIELDS_JSON, TIERS_JSON} from './catalogQueries';
 import {EVENT_FEATURES_ARRAY} from './featureQueries';
 
@@ -22,6 +22,11 @@ export const EVENT_SUMMARY_JSON = sql`json_build_object(
   'startsAt', format_timestamp(events.starts_at), 'endsAt', format_timestamp(events.ends_at),
   'timezone', events.timezone, 'venue', events.venue, 'address', events.address,
   'coverUrl', build_file_url(events.cover_file_id), 'currency', events.currency)`;
+
+/** A condition on `events`: a draft exists only for its team. */
+export function buildVisibleEventCondition(viewerId: string | null): Sql {
+  return sql`(events.status <> 'draft' OR cardinality(${selectEventRoles(viewerId)}) > 0)`;
+}
 
 export function selectEventScope(eventId: string): Sql {
   return sql`SELECT org_id, id AS event_id, NULL::uuid AS owner_id FROM events WHERE id = ${eventId}`;
@@ -63,7 +68,7 @@ export async function findEventDetail(
           'requiresApproval', requires_approval, 'acceptsCards', payout_status = 'active',
           'capacity', capacity, 'sold', sold, 'version', events.version,
           'tiers', ${TIERS_JSON}, 'customFields', ${CUSTOM_FIELDS_JSON}, 'features', ${EVENT_FEATURES_ARRAY},
-          'viewerRoles', ${selectRoles(viewerId, sql`events.org_id`, sql`events.id`)},
+          'viewerRoles', ${selectEventRoles(viewerId)},
           'viewerHoldsTicket', EXISTS (
             SELECT FROM tickets
             WHERE holder_user_id = ${viewerId} AND event_id = events.id AND tickets.status <> 'void')) AS detail

@@ -1,7 +1,7 @@
 import type {EventStatistics, ManagedEvent, ManagedOrganization} from '../../../domain/api/management';
 import {CHECK_IN_ROLES} from '../../../domain/roles';
 import {queryRow, queryRows, queryValues, sql, type Database, type Sql} from '../../db/query';
-import {selectRoles} from '../../http/authorization';
+import {selectEventRoles, selectRoles} from '../../http/authorization';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
 
 function selectPendingApprovalCount(eventId: Sql): Sql {
@@ -28,7 +28,7 @@ export function listManagedEvents(db: Database, userId: string): Promise<Managed
           'pendingApprovalCount', ${selectPendingApprovalCount(countedEventId)})
         FROM events
           JOIN organizations ON organizations.id = events.org_id
-          CROSS JOIN LATERAL (SELECT ${selectRoles(userId, sql`events.org_id`, sql`events.id`)} AS roles) AS viewer
+          CROSS JOIN LATERAL (SELECT ${selectEventRoles(userId)} AS roles) AS viewer
         WHERE events.org_id IN (SELECT org_id FROM memberships WHERE user_id = ${userId})
           AND cardinality(viewer.roles) > 0
         ORDER BY events.starts_at, events.id`,

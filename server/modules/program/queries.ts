@@ -13,7 +13,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query';
-import {selectRoles} from '../../http/authorization';
+import {buildVisibleEventCondition} from '../events/queries';
 
 export interface ProgramEntities {
   rooms: Room;
@@ -52,7 +52,7 @@ export function findProgramVersion(
   return queryOptionalValue(
     db,
     sql`SELECT ${PROGRAM_VERSION} FROM events WHERE id = ${eventId}
-        AND (status <> 'draft' OR cardinality(${selectRoles(viewerId, sql`events.org_id`, sql`events.id`)}) > 0)`,
+        AND ${buildVisibleEventCondition(viewerId)}`,
   );
 }
 

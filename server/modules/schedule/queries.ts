@@ -9,14 +9,14 @@ import {
   type Database,
   type Sql,
 } from '../../db/query';
-import {selectRoles} from '../../http/authorization';
 import type {CalendarEntry} from '../../templates/calendar';
+import {buildVisibleEventCondition} from '../events/queries';
 
 /** Locks against deletion, so that a session deleted at the same moment is skipped instead of failing the insert. */
 function selectVisibleSessions(userId: string, sessionIds: readonly string[]): Sql {
   return sql`SELECT sessions.id FROM sessions JOIN events ON events.id = event_id
     WHERE sessions.id = ANY(${sessionIds})
-      AND (status <> 'draft' OR cardinality(${selectRoles(userId, sql`events.org_id`, sql`events.id`)}) > 0)
+      AND ${buildVisibleEventCondition(userId)}
     FOR KEY SHARE OF sessions`;
 }
 

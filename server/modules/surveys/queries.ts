@@ -11,7 +11,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query';
-import {selectRoles} from '../../http/authorization';
+import {selectEventRoles} from '../../http/authorization';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
 
 type SurveyDefinition = Pick<Survey, 'questions' | 'creditHours' | 'version'>;
@@ -46,7 +46,7 @@ export function findParticipation(
 ): Promise<Participation | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT ${EVENT_SUMMARY_JSON} AS event, ${selectRoles(userId, sql`events.org_id`, sql`events.id`)} AS roles,
+    sql`SELECT ${EVENT_SUMMARY_JSON} AS event, ${selectEventRoles(userId)} AS roles,
           EXISTS (SELECT FROM survey_responses WHERE event_id = events.id AND user_id = ${userId}) AS viewer_has_responded,
           (SELECT coalesce(json_agg(json_build_object('id', tickets.id, 'holderName', holder_name, 'status', tickets.status)
              ORDER BY holder_name <> users.name, tickets.created_at, position), '[]')

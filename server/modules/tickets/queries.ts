@@ -10,7 +10,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query';
-import {selectRoles} from '../../http/authorization';
+import {selectEventRoles} from '../../http/authorization';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
 
 export interface TicketBatch {
@@ -94,7 +94,7 @@ export function lockTicket(
   return queryOptionalRow(
     db,
     sql`SELECT tickets.id, order_id, tickets.event_id, holder_name, revision, tickets.status, holder_user_id,
-          orders.user_id AS buyer_user_id, ${selectRoles(actorId, sql`events.org_id`, sql`events.id`)} AS actor_roles
+          orders.user_id AS buyer_user_id, ${selectEventRoles(actorId)} AS actor_roles
         FROM tickets JOIN orders ON orders.id = tickets.order_id JOIN events ON events.id = tickets.event_id
         WHERE tickets.id = ${ticketId} FOR UPDATE OF tickets`,
   );

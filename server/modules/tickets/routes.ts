@@ -1,5 +1,6 @@
 import {ticketRoutes} from '../../../domain/api/tickets';
 import {sendDownload} from '../../http/download';
+import {requireFound} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
 import {renderEventCalendar} from './calendar';
 import {renameTicketHolder} from './holderName';
@@ -17,6 +18,10 @@ export const routes = [
   }),
 
   handleRoute(ticketRoutes.getTicketCalendar, async ({context, user, grant, response}) => {
-    sendDownload(response, 'event.ics', await renderEventCalendar(context, String(grant.eventId), user.id));
+    sendDownload(
+      response,
+      'event.ics',
+      await renderEventCalendar(context, requireFound(grant.eventId), user.id),
+    );
   }),
 ];
