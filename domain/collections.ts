@@ -24,3 +24,9 @@ export function indexById<Item extends {id: string}>(items: readonly Item[]): Ma
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
 }
+
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({length: Math.ceil(items.length / batchSize)}, (_, batchIndex) =>
+    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+  );
+}

@@ -4,36 +4,26 @@ import {joinDetails} from '../../../domain/text';
 import {formatEventDays, formatEventHours} from '../../../domain/time';
 import type {AppContext, Transaction} from '../../context';
 import {sql} from '../../db/query';
-import {runInTransaction} from '../../db/transaction';
 import {defineJob, enqueueRowJobs} from '../../jobs/job';
-import {sendNotification} from '../notifications/service';
+import {sendNotificationInBatches} from '../notifications/batches';
 import {deleteChangeNotice, findChangeNotice, insertChangeNotice, listAttendeeIds} from './attendeeQueries';
 import {getEventSummary} from './queries';
 
-const RECIPIENT_BATCH_SIZE = 500;
-
 export const sendChangeNoticeJob = defineJob('send_event_change_notice');
 
-/** Commits one batch of recipients at a time; after an interruption, `deduplicationKey` skips those already notified. */
 export async function notifyAttendees(
   context: AppContext,
   eventId: string,
   content: {title: string; body: string; deduplicationKey: string},
 ): Promise<void> {
-  const attendeeIds = await listAttendeeIds(context.db, eventId);
-  for (let offset = 0; offset < attendeeIds.length; offset += RECIPIENT_BATCH_SIZE) {
-    const userIds = attendeeIds.slice(offset, offset + RECIPIENT_BATCH_SIZE);
-    await runInTransaction(context, transaction =>
-      sendNotification(transaction, {
-        ...content,
-        userIds,
-        eventId,
-        kind: 'event',
-        linkPath: `e/${eventId}`,
-        includeEmail: true,
-      }),
-    );
-  }
+  await sendNotificationInBatches(context, {
+    ...content,
+    userIds: await listAttendeeIds(context.db, eventId),
+    eventId,
+    kind: 'event',
+    linkPath: `e/${eventId}`,
+    includeEmail: true,
+  });
 }
 
 /** Queues a notice to the attendees when `next` has another time or location than `previous`. */

@@ -1,12 +1,9 @@
 import {isSurveyOpen} from '../../../domain/surveys';
 import type {AppContext} from '../../context';
-import {runInTransaction} from '../../db/transaction';
 import {defineJob} from '../../jobs/job';
 import {getEventSummary} from '../events/queries';
-import {sendNotification} from '../notifications/service';
+import {sendNotificationInBatches} from '../notifications/batches';
 import {listNonrespondentIds, updateInvitationTime} from './queries';
-
-const INVITATION_BATCH_SIZE = 500;
 
 export const sendSurveyInvitationsJob = defineJob('send_survey_invitations');
 
@@ -17,20 +14,15 @@ export async function sendSurveyInvitations(context: AppContext, eventId: string
   if (!isSurveyOpen(event, now.getTime())) {
     return;
   }
-  const userIds = await listNonrespondentIds(context.db, eventId);
-  for (let startIndex = 0; startIndex < userIds.length; startIndex += INVITATION_BATCH_SIZE) {
-    await runInTransaction(context, transaction =>
-      sendNotification(transaction, {
-        userIds: userIds.slice(startIndex, startIndex + INVITATION_BATCH_SIZE),
-        eventId,
-        kind: 'survey',
-        title: `How was ${event.title}?`,
-        body: `${event.organizationName} would love to hear from you. The survey is short and anonymous. If you checked in, it also unlocks your certificate of attendance.`,
-        linkPath: `events/${eventId}/survey`,
-        deduplicationKey: `survey:${eventId}`,
-        includeEmail: true,
-      }),
-    );
-  }
+  await sendNotificationInBatches(context, {
+    userIds: await listNonrespondentIds(context.db, eventId),
+    eventId,
+    kind: 'survey',
+    title: `How was ${event.title}?`,
+    body: `${event.organizationName} would love to hear from you. The survey is short and anonymous. If you checked in, it also unlocks your certificate of attendance.`,
+    linkPath: `events/${eventId}/survey`,
+    deduplicationKey: `survey:${eventId}`,
+    includeEmail: true,
+  });
   await updateInvitationTime(context.db, eventId, now);
 }
