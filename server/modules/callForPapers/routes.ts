@@ -1,7 +1,7 @@
 import {cfpRoutes} from '../../../domain/api/callForPapers';
 import {decisionRoutes} from '../../../domain/api/decisions';
 import {reviewRoutes} from '../../../domain/api/reviews';
-import {sendCsv} from '../../http/download';
+import {sendDownload} from '../../http/download';
 import {requireFound} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
 import {getVisibleEvent} from '../events/service';
@@ -11,7 +11,7 @@ import {assignReviewers, getAssignmentOverview, saveAssignmentSettings} from './
 import {getCfp, saveCfp} from './cfp';
 import {findAbstractDetail, listRankedAbstracts, listRankingExportRows} from './decisionQueries';
 import {saveDecisions, sendDecisions} from './decisions';
-import {buildRankingCsvRows} from './rankingExport';
+import {renderRankingCsv} from './rankingExport';
 import {listReviewQueue} from './reviewQueries';
 import {getReviewTask, saveReview} from './reviews';
 import {scheduleAbstract} from './scheduling';
@@ -70,10 +70,10 @@ export const routes = [
   })),
 
   handleRoute(decisionRoutes.exportRanking, async ({context, params, response}) =>
-    sendCsv(
+    sendDownload(
       response,
       'Abstracts.csv',
-      buildRankingCsvRows(await listRankingExportRows(context.db, params.id)),
+      renderRankingCsv(await listRankingExportRows(context.db, params.id)),
     ),
   ),
 

@@ -1,11 +1,12 @@
 import {fundraisingRoutes} from '../../../domain/api/fundraising';
 import {runInTransaction} from '../../db/transaction';
-import {sendCsv} from '../../http/download';
+import {sendDownload} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
 import {getPayment} from '../payments/queries';
 import {issueReceipts} from '../receipts/service';
-import {buildContributionCsvRows, refundContribution} from './contributions';
+import {refundContribution} from './contributions';
+import {renderContributionCsv} from './export';
 import {getContribution, listContributions} from './queries';
 import {getFundraising, saveSettings} from './service';
 
@@ -26,10 +27,10 @@ export const routes = [
   handleRoute(fundraisingRoutes.exportContributions, async ({context, params, response}) => {
     const event = await getEventSummary(context.db, params.id);
     await issueReceipts(context, event.orgId);
-    sendCsv(
+    sendDownload(
       response,
       `${event.title} fundraising.csv`,
-      buildContributionCsvRows(event, await listContributions(context.db, params.id)),
+      renderContributionCsv(event, await listContributions(context.db, params.id)),
     );
   }),
 

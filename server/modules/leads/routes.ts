@@ -1,11 +1,12 @@
 import {leadRoutes} from '../../../domain/api/leads';
-import {sendCsv} from '../../http/download';
+import {sendDownload} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
 import {getSponsor} from '../sponsors/queries';
 import {authorizeRep, authorizeSponsorActor} from '../sponsors/service';
+import {renderLeadCsv} from './export';
 import {deleteLead, listLeads} from './queries';
-import {buildLeadCsvRows, captureLead, updateLeadNote} from './service';
+import {captureLead, updateLeadNote} from './service';
 
 export const routes = [
   handleRoute(leadRoutes.captureLead, ({context, user, params, body}) =>
@@ -22,7 +23,7 @@ export const routes = [
     await authorizeSponsorActor(request);
     const {id, name, eventId} = await getSponsor(db, request.params.id);
     const {timezone} = await getEventSummary(db, eventId);
-    sendCsv(request.response, `${name} leads.csv`, buildLeadCsvRows(await listLeads(db, id), timezone));
+    sendDownload(request.response, `${name} leads.csv`, renderLeadCsv(await listLeads(db, id), timezone));
   }),
 
   handleRoute(leadRoutes.updateLeadNote, async ({context: {db}, user, params, body}) => {

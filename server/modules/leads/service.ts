@@ -13,7 +13,6 @@ import {parseTicketToken} from '../../../domain/ticketToken';
 import type {AppContext} from '../../context';
 import {areSecretsEqual} from '../../crypto';
 import {mapConstraintErrors, type Database} from '../../db/query';
-import {formatCsvTime, type CsvCell} from '../../http/download';
 import {ConflictError, ForbiddenError, requireFound, ValidationError} from '../../http/errors';
 import {consumeRateLimit} from '../../http/rateLimit';
 import {getLeadSharing} from '../leadSharing/queries';
@@ -120,17 +119,4 @@ export async function updateLeadNote(
     throw new ConflictError('edit_conflict', 'A colleague just changed this note.');
   }
   return lead;
-}
-
-export function buildLeadCsvRows(leads: readonly Lead[], timezone: string): CsvCell[][] {
-  return [
-    ['Name', 'Email', 'Note', 'Scanned by', `Scanned at (${timezone})`],
-    ...leads.map(({name, email, note, repName, createdAt}) => [
-      name,
-      email,
-      note,
-      repName,
-      formatCsvTime(createdAt, timezone),
-    ]),
-  ];
 }

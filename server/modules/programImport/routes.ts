@@ -1,9 +1,9 @@
 import {readFile} from 'node:fs/promises';
 import {programImportRoutes} from '../../../domain/api/programImport';
-import {sendCsv} from '../../http/download';
+import {sendDownload} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
-import {buildTemplateRows} from './csv/columns';
+import {renderTemplateCsv} from './csv/template';
 import {importProgram} from './service';
 
 export const routes = [
@@ -12,10 +12,10 @@ export const routes = [
   ),
 
   handleRoute(programImportRoutes.getImportTemplate, async ({context, params, response}) => {
-    sendCsv(
+    sendDownload(
       response,
       'Program template.csv',
-      buildTemplateRows(await getEventSummary(context.db, params.id)),
+      renderTemplateCsv(await getEventSummary(context.db, params.id)),
     );
   }),
 ];

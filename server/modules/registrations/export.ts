@@ -3,18 +3,17 @@ import type {EventSummary} from '../../../domain/api/events';
 import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
 import type {RegistrationFilter} from '../../../domain/api/registrations';
 import {formatTicketCode} from '../../../domain/codes';
+import {splitIntoBatches} from '../../../domain/collections';
 import {convertToMajorUnits} from '../../../domain/money';
 import {calculateRefundShare} from '../../../domain/pricing';
 import {ORDER_STATUS_LABELS, TICKET_STATUS_LABELS} from '../../../domain/statusLabels';
 import type {AppContext} from '../../context';
-import {formatCsvTime, type CsvCell} from '../../http/download';
+import {formatCsvTime, generateCsvChunks, type CsvColumn} from '../../templates/csv';
 import {hasAnswers} from '../events/catalogEditQueries';
 import {listAskedFields, listExportRows, listOrderIds, type ExportRow} from './queries';
 import {resolveFilter} from './service';
 
 const ORDER_BATCH_SIZE = 2000;
-
-type ExportColumn = [header: string, getCell: (row: ExportRow) => CsvCell];
 
 /** The ticket's part of its order's total; the parts of an order sum to that total. */
 function calculateTicketShare({totalCents, qty, position}: ExportRow): number {
@@ -23,7 +22,7 @@ function calculateTicketShare({totalCents, qty, position}: ExportRow): number {
   );
 }
 
-function buildStandardColumns({timezone, currency}: EventSummary): ExportColumn[] {
+function buildStandardColumns({timezone, currency}: EventSummary): CsvColumn<ExportRow>[] {
   const formatInstant = (instant: string | null) => instant && formatCsvTime(instant, timezone);
   return [
     ['Attendee', row => row.holderName],
@@ -56,11 +55,11 @@ function buildStandardColumns({timezone, currency}: EventSummary): ExportColumn[
 }
 
 /** A header and one row for each ticket. An archived question has a column only when it was answered. */
-export async function* generateRegistrationRows(
+export async function* generateRegistrationCsv(
   {db}: AppContext,
   event: EventSummary,
   filter: RegistrationFilter,
-): AsyncGenerator<CsvCell[][]> {
+): AsyncGenerator<string> {
   const columns = buildStandardColumns(event);
   for (const {id, label, isArchived} of await listAskedFields(db, event.id)) {
     if (!isArchived || (await hasAnswers(db, event.id, id))) {
@@ -68,9 +67,7 @@ export async function* generateRegistrationRows(
     }
   }
   const orderIds = await listOrderIds(db, await resolveFilter(db, event.id, filter));
-  yield [columns.map(([header]) => header)];
-  for (let offset = 0; offset < orderIds.length; offset += ORDER_BATCH_SIZE) {
-    const rows = await listExportRows(db, orderIds.slice(offset, offset + ORDER_BATCH_SIZE));
-    yield rows.map(row => columns.map(([, getCell]) => getCell(row)));
-  }
+  yield* generateCsvChunks(columns, splitIntoBatches(orderIds, ORDER_BATCH_SIZE), ids =>
+    listExportRows(db, ids),
+  );
 }

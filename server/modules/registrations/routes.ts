@@ -1,8 +1,8 @@
 import {registrationRoutes} from '../../../domain/api/registrations';
-import {streamCsv} from '../../http/download';
+import {streamDownload} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
-import {generateRegistrationRows} from './export';
+import {generateRegistrationCsv} from './export';
 import {createManualRegistration} from './manualRegistration';
 import {
   buildRegistrationIndex,
@@ -27,10 +27,10 @@ export const routes = [
 
   handleRoute(registrationRoutes.exportRegistrations, async ({context, params, query, response}) => {
     const event = await getEventSummary(context.db, params.id);
-    await streamCsv(
+    await streamDownload(
       response,
       `${event.title} registrations.csv`,
-      generateRegistrationRows(context, event, query),
+      generateRegistrationCsv(context, event, query),
     );
   }),
 

@@ -1,11 +1,11 @@
 import {reportRoutes} from '../../../domain/api/reports';
-import {sendDownload, streamCsv} from '../../http/download';
+import {sendDownload, streamDownload} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
 import {loadLetterhead} from '../organizations/letterhead';
+import {generateTransactionCsv} from './export';
 import {renderReportPdf} from './reportPdf';
 import {getEventReport} from './service';
-import {generateTransactionRows} from './transactionRows';
 
 export const routes = [
   handleRoute(reportRoutes.getReport, ({context, params}) => getEventReport(context, params.id)),
@@ -20,6 +20,6 @@ export const routes = [
 
   handleRoute(reportRoutes.exportTransactions, async ({context: {db}, params, response}) => {
     const event = await getEventSummary(db, params.id);
-    await streamCsv(response, `${event.title} transactions.csv`, generateTransactionRows(db, event));
+    await streamDownload(response, `${event.title} transactions.csv`, generateTransactionCsv(db, event));
   }),
 ];

@@ -1,6 +1,4 @@
-import moment from 'moment-timezone';
 import {normalizeSearchText} from '../../../../domain/text';
-import type {EventPeriod} from '../../../../domain/time';
 
 /** Normalized header names, the preferred one first. */
 const HEADER_NAMES = {
@@ -43,28 +41,4 @@ export function findColumnIndexes(cells: readonly string[]): ColumnIndexes | und
       .find(index => index >= 0 && !Object.values(indexes).includes(index));
   }
   return indexes.title !== undefined && (indexes.start ?? indexes.date) !== undefined ? indexes : undefined;
-}
-
-export function buildTemplateRows({startsAt, timezone}: EventPeriod): string[][] {
-  const formatSlot = (startMinutes: number, endMinutes: number) => {
-    const formatOffset = (minutes: number, format: string) =>
-      moment.tz(startsAt, timezone).add(minutes, 'minutes').format(format);
-    return [
-      formatOffset(startMinutes, 'YYYY-MM-DD'),
-      formatOffset(startMinutes, 'h:mm A'),
-      formatOffset(endMinutes, 'h:mm A'),
-    ];
-  };
-  return [
-    ['Title', 'Date', 'Start', 'End', 'Room', 'Track', 'Speakers', 'Description'],
-    [
-      'Welcome',
-      ...formatSlot(0, 30),
-      'Main Hall',
-      'Plenary',
-      'First Speaker; Second Speaker',
-      'What attendees can expect.',
-    ],
-    ['Break', ...formatSlot(30, 45), '', '', '', ''],
-  ];
 }
