@@ -1,7 +1,7 @@
-import {pipeline} from 'node:stream/promises';
 import {fileRoutes} from '../../../domain/api/files';
 import {requireFound} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
+import {streamBody} from '../../http/streamBody';
 import {findFile} from './queries';
 import {storeImage} from './service';
 
@@ -16,10 +16,6 @@ export const routes = [
       'Content-Length': String(file.byteCount),
       'Cache-Control': 'private, max-age=31536000, immutable',
     });
-    await pipeline(content, response).catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-        throw error;
-      }
-    });
+    await streamBody(response, content);
   }),
 ];
