@@ -11,7 +11,7 @@ import {
   type Sql,
 } from '../../db/query';
 import {requireFound} from '../../http/errors';
-import {SYSTEM_VIEWER, type Viewer} from '../fundraising/purchases';
+import {SYSTEM_VIEWER, type Viewer} from '../fundraising/viewer';
 
 export const MINIMUM_BID_CENTS = sql`CASE WHEN high_bid_id IS NULL THEN start_cents ELSE high_bid_cents + increment_cents END`;
 

@@ -5,14 +5,9 @@ import type {AppContext, Transaction} from '../../context';
 import {ConflictError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {getEventSummary} from '../events/queries';
-import {
-  assertEventPublished,
-  buildPurchase,
-  resolveOfflinePayer,
-  startContributionPayment,
-} from '../fundraising/purchases';
-import {recordOfflinePayment} from '../payments/offlinePayments';
-import {lockPurchase} from '../payments/purchases';
+import {assertEventPublished, startContributionPayment} from '../fundraising/purchases';
+import {recordOfflinePayment, resolveOfflinePayer} from '../payments/offlinePayments';
+import {buildPurchase, lockPurchase} from '../payments/purchases';
 import type {PaymentHandler, Purchase} from '../payments/types';
 import {getReceiptLinkPath} from '../receipts/receiptEmail';
 import {getBid, insertOfflineBid} from './bidQueries';

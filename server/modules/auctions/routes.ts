@@ -1,7 +1,7 @@
 import {auctionRoutes} from '../../../domain/api/auctions';
 import {handleRoute} from '../../http/handler';
 import {getVisibleEvent} from '../events/service';
-import {getViewer} from '../fundraising/purchases';
+import {getViewer} from '../fundraising/viewer';
 import {createBid, revokeBid} from './bidding';
 import {getBid, listBids, listSmsSubscriberIds, updateSmsSubscription} from './bidQueries';
 import {closeItemNow} from './closing';

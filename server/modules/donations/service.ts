@@ -4,20 +4,13 @@ import type {EventSummary} from '../../../domain/api/events';
 import type {AppContext, Transaction} from '../../context';
 import {ConflictError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
-import {assertChargeableAmount} from '../events/catalog';
 import {getEventSummary} from '../events/queries';
 import {getVisibleEvent} from '../events/service';
-import {
-  assertCardsAccepted,
-  assertEventPublished,
-  buildPurchase,
-  resolveOfflinePayer,
-  startContributionPayment,
-  type Payer,
-} from '../fundraising/purchases';
+import {assertCardsAccepted, assertEventPublished, startContributionPayment} from '../fundraising/purchases';
 import {findSettings} from '../fundraising/queries';
-import {recordOfflinePayment} from '../payments/offlinePayments';
-import type {PaymentHandler, Purchase} from '../payments/types';
+import {recordOfflinePayment, resolveOfflinePayer} from '../payments/offlinePayments';
+import {assertChargeableAmount, buildPurchase} from '../payments/purchases';
+import type {Payer, PaymentHandler, Purchase} from '../payments/types';
 import {getReceiptLinkPath} from '../receipts/receiptEmail';
 import {insertDonation} from './queries';
 

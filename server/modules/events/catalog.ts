@@ -1,14 +1,13 @@
 import type {CustomField, CustomFieldInput, CustomFieldUpdate} from '../../../domain/api/customFields';
 import type {PromoCode, PromoCodeInput, PromoCodeUpdate} from '../../../domain/api/promoCodes';
 import type {TicketTier, TierInput, TierUpdate} from '../../../domain/api/tiers';
-import {CURRENCIES, type Currency} from '../../../domain/currencies';
-import {formatMoney} from '../../../domain/money';
 import type {AppContext, Transaction} from '../../context';
 import {mapConstraintErrors} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import {assertCurrentVersion} from '../../http/editConflict';
 import {ConflictError, requireFound, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
+import {assertChargeableAmount} from '../payments/purchases';
 import {hasAnswers, lockCatalogRow, updateCatalogRow, type CatalogTable} from './catalogEditQueries';
 import {
   getCustomField,
@@ -19,16 +18,6 @@ import {
   insertTier,
 } from './catalogQueries';
 import {lockEvent} from './queries';
-
-/** Throws 422 on `fieldName` for an amount above zero that is too small to charge to a card. */
-export function assertChargeableAmount(fieldName: string, amountCents: number, currency: Currency): void {
-  const {minimumChargeCents} = CURRENCIES[currency];
-  if (amountCents > 0 && amountCents < minimumChargeCents) {
-    throw new ValidationError({
-      [fieldName]: `Card payments start at ${formatMoney(minimumChargeCents, currency)}.`,
-    });
-  }
-}
 
 export async function createTier(
   context: AppContext,

@@ -2,9 +2,9 @@ import {eventSummarySchema, type EventSummary} from '../../../domain/api/events'
 import type {Fundraising, FundraisingSettings} from '../../../domain/api/fundraising';
 import {getDefaultSuggestedAmounts} from '../../../domain/fundraising';
 import type {AppContext} from '../../context';
-import {assertChargeableAmount} from '../events/catalog';
 import {getEventSummary} from '../events/queries';
 import {getVisibleEvent} from '../events/service';
+import {assertChargeableAmount} from '../payments/purchases';
 import {findSettings, getProgress, upsertSettings} from './queries';
 
 function getDefaultSettings({currency}: EventSummary): FundraisingSettings {

@@ -12,6 +12,7 @@ import {mapConstraintErrors, type Database, type Sql} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError, ValidationError} from '../../http/errors';
 import {buildIdempotencyInsert, findIdempotentEntityId, type IdempotencyKey} from '../../http/idempotency';
+import type {Payer} from '../payments/types';
 import {INVENTORY_CONSTRAINT_ERRORS, RegistrationClosedError} from './errors';
 import {fulfillOrder} from './lifecycle';
 import {loadPricedOffer, type PricedOffer} from './offers';
@@ -21,10 +22,7 @@ import type {OrderRow} from './types';
 const NOT_NULL_VIOLATION = '23502';
 const ORDER_REFERENCE_LENGTH = 7;
 
-/** `id` is null for a buyer without an account. */
-type Buyer = Pick<User, 'name' | 'email'> & {id: string | null};
-
-export function buildOrderRow(offer: PricedOffer, buyer: Buyer, input: OrderInput, now: Date): OrderRow {
+export function buildOrderRow(offer: PricedOffer, buyer: Payer, input: OrderInput, now: Date): OrderRow {
   const {answers, ticketAnswers, errors} = validateOrderAnswers(offer.customFields, input);
   if (Object.keys(errors).length > 0) {
     throw new ValidationError(errors);

@@ -6,6 +6,7 @@ import {ConflictError} from '../../http/errors';
 import type {IdempotencyKey} from '../../http/idempotency';
 import {defineJob} from '../../jobs/job';
 import {startCardPayment, type PayablePurchaseLoader} from '../payments/checkout';
+import {buildPurchase} from '../payments/purchases';
 import {findUndecidedPayment} from '../payments/queries';
 import {reconcilePayment} from '../payments/reconciliation';
 import type {PaymentHandler, Purchase} from '../payments/types';
@@ -17,19 +18,14 @@ import type {OrderRecord} from './types';
 export const expireOrderJob = defineJob('expire_order');
 
 export function buildOrderPurchase(order: OrderRecord): Purchase {
-  return {
+  const buyer = {id: order.userId, name: order.buyerName, email: order.buyerEmail};
+  return buildPurchase(order.event, buyer, {
     purpose: 'order',
     purchaseId: order.id,
-    orgId: order.event.orgId,
-    eventId: order.eventId,
-    userId: order.userId,
-    payerName: order.buyerName,
-    payerEmail: order.buyerEmail,
     description: `${order.qty} × ${order.tierName}, ${order.event.title}`,
     amountCents: order.totalCents,
     goodsValueCents: order.unitGoodsValueCents === null ? null : order.unitGoodsValueCents * order.qty,
-    currency: order.currency,
-  };
+  });
 }
 
 async function loadPayableOrder(

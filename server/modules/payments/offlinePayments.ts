@@ -1,9 +1,11 @@
+import type {OfflinePaymentInput} from '../../../domain/api/fundraising';
 import type {PaymentMethod} from '../../../domain/api/payments';
 import type {Transaction} from '../../context';
 import {ConflictError} from '../../http/errors';
+import {upsertUserByEmail} from '../accounts/queries';
 import {lockPurchase} from './purchases';
 import {expireUndecidedPayment, findFulfilledPayment, insertPayment} from './queries';
-import type {PaymentRecord, Purchase} from './types';
+import type {Payer, PaymentRecord, Purchase} from './types';
 
 /**
  * Records cash or a check as the purchase's fulfilled payment, and closes any card payment under way. No
@@ -29,4 +31,17 @@ export async function recordOfflinePayment(
     succeededAt: now,
     createdAt: now,
   });
+}
+
+/** A payer with an email address gets a user row, so that the receipt is in their Profile when they sign in. */
+export async function resolveOfflinePayer(
+  {db, clock}: Transaction,
+  input: Pick<OfflinePaymentInput, 'payerName' | 'payerEmail'>,
+): Promise<Payer> {
+  const email = input.payerEmail ?? null;
+  return {
+    id: email && (await upsertUserByEmail(db, email, clock.getCurrentTime())).id,
+    name: input.payerName,
+    email,
+  };
 }

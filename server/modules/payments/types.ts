@@ -1,5 +1,9 @@
+import type {User} from '../../../domain/api/accounts';
 import type {PaymentMethod, PaymentPurpose, PaymentStatus} from '../../../domain/api/payments';
 import type {Currency} from '../../../domain/currencies';
+
+/** `id` is null for a payer without an account. */
+export type Payer = Pick<User, 'name' | 'email'> & {id: string | null};
 
 /** What is being paid for, by whom and to whom. */
 export interface Purchase {

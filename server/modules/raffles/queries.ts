@@ -10,7 +10,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query';
-import type {Viewer} from '../fundraising/purchases';
+import type {Viewer} from '../fundraising/viewer';
 
 export type RaffleState = Pick<
   Raffle,

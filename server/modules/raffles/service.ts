@@ -4,10 +4,11 @@ import {countRaffleTickets, formatRaffleNumber, pickWinningTicket} from '../../.
 import type {AppContext} from '../../context';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError, requireFound} from '../../http/errors';
-import {assertChargeableAmount} from '../events/catalog';
 import {getEventSummary, lockEvent} from '../events/queries';
-import {assertEventPublished, getViewer} from '../fundraising/purchases';
+import {assertEventPublished} from '../fundraising/purchases';
+import {getViewer} from '../fundraising/viewer';
 import {sendNotification} from '../notifications/service';
+import {assertChargeableAmount} from '../payments/purchases';
 import {findRaffle, lockEligibleEntries, lockRaffle, recordDraw, upsertRaffle} from './queries';
 
 export const NO_RAFFLE_MESSAGE = 'This event has no raffle.';

@@ -7,7 +7,6 @@ import {calculateOrderTotal} from '../../../domain/pricing';
 import type {AppContext, Transaction} from '../../context';
 import {requireFound} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
-import {upsertUserByEmail} from '../accounts/queries';
 import {buildOrderRow, reserveOrder} from '../orders/creation';
 import {RegistrationClosedError} from '../orders/errors';
 import {fulfillOrder} from '../orders/lifecycle';
@@ -15,7 +14,7 @@ import {buildOrderPurchase} from '../orders/payment';
 import {findOffer, getOrder, getOrderRecord, insertAuditEntry} from '../orders/queries';
 import type {OrderRow} from '../orders/types';
 import {getEventSummary} from '../events/queries';
-import {recordOfflinePayment} from '../payments/offlinePayments';
+import {recordOfflinePayment, resolveOfflinePayer} from '../payments/offlinePayments';
 import {listOrderTickets} from '../tickets/queries';
 
 interface ManualRegistrationRequest extends ManualRegistrationInput {
@@ -26,10 +25,11 @@ interface ManualRegistrationRequest extends ManualRegistrationInput {
 const FULL_DISCOUNT = {percentOff: 100, amountOffCents: null};
 
 async function buildManualOrder(
-  {db, clock}: Transaction,
+  transaction: Transaction,
   id: string,
   request: ManualRegistrationRequest,
 ): Promise<OrderRow> {
+  const {db, clock} = transaction;
   if ((await getEventSummary(db, request.eventId)).status === 'draft') {
     throw new RegistrationClosedError('Publish the event before adding registrations.');
   }
@@ -41,8 +41,10 @@ async function buildManualOrder(
     currency: offer.event.currency,
     discount: request.paymentMethod === 'complimentary' ? FULL_DISCOUNT : null,
   });
-  const email = request.buyerEmail ?? null;
-  const buyer = {id: email && (await upsertUserByEmail(db, email, now)).id, name: request.buyerName, email};
+  const buyer = await resolveOfflinePayer(transaction, {
+    payerName: request.buyerName,
+    payerEmail: request.buyerEmail,
+  });
   const customFields = offer.customFields.map(field => ({...field, required: false}));
   return {
     ...buildOrderRow({...offer, ...total, customFields}, buyer, request, now),

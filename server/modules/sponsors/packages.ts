@@ -8,9 +8,9 @@ import type {Database} from '../../db/query';
 import {acquireAdvisoryLock, runInTransaction} from '../../db/transaction';
 import {ConflictError, requireFound, ValidationError} from '../../http/errors';
 import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
-import {assertChargeableAmount} from '../events/catalog';
 import {getEventSummary, lockEvent} from '../events/queries';
 import {resetLeadAnnouncement} from '../leadSharing/queries';
+import {assertChargeableAmount} from '../payments/purchases';
 import {findPackage, insertPackage, listPackages, updatePackageRow} from './packageQueries';
 
 export async function getPackage(db: Database, packageId: string): Promise<SponsorPackage> {

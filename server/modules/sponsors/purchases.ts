@@ -13,17 +13,11 @@ import {createEntityOnce, type IdempotencyKey} from '../../http/idempotency';
 import {getEventSummary} from '../events/queries';
 import {getVisibleEvent} from '../events/service';
 import {assertStoredImages} from '../files/service';
-import {
-  assertCardsAccepted,
-  assertEventPublished,
-  buildPurchase,
-  resolveOfflinePayer,
-  startContributionPayment,
-  type Payer,
-} from '../fundraising/purchases';
+import {assertCardsAccepted, assertEventPublished, startContributionPayment} from '../fundraising/purchases';
 import {sendNotification} from '../notifications/service';
-import {recordOfflinePayment} from '../payments/offlinePayments';
-import type {PaymentHandler, Purchase} from '../payments/types';
+import {recordOfflinePayment, resolveOfflinePayer} from '../payments/offlinePayments';
+import {buildPurchase} from '../payments/purchases';
+import type {Payer, PaymentHandler, Purchase} from '../payments/types';
 import {getReceiptLinkPath} from '../receipts/receiptEmail';
 import {getPackage, lockPackage} from './packages';
 import {requestProfileReview} from './profiles';
