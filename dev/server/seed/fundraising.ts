@@ -7,7 +7,7 @@ import {addSeconds} from '../../../domain/time';
 import {executeStatement, sql} from '../../../server/db/query';
 import {runInTransaction} from '../../../server/db/transaction';
 import {issueReceipts} from '../../../server/modules/receipts/service';
-import type {UserClient} from '../../shared/apiClient';
+import {completePayment} from './payments';
 import type {SeedContext} from './seedContext';
 
 const AUCTION_ITEMS = [
@@ -48,10 +48,6 @@ const DONATION_NOTES = [
   '',
 ];
 
-function completePayment(payer: UserClient, {paymentIntentId}: {paymentIntentId: string}): Promise<unknown> {
-  return payer.post(`/dev/payments/${paymentIntentId}`, {outcome: 'succeed'});
-}
-
 async function seedDonations({
   logins: {owner, attendee},
   guests,
@@ -88,7 +84,8 @@ async function seedDonations({
         note: DONATION_NOTES[index],
         isAnonymous: index === 3,
       };
-      await completePayment(donor, await donor.callRoute(donationRoutes.createDonation, {body}));
+      const {paymentIntentId} = await donor.callRoute(donationRoutes.createDonation, {body});
+      await completePayment(donor, paymentIntentId);
     }),
   );
 }
@@ -139,13 +136,14 @@ async function seedRaffle({logins: {owner, attendee}, guests, events: {gala}}: S
   await Promise.all(
     [attendee, ...guests.slice(12, 17)].map(async (buyer, index) => {
       const body = {eventId: gala.id, count: [5, 10, 20][index % 3] ?? 1};
-      await completePayment(buyer, await buyer.callRoute(raffleRoutes.createRaffleEntry, {body}));
+      const {paymentIntentId} = await buyer.callRoute(raffleRoutes.createRaffleEntry, {body});
+      await completePayment(buyer, paymentIntentId);
     }),
   );
 }
 
-/** Spares a new server from rendering a PDF for each sample guest. */
-function skipAttendeeReceiptEmails({context, guests, events}: SeedContext): Promise<void> {
+/** Avoids rendering a PDF for each sample guest at the first start. */
+function skipGuestReceiptEmails({context, guests, events}: SeedContext): Promise<void> {
   return runInTransaction(context, async transaction => {
     await issueReceipts(transaction, events.conference.orgId);
     await issueReceipts(transaction, events.gala.orgId);
@@ -158,5 +156,5 @@ function skipAttendeeReceiptEmails({context, guests, events}: SeedContext): Prom
 
 export async function seedFundraising(seed: SeedContext): Promise<void> {
   await Promise.all([seedDonations(seed), seedAuction(seed), seedRaffle(seed)]);
-  await skipAttendeeReceiptEmails(seed);
+  await skipGuestReceiptEmails(seed);
 }

@@ -6,6 +6,7 @@ import {registrationRoutes} from '../../../domain/api/registrations';
 import {surveyRoutes} from '../../../domain/api/surveys';
 import {DEFAULT_SURVEY_QUESTIONS} from '../../../domain/surveys';
 import {executeStatement, sql} from '../../../server/db/query';
+import {payOrder} from './payments';
 import {getSeedTime, type SeedContext} from './seedContext';
 
 const OFFLINE_BUYER_NAMES = [
@@ -50,8 +51,7 @@ async function seedPromoOrders({logins: {owner}, guests, events: {past}}: SeedCo
           promoCode: promoCodes[Number(index % 3 === 0)]?.code,
         };
         const {id: orderId} = await buyer.callRoute(orderRoutes.createOrder, {body});
-        const intent = await buyer.callRoute(orderRoutes.createPaymentIntent, {body: {orderId}});
-        await buyer.post(`/dev/payments/${intent.id}`, {outcome: 'succeed'});
+        await payOrder(buyer, orderId);
         if (index === 1) {
           await owner.callRoute(orderRoutes.refundOrder, {params: {id: orderId}, body: {}});
         }

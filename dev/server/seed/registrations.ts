@@ -3,6 +3,7 @@ import type {EventDetail} from '../../../domain/api/events';
 import {orderRoutes} from '../../../domain/api/orders';
 import {executeStatement, sql} from '../../../server/db/query';
 import type {UserClient} from '../../shared/apiClient';
+import {payOrder} from './payments';
 import {getSeedTime, type SeedContext} from './seedContext';
 
 const COMPANION_FIRST_NAMES = ['Robin', 'Sam', 'Jordan', 'Nina', 'Theo'];
@@ -31,8 +32,7 @@ export async function registerAndPay(
     },
   });
   if (order.status === 'awaiting_payment') {
-    const intent = await buyer.callRoute(orderRoutes.createPaymentIntent, {body: {orderId: order.id}});
-    await buyer.post(`/dev/payments/${intent.id}`, {outcome: 'succeed'});
+    await payOrder(buyer, order.id);
   }
 }
 
