@@ -3,6 +3,8 @@ import moment from 'moment-timezone';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+/** A local time before this hour belongs to the previous day's evening. */
+export const DAY_BOUNDARY_HOUR = 4;
 
 /** An ISO 8601 string, epoch milliseconds or a Date. */
 export type Instant = string | number | Date;
@@ -57,9 +59,13 @@ export function formatDateTime(instant: Instant, timezone: string): string {
   return `${formatDay(instant, timezone)} · ${formatZonedTime(instant, timezone)}`;
 }
 
-/** An evening that ends by 04:00 on the next calendar day counts as one day. */
+/** An evening that ends by `DAY_BOUNDARY_HOUR` on the next calendar day counts as one day. */
 function isSingleDay({startsAt, endsAt, timezone}: EventPeriod): boolean {
-  return !getZonedMoment(startsAt, timezone).add(1, 'day').startOf('day').hour(4).isBefore(endsAt);
+  return !getZonedMoment(startsAt, timezone)
+    .add(1, 'day')
+    .startOf('day')
+    .hour(DAY_BOUNDARY_HOUR)
+    .isBefore(endsAt);
 }
 
 /** "Sat, Apr 24" or "Thu, Mar 11 – Sat, Mar 13", with the year unless it is that of `currentTime`. */

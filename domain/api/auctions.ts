@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {AUTHENTICATED_ACCESS, requireOrganizer, requireRole} from './access';
 import {offlinePaymentInputSchema, positiveAmountSchema} from './fundraising';
-import {paymentIntentSchema} from './payments';
+import {CHECKOUT_RATE_LIMIT, paymentIntentSchema} from './payments';
 import {
   amountSchema,
   createListSchema,
@@ -147,7 +147,7 @@ export const auctionRoutes = {
     summary: 'Start a card payment for the caller’s winning bid, or return the one under way',
     access: requireRole([], 'bid', {allowsResourceOwner: true}),
     response: paymentIntentSchema,
-    rateLimit: {requestCount: 60, windowSeconds: 15 * 60},
+    rateLimit: CHECKOUT_RATE_LIMIT,
   }),
   recordBidPayment: defineRoute({
     method: 'post',

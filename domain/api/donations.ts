@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {AUTHENTICATED_ACCESS, requireOrganizer} from './access';
 import {offlinePaymentInputSchema, positiveAmountSchema} from './fundraising';
+import {CHECKOUT_RATE_LIMIT} from './payments';
 import {createTextSchema, idSchema, timestampSchema} from './primitives';
 import {defineRoute} from './route';
 
@@ -37,7 +38,7 @@ export const donationRoutes = {
     body: donationFieldsSchema.extend({eventId: idSchema}),
     response: donationSchema,
     idempotent: true,
-    rateLimit: {requestCount: 60, windowSeconds: 15 * 60},
+    rateLimit: CHECKOUT_RATE_LIMIT,
   }),
   recordOfflineDonation: defineRoute({
     method: 'post',

@@ -5,7 +5,13 @@ import {AUTHENTICATED_ACCESS, requireOrganizer, requireRole} from './access';
 import {answersSchema} from './customFields';
 import {decisionSchema} from './editing';
 import {eventSummarySchema} from './events';
-import {paymentIntentSchema, paymentMethodSchema, paymentStatusSchema, refundStatusSchema} from './payments';
+import {
+  CHECKOUT_RATE_LIMIT,
+  paymentIntentSchema,
+  paymentMethodSchema,
+  paymentStatusSchema,
+  refundStatusSchema,
+} from './payments';
 import {createListSchema, createTextSchema, currencySchema, idSchema, timestampSchema} from './primitives';
 import {promoCodeSchema, promoCodeTextSchema} from './promoCodes';
 import {defineRoute} from './route';
@@ -156,6 +162,6 @@ export const orderRoutes = {
     body: z.object({orderId: idSchema}),
     response: paymentIntentSchema,
     idempotent: true,
-    rateLimit: {requestCount: 60, windowSeconds: 15 * 60},
+    rateLimit: CHECKOUT_RATE_LIMIT,
   }),
 };

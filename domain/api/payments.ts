@@ -33,6 +33,9 @@ export const paymentIntentSchema = z.object({
 });
 export type PaymentIntent = z.infer<typeof paymentIntentSchema>;
 
+/** For a route that starts a card payment. */
+export const CHECKOUT_RATE_LIMIT = {requestCount: 60, windowSeconds: 15 * 60};
+
 const PAYER_ACCESS = requireRole([], 'payment', {allowsResourceOwner: true});
 
 export const paymentRoutes = {

@@ -3,6 +3,7 @@ import {MAX_RAFFLE_TICKETS_PER_ENTRY} from '../fundraising';
 import {MAX_AMOUNT_CENTS} from '../limits';
 import {AUTHENTICATED_ACCESS, requireOrganizer} from './access';
 import {positiveAmountSchema} from './fundraising';
+import {CHECKOUT_RATE_LIMIT} from './payments';
 import {createRequiredTextSchema, idSchema, timestampSchema} from './primitives';
 import {defineRoute} from './route';
 
@@ -87,6 +88,6 @@ export const raffleRoutes = {
     body: raffleEntryInputSchema,
     response: raffleEntrySchema,
     idempotent: true,
-    rateLimit: {requestCount: 60, windowSeconds: 15 * 60},
+    rateLimit: CHECKOUT_RATE_LIMIT,
   }),
 };

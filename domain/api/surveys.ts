@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {AUTHENTICATED_ACCESS, requireOrganizer} from './access';
+import {baseVersionSchema} from './editing';
 import {eventSummarySchema} from './events';
 import {createListSchema, createRequiredTextSchema, createTextSchema, idSchema} from './primitives';
 import {defineRoute} from './route';
@@ -58,8 +59,7 @@ export const surveyInputSchema = z.object({
     .max(999, 'Enter 999 or less.')
     .multipleOf(0.01, 'Use at most two decimals.')
     .nullish(),
-  /** The version that the edit is based on; a stale one gets 409. */
-  version: z.int32().optional(),
+  version: baseVersionSchema,
 });
 export type SurveyInput = z.infer<typeof surveyInputSchema>;
 

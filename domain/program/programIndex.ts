@@ -1,10 +1,7 @@
 import moment from 'moment-timezone';
 import type {Program, Room, Session, Speaker, Track} from '../api/program';
 import {groupByKeys, indexById} from '../collections';
-import {formatTime, formatZonedTime, getZonedMoment, type Instant} from '../time';
-
-/** A session that starts before this hour belongs to the evening before. */
-export const DAY_BOUNDARY_HOUR = 4;
+import {DAY_BOUNDARY_HOUR, formatTime, formatZonedTime, getZonedMoment, type Instant} from '../time';
 
 /** A session with its references resolved and its times formatted in the event's zone. */
 export interface IndexedSession extends Session {

@@ -1,17 +1,14 @@
 import moment from 'moment-timezone';
 import type {EventReport, TimeBucket} from '../api/reports';
+import {ORDER_STATUS_LABELS} from '../statusLabels';
 import {formatCount, formatNumber} from '../text';
 import {DAY_MS, type Instant} from '../time';
 import {buildCountRow, type BarChart, type RingChart, type SeriesChart} from './charts';
 import {DAY_MINUTES} from './timeSeries';
 
-const ORDER_STATUS_LABELS: Record<EventReport['orderStatuses'][number]['status'], string> = {
-  paid: 'Paid',
+const ORDER_STATUS_BAR_LABELS = {
+  ...ORDER_STATUS_LABELS,
   confirmed: 'Free',
-  pending_approval: 'Pending approval',
-  awaiting_payment: 'Awaiting payment',
-  refunded: 'Refunded',
-  rejected: 'Not approved',
   cancelled: 'Cancelled or expired',
 };
 
@@ -116,7 +113,7 @@ export function buildOrderStatusChart({orderStatuses}: EventReport): BarChart {
     kind: 'bars',
     title: 'Orders by status',
     rows: orderStatuses.map(({status, orderCount}) =>
-      buildCountRow({label: ORDER_STATUS_LABELS[status], count: orderCount}),
+      buildCountRow({label: ORDER_STATUS_BAR_LABELS[status], count: orderCount}),
     ),
   };
 }

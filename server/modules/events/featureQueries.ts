@@ -2,7 +2,7 @@ import type {EventFeature} from '../../../domain/api/events';
 import {join, raw, sql, type Sql} from '../../db/query';
 
 /** For each optional part of an event, the condition on `events` under which it has content. */
-const FEATURE_CONDITIONS: Partial<Record<EventFeature, Sql>> = {
+const FEATURE_CONDITIONS: Record<EventFeature, Sql> = {
   cfp: sql`EXISTS (SELECT FROM cfps WHERE event_id = events.id)`,
   fundraising: sql`EXISTS (SELECT FROM fundraising_settings WHERE event_id = events.id AND accepts_donations)
     OR EXISTS (SELECT FROM auction_items WHERE event_id = events.id)

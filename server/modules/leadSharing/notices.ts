@@ -11,6 +11,7 @@ import {getEventSummary} from '../events/queries';
 import {findEmailOrganization} from '../notifications/queries';
 import {sendNotification} from '../notifications/service';
 import {enqueueEmails} from '../outbox/service';
+import {buildTicketLinkPath} from '../tickets/service';
 import {claimLeadAnnouncement, getLeadSharing, listTicketHolders} from './queries';
 
 export const announceLeadScanningJob = defineJob('announce_lead_scanning');
@@ -59,7 +60,7 @@ export function announceLeadScanning(context: AppContext, eventId: string): Prom
       kind: 'ticket',
       title,
       body,
-      linkPath: `events/${eventId}/ticket`,
+      linkPath: buildTicketLinkPath(eventId),
     });
     const emails = holders.flatMap(({id, email}) => {
       const blocks: EmailBlock[] = [

@@ -1,7 +1,6 @@
 import {XMLParser, XMLValidator} from 'fast-xml-parser';
 import moment from 'moment-timezone';
-import {DAY_BOUNDARY_HOUR} from '../../../domain/program/programIndex';
-import {findTimezoneName, type EventPeriod} from '../../../domain/time';
+import {DAY_BOUNDARY_HOUR, findTimezoneName, type EventPeriod} from '../../../domain/time';
 import {assertSessionCount} from '../program/sessions';
 import {parseDurationMinutes} from './durations';
 import {ImportError, quoteValue, type ParsedProgram, type ParsedSession} from './parsedProgram';

@@ -1,8 +1,7 @@
 import moment from 'moment-timezone';
 import type {Session} from '../../../domain/api/program';
 import {findDoubleBookings} from '../../../domain/program/doubleBookings';
-import {DAY_BOUNDARY_HOUR} from '../../../domain/program/programIndex';
-import {formatDate, formatDateTime, type EventPeriod} from '../../../domain/time';
+import {DAY_BOUNDARY_HOUR, formatDate, formatDateTime, type EventPeriod} from '../../../domain/time';
 import {quoteValue} from './parsedProgram';
 import type {ImportPlan} from './plan';
 import {formatNumber} from '../../../domain/text';

@@ -38,3 +38,7 @@ export async function reissueTicket(
     qrToken: signTicket(ticket.id, revision),
   });
 }
+
+export function buildTicketLinkPath(eventId: string): string {
+  return `events/${eventId}/ticket`;
+}

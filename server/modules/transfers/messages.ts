@@ -10,11 +10,8 @@ import {enqueueEmails} from '../outbox/service';
 import {buildOpenAppBlock} from '../system/appLinks';
 import {buildEventBlock, buildJoinBlocks, buildTicketBlock} from '../tickets/emailBlocks';
 import {getTicket} from '../tickets/queries';
+import {buildTicketLinkPath} from '../tickets/service';
 import {claimVoidNotification, type Transfer} from './queries';
-
-export function buildTicketLinkPath(eventId: string): string {
-  return `events/${eventId}/ticket`;
-}
 
 /** Sends the recipient the QR code, the pass link and a claim link. */
 export async function sendTransferMessages(

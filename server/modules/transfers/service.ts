@@ -13,8 +13,8 @@ import type {Claim} from '../accounts/claimTypes';
 import {upsertUserByEmail} from '../accounts/queries';
 import {getOrder} from '../orders/queries';
 import {lockTicket, updateTicket, type LockedTicket} from '../tickets/queries';
-import {reissueTicket, type TicketHolder} from '../tickets/service';
-import {buildTicketLinkPath, notifyFormerHolder, sendTransferMessages} from './messages';
+import {buildTicketLinkPath, reissueTicket, type TicketHolder} from '../tickets/service';
+import {notifyFormerHolder, sendTransferMessages} from './messages';
 import {deleteTransfer, findTransfer, insertTransfer, updateTransferRecipient} from './queries';
 
 const RESTRICTION_MESSAGES: Record<TransferRestriction, string> = {
