@@ -21,7 +21,7 @@ export const phoneSchema = z
   )
   .overwrite(value => normalizePhoneNumber(value) ?? value);
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   /** Empty until the user has given it. */
   name: z.string(),

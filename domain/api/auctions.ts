@@ -53,7 +53,7 @@ const auctionItemSchema = z.object({
 });
 export type AuctionItem = z.infer<typeof auctionItemSchema>;
 
-export const bidInputSchema = z.object({itemId: idSchema, amountCents: positiveAmountSchema});
+const bidInputSchema = z.object({itemId: idSchema, amountCents: positiveAmountSchema});
 export type BidInput = z.infer<typeof bidInputSchema>;
 
 export const bidSchema = bidInputSchema.extend({

@@ -34,7 +34,7 @@ export const criteriaSchema = z
     }
   });
 
-export const cfpSchema = z.object({
+const cfpSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   description: z.string(),

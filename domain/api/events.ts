@@ -16,7 +16,7 @@ import {
 import {defineRoute} from './route';
 import {ticketTierSchema} from './tiers';
 
-export const eventKindSchema = z.enum(
+const eventKindSchema = z.enum(
   ['conference', 'gala', 'meeting', 'webinar', 'fundraiser'],
   'Choose a kind of event.',
 );
@@ -31,7 +31,7 @@ export const EVENT_KIND_LABELS: Record<EventKind, string> = {
 };
 
 /** Optional parts of an event, listed only once they have content. */
-export const eventFeatureSchema = z.enum(['program', 'map', 'fundraising', 'cfp']);
+const eventFeatureSchema = z.enum(['program', 'map', 'fundraising', 'cfp']);
 export type EventFeature = z.infer<typeof eventFeatureSchema>;
 
 /** What tickets, orders and lists carry of their event. */
@@ -53,7 +53,7 @@ export const eventSummarySchema = z.object({
 });
 export type EventSummary = z.infer<typeof eventSummarySchema>;
 
-export const eventDetailSchema = eventSummarySchema.extend({
+const eventDetailSchema = eventSummarySchema.extend({
   description: z.string(),
   organizationLogoUrl: z.string().nullable(),
   organizationEmail: z.string().nullable(),

@@ -64,7 +64,7 @@ export type OrganizationInput = z.infer<typeof organizationInputSchema>;
 const organizationUpdateSchema = organizationInputSchema.partial().extend({version: baseVersionSchema});
 export type OrganizationUpdate = z.infer<typeof organizationUpdateSchema>;
 
-export const payoutAccountSchema = z.object({
+const payoutAccountSchema = z.object({
   status: z.enum(['pending', 'active']),
   onboardingUrl: z.string(),
 });

@@ -18,7 +18,7 @@ const MAX_SESSION_TITLE_LENGTH = 300;
 const MAX_SESSION_DESCRIPTION_LENGTH = 20_000;
 export const MAX_SPEAKER_BIO_LENGTH = 1500;
 
-export const roomSchema = z.object({
+const roomSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   name: z.string(),
@@ -28,10 +28,10 @@ export const roomSchema = z.object({
 });
 export type Room = z.infer<typeof roomSchema>;
 
-export const trackSchema = z.object({id: idSchema, eventId: idSchema, name: z.string(), color: z.string()});
+const trackSchema = z.object({id: idSchema, eventId: idSchema, name: z.string(), color: z.string()});
 export type Track = z.infer<typeof trackSchema>;
 
-export const speakerSchema = z.object({
+const speakerSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   name: z.string(),
@@ -65,7 +65,7 @@ export const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 /** Everything that the program, schedule and map screens need, so that they work from this response alone. */
-export const programSchema = z.object({
+const programSchema = z.object({
   /** The response's ETag. */
   version: z.string(),
   event: eventSummarySchema.pick({

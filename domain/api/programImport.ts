@@ -11,7 +11,7 @@ const importedSessionSummarySchema = z.object({title: z.string(), startsAt: time
 const sessionFieldSchema = z.enum(['title', 'time', 'room', 'track', 'speakers', 'description', 'status']);
 export type SessionField = z.infer<typeof sessionFieldSchema>;
 
-export const importReportSchema = z.object({
+const importReportSchema = z.object({
   dryRun: z.boolean(),
   format: z.enum(['csv', 'xml', 'ics']),
   /** The sessions in the file, and the rooms, tracks and speakers that they use. */

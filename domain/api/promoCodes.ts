@@ -31,7 +31,7 @@ export type PromoCode = z.infer<typeof promoCodeSchema>;
 
 const PERCENT_MESSAGE = 'Enter a whole percentage from 1 to 100.';
 
-export const promoCodeInputSchema = z
+const promoCodeInputSchema = z
   .object({
     code: promoCodeTextSchema.regex(/^[A-Z0-9_-]+$/, 'Use letters and digits, like EARLY25.'),
     percentOff: z.int(PERCENT_MESSAGE).min(1, PERCENT_MESSAGE).max(100, PERCENT_MESSAGE).nullish(),

@@ -5,7 +5,7 @@ import {paymentMethodSchema, paymentPurposeSchema, paymentStatusSchema, refundSt
 import {createListSchema, currencySchema, idSchema, timestampSchema} from './primitives';
 import {defineRoute} from './route';
 
-export const receiptSchema = z.object({
+const receiptSchema = z.object({
   paymentId: idSchema,
   /** Consecutive within the organization; null until the payment succeeds. */
   number: z.int().nullable(),

@@ -18,7 +18,7 @@ export interface ProcessorPayment {
   refunds: ProcessorRefund[];
 }
 
-export interface ProcessorPaymentRequest {
+interface ProcessorPaymentRequest {
   paymentId: string;
   accountId: string;
   amountCents: number;

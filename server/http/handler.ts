@@ -8,7 +8,7 @@ import type {IdempotencyKey} from './idempotency';
 import type {UploadedFile} from './upload';
 
 /** A request after authentication, validation and authorization, typed by its route declaration. */
-export interface HandlerInput<Route extends RouteDefinition> {
+interface HandlerInput<Route extends RouteDefinition> {
   context: AppContext;
   user: Route['access']['kind'] extends 'authenticated' | 'role' ? User : User | null;
   grant: Route['access']['kind'] extends 'role' ? AccessGrant : undefined;

@@ -3,7 +3,7 @@ import {formatTicketCode} from '../../domain/codes';
 import {splitTextLinks} from '../../domain/textLinks';
 import {markup, type Markup} from './markup';
 
-export interface EmailTableRow {
+interface EmailTableRow {
   label: string;
   value: string;
   isEmphasized?: boolean;

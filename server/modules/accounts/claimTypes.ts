@@ -9,9 +9,6 @@ export interface Claim {
 }
 
 /** Moves the subject to the claiming user and returns the link path that shows it, or undefined when it was withdrawn. */
-export type ClaimHandler<Transaction> = (
-  transaction: Transaction,
-  claim: Claim,
-) => Promise<string | undefined>;
+type ClaimHandler<Transaction> = (transaction: Transaction, claim: Claim) => Promise<string | undefined>;
 
 export type ClaimHandlers<Transaction> = Partial<Record<ClaimKind, ClaimHandler<Transaction>>>;
