@@ -42,7 +42,7 @@ function renderAccountForm(query: URLSearchParams): string {
   });
 }
 
-/** One OpenID Connect issuer plays both providers; it answers as Apple does when asked for `form_post`. */
+/** One OpenID Connect issuer simulates both providers; it answers as Apple does when asked for `form_post`. */
 export async function createFakeIdentityProviders(serverUrl: string) {
   const issuerUrl = serverUrl + ISSUER_PATH;
   const issuer = new OAuth2Issuer();

@@ -2,7 +2,7 @@ import {Router} from 'express';
 import {queryRows, sql, type Database} from '../../server/db/query';
 import type {PanelTicket} from '../shared/panelTicket';
 
-/** Lists the newest tickets, for the dev panel to hold up to the camera. */
+/** Lists the newest tickets, whose QR codes the dev panel feeds to the simulated camera. */
 export function createDevTicketRouter(db: Database): Router {
   return Router().get('/dev/tickets', async (_request, response) => {
     const items = await queryRows<PanelTicket>(

@@ -9,4 +9,4 @@ export const orderedIdsSchema = z.object({ids: z.array(idSchema).max(1000)});
 export const MAX_REASON_LENGTH = 500;
 
 /** `reason` is passed on to the attendees whom a decision affects. */
-export const decisionSchema = z.object({reason: createTextSchema(MAX_REASON_LENGTH).optional()});
+export const reasonInputSchema = z.object({reason: createTextSchema(MAX_REASON_LENGTH).optional()});

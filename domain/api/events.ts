@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {ROLES} from '../roles';
 import {PUBLIC_ACCESS, requireOrganizer} from './access';
 import {customFieldSchema} from './customFields';
-import {baseVersionSchema, decisionSchema} from './editing';
+import {baseVersionSchema, reasonInputSchema} from './editing';
 import {
   capacitySchema,
   createRequiredTextSchema,
@@ -138,7 +138,7 @@ export const eventRoutes = {
     path: '/events/:id/cancel',
     summary: 'Cancel a published event, refund its orders and notify its attendees',
     access: requireOrganizer('event'),
-    body: decisionSchema,
+    body: reasonInputSchema,
     response: eventDetailSchema,
   }),
   deleteEvent: defineRoute({

@@ -18,8 +18,7 @@ export type ManagedOrganization = z.infer<typeof managedOrganizationSchema>;
 
 const managedEventSchema = eventSummarySchema.extend({
   roles: rolesSchema,
-  /** Tickets that are not void. */
-  /** Both counts are 0 for a reviewer or sponsor. */
+  /** Tickets that are not void. This and `pendingApprovalCount` are 0 for a reviewer or sponsor. */
   ticketCount: z.int(),
   pendingApprovalCount: z.int(),
 });

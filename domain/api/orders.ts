@@ -3,7 +3,7 @@ import {MAX_TICKETS_PER_ORDER} from '../limits';
 import {ORDER_STATUSES} from '../orderTransitions';
 import {AUTHENTICATED_ACCESS, requireOrganizer, requireRole} from './access';
 import {answersSchema} from './customFields';
-import {decisionSchema} from './editing';
+import {reasonInputSchema} from './editing';
 import {eventSummarySchema} from './events';
 import {
   CHECKOUT_RATE_LIMIT,
@@ -124,7 +124,7 @@ export const orderRoutes = {
     path: '/orders/:id/approve',
     summary: 'Approve a pending order',
     access: requireOrganizer('order'),
-    body: decisionSchema,
+    body: reasonInputSchema,
     response: orderSchema,
   }),
   rejectOrder: defineRoute({
@@ -132,7 +132,7 @@ export const orderRoutes = {
     path: '/orders/:id/reject',
     summary: 'Reject a pending order',
     access: requireOrganizer('order'),
-    body: decisionSchema,
+    body: reasonInputSchema,
     response: orderSchema,
   }),
   cancelOrder: defineRoute({
@@ -140,7 +140,7 @@ export const orderRoutes = {
     path: '/orders/:id/cancel',
     summary: 'Cancel an order; only an organizer can cancel a paid one, which refunds it',
     access: BUYER_OR_ORGANIZER_ACCESS,
-    body: decisionSchema,
+    body: reasonInputSchema,
     response: orderSchema,
   }),
   refundOrder: defineRoute({
@@ -148,7 +148,7 @@ export const orderRoutes = {
     path: '/orders/:id/refund',
     summary: 'Refund and void all of a paid order’s tickets, or those in `ticketIds`',
     access: requireOrganizer('order'),
-    body: decisionSchema.extend({
+    body: reasonInputSchema.extend({
       ticketIds: z.array(idSchema).min(1).max(MAX_TICKETS_PER_ORDER).optional(),
     }),
     response: orderSchema,

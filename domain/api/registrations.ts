@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {ORDER_STATUSES} from '../orderTransitions';
 import {CHECK_IN_ROLES} from '../roles';
 import {requireOrganizer, requireRole} from './access';
-import {decisionSchema} from './editing';
+import {reasonInputSchema} from './editing';
 import {orderInputSchema, orderSchema} from './orders';
 import {
   createListSchema,
@@ -109,7 +109,7 @@ export const registrationDetailSchema = orderSchema.extend({
 });
 export type RegistrationDetail = z.infer<typeof registrationDetailSchema>;
 
-const bulkDecisionSchema = decisionSchema.extend({
+const bulkDecisionSchema = reasonInputSchema.extend({
   orderIds: z
     .array(idSchema)
     .min(1)

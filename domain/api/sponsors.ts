@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {ORGANIZER_ROLES} from '../roles';
 import {AUTHENTICATED_ACCESS, requireOrganizer, requireRole} from './access';
-import {decisionSchema} from './editing';
+import {reasonInputSchema} from './editing';
 import {eventSummarySchema} from './events';
 import {offlinePaymentInputSchema, positiveAmountSchema} from './fundraising';
 import {paymentMethodSchema} from './payments';
@@ -65,7 +65,7 @@ export const offlineSponsorInputSchema = offlinePaymentInputSchema.extend({profi
 export type OfflineSponsorInput = z.infer<typeof offlineSponsorInputSchema>;
 
 /** `version` is that of the profile that the organizer saw. */
-const profileReviewSchema = decisionSchema.extend({isAccepted: z.boolean(), version: z.int32()});
+const profileReviewSchema = reasonInputSchema.extend({isAccepted: z.boolean(), version: z.int32()});
 export type ProfileReview = z.infer<typeof profileReviewSchema>;
 
 const sponsorListingSchema = z.object({

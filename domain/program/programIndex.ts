@@ -42,10 +42,10 @@ export function buildEmptyDay(key: string): ProgramDay {
 }
 
 /** Sessions share few distinct instants, and converting one to a time zone is the slow step of indexing. */
-function memoizeByInstant<Value>(compute: (instant: string) => Value): (instant: string) => Value {
+function memoizeByInstant<Value>(computeValue: (instant: string) => Value): (instant: string) => Value {
   const values = new Map<string, Value>();
   return instant => {
-    const value = values.get(instant) ?? compute(instant);
+    const value = values.get(instant) ?? computeValue(instant);
     values.set(instant, value);
     return value;
   };

@@ -4,7 +4,7 @@ import {getDurationMs, sortByStart, type Interval} from '../program/intervals';
 import {MINUTE_MS} from '../time';
 import {findConflictingSessions, type TimedSession} from './conflicts';
 
-/** A shorter pause is the walk to the next room. */
+/** A shorter interval is the time needed to change rooms. */
 const MIN_FREE_INTERVAL_MS = 15 * MINUTE_MS;
 
 export interface FreeInterval<Item> extends Interval {
@@ -80,7 +80,7 @@ function listFreeEntries<Item extends TimedSession>(
             session.endsAt > now,
         ),
       }))
-      // The time before the first session and after the last is worth a row only when something fits into it.
+      // The time before the first session and after the last gets an entry only when it has a candidate.
       .filter(
         entry =>
           entry.candidates.length > 0 || (entry.startsAt > bounds.startsAt && entry.endsAt < bounds.endsAt),

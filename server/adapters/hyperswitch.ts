@@ -18,7 +18,7 @@ export interface PaymentRouterSettings {
 const REQUEST_TIMEOUT_MS = 10_000;
 const DUPLICATE_ID = 'HE_01';
 const NOT_FOUND = 'HE_02';
-const WRONG_STATE_CODES = ['IR_14', 'IR_16'];
+const INVALID_STATE_CODES = ['IR_14', 'IR_16'];
 
 /** Any other status, such as `review`, is undecided and maps to `processing`. */
 const PAYMENT_STATUSES: Record<string, PaymentStatus> = {
@@ -77,11 +77,11 @@ class HyperswitchError extends ProcessorUnavailableError {
   }
 }
 
-/** A rejection handler that runs `recover` for the error `codes` and rethrows any other error. */
-function recoverFromCodes<Result>(codes: string[], recover: () => Result): (error: unknown) => Result {
+/** A rejection handler that runs `getFallback` for the error `codes` and rethrows any other error. */
+function recoverFromCodes<Result>(codes: string[], getFallback: () => Result): (error: unknown) => Result {
   return error => {
     if (error instanceof HyperswitchError && codes.includes(error.code ?? '')) {
-      return recover();
+      return getFallback();
     }
     throw error;
   };
@@ -197,7 +197,7 @@ export function createPaymentProcessor(settings: PaymentRouterSettings): Payment
 
     async cancelPayment(paymentId) {
       await sendRequest(`/payments/${paymentId}/cancel`, {cancellation_reason: 'abandoned'}).catch(
-        recoverFromCodes([NOT_FOUND, ...WRONG_STATE_CODES], () => undefined),
+        recoverFromCodes([NOT_FOUND, ...INVALID_STATE_CODES], () => undefined),
       );
     },
 

@@ -5,7 +5,7 @@ import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import {createWorkerLogger} from '../jobs/workerLogger';
 
-/** Applies the job queue's migrations and ours. Processes that start together take turns. */
+/** Applies the job queue's migrations and ours. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
   const client = await pool.connect();
   try {

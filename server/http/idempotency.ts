@@ -70,13 +70,13 @@ export async function findIdempotentEntityId(
 }
 
 /**
- * Runs `create` with a new entity ID, in one transaction with the key, and returns that ID. For a key that
- * is already stored it returns the earlier ID and does not run `create`.
+ * Runs `createEntity` with a new entity ID, in one transaction with the key, and returns that ID. For a key that
+ * is already stored it returns the earlier ID and does not run `createEntity`.
  */
 export function createEntityOnce(
   context: AppContext,
   idempotencyKey: IdempotencyKey | null,
-  create: (transaction: Transaction, entityId: string) => Promise<unknown>,
+  createEntity: (transaction: Transaction, entityId: string) => Promise<unknown>,
 ): Promise<string> {
   return runInTransaction(context, async transaction => {
     const entityId: string = randomUUID();
@@ -89,19 +89,19 @@ export function createEntityOnce(
         return existingId;
       }
     }
-    await create(transaction, entityId);
+    await createEntity(transaction, entityId);
     return entityId;
   });
 }
 
-/** As `createEntityOnce`, for a request that can be answered with an existing entity: `resolve` returns the ID. */
+/** As `createEntityOnce`, for a request that can be answered with an existing entity: `resolveEntityId` returns the ID. */
 export async function resolveEntityOnce(
   transaction: Transaction,
   idempotencyKey: IdempotencyKey | null,
-  resolve: () => Promise<string>,
+  resolveEntityId: () => Promise<string>,
 ): Promise<string> {
   if (!idempotencyKey) {
-    return resolve();
+    return resolveEntityId();
   }
   const {db, clock} = transaction;
   await acquireAdvisoryLock(transaction, `idempotency ${idempotencyKey.userId} ${idempotencyKey.key}`);
@@ -109,7 +109,7 @@ export async function resolveEntityOnce(
   if (existingId) {
     return existingId;
   }
-  const entityId = await resolve();
+  const entityId = await resolveEntityId();
   await executeStatement(db, buildIdempotencyInsert(idempotencyKey, entityId, clock.getCurrentTime()));
   return entityId;
 }

@@ -74,9 +74,9 @@ function createRequestHandler(options: RouterOptions, {route, handle}: RouteHand
     const parseBody = () => route.body && parseInput(route.body, request.body ?? {});
     // A resource in the path is authorized before validation, so that outsiders learn nothing from 422s.
     const isResourceInBody = route.access.kind === 'role' && !(route.access.idField in params);
-    const earlyBody = isResourceInBody ? (parseBody() as Record<string, unknown>) : undefined;
-    const grant = user && authorize ? await authorize(user.id, earlyBody ?? params) : undefined;
-    const body = earlyBody ?? parseBody();
+    const resourceBody = isResourceInBody ? (parseBody() as Record<string, unknown>) : undefined;
+    const grant = user && authorize ? await authorize(user.id, resourceBody ?? params) : undefined;
+    const body = resourceBody ?? parseBody();
     const query = route.query && parseInput(route.query, request.query);
     const idempotencyKey = route.idempotent && user ? readIdempotencyKey(request, route, user.id) : null;
     const file = route.upload && (await receiveUpload(request, response, route.upload.maxBytes));

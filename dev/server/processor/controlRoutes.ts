@@ -17,7 +17,7 @@ const reversalSchema = outcomeSchema
   .pick({callbackCount: true})
   .extend({kind: z.enum(['refund', 'dispute']), amount: z.int().positive()});
 
-/** Routes under `/dev/payments` that play the card holder, the bank and the processor's dashboard. */
+/** Routes under `/dev/payments` that simulate the card holder, the bank and the processor's dashboard. */
 export function createControlRouter(processor: FakeProcessor): Router {
   return Router()
     .use(express.json())

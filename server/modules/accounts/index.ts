@@ -1,10 +1,10 @@
 import type {ServerModule} from '../../module';
 import {buildOauthFlowCleanup} from './oauthQueries';
-import {oauthHandlers} from './oauthRoutes';
+import {oauthSignInRoutes} from './oauthRoutes';
 import {buildAuthSessionCleanup, buildChallengeCleanup} from './queries';
 import {routes} from './routes';
 
 export const accountsModule: ServerModule = {
-  routes: [...routes, ...oauthHandlers],
+  routes: [...routes, ...oauthSignInRoutes],
   cleanupStatements: [buildAuthSessionCleanup, buildChallengeCleanup, buildOauthFlowCleanup],
 };

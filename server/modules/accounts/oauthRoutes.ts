@@ -4,7 +4,7 @@ import {requireFound} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
 import {completeAuthorization, redeemAuthorizationCode, startAuthorization} from './oauthSignIn';
 
-export const oauthHandlers = [
+export const oauthSignInRoutes = [
   handleRoute(oauthRoutes.startAuthorization, async ({context, params, query, response}) => {
     const providerName = requireFound(identityProviderNameSchema.safeParse(params.provider).data);
     response.redirect(await startAuthorization(context, providerName, query));

@@ -71,7 +71,7 @@ const CATALOG_ENTITY_NAMES: Record<CatalogTable, string> = {
   custom_fields: 'question',
 };
 
-async function lockForEdit(
+async function lockCatalogEntity(
   {db}: Transaction,
   table: CatalogTable,
   id: string,
@@ -92,7 +92,7 @@ export function updateTier(
     const {db} = transaction;
     // Orders lock the event before the tier.
     const {currency} = await lockEvent(db, (await getTier(db, tierId)).eventId);
-    await lockForEdit(transaction, 'ticket_tiers', tierId, version);
+    await lockCatalogEntity(transaction, 'ticket_tiers', tierId, version);
     assertChargeableAmount('priceCents', changes.priceCents ?? 0, currency);
     const {sold} = await getTier(db, tierId);
     await mapConstraintErrors(updateCatalogRow(db, 'ticket_tiers', tierId, changes), {
@@ -109,7 +109,7 @@ export function updatePromoCode(
   {version, ...input}: PromoCodeUpdate,
 ): Promise<PromoCode> {
   return runInTransaction(context, async transaction => {
-    await lockForEdit(transaction, 'promo_codes', promoId, version);
+    await lockCatalogEntity(transaction, 'promo_codes', promoId, version);
     const changes = {percentOff: null, amountOffCents: null, maxUses: null, expiresAt: null, ...input};
     await mapConstraintErrors(
       updateCatalogRow(transaction.db, 'promo_codes', promoId, changes),
@@ -126,7 +126,7 @@ export function updateCustomField(
 ): Promise<CustomField> {
   return runInTransaction(context, async transaction => {
     const {db} = transaction;
-    await lockForEdit(transaction, 'custom_fields', fieldId, version);
+    await lockCatalogEntity(transaction, 'custom_fields', fieldId, version);
     const {eventId, type, scope} = await getCustomField(db, fieldId);
     if ((input.type !== type || input.scope !== scope) && (await hasAnswers(db, eventId, fieldId))) {
       throw new ValidationError({

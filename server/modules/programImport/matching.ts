@@ -13,10 +13,10 @@ function getTitleKey({title}: MatchableSession): string {
   return title.toLowerCase();
 }
 
-/** From the surest evidence to the weakest; each pass pairs only what the earlier ones left. */
+/** From the most specific key to the least; each pass pairs only what the earlier ones left. */
 const KEY_BUILDERS: ((session: MatchableSession) => string | null | undefined)[] = [
   session => session.externalId && `${session.externalId} ${getTitleKey(session)}`,
-  // A short number may be a row number, which changes hands when a row is inserted, so it ranks below the title.
+  // A short number may be a row number, which shifts when a row is inserted, so it ranks below the title.
   session => (/^\d{0,4}$/.test(session.externalId ?? '') ? null : session.externalId),
   session => `${session.startsAt} ${session.roomId ?? null} ${getTitleKey(session)} ${session.description}`,
   session => `${session.startsAt} ${session.roomId ?? null} ${getTitleKey(session)}`,
@@ -47,7 +47,7 @@ export function matchSessions<Incoming extends MatchableSession, Stored extends 
   };
   KEY_BUILDERS.forEach(buildKey => matchByKey(buildKey, storedSessions));
 
-  // A file with only day two must not take over day one's "Lunch", so weak evidence counts only on days that it covers.
+  // A file with only day two must not match day one's "Lunch", so the last two keys apply only to days that it covers.
   const incomingDays = new Set(incomingSessions.map(session => session.dayKey));
   const incomingTitles = new Set(incomingSessions.map(getTitleKey));
   const coveredSessions = [...groupByKeys(storedSessions, session => [session.dayKey])].flatMap(

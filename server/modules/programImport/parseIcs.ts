@@ -7,9 +7,9 @@ import {ImportError, quoteValue, type ParsedProgram, type ParsedSession} from '.
 import {convertToPlainText, decodeText} from './text';
 
 /** ical.js parses lazily, so it can throw on any access to a value. */
-function mapParserErrors<Result>(read: () => Result, message: string, source?: string): Result {
+function mapParserErrors<Result>(readValue: () => Result, message: string, source?: string): Result {
   try {
-    return read();
+    return readValue();
   } catch (error) {
     throw error instanceof HttpError ? error : new ImportError(message, source);
   }

@@ -32,7 +32,7 @@ class NameRegistry {
     this.idsByName = new Map(entities.map(({id, name}) => [name.toLowerCase(), id]));
   }
 
-  /** `preferredIds` settles between speakers who share a name. */
+  /** `preferredIds` disambiguates speakers who share a name. */
   resolveName(name: string, preferredIds: readonly string[] = []): string {
     const id =
       preferredIds.find(preferredId => this.namesById.get(preferredId) === name) ??
@@ -71,7 +71,7 @@ function listChangedFields(previous: Session, current: Session): SessionField[] 
 
 export type ImportPlan = ReturnType<typeof planImport>;
 
-/** Works out what importing `parsedSessions` does to `program`, without changing anything. */
+/** Computes what importing `parsedSessions` does to `program`, without changing anything. */
 export function planImport(
   program: Program,
   externalIds: ReadonlyMap<string, string>,

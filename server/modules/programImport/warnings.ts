@@ -16,10 +16,10 @@ export function limitWarnings<Item>(items: readonly Item[], describeItem: (item:
   ];
 }
 
-/** `keptSessions` are the stored sessions that the file does not mention and that stay in the program. */
+/** `retainedSessions` are the stored sessions that the file does not mention and that stay in the program. */
 export function listPlanWarnings(
   {sessions, rooms, speakers}: ImportPlan,
-  keptSessions: readonly Session[],
+  retainedSessions: readonly Session[],
   event: EventPeriod,
 ): string[] {
   const {timezone} = event;
@@ -30,7 +30,7 @@ export function listPlanWarnings(
     .startOf('day')
     .hour(DAY_BOUNDARY_HOUR)
     .toISOString();
-  const warnOfSessions = (
+  const listSessionWarnings = (
     isAffected: (session: Session) => boolean,
     describeSession: (session: Session) => string,
   ) =>
@@ -39,22 +39,22 @@ export function listPlanWarnings(
       ({source, current}) => `${source}: ${quoteValue(current.title)} ${describeSession(current)}`,
     );
   return [
-    ...warnOfSessions(
+    ...listSessionWarnings(
       ({startsAt}) => startsAt < firstDayStart || startsAt >= lastDayEnd,
       ({startsAt}) => `is on ${formatDate(startsAt, timezone)}, outside the event’s dates.`,
     ),
     ...limitWarnings(
-      findDoubleBookings([...sessions.map(({current}) => current), ...keptSessions]),
+      findDoubleBookings([...sessions.map(({current}) => current), ...retainedSessions]),
       ({resourceType, resourceId, sessions: [first, second]}) => {
         const name = (resourceType === 'room' ? rooms : speakers).namesById.get(resourceId);
         return `${name} is double-booked on ${formatDateTime(second.startsAt, timezone)}: ${quoteValue(first.title)} overlaps ${quoteValue(second.title)}.`;
       },
     ),
-    ...warnOfSessions(
+    ...listSessionWarnings(
       ({startsAt, endsAt}) => startsAt === endsAt,
       () => 'ends at the moment it starts.',
     ),
-    ...warnOfSessions(
+    ...listSessionWarnings(
       ({isCancelled}) => isCancelled,
       () => 'is shown as cancelled.',
     ),

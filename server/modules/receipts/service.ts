@@ -23,7 +23,7 @@ export function issueReceipts(context: AppContext, orgId: string): Promise<void>
 }
 
 /** A reader who arrives before `issueReceiptsJob` has run does not wait for it. */
-async function ensureIssued(context: AppContext, receipt: Receipt): Promise<Receipt> {
+async function ensureReceiptIssued(context: AppContext, receipt: Receipt): Promise<Receipt> {
   if (receipt.status !== 'succeeded' || receipt.number !== null) {
     return receipt;
   }
@@ -32,10 +32,10 @@ async function ensureIssued(context: AppContext, receipt: Receipt): Promise<Rece
 }
 
 export async function getIssuedReceipt(context: AppContext, paymentId: string): Promise<Receipt> {
-  return ensureIssued(context, await getReceipt(context.db, paymentId));
+  return ensureReceiptIssued(context, await getReceipt(context.db, paymentId));
 }
 
 export async function listIssuedReceipts(context: AppContext, userId: string): Promise<Receipt[]> {
   const receipts = await listUserReceipts(context.db, userId);
-  return Promise.all(receipts.map(receipt => ensureIssued(context, receipt)));
+  return Promise.all(receipts.map(receipt => ensureReceiptIssued(context, receipt)));
 }

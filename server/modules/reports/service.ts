@@ -67,7 +67,7 @@ async function getSales({db}: AppContext, eventId: string) {
   };
 }
 
-async function getPreferences({db}: AppContext, eventId: string) {
+async function getAttendeeChoices({db}: AppContext, eventId: string) {
   const fields = await listChoiceFieldTotals(db, eventId);
   return {
     choiceFields: fields.map(({type, options, totals, ...field}) => ({
@@ -81,10 +81,10 @@ async function getPreferences({db}: AppContext, eventId: string) {
 /** Runs four groups of queries in parallel, which leaves most of the pool to orders and check-ins. */
 export async function getEventReport(context: AppContext, eventId: string): Promise<EventReport> {
   const event = await getEventSummary(context.db, eventId);
-  const [attendance, sales, preferences, survey] = await Promise.all([
+  const [attendance, sales, attendeeChoices, survey] = await Promise.all([
     getAttendance(context, event),
     getSales(context, eventId),
-    getPreferences(context, eventId),
+    getAttendeeChoices(context, eventId),
     getSurveyResults(context.db, eventId),
   ]);
   return {
@@ -92,7 +92,7 @@ export async function getEventReport(context: AppContext, eventId: string): Prom
     generatedAt: context.clock.getCurrentTime().toISOString(),
     ...attendance,
     ...sales,
-    ...preferences,
+    ...attendeeChoices,
     survey,
   };
 }

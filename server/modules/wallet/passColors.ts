@@ -37,7 +37,7 @@ function mixColors(start: RgbColor, end: RgbColor, fraction: number): RgbColor {
   return {r: mixChannel('r'), g: mixChannel('g'), b: mixChannel('b')};
 }
 
-function mixUntil(start: RgbColor, end: RgbColor, isAccepted: (color: RgbColor) => boolean): RgbColor {
+function mixColorsUntil(start: RgbColor, end: RgbColor, isAccepted: (color: RgbColor) => boolean): RgbColor {
   return Array.from({length: 20}, (_, index) => mixColors(start, end, index / 20)).find(isAccepted) ?? end;
 }
 
@@ -46,12 +46,12 @@ export function derivePassColors(
   baseColor: RgbColor,
   accentColor = mixColors(baseColor, WHITE, 0.6),
 ): PassColors {
-  const background = mixUntil(
+  const background = mixColorsUntil(
     baseColor,
     BLACK,
     color => calculateContrast(WHITE, color) >= MIN_VALUE_CONTRAST,
   );
-  const label = mixUntil(
+  const label = mixColorsUntil(
     accentColor,
     WHITE,
     color => calculateContrast(color, background) >= MIN_LABEL_CONTRAST,

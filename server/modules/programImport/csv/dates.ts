@@ -52,7 +52,7 @@ export function resolveDates(
   sourcesByCell: ReadonlyMap<string, string>,
   event: EventPeriod,
 ): Map<string, string | undefined> {
-  const readings = Array.from(sourcesByCell, ([cell, source]) => {
+  const interpretations = Array.from(sourcesByCell, ([cell, source]) => {
     const dayFirst = parseDate(cell, 'D M', event);
     const monthFirst = parseDate(cell, 'M D', event);
     if (!dayFirst && !monthFirst) {
@@ -67,22 +67,28 @@ export function resolveDates(
     moment.tz(instant, event.timezone).format(ISO_DATE_FORMAT),
   );
   const isEventDay = (date = '') => date >= firstDay && date <= lastDay;
-  const differingReadings = readings.filter(reading => reading.dayFirst !== reading.monthFirst);
+  const differingInterpretations = interpretations.filter(
+    interpretation => interpretation.dayFirst !== interpretation.monthFirst,
+  );
   const validOrders = (['dayFirst', 'monthFirst'] as const).filter(order =>
-    readings.every(reading => reading[order]),
+    interpretations.every(interpretation => interpretation[order]),
   );
   const orders =
     validOrders.length > 1
-      ? validOrders.filter(order => differingReadings.some(reading => isEventDay(reading[order])))
+      ? validOrders.filter(order =>
+          differingInterpretations.some(interpretation => isEventDay(interpretation[order])),
+        )
       : validOrders;
-  const [unclearReading] = differingReadings;
-  if (unclearReading && orders.length !== 1) {
-    const {cell, source, dayFirst, monthFirst} = unclearReading;
+  const [ambiguousInterpretation] = differingInterpretations;
+  if (ambiguousInterpretation && orders.length !== 1) {
+    const {cell, source, dayFirst, monthFirst} = ambiguousInterpretation;
     const cause =
       validOrders.length === 0
         ? `Some dates put the day first and others the month, starting with ${quoteValue(cell)}.`
         : `The date ${quoteValue(cell)} is ambiguous: it could be ${[monthFirst, dayFirst].map(date => moment.utc(date).format('MMMM D')).join(' or ')}.`;
     throw new ImportError(`${cause} Write the month as a word.`, source);
   }
-  return new Map(readings.map(reading => [reading.cell, reading[orders[0] ?? 'dayFirst']]));
+  return new Map(
+    interpretations.map(interpretation => [interpretation.cell, interpretation[orders[0] ?? 'dayFirst']]),
+  );
 }

@@ -125,7 +125,7 @@ function resolveInterval(
   return {startsAt, endsAt: startInstant.add(durationMinutes, 'minutes').toISOString()};
 }
 
-/** Adds its start and end to each of `rows`. They are read together, since one row can settle how another is meant. */
+/** Adds its start and end to each of `rows`. They are read together, since one row can disambiguate another. */
 export function addRowIntervals(rows: readonly TableRow[], event: EventPeriod): (TableRow & Interval)[] {
   const rowEndpoints = rows.map(readEndpoints);
   const endpoints = rowEndpoints.flatMap(({row: {source}, start, end}) => [
