@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {startTestServer} from '../support/apiServer';
+import {buildFileForm} from '../support/programFactories';
 
 const {api} = await startTestServer();
 
@@ -34,9 +35,7 @@ test('GET /e/:code escapes markup in the title', async () => {
 });
 
 async function uploadImage(content) {
-  const form = new FormData();
-  form.append('file', new Blob([content]), 'cover.jpg');
-  return (await api.createUser()).send('post', '/images', form);
+  return (await api.createUser()).send('post', '/images', buildFileForm(content, 'cover.jpg'));
 }
 
 function createBlankImage(width, height) {

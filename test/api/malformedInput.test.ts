@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {startTestServer} from '../support/apiServer';
+import {buildFileForm} from '../support/programFactories';
 import {createRouteScenario, declaredRoutes} from '../support/routeScenario';
 import {buildInputSample, generateMalformedVariants} from '../support/schemaSamples';
 
@@ -14,12 +15,6 @@ const MALFORMED_SEGMENTS = [
   '9'.repeat(3000),
   '00000000-0000-4000-8000-000000000000',
 ];
-
-function buildUpload(content) {
-  const form = new FormData();
-  form.append('file', new Blob([content]), 'file.csv');
-  return form;
-}
 
 async function listMalformedRequests(route) {
   const entitySet = createEntitySet();
@@ -47,7 +42,11 @@ async function listMalformedRequests(route) {
         )
       : []),
     ...(route.upload
-      ? ['{}', new FormData(), ...['', '\0\0\0', '%PDF-'].map(buildUpload)].map(variant => ({
+      ? [
+          '{}',
+          new FormData(),
+          ...['', '\0\0\0', '%PDF-'].map(content => buildFileForm(content, 'file.csv')),
+        ].map(variant => ({
           path,
           body: variant,
         }))

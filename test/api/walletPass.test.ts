@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {startTestServer} from '../support/apiServer';
 import {createPassScenarios, getPassField, listPassLinkPaths} from '../support/passScenarios';
+import {buildFileForm} from '../support/programFactories';
 import {verifyDetachedSignature} from '../support/verifyPassArchive';
 
 const server = await startTestServer();
@@ -16,17 +17,10 @@ function replaceWallet(replacement) {
 }
 
 async function uploadImage(client, width, height, background) {
-  const form = new FormData();
-  form.append(
-    'file',
-    new Blob([
-      await sharp({create: {width, height, channels: 4, background}})
-        .png()
-        .toBuffer(),
-    ]),
-    'image.png',
-  );
-  return (await client.post('/images', form)).id;
+  const content = await sharp({create: {width, height, channels: 4, background}})
+    .png()
+    .toBuffer();
+  return (await client.post('/images', buildFileForm(content, 'image.png'))).id;
 }
 
 async function readImageSizes(files, name) {
