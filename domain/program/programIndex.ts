@@ -1,7 +1,14 @@
 import moment from 'moment-timezone';
 import type {Program, Room, Session, Speaker, Track} from '../api/program';
 import {groupByKeys, indexById} from '../collections';
-import {DAY_BOUNDARY_HOUR, formatTime, formatZonedTime, getZonedMoment, type Instant} from '../time';
+import {
+  DAY_BOUNDARY_HOUR,
+  formatDay,
+  formatTime,
+  formatZonedTime,
+  getZonedMoment,
+  type Instant,
+} from '../time';
 
 /** A session with its references resolved and its times formatted in the event's zone. */
 export interface IndexedSession extends Session {
@@ -9,6 +16,8 @@ export interface IndexedSession extends Session {
   track: Track | undefined;
   speakers: Speaker[];
   dayKey: string;
+  /** "Thu, Mar 11": the calendar day, which after midnight is the one after `dayKey`. */
+  dayText: string;
   /** "10:30 AM", with the zone on a day when the clocks change. */
   startText: string;
   endText: string;
@@ -57,6 +66,7 @@ export function buildProgramIndex(program: Program): ProgramIndex {
   const tracksById = indexById(program.tracks);
   const speakersById = indexById(program.speakers);
   const getDayKey = memoizeByInstant(instant => getProgramDayKey(instant, timezone));
+  const getDayText = memoizeByInstant(instant => formatDay(instant, timezone));
   const getUtcOffset = memoizeByInstant(instant => moment.tz.zone(timezone)?.utcOffset(Date.parse(instant)));
   const days = Array.from(
     groupByKeys(program.sessions, session => [getDayKey(session.startsAt)]),
@@ -75,6 +85,7 @@ export function buildProgramIndex(program: Program): ProgramIndex {
           track: tracksById.get(session.trackId ?? ''),
           speakers: session.speakerIds.flatMap(speakerId => speakersById.get(speakerId) ?? []),
           dayKey: key,
+          dayText: getDayText(session.startsAt),
           startText: formatInstant(session.startsAt),
           endText: formatInstant(session.endsAt),
         })),

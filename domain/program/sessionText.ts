@@ -44,5 +44,8 @@ export function describeForeignZone({event: {timezone}, days}: ProgramIndex): st
     return undefined;
   }
   const abbreviations = new Set(instants.map(instant => formatZoneAbbreviation(instant, timezone)));
-  return `${timezone.replace(/.*\//, '').replace(/_/g, ' ')} time (${[...abbreviations].join('/')})`;
+  const zoneName = timezone.replace(/.*\//, '').replace(/_/g, ' ');
+  return abbreviations.has(zoneName)
+    ? `Times in ${zoneName}`
+    : `${zoneName} time (${[...abbreviations].join('/')})`;
 }

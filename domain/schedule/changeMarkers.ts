@@ -27,7 +27,7 @@ export function describeUnseenChange(
   const seenDay = formatDay(seen.startsAt, timezone);
   const hasNewRoom = seen.roomId !== session.roomId;
   const previousValues = [
-    seenDay !== formatDay(session.startsAt, timezone) && seenDay,
+    seenDay !== session.dayText && seenDay,
     seen.startsAt !== session.startsAt && formatTime(seen.startsAt, timezone),
     hasNewRoom && seen.roomName,
   ].filter(Boolean);

@@ -29,21 +29,26 @@ interface FilterChipProps {
   isSelected?: boolean;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
+  /** Keeps the label for screen readers only. */
+  isLabelHidden?: boolean;
   onPress(): void;
 }
 
 /** One of a set of choices when `isSelected` is given, else a plain button. */
-export function FilterChip({label, isSelected, icon, trailingIcon, onPress}: FilterChipProps) {
+export function FilterChip({label, isSelected, icon, trailingIcon, isLabelHidden, onPress}: FilterChipProps) {
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
+      aria-label={isLabelHidden ? label : undefined}
       onPress={onPress}
       style={[styles.filterChip, isSelected && styles.selected]}>
       {icon && <Icon icon={icon} size={16} />}
-      <AppText variant={isSelected ? 'labelBold' : 'detail'} numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant={isSelected ? 'labelBold' : 'detail'} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      )}
       {trailingIcon && <Icon icon={trailingIcon} size={16} />}
     </Touchable>
   );

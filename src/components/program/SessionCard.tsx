@@ -8,6 +8,7 @@ import {formatDuration} from '../../../domain/time';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Chip, type ChipProps} from '../Chip';
+import {createStyleGetter} from '../createStyleGetter';
 import {Row} from '../Layout';
 import {Touchable} from '../Touchable';
 
@@ -42,15 +43,13 @@ export function SessionCard({
   const {title, track, speakers, isCancelled} = session;
   const visibleChips = [isCancelled && CANCELLED_CHIP, ...chips].flatMap(chip => chip || []);
   return (
-    <View style={style}>
-      <Touchable
-        onPress={onPress}
-        style={[styles.card, {borderLeftColor: track?.color ?? colors.borderStrong}]}>
+    <View style={[styles.container, style]}>
+      <Touchable onPress={onPress} style={[styles.card, getStripeStyle(track?.color ?? colors.borderStrong)]}>
         {overline ? (
           <AppText
             variant="captionBold"
             numberOfLines={1}
-            style={[styles.overline, {color: track?.color ?? colors.textMuted}]}>
+            style={[styles.overline, getColorStyle(track?.color ?? colors.textMuted)]}>
             {overline}
           </AppText>
         ) : null}
@@ -79,13 +78,18 @@ export function SessionCard({
           </Row>
         )}
       </Touchable>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing}
     </View>
   );
 }
 
+const getStripeStyle = createStyleGetter('borderLeftColor');
+const getColorStyle = createStyleGetter('color');
 const styles = StyleSheet.create({
+  container: {flexDirection: 'row', alignItems: 'flex-start'},
   card: {
+    width: '100%',
+    marginRight: -sizes.touchTarget,
     gap: 1,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.sm,
@@ -99,5 +103,4 @@ const styles = StyleSheet.create({
   overline: {textTransform: 'uppercase'},
   cancelled: {textDecorationLine: 'line-through'},
   chips: {marginTop: 6},
-  trailing: {position: 'absolute', top: 2, right: 2},
 });

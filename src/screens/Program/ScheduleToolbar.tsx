@@ -9,7 +9,7 @@ import {formatTimeAndRoom} from '../../../domain/program/sessionText';
 import {describeUnseenChange} from '../../../domain/schedule/changeMarkers';
 import {REMINDER_LEAD_MINUTES} from '../../../domain/schedule/reminders';
 import {formatCount, joinDetails} from '../../../domain/text';
-import {formatDay, formatDuration, MINUTE_MS} from '../../../domain/time';
+import {formatDuration, MINUTE_MS} from '../../../domain/time';
 import {notificationApi} from '../../api/notifications';
 import {ActionBanner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -108,9 +108,7 @@ function UnseenChangesNotice() {
         <SessionSheet
           title={title}
           rows={sessions}
-          formatDetails={session =>
-            joinDetails(formatDay(session.startsAt, timezone), formatTimeAndRoom(session))
-          }
+          formatDetails={session => joinDetails(session.dayText, formatTimeAndRoom(session))}
           footer={
             <Button
               label="Got it"

@@ -7,8 +7,9 @@ import Presentation from 'lucide-react-native/icons/presentation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {containsInstant, getDurationMs} from '../../../domain/program/intervals';
+import {getDurationMs} from '../../../domain/program/intervals';
 import type {IndexedSession} from '../../../domain/program/programIndex';
+import {isRunningSession} from '../../../domain/program/sessionStatus';
 import {
   describeForeignZone,
   formatTimeAndRoom,
@@ -17,7 +18,7 @@ import {
 } from '../../../domain/program/sessionText';
 import {findConflictingSessions} from '../../../domain/schedule/conflicts';
 import {formatCount, joinDetails} from '../../../domain/text';
-import {formatDay, formatDuration} from '../../../domain/time';
+import {formatDuration} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
 import {ActionBanner, Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
@@ -83,7 +84,7 @@ export function SessionDetails({session}: {session: IndexedSession}) {
         <AppText role="heading" variant="headline">
           {title}
         </AppText>
-        {!session.isCancelled && containsInstant(session, now) && (
+        {isRunningSession(session, now) && (
           <Row>
             <Chip tone="primary" label={`Happening now · ${formatTimeUntil(session.endsAt, now)} left`} />
           </Row>
@@ -96,7 +97,7 @@ export function SessionDetails({session}: {session: IndexedSession}) {
             icon={Clock}
             title={formatTimeRange(session)}
             subtitle={joinDetails(
-              formatDay(session.startsAt, index.event.timezone),
+              session.dayText,
               session.endsAt > session.startsAt && formatDuration(getDurationMs(session)),
               describeForeignZone(index),
             )}

@@ -7,7 +7,6 @@ import type {Room, Track} from '../../../domain/api/program';
 import {groupByKeys} from '../../../domain/collections';
 import type {IndexedSession} from '../../../domain/program/programIndex';
 import {formatCount} from '../../../domain/text';
-import {IconButton} from '../../components/Button';
 import {FilterChip} from '../../components/Chip';
 import {OptionSheet} from '../../components/form/SelectField';
 import {SCREEN_GUTTER, spacing} from '../../constants/theme';
@@ -75,8 +74,7 @@ export const SessionFilterBar = memo(
     const {index} = useProgramContext();
     const sessionsByTrack = useMemo(() => groupByKeys(index.sessions, session => [session.track]), [index]);
     const sessionsByRoom = useMemo(() => groupByKeys(index.sessions, session => [session.room]), [index]);
-    const ViewToggle =
-      useWindowDimensions().width < MIN_LABELLED_TOGGLE_WIDTH || trackId || roomId ? IconButton : FilterChip;
+    const isCrowded = useWindowDimensions().width < MIN_LABELLED_TOGGLE_WIDTH || Boolean(trackId ?? roomId);
     return (
       <ScrollView
         horizontal
@@ -93,7 +91,8 @@ export const SessionFilterBar = memo(
         <FacetFilter facet="room" sessionGroups={sessionsByRoom} value={roomId} onChange={onChangeRoomId} />
         {isGrid !== undefined && (sessionsByRoom.size > 1 || isGrid) && (
           <View style={styles.viewToggle}>
-            <ViewToggle
+            <FilterChip
+              isLabelHidden={isCrowded}
               label={isGrid ? 'List' : 'Grid'}
               icon={isGrid ? List : Columns3}
               onPress={() => onChangeIsGrid(!isGrid)}

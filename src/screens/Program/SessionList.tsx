@@ -3,8 +3,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import {memo, useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getProgramDayKey, type IndexedSession} from '../../../domain/program/programIndex';
+import {getSessionStatus, moveEndedSessionsLast} from '../../../domain/program/sessionStatus';
 import {joinDetails} from '../../../domain/text';
-import {formatDay} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
@@ -15,9 +15,9 @@ import {useCurrentInstant, useProgramContext} from './programContext';
 import {SchedulableSessionCard} from './SchedulableSessionCard';
 import {
   buildSessionListRows,
+  buildSessionRow,
   findCurrentRowIndex,
   isRunningGroup,
-  isRunningSession,
   type SessionListRow,
 } from './sessionListRows';
 
@@ -27,7 +27,7 @@ interface SessionListProps {
   selectionKey: string;
   /**
    * A whole day has a heading for each start time. Filtered sessions seldom start together, so each card
-   * states its own time, and search results, which span all days, their day too.
+   * states its own time, and today's ended ones come last. Search results, which span all days, state their day too.
    */
   scope: 'day' | 'filter' | 'search';
 }
@@ -58,26 +58,29 @@ export const SessionList = memo(({sessions, selectionKey, scope}: SessionListPro
   const now = useCurrentInstant();
   const listRef = useRef<FlashListRef<SessionListRow>>(null);
   const [scrolledAwayKey, setScrolledAwayKey] = useState<string>();
-  const groupedRows = useMemo(() => buildSessionListRows(sessions), [sessions]);
+  const todayKey = useMemo(() => getProgramDayKey(now, timezone), [now, timezone]);
+  const isToday = scope !== 'search' && sessions[0]?.dayKey === todayKey;
   const rows = useMemo(
-    () => (scope === 'day' ? groupedRows : groupedRows.filter(row => row.type === 'session')),
-    [groupedRows, scope],
+    () =>
+      scope === 'day'
+        ? buildSessionListRows(sessions)
+        : (isToday ? moveEndedSessionsLast(sessions, now) : sessions).map(buildSessionRow),
+    [sessions, scope, isToday, now],
   );
   const headingIndexes = useMemo(
     () => rows.flatMap((row, rowIndex) => (row.type === 'heading' ? rowIndex : [])),
     [rows],
   );
-  const isToday = scope !== 'search' && sessions[0]?.dayKey === getProgramDayKey(now, timezone);
-  const currentRow = isToday ? groupedRows[findCurrentRowIndex(groupedRows, now)] : undefined;
-  const currentRowIndex = currentRow ? rows.findIndex(row => row.session === currentRow.session) : -1;
+  const opensAtNow = isToday && scope === 'day';
+  const currentRowIndex = opensAtNow ? findCurrentRowIndex(rows, now) : -1;
 
-  // Today's list mounts afresh at the current time. Any other recycles its cards, which is quicker.
-  const listKey = isToday ? selectionKey : undefined;
+  // A list that opens at the current time mounts afresh. Any other recycles its cards, which is quicker.
+  const listKey = opensAtNow ? selectionKey : undefined;
   useLayoutEffect(() => {
-    if (!isToday) {
-      listRef.current?.scrollToTop({animated: false});
+    if (!opensAtNow && listRef.current?.getAbsoluteLastScrollOffset()) {
+      listRef.current.scrollToTop({animated: false});
     }
-  }, [isToday, selectionKey]);
+  }, [opensAtNow, selectionKey]);
 
   const updateNowVisibility = () => {
     const currentStart = rows[currentRowIndex]?.session.startsAt;
@@ -101,14 +104,14 @@ export const SessionList = memo(({sessions, selectionKey, scope}: SessionListPro
         );
       }
       const overline = joinDetails(
-        scope !== 'day' && isRunningSession(session, now) && 'Now',
-        scope === 'search' && formatDay(session.startsAt, timezone),
+        scope !== 'day' && session.dayKey === todayKey && getSessionStatus(session, now),
+        scope === 'search' && session.dayText,
         scope !== 'day' && session.startText,
         session.track?.name,
       );
       return <SchedulableSessionCard session={session} overline={overline} style={styles.session} />;
     },
-    [scope, now, timezone],
+    [scope, now, todayKey],
   );
 
   return (

@@ -3,6 +3,7 @@ import {memo, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {containsInstant, getDurationMs} from '../../../domain/program/intervals';
 import type {IndexedSession} from '../../../domain/program/programIndex';
+import {isRunningSession} from '../../../domain/program/sessionStatus';
 import {describeOverlap, formatTimeUntil, splitTimeText} from '../../../domain/program/sessionText';
 import type {FreeInterval, TimelineSession} from '../../../domain/schedule/timeline';
 import {formatCount, joinDetails} from '../../../domain/text';
@@ -78,17 +79,16 @@ export const TimelineSessionRow = memo(
     isNext: boolean;
   }) => {
     const details = joinDetails(`Until ${splitTimeText(session.endText)[0]}`, session.room?.name);
-    const card =
-      !session.isCancelled && containsInstant(session, now) ? (
-        <RunningSessionCard session={session} details={details} now={now} />
-      ) : (
-        <SchedulableSessionCard
-          session={session}
-          details={details}
-          highlight={isNext && !session.isCancelled ? describeNextSession(session, now) : undefined}
-          isConflictHidden={conflictGroup !== null}
-        />
-      );
+    const card = isRunningSession(session, now) ? (
+      <RunningSessionCard session={session} details={details} now={now} />
+    ) : (
+      <SchedulableSessionCard
+        session={session}
+        details={details}
+        highlight={isNext && !session.isCancelled ? describeNextSession(session, now) : undefined}
+        isConflictHidden={conflictGroup !== null}
+      />
+    );
     if (!conflictGroup) {
       return <TimelineRow timeText={session.startText}>{card}</TimelineRow>;
     }

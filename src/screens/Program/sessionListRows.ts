@@ -1,10 +1,14 @@
-import {containsInstant} from '../../../domain/program/intervals';
 import type {IndexedSession} from '../../../domain/program/programIndex';
+import {isRunningSession} from '../../../domain/program/sessionStatus';
 
 /** A heading stands for the sessions that start with `session`. */
 export type SessionListRow =
   | {type: 'session'; session: IndexedSession}
   | {type: 'heading'; session: IndexedSession; sessions: IndexedSession[]};
+
+export function buildSessionRow(session: IndexedSession): SessionListRow {
+  return {type: 'session', session};
+}
 
 /** `sessions` are ordered by start. */
 export function buildSessionListRows(sessions: readonly IndexedSession[]): SessionListRow[] {
@@ -16,13 +20,9 @@ export function buildSessionListRows(sessions: readonly IndexedSession[]): Sessi
       rows.push({type: 'heading', session, sessions: group});
     }
     group.push(session);
-    rows.push({type: 'session', session});
+    rows.push(buildSessionRow(session));
   }
   return rows;
-}
-
-export function isRunningSession(session: IndexedSession, now: string): boolean {
-  return !session.isCancelled && containsInstant(session, now);
 }
 
 export function isRunningGroup(row: SessionListRow, now: string): boolean {

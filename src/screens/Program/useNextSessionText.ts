@@ -2,7 +2,7 @@ import {getProgramDayKey} from '../../../domain/program/programIndex';
 import {describeForeignZone} from '../../../domain/program/sessionText';
 import {findNextSession} from '../../../domain/schedule/timeline';
 import {joinDetails} from '../../../domain/text';
-import {formatDay, formatZonedTime} from '../../../domain/time';
+import {formatZonedTime} from '../../../domain/time';
 import {getProgramIndex, selectStoredProgram} from '../../api/program';
 import {useAppSelector} from '../../store/hooks';
 import {selectScheduledEventIds, selectScheduledSessions} from '../../store/scheduleSlice';
@@ -23,7 +23,7 @@ export function useNextSessionText(eventId: string): string | undefined {
   }
   const {timezone} = index.event;
   const details = joinDetails(
-    session.dayKey !== getProgramDayKey(now, timezone) && formatDay(session.startsAt, timezone),
+    session.dayKey !== getProgramDayKey(now, timezone) && session.dayText,
     describeForeignZone(index) ? formatZonedTime(session.startsAt, timezone) : session.startText,
     session.room?.name,
   );

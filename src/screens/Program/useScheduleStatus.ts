@@ -1,6 +1,6 @@
 import {shallowEqual} from 'react-redux';
 import type {IndexedSession} from '../../../domain/program/programIndex';
-import {describeUnseenChange} from '../../../domain/schedule/changeMarkers';
+import {describeUnseenChange, type SeenSlot} from '../../../domain/schedule/changeMarkers';
 import {findConflictingSessions} from '../../../domain/schedule/conflicts';
 import {useAppSelector} from '../../store/hooks';
 import {
@@ -13,17 +13,20 @@ import {useProgramContext} from './programContext';
 /** One session's state in the personal schedule. A change to another session renders the caller only if it conflicts. */
 export function useScheduleStatus(session: IndexedSession) {
   const {index, addToSchedule, removeFromSchedule} = useProgramContext();
-  const isScheduled = useAppSelector(state => selectScheduledSessionIds(state).has(session.id));
-  const seenSlot = useAppSelector(state => state.schedule.seenSlots[session.id]);
-  const conflictingSessions = useAppSelector(
-    state =>
-      isScheduled
-        ? findConflictingSessions(
-            session,
-            selectScheduledSessions(state, index),
-            selectAcceptedConflictKeys(state),
-          )
-        : [],
+  // One subscription, since a list has one of these for every card.
+  const [isScheduled, seenSlot, ...conflictingSessions] = useAppSelector(
+    (state): [boolean, SeenSlot?, ...IndexedSession[]] =>
+      selectScheduledSessionIds(state).has(session.id)
+        ? [
+            true,
+            state.schedule.seenSlots[session.id],
+            ...findConflictingSessions(
+              session,
+              selectScheduledSessions(state, index),
+              selectAcceptedConflictKeys(state),
+            ),
+          ]
+        : [false],
     shallowEqual,
   );
   return {

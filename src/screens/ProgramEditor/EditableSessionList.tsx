@@ -8,7 +8,6 @@ import {findDoubleBookings} from '../../../domain/program/doubleBookings';
 import type {IndexedSession, ProgramIndex} from '../../../domain/program/programIndex';
 import {formatTimeAndRoom} from '../../../domain/program/sessionText';
 import {formatCount, joinDetails} from '../../../domain/text';
-import {formatDay} from '../../../domain/time';
 import {useScheduleItemCounts} from '../../api/programEditor';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/Button';
@@ -53,10 +52,7 @@ export function EditableSessionList({
     return (
       <SessionCard
         session={session}
-        details={joinDetails(
-          query && formatDay(session.startsAt, program.event.timezone),
-          formatTimeAndRoom(session),
-        )}
+        details={joinDetails(query && session.dayText, formatTimeAndRoom(session))}
         chips={[
           ...warningChips,
           scheduleItemCount > 0 && {label: `${scheduleItemCount} starred`, tone: 'accent', icon: Star},

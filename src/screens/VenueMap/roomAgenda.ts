@@ -1,5 +1,5 @@
-import {containsInstant} from '../../../domain/program/intervals';
 import {getProgramDayKey, type IndexedSession, type ProgramIndex} from '../../../domain/program/programIndex';
+import {getSessionStatus, moveEndedSessionsLast} from '../../../domain/program/sessionStatus';
 import {findNextSession} from '../../../domain/schedule/timeline';
 import {formatCount} from '../../../domain/text';
 
@@ -26,26 +26,18 @@ export function buildRoomAgenda(
     return {summary: 'No sessions', entries: []};
   }
   const nextSession = findNextSession(roomSessions, now);
-  const getStatus = (session: IndexedSession) => {
-    if (session.endsAt <= now) {
-      return 'Ended';
-    }
-    if (!session.isCancelled && containsInstant(session, now)) {
-      return 'Now';
-    }
-    return session === nextSession ? 'Next' : null;
-  };
-  const entries: RoomAgenda['entries'] = roomSessions
+  const entries: RoomAgenda['entries'] = moveEndedSessionsLast(roomSessions, now)
     .filter(session => session.dayKey === day.key)
-    .map(session => ({session, status: getStatus(session)}));
+    .map(session => ({
+      session,
+      status: getSessionStatus(session, now) ?? (session === nextSession ? 'Next' : null),
+    }));
   const dayText =
     day.key === getProgramDayKey(now, index.event.timezone)
       ? 'today'
       : `on ${day.weekdayText}, ${day.dateText}`;
   return {
     summary: `${formatCount(entries.length, 'session')} ${dayText}`,
-    entries: entries.sort(
-      (left, right) => Number(left.status === 'Ended') - Number(right.status === 'Ended'),
-    ),
+    entries,
   };
 }
