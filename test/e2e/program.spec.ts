@@ -257,3 +257,32 @@ test('My Schedule requests exact alarms until they are allowed', async ({app, ap
   await expect(app.getButton(/Reminders may come late/)).toHaveCount(0);
   await expect(app.getButton('Remind me 10 min before')).toBeVisible();
 });
+
+test('search results fill the screen, scroll to the last of 40, and return to the top for a new query', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {attendee, eventPath, addSession} = await createScenario(api);
+  for (let index = 0; index < 40; index++) {
+    await addSession(`Talk ${index}`, index * 10, index * 10 + 10);
+    await addSession(
+      `Workshop ${index} on the restoration of rivers, wetlands and flood plains in cities and their suburbs`,
+      index * 10,
+      index * 10 + 10,
+    );
+  }
+  await page.setViewportSize({width: 390, height: 1100});
+  await app.signIn(attendee, `${eventPath}/program`);
+  await app.tapButton('Search');
+  const searchField = app.getField('Search sessions and speakers');
+  await searchField.fill('workshop');
+  await app.getText(/^Workshop 0 /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getText(/^Workshop 39 /)).toBeInViewport({timeout: 200});
+  }).toPass({intervals: [100]});
+  await searchField.fill('talk');
+  await expect(app.getText('Talk 0')).toBeInViewport();
+  await expect(app.getText('Talk 8')).toBeInViewport();
+});

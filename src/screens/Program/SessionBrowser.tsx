@@ -13,6 +13,7 @@ import {selectScheduledSessionIds} from '../../store/scheduleSlice';
 import {useProgramContext} from './programContext';
 import {SessionFilterBar} from './SessionFilterBar';
 import {SessionList} from './SessionList';
+import {SessionResultList} from './SessionResultList';
 
 function SessionGrid({sessions}: {sessions: readonly IndexedSession[]}) {
   const {index, openSession} = useProgramContext();
@@ -53,20 +54,17 @@ export const SessionBrowser = memo(({day, isSearching, isGrid, onChangeIsGrid}: 
   );
   const selectionKey = [day.key, isSearching, query, trackId, roomId].join();
   const hasFilter = trackId !== null || roomId !== null;
-  const browsingScope = hasFilter ? 'filter' : 'day';
   const clearFilters = () => {
     setTrackId(null);
     setRoomId(null);
   };
-  const results = isGrid ? (
-    <SessionGrid key={selectionKey} sessions={sessions} />
-  ) : (
-    <SessionList
-      sessions={sessions}
-      selectionKey={selectionKey}
-      scope={isSearching ? 'search' : browsingScope}
-    />
-  );
+  const list =
+    isSearching || hasFilter ? (
+      <SessionResultList sessions={sessions} selectionKey={selectionKey} isSearchResult={isSearching} />
+    ) : (
+      <SessionList key={day.key} day={day} />
+    );
+  const results = isGrid ? <SessionGrid key={selectionKey} sessions={sessions} /> : list;
   return (
     <Column gap="xxs" grow>
       {isSearching && (

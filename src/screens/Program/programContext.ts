@@ -1,5 +1,5 @@
-import {createContext, useContext} from 'react';
-import type {IndexedSession, ProgramIndex} from '../../../domain/program/programIndex';
+import {createContext, useContext, useMemo} from 'react';
+import {getProgramDayKey, type IndexedSession, type ProgramIndex} from '../../../domain/program/programIndex';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppSelector} from '../../store/hooks';
 import {selectScheduledSessions} from '../../store/scheduleSlice';
@@ -31,4 +31,10 @@ export function useScheduledSessions(index: ProgramIndex): IndexedSession[] {
 /** The server's time in the format of a session's times, with which it compares as a string. */
 export function useCurrentInstant(): string {
   return new Date(useCurrentTime()).toISOString();
+}
+
+export function useProgramTime(): {now: string; todayKey: string} {
+  const {timezone} = useProgramContext().index.event;
+  const now = useCurrentInstant();
+  return useMemo(() => ({now, todayKey: getProgramDayKey(now, timezone)}), [now, timezone]);
 }

@@ -6,10 +6,6 @@ export type SessionListRow =
   | {type: 'session'; session: IndexedSession}
   | {type: 'heading'; session: IndexedSession; sessions: IndexedSession[]};
 
-export function buildSessionRow(session: IndexedSession): SessionListRow {
-  return {type: 'session', session};
-}
-
 /** `sessions` are ordered by start. */
 export function buildSessionListRows(sessions: readonly IndexedSession[]): SessionListRow[] {
   const rows: SessionListRow[] = [];
@@ -20,7 +16,7 @@ export function buildSessionListRows(sessions: readonly IndexedSession[]): Sessi
       rows.push({type: 'heading', session, sessions: group});
     }
     group.push(session);
-    rows.push(buildSessionRow(session));
+    rows.push({type: 'session', session});
   }
   return rows;
 }

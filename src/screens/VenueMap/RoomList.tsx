@@ -1,15 +1,13 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type {Room} from '../../../domain/api/program';
-import {getProgramDayKey} from '../../../domain/program/programIndex';
 import {ItemList} from '../../components/ItemList';
 import {ListRow} from '../../components/ListRow';
-import {useCurrentInstant, useProgramContext} from '../Program/programContext';
+import {useProgramContext, useProgramTime} from '../Program/programContext';
 import {buildRoomAgenda} from './roomAgenda';
 
 export function RoomList({onSelectRoom}: {onSelectRoom(room: Room): void}) {
   const {index, refreshProgram} = useProgramContext();
-  const now = useCurrentInstant();
-  const todayKey = getProgramDayKey(now, index.event.timezone);
+  const {now, todayKey} = useProgramTime();
   const describeRoom = (room: Room) => {
     const {summary, entries} = buildRoomAgenda(index, room.id, now);
     const entry = entries.find(({status}) => status === 'Now' || status === 'Next');
