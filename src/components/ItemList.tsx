@@ -9,8 +9,11 @@ interface ItemListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | '
   onRefresh?(): unknown;
 }
 
-/** No rows beyond the viewport keep opening, searching and filtering quick; some keep scrolling free of gaps. */
-const DRAW_DISTANCES = {initial: 0, scrolled: 300};
+/**
+ * Few rows beyond the viewport keep opening, searching and filtering quick; more keep scrolling free of gaps.
+ * With 0, an `initialScrollIndex` near the end leaves the list blank.
+ */
+const DRAW_DISTANCES = {initial: 60, scrolled: 300};
 /** Each batch of the first render costs a layout pass. */
 const OVERRIDE_PROPS = {initialDrawBatchSize: 8};
 

@@ -234,7 +234,7 @@ test('the program opens at the running session during the event, and filters and
   await app.tapButton('All rooms');
   await app.chooseOption('Lakeview');
   await expect(app.getText(/^Talk/)).toHaveText(['Talk 3']);
-  await expect(app.getButton(/^9:30 AM Talk 3/)).toBeVisible();
+  await expect(app.getButton(/^Ended · 9:30 AM Talk 3/i)).toBeVisible();
   await app.openTab('My Schedule');
   await expect(app.getButton(/Happening now Talk 12/i)).toBeVisible();
   await expect(app.getButton(/Talk 13.*Up next/)).toBeVisible();
@@ -285,4 +285,25 @@ test('search results fill the screen, scroll to the last of 40, and return to th
   await searchField.fill('talk');
   await expect(app.getText('Talk 0')).toBeInViewport();
   await expect(app.getText('Talk 8')).toBeInViewport();
+});
+
+test('the program opens with the running session in view, from the first slot of a day to the last', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {attendee, event, eventPath, addSession} = await createScenario(api);
+  for (let index = 0; index < 16; index++) {
+    await addSession(`Talk ${index}`, index * 30, index * 30 + 30);
+  }
+  for (const index of [0, 1, 5, 10, 13, 14, 15]) {
+    const timeMs = Date.parse(event.startsAt) + (index * 30 + 10) * 60_000;
+    await api.advanceClock(Math.round((timeMs - Date.parse(await api.getTime())) / 1000));
+    await page.goto('about:blank');
+    await app.signIn(attendee, `${eventPath}/program`);
+    await getToggle(app, `Talk ${index}`).waitFor();
+    // The list corrects its offset for 100 ms after its first layout.
+    await page.waitForTimeout(300);
+    await expect.soft(getToggle(app, `Talk ${index}`)).toBeInViewport({timeout: 2000});
+  }
 });
