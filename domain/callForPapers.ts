@@ -1,7 +1,7 @@
 import type {Abstract, Cfp, Criterion} from './api/callForPapers';
 import type {RankedAbstract} from './api/decisions';
 import type {Review, ReviewQueueItem} from './api/reviews';
-import {sumBy} from './sumBy';
+import {sumBy} from './collections';
 import type {Instant} from './time';
 
 export const DECISION_LABELS = {undecided: 'Undecided', accepted: 'Accepted', rejected: 'Rejected'} as const;

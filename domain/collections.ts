@@ -30,3 +30,7 @@ export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number
     items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
   );
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

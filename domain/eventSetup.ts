@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import type {EventDetail} from './api/events';
-import {sumBy} from './sumBy';
+import {sumBy} from './collections';
 import type {EventPeriod} from './time';
 
 /** The most seats that the event can fill, including those sold in archived tiers; null when unlimited. */

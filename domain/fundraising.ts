@@ -1,7 +1,7 @@
 import type {AuctionItem} from './api/auctions';
+import {sumBy} from './collections';
 import {CURRENCIES, type Currency} from './currencies';
 import {formatShortMoney} from './money';
-import {sumBy} from './sumBy';
 
 export const MAX_AUCTION_ITEMS_PER_EVENT = 500;
 export const MAX_LISTED_BIDS = 200;

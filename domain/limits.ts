@@ -3,6 +3,7 @@ export const MEGABYTE = 1024 * 1024;
 export const MAX_JSON_BODY_BYTES = MEGABYTE;
 export const MAX_IMAGE_BYTES = 15 * MEGABYTE;
 export const MAX_IMAGE_PIXELS = 50_000_000;
+export const MAX_SEARCH_LENGTH = 200;
 export const MAX_TICKETS_PER_EVENT = 100_000;
 export const MAX_TICKETS_PER_ORDER = 10;
 export const MAX_OPEN_ORDERS_PER_USER = 3;

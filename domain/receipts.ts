@@ -1,7 +1,7 @@
 import {PAYMENT_METHOD_LABELS, type RefundStatus} from './api/payments';
 import type {Receipt} from './api/receipts';
+import {sumBy} from './collections';
 import {formatMoney} from './money';
-import {sumBy} from './sumBy';
 import {formatDate} from './time';
 
 export const REFUND_STATUS_LABELS: Record<RefundStatus, string> = {

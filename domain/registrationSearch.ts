@@ -5,7 +5,7 @@ import {
   type RegistrationIndexEntry,
   type RegistrationPage,
 } from './api/registrations';
-import {sumBy} from './sumBy';
+import {sumBy} from './collections';
 import {matchesSearchTerms, splitSearchTerms} from './text';
 
 function matchesStatusAndTier(

@@ -21,7 +21,7 @@ export const checkInMethodSchema = z.enum([
 export type CheckInMethod = z.infer<typeof checkInMethodSchema>;
 
 /** What a scanner knows of a ticket: no token and no contact details. */
-export const staffTicketSchema = ticketSchema
+const staffTicketSchema = ticketSchema
   .pick({id: true, holderName: true, code: true, revision: true, status: true, checkedInAt: true})
   .extend({
     tierId: idSchema,

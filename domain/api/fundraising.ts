@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_SEARCH_LENGTH} from '../limits';
 import {AUTHENTICATED_ACCESS, requireOrganizer} from './access';
 import {eventSummarySchema} from './events';
 import {offlinePaymentMethodSchema, paymentMethodSchema, paymentPurposeSchema} from './payments';
@@ -73,8 +74,9 @@ export type Contribution = z.infer<typeof contributionSchema>;
 
 const contributionFilterSchema = z.object({
   purpose: contributionPurposeSchema.optional(),
-  /** Returns only this many of the newest. */
-  limit: z.coerce.number<number>().int().min(1).max(1000).optional(),
+  /** Matches the payer's name and email address. */
+  search: createTextSchema(MAX_SEARCH_LENGTH).optional(),
+  cursor: idSchema.optional(),
 });
 export type ContributionFilter = z.infer<typeof contributionFilterSchema>;
 

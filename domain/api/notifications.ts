@@ -19,7 +19,7 @@ const notificationKindSchema = z.enum([
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: idSchema,
   sequenceNumber: z.int(),
   eventId: idSchema.nullable(),

@@ -6,7 +6,7 @@ import {sequenceCursorSchema} from './notifications';
 import {createListSchema, idSchema, timestampSchema} from './primitives';
 import {defineRoute} from './route';
 
-export const postSchema = z.object({
+const postSchema = z.object({
   id: idSchema,
   sequenceNumber: z.int(),
   eventId: idSchema,

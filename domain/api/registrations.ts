@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_SEARCH_LENGTH} from '../limits';
 import {ORDER_STATUSES} from '../orderTransitions';
 import {CHECK_IN_ROLES} from '../roles';
 import {requireOrganizer, requireRole} from './access';
@@ -16,7 +17,6 @@ import {defineRoute} from './route';
 import {ticketSchema} from './tickets';
 
 export const MAX_BULK_DECISION_COUNT = 100;
-export const MAX_SEARCH_LENGTH = 200;
 export const REGISTRATION_PAGE_SIZE = 100;
 export const MAX_INDEXED_ORDER_COUNT = 20_000;
 

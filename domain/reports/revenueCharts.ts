@@ -1,8 +1,8 @@
 import {PAYMENT_METHOD_LABELS, type PaymentPurpose} from '../api/payments';
 import {REVENUE_SOURCE_LABELS, type EventReport, type RevenueTotals} from '../api/reports';
 import {categoryColors, colors} from '../brand/colors';
+import {sumBy} from '../collections';
 import {formatMoney, formatShortMoney} from '../money';
-import {sumBy} from '../sumBy';
 import {formatCount} from '../text';
 import type {BarChart, BarRow} from './charts';
 

@@ -2,7 +2,7 @@ import {Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import type {Response} from 'express';
 
-/** Reads one chunk ahead, so that a query overlaps the compression of the previous chunk. Stops if the client disconnects. */
+/** Reads an iterable one chunk ahead, so that a query overlaps the compression of the previous chunk. Stops if the client disconnects. */
 export async function streamBody(
   response: Response,
   chunks: Readable | AsyncIterable<string>,

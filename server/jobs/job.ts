@@ -24,7 +24,7 @@ export interface DueJobSource {
 }
 
 /** Lower values run first. */
-export const JOB_PRIORITIES = {urgent: -10, normal: 0, bulk: 10} as const;
+const JOB_PRIORITIES = {urgent: -10, normal: 0, bulk: 10} as const;
 export type JobPriority = keyof typeof JOB_PRIORITIES;
 
 export function defineJob<Payload = {id: string}>(name: string): JobDefinition<Payload> {
@@ -59,7 +59,7 @@ export async function enqueueJob<Payload>(
 }
 
 /** Adds one job for each `id` that `selectIds` yields, replacing a waiting job for the same row. */
-export async function enqueueRowJobs(
+export async function enqueueSelectedRowJobs(
   db: Database,
   job: RowJob,
   selectIds: Sql,
@@ -72,6 +72,15 @@ export async function enqueueRowJobs(
           priority => ${JOB_PRIORITIES[priority]}))
         FROM (SELECT id FROM (${selectIds}) AS selected ORDER BY id) AS sorted`,
   );
+}
+
+export function enqueueRowJobs(
+  db: Database,
+  job: RowJob,
+  rowIds: readonly string[],
+  priority?: JobPriority,
+): Promise<void> {
+  return enqueueSelectedRowJobs(db, job, sql`SELECT unnest(${rowIds}::uuid[]) AS id`, priority);
 }
 
 /** Queues the work of one source that is due at `now`. */
@@ -89,7 +98,7 @@ export async function enqueueDueRowJobs(
       WHERE key = ${job.name} || ':' || due.id
         AND coalesce(locked_at > now() - interval '1 minute', run_at < now() + interval '1 minute'))
     LIMIT ${DUE_SCAN_ROW_LIMIT}`;
-  await enqueueRowJobs(db, job, selectUnqueuedIds);
+  await enqueueSelectedRowJobs(db, job, selectUnqueuedIds);
 }
 
 /**

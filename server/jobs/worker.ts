@@ -10,11 +10,15 @@ import {createWorkerLogger} from './workerLogger';
 const DUE_SCAN_INTERVAL_MS = 2000;
 const CLEANUP_JOB_NAME = 'delete_expired_rows';
 
-/** Finds the work that is due by the `Clock` in each module's own tables, and queues it. */
+/** Finds the work that is due by the `Clock` in each module's own tables, and queues it. One failure skips no other source. */
 export async function enqueueDueJobs(context: AppContext, modules: readonly ServerModule[]): Promise<void> {
   const now = context.clock.getCurrentTime();
+  const errors: unknown[] = [];
   for (const source of modules.flatMap(({dueJobs = []}) => dueJobs)) {
-    await enqueueDueRowJobs(context.db, source, now);
+    await enqueueDueRowJobs(context.db, source, now).catch(error => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `due job sources failed: failureCount=${errors.length}`);
   }
 }
 

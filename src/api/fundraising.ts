@@ -6,6 +6,7 @@ import {raffleRoutes} from '../../domain/api/raffles';
 import {useIsOffline} from '../store/hooks';
 import {createNotFoundError} from './apiError';
 import {baseApi, defineMutation, defineQuery, type CacheTag} from './baseApi';
+import {defineCursorQuery} from './cursorLists';
 import {useStoredResponse, type QueryState} from './useStoredResponse';
 
 const AUCTION_POLLING_INTERVAL_MS = 3000;
@@ -21,7 +22,7 @@ export const fundraisingApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getFundraising: defineQuery(build, fundraisingRoutes.getFundraising, {tags, isStored: true}),
     saveFundraisingSettings: defineMutation(build, fundraisingRoutes.saveFundraisingSettings, SETUP_TAGS),
-    listContributions: defineQuery(build, fundraisingRoutes.listContributions, {tags}),
+    listContributions: defineCursorQuery(build, fundraisingRoutes.listContributions, {tags}),
     refundContribution: defineMutation(build, fundraisingRoutes.refundContribution, PAYMENT_TAGS),
     createDonation: defineMutation(build, donationRoutes.createDonation),
     recordOfflineDonation: defineMutation(build, donationRoutes.recordOfflineDonation, PAYMENT_TAGS),

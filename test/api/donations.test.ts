@@ -1,7 +1,7 @@
 import {parse} from 'csv-parse/sync';
 import {describe, expect, test} from 'vitest';
 import {startTestServer} from '../support/apiServer';
-import {createFundraiser, runDueJobs} from '../support/fundraising';
+import {createFundraiser, recordCashDonations, runDueJobs} from '../support/fundraising';
 import {readPdf} from '../support/readPdf';
 import {generateEmail} from '../support/TestApi';
 
@@ -25,6 +25,32 @@ async function readReceiptText(user, paymentId) {
 }
 
 describe('donations', () => {
+  test('250 donations with equal times are listed once each over 3 pages, found without accents, and exported', async () => {
+    const {event, organizer} = await createFundraiser(api);
+    await recordCashDonations(
+      {event, organizer},
+      Array.from({length: 250}, (_, index) => `${index % 2 ? 'Zoë' : 'Sam'} Donor${index}`),
+    );
+    await queryDatabase('UPDATE payments SET succeeded_at = now() WHERE event_id = $1', [event.id]);
+    const path = `/events/${event.id}/contributions`;
+    const listPages = async (query, cursor) => {
+      const {items, nextCursor} = await organizer.get(`${path}?${query}${cursor ? `&cursor=${cursor}` : ''}`);
+      return [
+        items.map(({payerName}) => payerName),
+        ...(nextCursor ? await listPages(query, nextCursor) : []),
+      ];
+    };
+    const pages = await listPages('purpose=donation');
+    expect(pages.map(page => page.length)).toEqual([100, 100, 50]);
+    expect(new Set(pages.flat()).size).toBe(250);
+    expect((await listPages('search=ZOE')).flat()).toEqual(
+      pages.flat().filter(name => name.startsWith('Zoë')),
+    );
+    expect(await listPages('search=nobody')).toEqual([[]]);
+    const rows = parse(Buffer.from(await organizer.get(`${path}.csv`)), {bom: true, columns: true});
+    expect(rows.map(row => row.Name)).toEqual(pages.flat());
+  });
+
   test('5 parallel callbacks for a $50 donation record 1 donation, 1 receipt email and 5000 raised', async () => {
     const {donor, paymentId, getProgress} = await startDonation();
     expect(await getProgress()).toMatchObject({raisedCents: 0, donationCount: 0});

@@ -46,7 +46,7 @@ test.each(['refund', 'dispute'])(
   },
 );
 
-test('a poll that finds the processor unavailable is repeated after an hour', async () => {
+test('pollRefunds with the processor unavailable retries after an hour', async () => {
   const {reverseWithoutCallback, getState} = await buyTicket();
   await reverseWithoutCallback('refund');
   processor.isAvailable = false;
@@ -70,6 +70,6 @@ test('a succeeded payment is polled at doubling ages from 1 to 256 days, and not
       polledDays.push(day);
     }
   }
-  // Day 127 makes up for the polls that were due from day 8 on.
+  // The overdue polls from day 8 on are coalesced into one on day 127.
   expect(polledDays).toEqual([1, 2, 4, 127, 128, 256]);
 });

@@ -1,7 +1,7 @@
 import {parse} from 'csv-parse/sync';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {sumBy} from '../../domain/sumBy';
+import {sumBy} from '../../domain/collections';
 import {startTestServer} from '../support/apiServer';
 import {createRunningEvent} from '../support/reportScenario';
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {expect, test} from '../support/fixtures';
-import {createAuction, createFundraiser} from '../support/fundraising';
+import {createAuction, createFundraiser, recordCashDonations} from '../support/fundraising';
 
 async function buildPhotoFile() {
   const buffer = await sharp({create: {width: 80, height: 60, channels: 3, background: 'teal'}})
@@ -224,4 +224,24 @@ test('the item form disables Save until its photo has uploaded', async ({app, ap
   await stalledRoutes[0].continue();
   await app.tapButton('Save item');
   await expect.poll(getItem).toMatchObject({photoUrl: expect.any(String)});
+});
+
+test('the donation list finds the oldest of 101 donations by a search, and loads it on scrolling to the end', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {event, organizer} = await createFundraiser(api);
+  await recordCashDonations({event, organizer}, ['Zoë Oldest', ...Array(100).fill('Sam Newer')]);
+  await app.signIn(organizer, `events/${event.id}/manage/fundraising`);
+  await app.getField('Search by name or email').fill('zoe');
+  await expect(app.getText('Zoë Oldest')).toBeVisible();
+  await app.getField('Search by name or email').fill('nobody');
+  await expect(app.getText('No one found')).toBeVisible();
+  await app.tapButton('Clear search');
+  await app.getText('Sam Newer').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.getText('Zoë Oldest')).toBeInViewport({timeout: 200});
+  }).toPass({intervals: [100]});
 });

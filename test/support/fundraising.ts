@@ -12,6 +12,16 @@ export async function createFundraiser(api, eventFields = {}) {
   return api.createEvent({host: await api.createOrganization({taxId: '00-1234567'}), ...eventFields});
 }
 
+export async function recordCashDonations({event, organizer}, payerNames) {
+  for (const payerName of payerNames) {
+    await organizer.post(`/events/${event.id}/offline-donations`, {
+      payerName,
+      method: 'cash',
+      amountCents: 500,
+    });
+  }
+}
+
 /** One item that starts at $100, goes up by $10, is worth $60 and closes in an hour. */
 export async function createAuction(api, itemFields = {}) {
   const scenario = await createFundraiser(api);

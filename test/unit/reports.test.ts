@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {sumBy} from '../../domain/collections';
 import {formatPercent} from '../../domain/reports/charts';
 import {DAY_MINUTES, groupArrivals, groupSamples} from '../../domain/reports/timeSeries';
-import {sumBy} from '../../domain/sumBy';
 import {MINUTE_MS} from '../../domain/time';
 import {appendText} from '../../server/templates/pdf/blocks';
 import {renderPdf} from '../../server/templates/pdf/document';

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import express, {Router, type ErrorRequestHandler} from 'express';
 import {z} from 'zod';
 import {currencySchema} from '../../../domain/api/primitives';
-import {sumBy} from '../../../domain/sumBy';
+import {sumBy} from '../../../domain/collections';
 import {HttpError, requireFound} from '../../../server/http/errors';
 import {parseInput} from '../../../server/http/validation';
 import type {FakeProcessor, FakeProfile} from './FakeProcessor';

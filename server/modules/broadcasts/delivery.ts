@@ -7,7 +7,7 @@ import {RecipientRejectedError} from '../../adapters/recipientRejectedError';
 import type {AppContext} from '../../context';
 import {sql} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
-import {defineJob, enqueueRowJobs} from '../../jobs/job';
+import {defineJob, enqueueSelectedRowJobs} from '../../jobs/job';
 import {renderEmail} from '../../templates/email';
 import {getEventSummary} from '../events/queries';
 import {reserveSmsQuota} from '../outbox/smsQuota';
@@ -125,7 +125,11 @@ export async function deliverChannel(context: AppContext, channel: string): Prom
   for (const broadcast of await listActiveBroadcasts(context.db, channel, context.clock.getCurrentTime())) {
     await deliverBatches(context, broadcast, deadlineMs);
     if (performance.now() >= deadlineMs) {
-      return enqueueRowJobs(context.db, channelDeliverySource.job, sql`SELECT ${channel}::text AS id`);
+      return enqueueSelectedRowJobs(
+        context.db,
+        channelDeliverySource.job,
+        sql`SELECT ${channel}::text AS id`,
+      );
     }
   }
 }

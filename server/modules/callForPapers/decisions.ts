@@ -1,7 +1,6 @@
 import type {Decision} from '../../../domain/api/decisions';
 import {isDecided} from '../../../domain/callForPapers';
 import type {AppContext} from '../../context';
-import {sql} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError} from '../../http/errors';
 import {defineJob, enqueueRowJobs} from '../../jobs/job';
@@ -59,7 +58,7 @@ export function sendDecisions(context: AppContext, eventId: string, abstractId?:
     const {db, clock} = transaction;
     await lockCfp(transaction, eventId);
     const sentIds = await markDecisionsSent(db, eventId, clock.getCurrentTime(), abstractId);
-    await enqueueRowJobs(db, notifyAuthorJob, sql`SELECT unnest(${sentIds}::uuid[]) AS id`, 'bulk');
+    await enqueueRowJobs(db, notifyAuthorJob, sentIds, 'bulk');
     return sentIds.length;
   });
 }

@@ -1,6 +1,6 @@
 import {formatEventDays} from '../../../domain/time';
 import type {AppContext} from '../../context';
-import {sql, type Database} from '../../db/query';
+import {type Database} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError} from '../../http/errors';
 import {defineJob, enqueueRowJobs} from '../../jobs/job';
@@ -16,7 +16,7 @@ const ORDER_BATCH_SIZE = 200;
 export const processCancellationJob = defineJob('process_event_cancellation');
 
 function enqueueCancellation(db: Database, eventId: string): Promise<void> {
-  return enqueueRowJobs(db, processCancellationJob, sql`SELECT ${eventId}::uuid AS id`);
+  return enqueueRowJobs(db, processCancellationJob, [eventId]);
 }
 
 /** Closes the event at once. A job notifies its attendees and cancels or refunds its orders. */

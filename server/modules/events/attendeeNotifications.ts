@@ -3,7 +3,6 @@ import {detectEventChanges, type EventLogistics} from '../../../domain/eventSetu
 import {joinDetails} from '../../../domain/text';
 import {formatEventDays, formatEventHours} from '../../../domain/time';
 import type {AppContext, Transaction} from '../../context';
-import {sql} from '../../db/query';
 import {defineJob, enqueueRowJobs} from '../../jobs/job';
 import {sendNotificationInBatches} from '../notifications/batches';
 import {deleteChangeNotice, findChangeNotice, insertChangeNotice, listAttendeeIds} from './attendeeQueries';
@@ -37,7 +36,7 @@ export async function enqueueChangeNotice(
   if (changes.hasNewTime || changes.hasNewLocation) {
     const id = randomUUID();
     await insertChangeNotice(db, {...changes, id, eventId});
-    await enqueueRowJobs(db, sendChangeNoticeJob, sql`SELECT ${id}::uuid AS id`);
+    await enqueueRowJobs(db, sendChangeNoticeJob, [id]);
   }
 }
 

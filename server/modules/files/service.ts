@@ -12,6 +12,9 @@ import {deleteUnreferencedFile, findFile, insertFile, type FileMetadata, type Fi
 const ACCEPTED_IMAGE_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 const MAX_IMAGE_EDGE = 2400;
 
+// No image is processed twice, so libvips' cache of operations would only hold memory.
+sharp.cache(false);
+
 function throwUnreadableImage(): never {
   throw new ValidationError({file: 'We can’t read that picture. Use a JPEG, PNG or WebP file.'});
 }

@@ -1,9 +1,12 @@
 import type {EventSummary} from '../../../domain/api/events';
 import type {Contribution, ContributionPurpose} from '../../../domain/api/fundraising';
 import {PAYMENT_METHOD_LABELS} from '../../../domain/api/payments';
+import {splitIntoBatches} from '../../../domain/collections';
 import {convertToMajorUnits} from '../../../domain/money';
 import {formatReceiptNumber} from '../../../domain/receipts';
-import {formatCsvTime, renderCsv, type CsvColumn} from '../../templates/csv';
+import type {Database} from '../../db/query';
+import {formatCsvTime, generateCsvChunks, type CsvColumn} from '../../templates/csv';
+import {listContributions, listPayerTexts} from './queries';
 
 const PURPOSE_LABELS: Record<ContributionPurpose, string> = {
   donation: 'Gift',
@@ -11,10 +14,12 @@ const PURPOSE_LABELS: Record<ContributionPurpose, string> = {
   raffle: 'Raffle',
 };
 
-export function renderContributionCsv(
-  {currency, timezone}: EventSummary,
-  contributions: readonly Contribution[],
-): string {
+const PAYMENT_BATCH_SIZE = 1000;
+
+export async function* generateContributionCsv(
+  db: Database,
+  {id: eventId, currency, timezone}: EventSummary,
+): AsyncGenerator<string> {
   const columns: CsvColumn<Contribution>[] = [
     [`Received (${timezone})`, row => formatCsvTime(row.paidAt, timezone)],
     ['Receipt', row => row.receiptNumber && formatReceiptNumber(row.receiptNumber)],
@@ -29,5 +34,8 @@ export function renderContributionCsv(
     ['Currency', () => currency],
     ['Note or item', row => row.detail],
   ];
-  return renderCsv(columns, contributions);
+  const paymentIds = (await listPayerTexts(db, eventId)).map(({id}) => id);
+  yield* generateCsvChunks(columns, splitIntoBatches(paymentIds, PAYMENT_BATCH_SIZE), ids =>
+    listContributions(db, ids),
+  );
 }

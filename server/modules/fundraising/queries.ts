@@ -1,9 +1,11 @@
 import type {
   Contribution,
   ContributionFilter,
+  ContributionPurpose,
   Fundraising,
   FundraisingSettings,
 } from '../../../domain/api/fundraising';
+import {buildCursorPage} from '../../db/pagination';
 import {
   buildAssignments,
   buildInsertValues,
@@ -16,8 +18,11 @@ import {
   type Database,
   type Sql,
 } from '../../db/query';
+import {findMatchingIds, type SearchableRow} from '../../db/textSearch';
 
+const PAGE_SIZE = 100;
 const RECENT_DONOR_COUNT = 5;
+const NEWEST_FIRST = sql`ORDER BY succeeded_at DESC, payments.id`;
 const IS_CONTRIBUTION = sql`is_fulfilled AND purpose IN ('donation', 'auction', 'raffle')`;
 
 function selectContributions(condition: Sql): Sql {
@@ -40,16 +45,42 @@ export function getContribution(db: Database, paymentId: string): Promise<Contri
   return queryRow(db, selectContributions(sql`payments.id = ${paymentId}`));
 }
 
-export function listContributions(
+function buildEventCondition(eventId: string, purpose?: ContributionPurpose): Sql {
+  return sql`payments.event_id = ${eventId} ${purpose ? sql`AND purpose = ${purpose}` : empty}`;
+}
+
+/** One row for each contribution, newest first. */
+export function listPayerTexts(
   db: Database,
   eventId: string,
-  {purpose, limit}: ContributionFilter = {},
-): Promise<Contribution[]> {
-  const condition = sql`payments.event_id = ${eventId} ${purpose ? sql`AND purpose = ${purpose}` : empty}`;
+  purpose?: ContributionPurpose,
+): Promise<SearchableRow[]> {
   return queryRows(
     db,
-    sql`${selectContributions(condition)} ORDER BY succeeded_at DESC, payments.id LIMIT ${limit ?? null}`,
+    sql`SELECT id, concat_ws(' ', payer_name, payer_email) AS text FROM payments
+        WHERE ${IS_CONTRIBUTION} AND ${buildEventCondition(eventId, purpose)} ${NEWEST_FIRST}`,
   );
+}
+
+export function listContributions(db: Database, paymentIds: readonly string[]): Promise<Contribution[]> {
+  return queryRows(db, sql`${selectContributions(sql`payments.id = ANY(${paymentIds})`)} ${NEWEST_FIRST}`);
+}
+
+export async function listContributionPage(
+  db: Database,
+  eventId: string,
+  {purpose, search, cursor}: ContributionFilter,
+) {
+  const matchingIds = await findMatchingIds(search, () => listPayerTexts(db, eventId, purpose));
+  const cursorTime = sql`(SELECT succeeded_at FROM payments WHERE id = ${cursor ?? null})`;
+  const condition = sql`${buildEventCondition(eventId, purpose)}
+    ${matchingIds ? sql`AND payments.id IN (SELECT unnest(${matchingIds}::uuid[]))` : empty}
+    ${cursor ? sql`AND succeeded_at <= ${cursorTime} AND (succeeded_at < ${cursorTime} OR payments.id > ${cursor})` : empty}`;
+  const rows = await queryRows<Contribution>(
+    db,
+    sql`${selectContributions(condition)} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE + 1}`,
+  );
+  return buildCursorPage(rows, PAGE_SIZE, 'paymentId');
 }
 
 export function findSettings(db: Database, eventId: string): Promise<FundraisingSettings | undefined> {

@@ -1,13 +1,13 @@
 import {fundraisingRoutes} from '../../../domain/api/fundraising';
 import {runInTransaction} from '../../db/transaction';
-import {sendDownload} from '../../http/download';
+import {streamDownload} from '../../http/download';
 import {handleRoute} from '../../http/handler';
 import {getEventSummary} from '../events/queries';
 import {getPayment} from '../payments/queries';
 import {issueReceipts} from '../receipts/service';
 import {refundContribution} from './contributions';
-import {renderContributionCsv} from './export';
-import {getContribution, listContributions} from './queries';
+import {generateContributionCsv} from './export';
+import {getContribution, listContributionPage} from './queries';
 import {getFundraising, saveSettings} from './service';
 
 export const routes = [
@@ -20,17 +20,17 @@ export const routes = [
     return getFundraising(context, params.id, user.id);
   }),
 
-  handleRoute(fundraisingRoutes.listContributions, async ({context, params, query}) => ({
-    items: await listContributions(context.db, params.id, query),
-  })),
+  handleRoute(fundraisingRoutes.listContributions, ({context, params, query}) =>
+    listContributionPage(context.db, params.id, query),
+  ),
 
   handleRoute(fundraisingRoutes.exportContributions, async ({context, params, response}) => {
     const event = await getEventSummary(context.db, params.id);
     await issueReceipts(context, event.orgId);
-    sendDownload(
+    await streamDownload(
       response,
       `${event.title} fundraising.csv`,
-      renderContributionCsv(event, await listContributions(context.db, params.id)),
+      generateContributionCsv(context.db, event),
     );
   }),
 

@@ -2,7 +2,6 @@ import {addSeconds} from '../../../domain/time';
 import {RecipientRejectedError} from '../../adapters/recipientRejectedError';
 import type {AppContext} from '../../context';
 import {decryptText, encryptText} from '../../crypto';
-import {sql} from '../../db/query';
 import {enqueueRowJobs, handleJob, type JobPriority, type RowJob} from '../../jobs/job';
 import {
   claimDelivery,
@@ -43,7 +42,7 @@ export function createOutbox<Message>({
       now,
       addSeconds(now, retrySeconds),
     );
-    await enqueueRowJobs(db, job, sql`SELECT unnest(${deliveryIds}::uuid[]) AS id`, priority);
+    await enqueueRowJobs(db, job, deliveryIds, priority);
   }
 
   /** After a temporary failure the row stays, and falls due again. */

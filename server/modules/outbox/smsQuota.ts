@@ -1,7 +1,6 @@
 import {formatCount} from '../../../domain/text';
 import type {ServerConfig} from '../../config';
 import type {AppContext} from '../../context';
-import {sql} from '../../db/query';
 import {ConflictError} from '../../http/errors';
 import {defineJob, enqueueRowJobs} from '../../jobs/job';
 import {decrementSmsUsage, getUsedSegmentCount, incrementSmsUsage} from './smsQuotaQueries';
@@ -46,6 +45,6 @@ export async function reserveSmsQuota(
   if (await incrementSmsUsage(db, orgId, usageDate, segmentCount, config.smsDailyQuota)) {
     return {releaseQuota: () => decrementSmsUsage(db, orgId, usageDate, segmentCount)};
   }
-  await enqueueRowJobs(db, sendSmsQuotaNoticeJob, sql`SELECT ${orgId}::uuid AS id`);
+  await enqueueRowJobs(db, sendSmsQuotaNoticeJob, [orgId]);
   return null;
 }

@@ -10,8 +10,8 @@ import {
 } from '../../db/query';
 import type {PaymentRecord, Purchase} from './types';
 
-/** Keeps a backlog of polls at a slow processor from occupying the job worker. */
-const MAX_CONCURRENT_REFUND_POLLS = 2;
+/** Polls queued by one scan. Keeps a backlog at a slow processor from occupying the job worker. */
+const REFUND_POLL_BATCH_SIZE = 2;
 
 const PAYMENT_COLUMNS = sql`id, purpose, purchase_id, org_id, event_id, user_id, payer_name, payer_email, description,
   amount_cents, goods_value_cents, currency, method, status, is_fulfilled, checkout_url, expires_at, succeeded_at,
@@ -86,5 +86,5 @@ export function selectDuePaymentIds(now: Date): Sql {
 
 export function selectRefundPollPaymentIds(now: Date): Sql {
   return sql`SELECT id FROM payments WHERE next_reconciliation_at <= ${now} AND status = 'succeeded'
-    ORDER BY next_reconciliation_at, id LIMIT ${MAX_CONCURRENT_REFUND_POLLS}`;
+    ORDER BY next_reconciliation_at, id LIMIT ${REFUND_POLL_BATCH_SIZE}`;
 }

@@ -1,7 +1,7 @@
 import type {PaymentStatus} from '../../../domain/api/payments';
 import {formatMoney} from '../../../domain/money';
 import {DAY_MS, HOUR_MS, type Instant} from '../../../domain/time';
-import type {ProcessorPayment} from '../../adapters/paymentProcessor';
+import {ProcessorUnavailableError, type ProcessorPayment} from '../../adapters/paymentProcessor';
 import type {AppContext, Transaction} from '../../context';
 import {runInSavepoint, runInTransaction} from '../../db/transaction';
 import {HttpError} from '../../http/errors';
@@ -145,14 +145,21 @@ export async function reconcilePayment(context: AppContext, paymentId: string): 
   return runInTransaction(context, transaction => applyProcessorState(transaction, payment, state));
 }
 
-/** Records the refunds and lost disputes of a succeeded payment whose callbacks were all lost. A failure retries in an hour. */
+/**
+ * Records the refunds and lost disputes of a succeeded payment whose callbacks were all lost. Every poll but the last
+ * retries in an hour when the processor is unavailable.
+ */
 export async function pollRefunds(context: AppContext, paymentId: string): Promise<void> {
   const now = context.clock.getCurrentTime();
+  const {succeededAt} = await getPayment(context.db, paymentId);
+  const nextPollTime = getNextRefundPollTime(succeededAt ?? now, now);
   const nextReconciliationAt = await reconcilePayment(context, paymentId).then(
-    ({succeededAt}) => getNextRefundPollTime(succeededAt ?? now, now),
+    () => nextPollTime,
     err => {
       context.logger.warn({err, paymentId}, 'refund poll failed');
-      return new Date(now.getTime() + HOUR_MS);
+      return err instanceof ProcessorUnavailableError && nextPollTime
+        ? new Date(now.getTime() + HOUR_MS)
+        : nextPollTime;
     },
   );
   await updatePayment(context.db, paymentId, {nextReconciliationAt});

@@ -1,7 +1,7 @@
-import {sumBy} from '../../../domain/sumBy';
+import {sumBy} from '../../../domain/collections';
 import type {ProcessorRefund} from '../../adapters/paymentProcessor';
 import type {AppContext, Transaction} from '../../context';
-import {sql, type Database} from '../../db/query';
+import {type Database} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import {defineJob, enqueueRowJobs} from '../../jobs/job';
 import {getPaymentHandler, lockPurchase, requireProcessor} from './purchases';
@@ -52,7 +52,7 @@ export async function requestRefund(
   const refund = {paymentId: payment.id, amountCents, origin: 'turnout' as const, requestedBy, createdAt};
   if (payment.method === 'card') {
     const {id} = await insertRefund(db, {...refund, status: 'pending', nextAttemptAt: createdAt});
-    await enqueueRowJobs(db, submitRefundJob, sql`SELECT ${id}::uuid AS id`);
+    await enqueueRowJobs(db, submitRefundJob, [id]);
   } else {
     await insertRefund(db, {...refund, status: 'succeeded'});
   }

@@ -1,6 +1,5 @@
 import type {PayoutSummary} from '../../../domain/api/payouts';
 import type {AppContext} from '../../context';
-import {sql} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import {enqueueRowJobs} from '../../jobs/job';
 import {insertAuditEntry} from '../orders/queries';
@@ -32,7 +31,7 @@ export async function retryRefund(context: AppContext, refundId: string, actorId
     const {db, clock} = transaction;
     await lockPurchase(transaction, purchaseId);
     if (await reopenFailedRefund(db, refundId, actorId, clock.getCurrentTime())) {
-      await enqueueRowJobs(db, submitRefundJob, sql`SELECT ${refundId}::uuid AS id`);
+      await enqueueRowJobs(db, submitRefundJob, [refundId]);
       if (purpose === 'order') {
         await insertAuditEntry(db, purchaseId, 'refund_retried', {actorId}, clock.getCurrentTime());
       }

@@ -11,7 +11,7 @@ import {
   type Database,
   type Sql,
 } from '../../db/query';
-import {selectRoles} from '../../http/authorization';
+import {selectEventRoles} from '../../http/authorization';
 import {EVENT_SUMMARY_JSON} from '../events/queries';
 
 /** Who may read an event's feed: its ticket holders, its speakers and its team. */
@@ -40,7 +40,7 @@ function selectPostDetails(userId: string, clause: Sql): Sql {
   return sql`
     SELECT page.*, ${EVENT_SUMMARY_JSON} AS event,
       NOT EXISTS (SELECT FROM post_reads WHERE post_id = page.id AND user_id = ${userId}) AS is_unread,
-      ${selectRoles(userId, sql`events.org_id`, sql`events.id`)} && ${ORGANIZER_ROLES} AS is_editable
+      ${selectEventRoles(userId)} && ${ORGANIZER_ROLES} AS is_editable
     FROM (${selectReadablePosts(userId)} ${clause}) AS page
       JOIN events ON events.id = page.event_id JOIN organizations ON organizations.id = events.org_id
     ORDER BY sequence_number DESC`;

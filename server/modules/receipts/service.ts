@@ -2,7 +2,7 @@ import type {Receipt} from '../../../domain/api/receipts';
 import type {AppContext} from '../../context';
 import {sql} from '../../db/query';
 import {acquireAdvisoryLock, runInTransaction} from '../../db/transaction';
-import {defineJob, enqueueRowJobs} from '../../jobs/job';
+import {defineJob, enqueueSelectedRowJobs} from '../../jobs/job';
 import {getReceipt, listUserReceipts, selectEmailDuePaymentIds, updateReceiptNumbers} from './queries';
 import {sendReceiptEmailJob} from './receiptEmail';
 
@@ -13,7 +13,7 @@ export function issueReceipts(context: AppContext, orgId: string): Promise<void>
   return runInTransaction(context, async transaction => {
     await acquireAdvisoryLock(transaction, `receipt numbers ${orgId}`);
     const paymentIds = await updateReceiptNumbers(transaction.db, orgId);
-    await enqueueRowJobs(
+    await enqueueSelectedRowJobs(
       transaction.db,
       sendReceiptEmailJob,
       sql`${selectEmailDuePaymentIds()} AND id = ANY(${paymentIds})`,

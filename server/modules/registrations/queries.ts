@@ -8,6 +8,7 @@ import type {
 } from '../../../domain/api/registrations';
 import type {TicketStatus} from '../../../domain/api/tickets';
 import {empty, queryRows, queryValues, sql, type Database, type Sql} from '../../db/query';
+import type {SearchableRow} from '../../db/textSearch';
 
 /** `orderIds` holds the result of a search, and is null without one. */
 export interface OrderCriteria extends Omit<RegistrationFilter, 'search'> {
@@ -23,7 +24,7 @@ function buildCondition({eventId, orderIds, status, tierId}: OrderCriteria): Sql
 }
 
 /** One row for each order, with everything by which it can be found. */
-export function listSearchTexts(db: Database, eventId: string): Promise<{id: string; text: string}[]> {
+export function listSearchTexts(db: Database, eventId: string): Promise<SearchableRow[]> {
   return queryRows(
     db,
     sql`SELECT id, concat_ws(' ', buyer_name, buyer_email, '#' || reference,
@@ -121,13 +122,15 @@ export interface ExportRow extends Pick<
 }
 
 /** One row for each ticket, including those of orders that have not been issued any. */
+/** Each `LIMIT 1` keeps its join on an index; the planner overestimates `generate_series` and would scan the table. */
 export function listExportRows(db: Database, orderIds: readonly string[]): Promise<ExportRow[]> {
   return queryRows(
     db,
     sql`SELECT reference, orders.status, buyer_name, buyer_email, ticket_tiers.name AS tier_name,
           promo_codes.code AS promo_code, qty, total_cents, payments.method AS payment_method, orders.created_at,
           seat.position, coalesce(holder_name, holder_names[seat.position + 1]) AS holder_name,
-          holders.email AS holder_email, tickets.code AS ticket_code, tickets.status AS ticket_status, checked_in_at,
+          (SELECT email FROM users WHERE users.id = holder_user_id) AS holder_email,
+          tickets.code AS ticket_code, tickets.status AS ticket_status, checked_in_at,
           (SELECT coalesce(sum(amount_cents), 0) FROM refunds
            WHERE payment_id = payments.id AND refunds.status <> 'failed') AS refunded_cents,
           answers || coalesce(ticket_answers -> seat.position, '{}') AS answers
@@ -135,9 +138,11 @@ export function listExportRows(db: Database, orderIds: readonly string[]): Promi
           CROSS JOIN generate_series(0, qty - 1) AS seat (position)
           JOIN ticket_tiers ON ticket_tiers.id = orders.tier_id
           LEFT JOIN promo_codes ON promo_codes.id = promo_id
-          LEFT JOIN payments ON purchase_id = orders.id AND is_fulfilled
-          LEFT JOIN tickets ON order_id = orders.id AND tickets.position = seat.position
-          LEFT JOIN users AS holders ON holders.id = holder_user_id
+          LEFT JOIN LATERAL (
+            SELECT id, method FROM payments WHERE purchase_id = orders.id AND is_fulfilled LIMIT 1) AS payments ON true
+          LEFT JOIN LATERAL (
+            SELECT holder_name, holder_user_id, code, status, checked_in_at FROM tickets
+            WHERE order_id = orders.id AND position = seat.position LIMIT 1) AS tickets ON true
         WHERE orders.id = ANY(${orderIds})
         ORDER BY orders.created_at, orders.id, seat.position`,
   );

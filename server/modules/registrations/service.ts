@@ -13,9 +13,10 @@ import {
 import {indexById} from '../../../domain/collections';
 import {isOrderFulfilled} from '../../../domain/orderTransitions';
 import {buildRegistrationPage} from '../../../domain/registrationSearch';
-import {matchesSearchTerms, normalizeSearchText, splitSearchTerms} from '../../../domain/text';
+import {normalizeSearchText} from '../../../domain/text';
 import type {AppContext} from '../../context';
 import type {Database} from '../../db/query';
+import {findMatchingIds} from '../../db/textSearch';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError} from '../../http/errors';
 import {approveOrder, rejectOrder} from '../orders/approval';
@@ -36,15 +37,14 @@ import {
 export async function resolveFilter(
   db: Database,
   eventId: string,
-  {search = '', status, tierId}: RegistrationFilter,
+  {search, status, tierId}: RegistrationFilter,
 ): Promise<OrderCriteria> {
-  const terms = splitSearchTerms(search);
-  const matches =
-    terms.length > 0 &&
-    (await listSearchTexts(db, eventId)).filter(({text}) =>
-      matchesSearchTerms(normalizeSearchText(text), terms),
-    );
-  return {eventId, status, tierId, orderIds: matches ? matches.map(({id}) => id) : null};
+  return {
+    eventId,
+    status,
+    tierId,
+    orderIds: await findMatchingIds(search, () => listSearchTexts(db, eventId)),
+  };
 }
 
 export async function listRegistrations(

@@ -1,7 +1,7 @@
 import {paymentMethodSchema, paymentPurposeSchema} from '../../../domain/api/payments';
 import {type EventReport, type RevenueTotals} from '../../../domain/api/reports';
+import {sumBy} from '../../../domain/collections';
 import {DAY_MINUTES, groupArrivals, groupSamples} from '../../../domain/reports/timeSeries';
-import {sumBy} from '../../../domain/sumBy';
 import {completeAnswerTotals} from '../../../domain/surveys';
 import type {AppContext} from '../../context';
 import {getEventSummary} from '../events/queries';

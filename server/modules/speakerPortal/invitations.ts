@@ -3,7 +3,7 @@ import type {SpeakerPortal} from '../../../domain/api/speakerPortal';
 import {canRemindSpeaker, describeMissingMaterials} from '../../../domain/speakerMaterials';
 import {formatDateTime} from '../../../domain/time';
 import type {AppContext, Transaction} from '../../context';
-import {mapConstraintErrors, sql} from '../../db/query';
+import {mapConstraintErrors} from '../../db/query';
 import {runInTransaction} from '../../db/transaction';
 import {ConflictError, requireFound, ValidationError} from '../../http/errors';
 import {defineJob, enqueueRowJobs} from '../../jobs/job';
@@ -138,7 +138,7 @@ export function remindSpeakers(context: AppContext, eventId: string, speakerId?:
       .filter(speaker => (!speakerId || speaker.id === speakerId) && canRemindSpeaker(speaker, now.getTime()))
       .map(({id}) => id);
     await recordReminders(db, speakerIds, now);
-    await enqueueRowJobs(db, remindSpeakerJob, sql`SELECT unnest(${speakerIds}::uuid[]) AS id`, 'bulk');
+    await enqueueRowJobs(db, remindSpeakerJob, speakerIds, 'bulk');
     return speakerIds.length;
   });
 }

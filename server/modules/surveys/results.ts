@@ -1,5 +1,5 @@
 import type {AnswerTotal, QuestionResult, SurveyQuestion, SurveyResults} from '../../../domain/api/surveys';
-import {sumBy} from '../../../domain/sumBy';
+import {sumBy} from '../../../domain/collections';
 import {completeAnswerTotals, listAnswerValues} from '../../../domain/surveys';
 import {buildCursorPage} from '../../db/pagination';
 import type {Database} from '../../db/query';

@@ -1,6 +1,6 @@
 import {LineBreaker} from 'linebreak';
 import {colors} from '../../../domain/brand/colors';
-import {sumBy} from '../../../domain/sumBy';
+import {sumBy} from '../../../domain/collections';
 import type {FontWeight} from './fonts';
 import {detectDirection, splitGraphemes, splitTextRuns, type TextRun} from './textRuns';
 

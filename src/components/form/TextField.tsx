@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {MAX_SEARCH_LENGTH} from '../../../domain/limits';
 import {colors, typography} from '../../constants/theme';
 import {IconButton} from '../Button';
 import {Icon, type IconComponent} from '../Icon';
@@ -101,6 +102,7 @@ export function SearchField(props: TextFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxLength={MAX_SEARCH_LENGTH}
       trailing={props.value ? clearButton : null}
       {...props}
     />

@@ -9,7 +9,7 @@ import Users from 'lucide-react-native/icons/users';
 import type {Cfp} from '../../../domain/api/callForPapers';
 import type {RankedAbstract} from '../../../domain/api/decisions';
 import {calculateMaxTotal} from '../../../domain/callForPapers';
-import {sumBy} from '../../../domain/sumBy';
+import {sumBy} from '../../../domain/collections';
 import {formatCount, formatNumber, joinDetails} from '../../../domain/text';
 import {cfpApi, useOptionalCfp} from '../../api/callForPapers';
 import {Banner} from '../../components/Banner';

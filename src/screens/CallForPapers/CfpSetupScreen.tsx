@@ -11,7 +11,7 @@ import {
 } from '../../../domain/api/callForPapers';
 import type {EventSummary} from '../../../domain/api/events';
 import {areRubricsEqual} from '../../../domain/callForPapers';
-import {sumBy} from '../../../domain/sumBy';
+import {sumBy} from '../../../domain/collections';
 import {formatCount} from '../../../domain/text';
 import {cfpApi, useOptionalCfp} from '../../api/callForPapers';
 import {useEvent} from '../../api/events';

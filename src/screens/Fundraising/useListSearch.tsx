@@ -18,6 +18,7 @@ export function useListSearch<Item>(
   return {
     matches: isSearching ? results : items,
     isSearching,
+    searchText,
     searchField: hasField ? <SearchField label={label} value={searchText} onChange={setSearchText} /> : null,
   };
 }

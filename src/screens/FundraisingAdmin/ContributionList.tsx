@@ -115,7 +115,7 @@ interface ContributionListProps {
 
 export function ContributionList({fundraising, purpose, emptyState, children}: ContributionListProps) {
   const {event} = fundraising;
-  const {query, matches, searchField, isSearching, loadAll} = useContributions(fundraising, purpose);
+  const {query, matches, searchField, isSearching} = useContributions(fundraising, purpose);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedContribution = selectedId && matches.find(({paymentId}) => paymentId === selectedId);
   return (
@@ -123,7 +123,7 @@ export function ContributionList({fundraising, purpose, emptyState, children}: C
       <QueryList
         query={query}
         data={matches}
-        onEndReached={loadAll}
+        onEndReached={query.loadNextPage}
         keyExtractor={contribution => contribution.paymentId}
         renderItem={({item}) => (
           <ContributionRow contribution={item} event={event} onSelect={setSelectedId} />

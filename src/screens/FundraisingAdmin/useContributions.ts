@@ -1,9 +1,16 @@
-import {useEffect, useState} from 'react';
-import type {Contribution, ContributionPurpose, Fundraising} from '../../../domain/api/fundraising';
+import {useEffect} from 'react';
+import {
+  fundraisingRoutes,
+  type Contribution,
+  type ContributionPurpose,
+  type Fundraising,
+} from '../../../domain/api/fundraising';
+import {useCursorList} from '../../api/cursorLists';
 import {fundraisingApi} from '../../api/fundraising';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useListSearch} from '../Fundraising/useListSearch';
 
-const INITIAL_ROW_COUNT = 100;
+const SEARCH_REQUEST_DELAY_MS = 300;
 
 function getSearchText({payerName, payerEmail}: Contribution): string {
   return [payerName, payerEmail].join(' ');
@@ -13,32 +20,36 @@ function getSearchText({payerName, payerEmail}: Contribution): string {
 export function useDonationPreload(eventId: string, options: {skip: boolean}): void {
   const params = {id: eventId};
   fundraisingApi.endpoints.getFundraising.useQuerySubscription({params}, options);
-  fundraisingApi.endpoints.listContributions.useQuerySubscription(
-    {params, query: {purpose: 'donation', limit: INITIAL_ROW_COUNT}},
+  fundraisingApi.endpoints.listContributions.useInfiniteQuerySubscription(
+    {params, query: {purpose: 'donation'}},
     options,
   );
 }
 
-/** Loads the newest contributions, and all of them once the user searches or `loadAll` is called. */
-export function useContributions({event, raisedCentsByPurpose}: Fundraising, purpose: ContributionPurpose) {
-  const [limit, setLimit] = useState<number | undefined>(INITIAL_ROW_COUNT);
-  const query = fundraisingApi.useListContributionsQuery({params: {id: event.id}, query: {purpose, limit}});
-  const search = useListSearch(query.data?.items, getSearchText, 'Search by name or email');
-  const loadAll = () => {
-    if (query.data && query.data.items.length === limit) {
-      setLimit(undefined);
-    }
+function useContributionPages(eventId: string, purpose: ContributionPurpose, search?: string) {
+  const request = {params: {id: eventId}, query: {purpose, search}};
+  const query = fundraisingApi.useListContributionsInfiniteQuery(request);
+  return {
+    ...useCursorList(fundraisingRoutes.listContributions, request, query),
+    hasNextPage: query.hasNextPage,
   };
-  if (search.isSearching) {
-    loadAll();
-  }
+}
+
+/** A list that is loaded whole is searched on the phone, and a longer one by the server. */
+export function useContributions({event, raisedCentsByPurpose}: Fundraising, purpose: ContributionPurpose) {
+  const unfilteredList = useContributionPages(event.id, purpose);
+  const search = useListSearch(unfilteredList.data, getSearchText, 'Search by name or email');
+  const serverSearchText = (unfilteredList.hasNextPage && search.searchText.trim()) || undefined;
+  const debouncedText = useDebouncedValue(serverSearchText, SEARCH_REQUEST_DELAY_MS);
+  const list = useContributionPages(event.id, purpose, serverSearchText && debouncedText);
+  const data = !serverSearchText || serverSearchText === debouncedText ? list.data : undefined;
 
   // The polled total shows that the list has changed, which spares polling the list itself.
-  const {refetch} = query;
+  const {refetch} = unfilteredList;
   const raisedCents = raisedCentsByPurpose[purpose];
   useEffect(() => {
     refetch();
   }, [refetch, raisedCents]);
 
-  return {...search, loadAll, query: {...query, data: query.currentData}};
+  return {...search, matches: serverSearchText && data ? data : search.matches, query: {...list, data}};
 }

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {MAX_BULK_DECISION_COUNT, type BulkDecision} from '../../../domain/api/registrations';
+import {splitIntoBatches} from '../../../domain/collections';
 import {formatCount, joinDetails} from '../../../domain/text';
 import {registrationApi} from '../../api/registrations';
 import {Button} from '../../components/Button';
@@ -28,8 +29,8 @@ export function ApprovalButtons({eventId, orderIds}: {eventId: string; orderIds:
 
   const submitDecision = async (decision: BulkDecision['decision'], reason: string) => {
     let decidedCount = 0;
-    for (let offset = 0; offset < orderIds.length; offset += MAX_BULK_DECISION_COUNT) {
-      const body = {decision, reason, orderIds: orderIds.slice(offset, offset + MAX_BULK_DECISION_COUNT)};
+    for (const batchIds of splitIntoBatches(orderIds, MAX_BULK_DECISION_COUNT)) {
+      const body = {decision, reason, orderIds: batchIds};
       decidedCount += (await decideRegistrations({params: {id: eventId}, body}).unwrap()).decidedCount;
     }
     const skippedCount = orderIds.length - decidedCount;

@@ -1,11 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {
-  MAX_SEARCH_LENGTH,
-  type RegistrationCount,
-  type RegistrationFilter,
-} from '../../../domain/api/registrations';
+import {type RegistrationCount, type RegistrationFilter} from '../../../domain/api/registrations';
 import type {TicketTier} from '../../../domain/api/tiers';
 import {ORDER_STATUSES} from '../../../domain/orderTransitions';
 import {sumRegistrationCounts} from '../../../domain/registrationSearch';
@@ -39,7 +35,6 @@ export function RegistrationFilters({filter, counts, tiers, onChange}: Registrat
       <View style={styles.search}>
         <SearchField
           label="Search name, email or order"
-          maxLength={MAX_SEARCH_LENGTH}
           value={filter.search}
           onChange={text => onChange({search: text || undefined})}
         />
