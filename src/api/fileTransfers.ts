@@ -83,10 +83,9 @@ export function downloadFile(
   };
 }
 
-/** Downloads a file and opens it in the app for its type, or in the share sheet when there is none. */
-export function openDownload(...downloadArguments: Parameters<typeof downloadFile>): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {services: {files}}) => {
-    const file = await dispatch(downloadFile(...downloadArguments));
+/** Opens `file` in the app for its type, or in the share sheet when there is none. */
+export function openLocalFile(file: LocalFile): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, {services: {files}}) => {
     if (!(await files.openFile(file))) {
       await files.shareFile(file);
     }

@@ -23,7 +23,7 @@ export const notificationApi = baseApi.injectEndpoints({
         data: await (extra as StoreDependencies).services.push.getPermission(),
       }),
     }),
-    getHasExactAlarms: build.query<boolean, void>({
+    getExactAlarmPermission: build.query<boolean, void>({
       queryFn: async (_, {extra}) => ({
         data: await (extra as StoreDependencies).services.push.hasExactAlarms(),
       }),

@@ -11,7 +11,7 @@ interface ItemListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | '
 
 /**
  * Few rows beyond the viewport keep opening, searching and filtering quick; more keep scrolling free of gaps.
- * With 0, an `initialScrollIndex` near the end leaves the list blank.
+ * With a `drawDistance` of 0, an `initialScrollIndex` near the end leaves the list blank.
  */
 const DRAW_DISTANCES = {initial: 60, scrolled: 300};
 /** Each batch of the first render costs a layout pass. */

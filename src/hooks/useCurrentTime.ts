@@ -14,3 +14,8 @@ export function useCurrentTime(intervalMs = 30_000): number {
   }, [intervalMs, isForeground, serverTimeOffsetMs]);
   return deviceTimeMs + serverTimeOffsetMs;
 }
+
+/** The server's time in the format of a session's times, with which it compares as a string. */
+export function useCurrentInstant(): string {
+  return new Date(useCurrentTime()).toISOString();
+}

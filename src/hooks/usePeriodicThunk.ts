@@ -1,12 +1,16 @@
 import {useEffect} from 'react';
+import type {AppThunk} from '../store/dependencies';
 import {useAppDispatch, useIsForeground, useIsOffline} from '../store/hooks';
-import type {KioskThunk} from '../store/kioskSlice';
+import type {RootState} from '../store/store';
 
 /**
  * Runs a thunk every `intervalMs` in the foreground, and at once when connectivity changes. It also runs while the
  * device seems offline, because reachability is only a hint on a weak network.
  */
-export function usePeriodicThunk(createThunk: () => KioskThunk<Promise<void>>, intervalMs: number): void {
+export function usePeriodicThunk(
+  createThunk: () => AppThunk<Promise<void>, RootState>,
+  intervalMs: number,
+): void {
   const dispatch = useAppDispatch();
   const isForeground = useIsForeground();
   const isOffline = useIsOffline();

@@ -21,7 +21,7 @@ export interface PushService {
   /** Shows the system prompt while the permission is undetermined. */
   requestPermission(): Promise<PushPermission>;
   openSettings(): Promise<void>;
-  /** False while the system may fire a scheduled notification late, which `openAlarmSettings` lets the user end. */
+  /** False without Android's exact-alarm permission, which the user grants through `openAlarmSettings`. */
   hasExactAlarms(): Promise<boolean>;
   openAlarmSettings(): Promise<void>;
   /** Returns the token that identifies this installation. */

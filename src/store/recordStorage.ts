@@ -1,4 +1,5 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import {splitIntoBatches} from '../../domain/collections';
 
 /** At three UTF-8 bytes for each UTF-16 unit, a chunk stays under 1 MB. */
 const CHUNK_LENGTH = 300_000;
@@ -119,8 +120,8 @@ export class RecordStorage {
   }
 
   private async removeKeys(keys: string[]): Promise<void> {
-    for (let start = 0; start < keys.length; start += MAX_KEYS_PER_CALL) {
-      await this.store.removeMany(keys.slice(start, start + MAX_KEYS_PER_CALL));
+    for (const batchKeys of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
+      await this.store.removeMany(batchKeys);
     }
   }
 

@@ -188,6 +188,26 @@ test('the abstract editor reports an abstract that another device deleted', asyn
   await expect(app.getText('This abstract was deleted.')).toBeVisible();
 });
 
+test('the abstract editor shows the unsent text of a deleted abstract until it is discarded', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {event, author, submitAbstract} = await createCfpEvent(api, {reviewerCount: 0});
+  const abstract = await submitAbstract({status: 'draft'});
+  await app.signIn(author, `events/${event.id}/cfp`);
+  await app.tapButton(/^Beaver dams/);
+  await app.getField('Title').fill('Beaver dams, revised');
+  // The form stores its draft after a debounce delay.
+  await page.waitForTimeout(1500);
+  await author.request('delete', `/abstracts/${abstract.id}`);
+  await app.resumeApp();
+  await expect(app.getText('Beaver dams, revised')).toBeVisible();
+  await app.tapButton('Discard');
+  await app.confirmDialog('Discard');
+  await expect(app.getText('This abstract was deleted.')).toBeVisible();
+});
+
 test('the form of a new call keeps its input when the save and the refetch both fail', async ({
   app,
   api,

@@ -243,7 +243,7 @@ test('the program opens at the running session during the event, and filters and
   await app.getField('Search sessions and speakers').fill('CAFE');
   await expect(app.getText(/^Talk/)).toHaveText(['Talk 3']);
   await app.getField('Search sessions and speakers').fill('talk 12');
-  await expect(app.getButton(/^Now · \w{3}, \w{3} \d+ · 2:00 PM Talk 12/i)).toBeVisible();
+  await expect(app.getButton(/^Now · 2:00 PM · \w{3}, \w{3} \d+ Talk 12/i)).toBeVisible();
 });
 
 test('My Schedule requests exact alarms until they are allowed', async ({app, api}) => {

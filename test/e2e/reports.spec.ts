@@ -76,7 +76,10 @@ test('acceptance check 12: 10 tickets with 7 checked in show a 70% check-in rate
   await app.tapButton('Export transactions (CSV)');
   expect(String((await app.downloadFile('Retry')).content)).toContain(`Card,200,,USD,${intent.id}`);
   await app.page.context().setOffline(true);
+  await app.tapButton('Export transactions (CSV)');
+  await expect(app.getButton('Retry')).toBeVisible();
   await app.tapButton('Back');
+  await expect(app.getButton('Retry')).toHaveCount(0, {timeout: 3000});
   await app.tapButton('Reports');
   await expect(app.getText(/^These figures are from/)).toBeVisible();
   await expect(app.getText('70%')).toBeVisible();

@@ -46,7 +46,10 @@ export function ImageField({
   }, 'inline');
   const isUploading = progress !== null;
   const reportUpload = useContext(UploadListenerContext);
-  useEffect(() => reportUpload?.(isUploading), [reportUpload, isUploading]);
+  useEffect(() => {
+    reportUpload?.(isUploading);
+    return () => reportUpload?.(false);
+  }, [reportUpload, isUploading]);
 
   return (
     <FieldFrame {...frameProps} error={upload.error ? getErrorMessage(upload.error) : error}>

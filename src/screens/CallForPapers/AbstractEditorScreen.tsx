@@ -1,5 +1,6 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import {isCfpOpen, isDecided} from '../../../domain/callForPapers';
+import {isAccessError} from '../../api/apiError';
 import {useCfp, useOwnAbstract} from '../../api/callForPapers';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -24,13 +25,24 @@ import {AbstractText} from './AbstractText';
 
 const SCREEN_TITLE = 'Your abstract';
 
-function LockedAbstract({cfp, abstract, draft}: AbstractFormProps) {
+function UnsentDraft({draftId}: {draftId: string}) {
   const dispatch = useAppDispatch();
+  const draft = useLocalRecord(ABSTRACT_DRAFT_RECORD, draftId);
   const removal = useAsyncAction(
-    async () =>
-      (await confirmDiscard()) &&
-      dispatch(saveLocalRecord(ABSTRACT_DRAFT_RECORD, null, abstract?.id ?? cfp.eventId)),
+    async () => (await confirmDiscard()) && dispatch(saveLocalRecord(ABSTRACT_DRAFT_RECORD, null, draftId)),
   );
+  return draft ? (
+    <Section
+      title="Text you didn’t send"
+      trailing={<Button isCompact variant="dangerText" label="Discard" onPress={removal.run} />}>
+      <Card>
+        <AbstractText {...draft} />
+      </Card>
+    </Section>
+  ) : null;
+}
+
+function LockedAbstract({cfp, abstract}: Omit<AbstractFormProps, 'draft'>) {
   const reason =
     abstract && isDecided(abstract)
       ? 'The organizers have made their decision'
@@ -46,15 +58,7 @@ function LockedAbstract({cfp, abstract, draft}: AbstractFormProps) {
           </Row>
         </AbstractText>
       )}
-      {draft && (
-        <Section
-          title="Text you didn’t send"
-          trailing={<Button isCompact variant="dangerText" label="Discard" onPress={removal.run} />}>
-          <Card>
-            <AbstractText {...draft} />
-          </Card>
-        </Section>
-      )}
+      <UnsentDraft draftId={abstract?.id ?? cfp.eventId} />
     </Screen>
   );
 }
@@ -74,9 +78,25 @@ function AbstractEditor({cfp, abstract}: Omit<AbstractFormProps, 'draft'>) {
 }
 
 export function AbstractEditorScreen({route: {params}}: ScreenProps<'AbstractEditor'>) {
+  const cfpQuery = useCfp(params.eventId);
   const abstractQuery = useOwnAbstract(params.abstractId);
+  const draftId = params.abstractId ?? params.eventId;
+  const draft = useLocalRecord(ABSTRACT_DRAFT_RECORD, draftId);
+  if (
+    draft &&
+    abstractQuery.data === undefined &&
+    !abstractQuery.isFetching &&
+    isAccessError(abstractQuery.error)
+  ) {
+    return (
+      <Screen title={SCREEN_TITLE}>
+        <Banner tone="neutral" message="This abstract was deleted, so it can’t be changed." />
+        <UnsentDraft draftId={draftId} />
+      </Screen>
+    );
+  }
   return (
-    <QueryView query={useCfp(params.eventId)} screenTitle={SCREEN_TITLE}>
+    <QueryView query={cfpQuery} screenTitle={SCREEN_TITLE}>
       {cfp => (
         <QueryView query={abstractQuery} screenTitle={SCREEN_TITLE}>
           {abstract => <AbstractEditor cfp={cfp} abstract={abstract} />}

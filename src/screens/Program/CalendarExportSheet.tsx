@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import {Platform} from 'react-native';
 import {scheduleRoutes} from '../../../domain/api/schedule';
-import {openDownload} from '../../api/fileTransfers';
+import {downloadFile, openLocalFile} from '../../api/fileTransfers';
 import {scheduleApi, syncSchedule} from '../../api/schedule';
 import {AppText} from '../../components/AppText';
 import {ErrorBanner} from '../../components/Banner';
@@ -17,6 +17,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useServices} from '../../services/context';
 import {useAppDispatch} from '../../store/hooks';
+import {runAfterPaint} from '../../utils/runAfterPaint';
 import {useProgramContext} from './programContext';
 
 export function CalendarExportSheet({onClose}: {onClose(): void}) {
@@ -39,12 +40,13 @@ export function CalendarExportSheet({onClose}: {onClose(): void}) {
     await clipboard.writeText(await getSubscriptionUrl());
     showToast('Link copied');
   };
-  const openCalendarFile = () => {
+  const openCalendarFile = async () => {
+    const file = await dispatch(
+      downloadFile(scheduleRoutes.exportSchedule, request, `${event.title} schedule.ics`),
+    );
     // iOS presents the file from the root view controller, which cannot present while the sheet is open.
     onClose();
-    return dispatch(
-      openDownload(scheduleRoutes.exportSchedule, request, `${event.title} schedule.ics`),
-    ).catch(showErrorToast);
+    runAfterPaint(() => dispatch(openLocalFile(file)).catch(showErrorToast));
   };
   const confirmRevocation = async () => {
     const isConfirmed = await requestConfirmation({

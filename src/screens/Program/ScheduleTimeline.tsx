@@ -7,10 +7,11 @@ import {DAY_MS} from '../../../domain/time';
 import {ItemList} from '../../components/ItemList';
 import {EmptyState} from '../../components/StateViews';
 import {SCREEN_GUTTER, spacing} from '../../constants/theme';
+import {useCurrentInstant} from '../../hooks/useCurrentTime';
 import {useAppSelector} from '../../store/hooks';
 import {selectAcceptedConflictKeys} from '../../store/scheduleSlice';
 import {FreeIntervalSheet} from './FreeIntervalSheet';
-import {useCurrentInstant, useProgramContext, useScheduledSessions} from './programContext';
+import {useProgramContext, useScheduledSessions} from './programContext';
 import {ScheduleToolbar} from './ScheduleToolbar';
 import {FreeIntervalRow, TimelineSessionRow} from './TimelineRows';
 

@@ -36,7 +36,7 @@ const REMINDER_OPTIONS = [
 
 function InexactAlarmNotice() {
   const {push} = useServices();
-  return notificationApi.useGetHasExactAlarmsQuery().data === false ? (
+  return notificationApi.useGetExactAlarmPermissionQuery().data === false ? (
     <ActionBanner
       tone="warning"
       icon={AlarmClock}

@@ -80,7 +80,8 @@ export const SessionBrowser = memo(({day, isSearching, isGrid, onChangeIsGrid}: 
       <SessionFilterBar
         trackId={trackId}
         roomId={roomId}
-        isGrid={isSearching ? undefined : isGrid}
+        isGrid={isGrid}
+        hasViewToggle={!isSearching}
         onChangeTrackId={setTrackId}
         onChangeRoomId={setRoomId}
         onChangeIsGrid={onChangeIsGrid}

@@ -26,10 +26,11 @@ import {Chip} from '../../components/Chip';
 import {Column, Row} from '../../components/Layout';
 import {LinkedText} from '../../components/LinkedText';
 import {ListRow} from '../../components/ListRow';
+import {useCurrentInstant} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
 import {useAppDispatch, useIsForeground} from '../../store/hooks';
 import {markSessionsSeen} from '../../store/scheduleThunks';
-import {useCurrentInstant, useProgramContext} from './programContext';
+import {useProgramContext} from './programContext';
 import {RelatedSessions, SpeakerSection} from './SessionSections';
 import {useScheduleStatus} from './useScheduleStatus';
 

@@ -62,19 +62,28 @@ const FacetFilter = memo(({facet, sessionGroups, value, onChange}: FacetFilterPr
 interface SessionFilterBarProps {
   trackId: string | null;
   roomId: string | null;
-  /** Undefined hides the view toggle. */
-  isGrid: boolean | undefined;
+  isGrid: boolean;
+  hasViewToggle: boolean;
   onChangeTrackId(trackId: string | null): void;
   onChangeRoomId(roomId: string | null): void;
   onChangeIsGrid(isGrid: boolean): void;
 }
 
 export const SessionFilterBar = memo(
-  ({trackId, roomId, isGrid, onChangeTrackId, onChangeRoomId, onChangeIsGrid}: SessionFilterBarProps) => {
+  ({
+    trackId,
+    roomId,
+    isGrid,
+    hasViewToggle,
+    onChangeTrackId,
+    onChangeRoomId,
+    onChangeIsGrid,
+  }: SessionFilterBarProps) => {
     const {index} = useProgramContext();
     const sessionsByTrack = useMemo(() => groupByKeys(index.sessions, session => [session.track]), [index]);
     const sessionsByRoom = useMemo(() => groupByKeys(index.sessions, session => [session.room]), [index]);
-    const isCrowded = useWindowDimensions().width < MIN_LABELLED_TOGGLE_WIDTH || Boolean(trackId ?? roomId);
+    const isToggleLabelHidden =
+      useWindowDimensions().width < MIN_LABELLED_TOGGLE_WIDTH || Boolean(trackId ?? roomId);
     return (
       <ScrollView
         horizontal
@@ -89,10 +98,10 @@ export const SessionFilterBar = memo(
           onChange={onChangeTrackId}
         />
         <FacetFilter facet="room" sessionGroups={sessionsByRoom} value={roomId} onChange={onChangeRoomId} />
-        {isGrid !== undefined && (sessionsByRoom.size > 1 || isGrid) && (
+        {hasViewToggle && (sessionsByRoom.size > 1 || isGrid) && (
           <View style={styles.viewToggle}>
             <FilterChip
-              isLabelHidden={isCrowded}
+              isLabelHidden={isToggleLabelHidden}
               label={isGrid ? 'List' : 'Grid'}
               icon={isGrid ? List : Columns3}
               onPress={() => onChangeIsGrid(!isGrid)}

@@ -1,4 +1,4 @@
-import {memo, useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {memo, useLayoutEffect, useRef, useState} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, type ListRenderItem} from 'react-native';
 import type {IndexedSession} from '../../../domain/program/programIndex';
 import {getSessionStatus, moveEndedSessionsLast} from '../../../domain/program/sessionStatus';
@@ -8,7 +8,7 @@ import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useProgramContext, useProgramTime} from './programContext';
 import {SchedulableSessionCard} from './SchedulableSessionCard';
 
-/** The window's height for each card that is visible under the header and the filters. */
+/** In points: a window 844 tall shows about six cards under the header and the filters. */
 const WINDOW_HEIGHT_PER_CARD = 145;
 
 interface SessionResultListProps {
@@ -25,42 +25,38 @@ function getRowKey(_session: IndexedSession, rowIndex: number): string {
 
 /**
  * Filtered or searched sessions. They seldom start together, so each card states its own time. Until it is scrolled,
- * the list holds one screen of cards and updates them in place; `ItemList` would measure and render each several times.
+ * the list renders only its viewport and updates those cards in place; `ItemList` would measure and render each several times.
  */
 export const SessionResultList = memo(({sessions, selectionKey, isSearchResult}: SessionResultListProps) => {
   const refreshProps = usePullToRefresh(useProgramContext().refreshProgram);
   const {now, todayKey} = useProgramTime();
-  const visibleCardCount = Math.ceil(useWindowDimensions().height / WINDOW_HEIGHT_PER_CARD);
+  const initialCardCount = Math.ceil(useWindowDimensions().height / WINDOW_HEIGHT_PER_CARD);
   const listRef = useRef<FlatList<IndexedSession>>(null);
-  const [expandedKey, setExpandedKey] = useState<string>();
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(Infinity);
-  const isExpanded = expandedKey === selectionKey;
+  const [scrolledKey, setScrolledKey] = useState<string>();
+  // The order is fixed for each selection, so that no card changes under a finger when a session ends.
+  const [selection, setSelection] = useState({key: selectionKey, time: now});
+  if (selection.key !== selectionKey) {
+    setSelection({key: selectionKey, time: now});
+  }
   const rows =
-    !isSearchResult && sessions[0]?.dayKey === todayKey ? moveEndedSessionsLast(sessions, now) : sessions;
+    !isSearchResult && sessions[0]?.dayKey === todayKey
+      ? moveEndedSessionsLast(sessions, selection.time)
+      : sessions;
 
   useLayoutEffect(() => {
-    if (expandedKey && !isExpanded) {
+    if (scrolledKey && scrolledKey !== selectionKey) {
       listRef.current?.scrollToOffset({offset: 0, animated: false});
-      setExpandedKey(undefined);
+      setScrolledKey(undefined);
     }
-  }, [expandedKey, isExpanded]);
-
-  // Short cards may not fill the viewport, and then no scroll can expand the list.
-  const isUnderfilled = contentHeight < viewportHeight + spacing.xl && rows.length > visibleCardCount;
-  useEffect(() => {
-    if (isUnderfilled) {
-      setExpandedKey(selectionKey);
-    }
-  }, [isUnderfilled, selectionKey]);
+  }, [scrolledKey, selectionKey]);
 
   const renderSession: ListRenderItem<IndexedSession> = ({item: session}) => (
     <SchedulableSessionCard
       session={session}
       overline={joinDetails(
         session.dayKey === todayKey && getSessionStatus(session, now),
-        isSearchResult && session.dayText,
         session.startText,
+        isSearchResult && session.dayText,
         session.track?.name,
       )}
       style={styles.session}
@@ -71,14 +67,13 @@ export const SessionResultList = memo(({sessions, selectionKey, isSearchResult}:
     <FlatList
       {...refreshProps}
       ref={listRef}
-      data={isExpanded ? rows : rows.slice(0, visibleCardCount)}
+      data={rows}
       renderItem={renderSession}
       keyExtractor={getRowKey}
-      initialNumToRender={visibleCardCount}
-      windowSize={5}
-      onScroll={({nativeEvent}) => nativeEvent.contentOffset.y > 0 && setExpandedKey(selectionKey)}
-      onLayout={({nativeEvent}) => setViewportHeight(nativeEvent.layout.height)}
-      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      initialNumToRender={initialCardCount}
+      windowSize={scrolledKey === selectionKey ? 7 : 1}
+      onScrollBeginDrag={() => setScrolledKey(selectionKey)}
+      onScroll={({nativeEvent}) => nativeEvent.contentOffset.y > 0 && setScrolledKey(selectionKey)}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,6 +1,6 @@
 import {createContext, useContext, useMemo} from 'react';
 import {getProgramDayKey, type IndexedSession, type ProgramIndex} from '../../../domain/program/programIndex';
-import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useCurrentInstant} from '../../hooks/useCurrentTime';
 import {useAppSelector} from '../../store/hooks';
 import {selectScheduledSessions} from '../../store/scheduleSlice';
 
@@ -26,11 +26,6 @@ export function useProgramContext(): ProgramContextValue {
 
 export function useScheduledSessions(index: ProgramIndex): IndexedSession[] {
   return useAppSelector(state => selectScheduledSessions(state, index));
-}
-
-/** The server's time in the format of a session's times, with which it compares as a string. */
-export function useCurrentInstant(): string {
-  return new Date(useCurrentTime()).toISOString();
 }
 
 export function useProgramTime(): {now: string; todayKey: string} {

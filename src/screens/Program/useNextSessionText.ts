@@ -4,9 +4,9 @@ import {findNextSession} from '../../../domain/schedule/timeline';
 import {joinDetails} from '../../../domain/text';
 import {formatZonedTime} from '../../../domain/time';
 import {getProgramIndex, selectStoredProgram} from '../../api/program';
+import {useCurrentInstant} from '../../hooks/useCurrentTime';
 import {useAppSelector} from '../../store/hooks';
 import {selectScheduledEventIds, selectScheduledSessions} from '../../store/scheduleSlice';
-import {useCurrentInstant} from './programContext';
 
 /** The title, time and room of the next session in the user's schedule for the event, if there is one. */
 export function useNextSessionText(eventId: string): string | undefined {

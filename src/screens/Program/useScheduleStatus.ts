@@ -13,7 +13,7 @@ import {useProgramContext} from './programContext';
 /** One session's state in the personal schedule. A change to another session renders the caller only if it conflicts. */
 export function useScheduleStatus(session: IndexedSession) {
   const {index, addToSchedule, removeFromSchedule} = useProgramContext();
-  // One subscription, since a list has one of these for every card.
+  // One subscription, since every card of a list calls this hook.
   const [isScheduled, seenSlot, ...conflictingSessions] = useAppSelector(
     (state): [boolean, SeenSlot?, ...IndexedSession[]] =>
       selectScheduledSessionIds(state).has(session.id)

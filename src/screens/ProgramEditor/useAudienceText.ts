@@ -2,7 +2,7 @@ import type {Session} from '../../../domain/api/program';
 import {shouldNotifyOfChange, type SessionSlot} from '../../../domain/program/sessionChanges';
 import {formatCount} from '../../../domain/text';
 import {useScheduleItemCounts} from '../../api/programEditor';
-import {useCurrentInstant} from '../Program/programContext';
+import {useCurrentInstant} from '../../hooks/useCurrentTime';
 
 /** Says how many users have `session` in their schedule, and whether changing it to `nextSlot` notifies them. */
 export function useAudienceText(session: Session, nextSlot: SessionSlot): string {

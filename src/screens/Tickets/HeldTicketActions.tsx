@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import {ticketRoutes, type Ticket} from '../../../domain/api/tickets';
 import {isEventOpen} from '../../../domain/availability';
 import {findTransferRestriction} from '../../../domain/transfers';
-import {openDownload} from '../../api/fileTransfers';
+import {downloadFile, openLocalFile} from '../../api/fileTransfers';
 import {useServerConfig} from '../../api/serverConfig';
 import {Button} from '../../components/Button';
 import {Column, Row} from '../../components/Layout';
@@ -19,11 +19,12 @@ export function HeldTicketActions({ticket, heldTickets}: {ticket: Ticket; heldTi
   const dispatch = useAppDispatch();
   const currentTimeMs = useCurrentTime();
   const passTypeIdentifier = useServerConfig()?.passTypeIdentifier;
-  const calendarExport = useAsyncAction(() =>
-    dispatch(
-      openDownload(ticketRoutes.getTicketCalendar, {params: {id: ticket.id}}, `${ticket.event.title}.ics`),
-    ),
-  );
+  const calendarExport = useAsyncAction(async () => {
+    const file = await dispatch(
+      downloadFile(ticketRoutes.getTicketCalendar, {params: {id: ticket.id}}, `${ticket.event.title}.ics`),
+    );
+    await dispatch(openLocalFile(file));
+  });
   if (ticket.status === 'void' || !isEventOpen(ticket.event, currentTimeMs)) {
     return null;
   }

@@ -9,7 +9,8 @@ import {FilterChip} from '../../components/Chip';
 import {ItemList} from '../../components/ItemList';
 import {Column, Row} from '../../components/Layout';
 import {SCREEN_GUTTER, spacing} from '../../constants/theme';
-import {useCurrentInstant, useProgramContext} from '../Program/programContext';
+import {useCurrentInstant} from '../../hooks/useCurrentTime';
+import {useProgramContext} from '../Program/programContext';
 import {SchedulableSessionCard} from '../Program/SchedulableSessionCard';
 import {buildRoomAgenda} from './roomAgenda';
 
