@@ -87,7 +87,7 @@ export function Screen({
             styles.footer,
             {backgroundColor: BACKGROUND_COLORS[variant], paddingBottom: Math.max(bottomInset, spacing.md)},
           ]}>
-          <Column gap="xs" style={[widthStyle, styles.gutter]}>
+          <Column gap="xs" style={[styles.centered, styles.footerContent]}>
             {footer}
           </Column>
         </View>
@@ -99,7 +99,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   centered: {width: '100%', alignSelf: 'center'},
-  gutter: {paddingHorizontal: SCREEN_GUTTER},
+  footerContent: {maxWidth: sizes.narrowContent, paddingHorizontal: SCREEN_GUTTER},
   scrollContent: {flexGrow: 1, gap: spacing.md, paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.xxs},
   tabContent: {paddingTop: spacing.md},
   offlineNotice: {paddingVertical: spacing.xs},

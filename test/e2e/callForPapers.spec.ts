@@ -191,15 +191,12 @@ test('the abstract editor reports an abstract that another device deleted', asyn
 test('the abstract editor shows the unsent text of a deleted abstract until it is discarded', async ({
   app,
   api,
-  page,
 }) => {
   const {event, author, submitAbstract} = await createCfpEvent(api, {reviewerCount: 0});
   const abstract = await submitAbstract({status: 'draft'});
   await app.signIn(author, `events/${event.id}/cfp`);
   await app.tapButton(/^Beaver dams/);
   await app.getField('Title').fill('Beaver dams, revised');
-  // The form stores its draft after a debounce delay.
-  await page.waitForTimeout(1500);
   await author.request('delete', `/abstracts/${abstract.id}`);
   await app.resumeApp();
   await expect(app.getText('Beaver dams, revised')).toBeVisible();

@@ -43,6 +43,7 @@ export function DateTimeField({
     <>
       <PickerControl
         icon={Calendar}
+        hasChevron={false}
         placeholder={hasTime ? 'Choose a date and time' : 'Choose a date'}
         {...controlProps}
         valueText={value ? `${formatDate(value, timezone)} · ${formatZonedTime(value, timezone)}` : undefined}

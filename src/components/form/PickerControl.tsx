@@ -16,6 +16,8 @@ export interface PickerAppearance {
 
 interface PickerControlProps extends Omit<FieldProps<never>, 'value' | 'onChange'>, PickerAppearance {
   valueText: string | undefined;
+  /** False gives a long value the chevron's width. */
+  hasChevron?: boolean;
   onOpen(): void;
   onClear?(): void;
 }
@@ -26,6 +28,7 @@ export function PickerControl({
   placeholder = 'Choose',
   icon,
   disabled,
+  hasChevron = true,
   onOpen,
   onClear,
   ...frameProps
@@ -42,7 +45,7 @@ export function PickerControl({
           <AppText color={valueText ? 'text' : 'textMuted'} grow>
             {valueText ?? placeholder}
           </AppText>
-          <Icon icon={ChevronDown} color="textMuted" />
+          {hasChevron && <Icon icon={ChevronDown} color="textMuted" />}
         </Touchable>
         {onClear && valueText ? (
           <IconButton icon={X} label={`Clear ${frameProps.label}`} onPress={onClear} />

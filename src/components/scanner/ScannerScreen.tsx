@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   notices: {paddingHorizontal: spacing.sm, paddingTop: spacing.xxs},
   panel: {
     flexGrow: 0,
-    maxHeight: '62%',
+    maxHeight: '74%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     borderTopWidth: 1,
