@@ -21,6 +21,7 @@ import {colors, radii, shadows, spacing} from '../../constants/theme';
 const MAX_QR_SIZE = 272;
 /** The QR code with its two lines of text, so that every page has the same height. */
 const BODY_HEIGHT = MAX_QR_SIZE + 46;
+const MAX_LARGE_NAME_LENGTH = 28;
 const NOTCH_RADIUS = 13;
 
 function PerforationLine({width}: {width: number}) {
@@ -111,7 +112,9 @@ export const TicketCard = memo(
         />
         <Row style={styles.holder}>
           <Column gap="none" grow>
-            <AppText variant="title">{ticket.holderName}</AppText>
+            <AppText variant={ticket.holderName.length > MAX_LARGE_NAME_LENGTH ? 'bodyBold' : 'title'}>
+              {ticket.holderName}
+            </AppText>
             <AppText variant="detail" color="textMuted">
               {ticket.tierName}
             </AppText>
