@@ -34,12 +34,13 @@ interface FilterChipProps {
   onPress(): void;
 }
 
-/** One of a set of choices when `isSelected` is given, else a plain button. */
+/** One of a set of choices when `isSelected` is given. Without it, or with a `trailingIcon`, a button. */
 export function FilterChip({label, isSelected, icon, trailingIcon, isLabelHidden, onPress}: FilterChipProps) {
+  const isChecked = trailingIcon ? undefined : isSelected;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
+      role={isChecked === undefined ? 'button' : 'radio'}
+      aria-checked={isChecked}
       aria-label={isLabelHidden ? label : undefined}
       onPress={onPress}
       style={[styles.filterChip, isSelected && styles.selected]}>

@@ -239,6 +239,10 @@ test('the program opens at the running session during the event, and filters and
   await expect(app.getButton(/Happening now Talk 12/i)).toBeVisible();
   await expect(app.getButton(/Talk 13.*Up next/)).toBeVisible();
   await app.openTab('All sessions');
+  await expect(app.getText(/^Talk/)).toHaveText(['Talk 3']);
+  await app.tapButton('Lakeview');
+  await app.chooseOption('All rooms');
+  await expect(getToggle(app, 'Talk 12')).toBeInViewport();
   await app.tapButton('Search');
   await app.getField('Search sessions and speakers').fill('CAFE');
   await expect(app.getText(/^Talk/)).toHaveText(['Talk 3']);

@@ -122,11 +122,14 @@ const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
           <DayTabs days={index.days} selectedKey={day.key} onSelect={setDayKey} />
         </>
       )}
-      {isSchedule ? (
-        <ScheduleTimeline key={day.key} day={day} onBrowse={() => onChangeTab('program')} />
-      ) : (
-        <SessionBrowser day={day} isSearching={isSearching} isGrid={isGrid} onChangeIsGrid={setPrefersGrid} />
-      )}
+      {isSchedule && <ScheduleTimeline key={day.key} day={day} onBrowse={() => onChangeTab('program')} />}
+      <SessionBrowser
+        isHidden={isSchedule}
+        day={day}
+        isSearching={isSearching}
+        isGrid={isGrid}
+        onChangeIsGrid={setPrefersGrid}
+      />
     </Column>
   );
   return (

@@ -33,79 +33,83 @@ interface SessionBrowserProps {
   day: ProgramDay;
   /** A search covers every day, even before the first keystroke. */
   isSearching: boolean;
+  /** Renders nothing, but keeps the filters. */
+  isHidden: boolean;
   isGrid: boolean;
   onChangeIsGrid(isGrid: boolean): void;
 }
 
 /** The "All sessions" tab: the search field and filters above the list or the grid. */
-export const SessionBrowser = memo(({day, isSearching, isGrid, onChangeIsGrid}: SessionBrowserProps) => {
-  const {index} = useProgramContext();
-  const [trackId, setTrackId] = useState<string | null>(null);
-  const [roomId, setRoomId] = useState<string | null>(null);
-  const [searchText, setSearchText] = useState('');
-  if (!isSearching && searchText) {
-    setSearchText('');
-  }
-  const query = searchText.trim();
-  const candidates = isSearching ? index.sessions : day.sessions;
-  const sessions = useMemo(
-    () => filterSessions(candidates, {query, trackId, roomId}),
-    [candidates, query, trackId, roomId],
-  );
-  const selectionKey = [day.key, isSearching, query, trackId, roomId].join();
-  const hasFilter = trackId !== null || roomId !== null;
-  const clearFilters = () => {
-    setTrackId(null);
-    setRoomId(null);
-  };
-  const list =
-    isSearching || hasFilter ? (
-      <SessionResultList sessions={sessions} selectionKey={selectionKey} isSearchResult={isSearching} />
-    ) : (
-      <SessionList key={day.key} day={day} />
+export const SessionBrowser = memo(
+  ({day, isSearching, isHidden, isGrid, onChangeIsGrid}: SessionBrowserProps) => {
+    const {index} = useProgramContext();
+    const [trackId, setTrackId] = useState<string | null>(null);
+    const [roomId, setRoomId] = useState<string | null>(null);
+    const [searchText, setSearchText] = useState('');
+    if (!isSearching && searchText) {
+      setSearchText('');
+    }
+    const query = searchText.trim();
+    const candidates = isSearching ? index.sessions : day.sessions;
+    const sessions = useMemo(
+      () => filterSessions(candidates, {query, trackId, roomId}),
+      [candidates, query, trackId, roomId],
     );
-  const results = isGrid ? <SessionGrid key={selectionKey} sessions={sessions} /> : list;
-  return (
-    <Column gap="xxs" grow>
-      {isSearching && (
-        <View style={styles.search}>
-          <SearchField
-            autoFocus
-            label="Search sessions and speakers"
-            value={searchText}
-            onChange={setSearchText}
-          />
-        </View>
-      )}
-      <SessionFilterBar
-        trackId={trackId}
-        roomId={roomId}
-        isGrid={isGrid}
-        hasViewToggle={!isSearching}
-        onChangeTrackId={setTrackId}
-        onChangeRoomId={setRoomId}
-        onChangeIsGrid={onChangeIsGrid}
-      />
-      {sessions.length > 0 ? (
-        results
+    const selectionKey = [day.key, isSearching, query, trackId, roomId].join();
+    const hasFilter = trackId !== null || roomId !== null;
+    const clearFilters = () => {
+      setTrackId(null);
+      setRoomId(null);
+    };
+    const list =
+      isSearching || hasFilter ? (
+        <SessionResultList sessions={sessions} selectionKey={selectionKey} isSearchResult={isSearching} />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <EmptyState
-            icon={SearchX}
-            title="No sessions found"
-            message={
-              query
-                ? `Nothing matches “${query}”. Try a speaker’s name or a shorter word.`
-                : `Nothing ${isSearching ? '' : 'on this day '}matches your filters.`
-            }
-            action={
-              hasFilter ? {label: 'Clear filters', variant: 'secondary', onPress: clearFilters} : undefined
-            }
-          />
-        </ScrollView>
-      )}
-    </Column>
-  );
-});
+        <SessionList key={day.key} day={day} />
+      );
+    const results = isGrid ? <SessionGrid key={selectionKey} sessions={sessions} /> : list;
+    return isHidden ? null : (
+      <Column gap="xxs" grow>
+        {isSearching && (
+          <View style={styles.search}>
+            <SearchField
+              autoFocus
+              label="Search sessions and speakers"
+              value={searchText}
+              onChange={setSearchText}
+            />
+          </View>
+        )}
+        <SessionFilterBar
+          trackId={trackId}
+          roomId={roomId}
+          isGrid={isGrid}
+          hasViewToggle={!isSearching}
+          onChangeTrackId={setTrackId}
+          onChangeRoomId={setRoomId}
+          onChangeIsGrid={onChangeIsGrid}
+        />
+        {sessions.length > 0 ? (
+          results
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <EmptyState
+              icon={SearchX}
+              title="No sessions found"
+              message={
+                query
+                  ? `Nothing matches “${query}”. Try a speaker’s name or a shorter word.`
+                  : `Nothing ${isSearching ? '' : 'on this day '}matches your filters.`
+              }
+              action={
+                hasFilter ? {label: 'Clear filters', variant: 'secondary', onPress: clearFilters} : undefined
+              }
+            />
+          </ScrollView>
+        )}
+      </Column>
+    );
+  },
+);
 
 const styles = StyleSheet.create({search: {paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.xxs}});

@@ -10,6 +10,7 @@ import {SchedulableSessionCard} from './SchedulableSessionCard';
 
 /** In points: a window 844 tall shows about six cards under the header and the filters. */
 const WINDOW_HEIGHT_PER_CARD = 145;
+const MIN_CARD_HEIGHT = 56;
 
 interface SessionResultListProps {
   sessions: readonly IndexedSession[];
@@ -76,7 +77,11 @@ export const SessionResultList = memo(({sessions, selectionKey, isSearchResult}:
       onScroll={({nativeEvent}) => nativeEvent.contentOffset.y > 0 && setScrolledKey(selectionKey)}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      // Gives the first scroll room before the cards below the viewport have been rendered.
+      contentContainerStyle={[
+        styles.content,
+        {minHeight: Math.min(rows.length, 4 * initialCardCount) * MIN_CARD_HEIGHT},
+      ]}
     />
   );
 });
