@@ -58,7 +58,10 @@ function restrictImports(group, message) {
 
 module.exports = [
   {ignores: ['android', 'ios', 'build', '.data', 'test-results']},
-  ...reactNativeConfig,
+  // React Native's TypeScript rules omit .mts, the extension of the Vite and Vitest configurations.
+  ...reactNativeConfig.map(config =>
+    config.files?.includes('**/*.ts') ? {...config, files: [...config.files, '**/*.mts']} : config,
+  ),
   {
     plugins: {'import-x': importPlugin},
     settings: {
