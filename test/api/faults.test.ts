@@ -87,7 +87,8 @@ async function injectFaults() {
         await (nodeIndex === 0 && faultsByRound[round]?.());
         await sleep(600 + 600 * Math.random());
         expect(await node.stop('SIGKILL'), 'the process ran until it was killed').toEqual([null, 'SIGKILL']);
-        await node.startProcess();
+        // A process exits when the other node's `dropConnections` interrupts its migrations.
+        await node.startProcess({restartLimit: 1});
       }
     }),
   );

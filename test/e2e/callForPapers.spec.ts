@@ -177,6 +177,14 @@ test('a cancelled or refused replacement keeps the earlier slides', async ({app,
   expect(await getSlidesUrl()).toBe(slidesUrl);
 });
 
+/** A resume fetches nothing while an earlier request for the same data is in flight. */
+function resumeUntilVisible(app, text) {
+  return expect(async () => {
+    await app.resumeApp();
+    await expect(app.getText(text)).toBeVisible({timeout: 2000});
+  }).toPass({timeout: 20_000});
+}
+
 test('the abstract editor reports an abstract that another device deleted', async ({app, api}) => {
   const {event, author, submitAbstract} = await createCfpEvent(api, {reviewerCount: 0});
   const abstract = await submitAbstract({status: 'draft'});
@@ -184,8 +192,7 @@ test('the abstract editor reports an abstract that another device deleted', asyn
   await app.tapButton(/^Beaver dams/);
   await expect(app.getField('Title')).toHaveValue('Beaver dams');
   await author.request('delete', `/abstracts/${abstract.id}`);
-  await app.resumeApp();
-  await expect(app.getText('This abstract was deleted.')).toBeVisible();
+  await resumeUntilVisible(app, 'This abstract was deleted.');
 });
 
 test('the abstract editor shows the unsent text of a deleted abstract until it is discarded', async ({
@@ -198,8 +205,7 @@ test('the abstract editor shows the unsent text of a deleted abstract until it i
   await app.tapButton(/^Beaver dams/);
   await app.getField('Title').fill('Beaver dams, revised');
   await author.request('delete', `/abstracts/${abstract.id}`);
-  await app.resumeApp();
-  await expect(app.getText('Beaver dams, revised')).toBeVisible();
+  await resumeUntilVisible(app, 'Beaver dams, revised');
   await app.tapButton('Discard');
   await app.confirmDialog('Discard');
   await expect(app.getText('This abstract was deleted.')).toBeVisible();

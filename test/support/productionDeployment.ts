@@ -92,13 +92,23 @@ export async function createProductionDeployment(nodeCount) {
     const api = new ProductionApi(`http://127.0.0.1:${port}`, services);
     let childProcess;
     let exit;
+    const spawnProcess = () => {
+      childProcess = spawnServer({PORT: port});
+      childProcess.stderr.pipe(process.stderr);
+      exit = once(childProcess, 'exit');
+    };
     return {
       api,
-      startProcess() {
-        childProcess = spawnServer({PORT: port});
-        childProcess.stderr.pipe(process.stderr);
-        exit = once(childProcess, 'exit');
-        return waitUntil(() => api.get('/health').catch(() => false), 60_000);
+      /** As a supervisor would, restarts a process that exits during startup, at most `restartLimit` times. */
+      startProcess({restartLimit = 0} = {}) {
+        let restartCount = 0;
+        spawnProcess();
+        return waitUntil(() => {
+          if (childProcess.exitCode !== null && restartCount++ < restartLimit) {
+            spawnProcess();
+          }
+          return api.get('/health').catch(() => false);
+        }, 60_000);
       },
       /** Resolves with the process's exit code and signal. */
       stop(signal) {
