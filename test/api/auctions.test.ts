@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {addSeconds} from '../../domain/time';
 import {startTestServer} from '../support/apiServer';
-import {createAuction, listNotificationTitles, runDueJobs} from '../support/fundraising';
+import {createAuction, listNotificationTitles} from '../support/fundraising';
 import {HOUR_SECONDS} from '../support/TestApi';
 
 const server = await startTestServer();
@@ -64,7 +64,7 @@ describe('bidding', () => {
 
   test('a bidder’s items and notifications hold no other bidder’s identity', async () => {
     const {runnerUp, leader, item, getItem} = await createContestedAuction();
-    await runDueJobs(server);
+    await server.runDueJobs();
     expect(JSON.stringify([await getItem(runnerUp), await runnerUp.get('/notifications')])).not.toMatch(
       new RegExp(`Ben Ito|${leader.user.id}`),
     );
@@ -75,7 +75,7 @@ describe('bidding', () => {
   test('DELETE /me by the high bidder returns the lead and the minimum bid to the runner-up’s $100', async () => {
     const {leader, runnerUp, getItem} = await createContestedAuction();
     await leader.request('delete', '/me');
-    await runDueJobs(server);
+    await server.runDueJobs();
     expect(await getItem()).toMatchObject({
       status: 'open',
       highBidderId: runnerUp.user.id,
@@ -85,7 +85,7 @@ describe('bidding', () => {
 
   test('voiding the high bid restores the previous bid, whose bidder is notified when outbid again', async () => {
     const {organizer, runnerUp, leader, highBid, sendBid, getItem} = await createContestedAuction();
-    await runDueJobs(server);
+    await server.runDueJobs();
     await organizer.post(`/bids/${highBid.id}/void`);
     expect(await getItem()).toMatchObject({
       highBidderId: runnerUp.user.id,
@@ -93,7 +93,7 @@ describe('bidding', () => {
       bidCount: 1,
     });
     await sendBid(leader, 11_000);
-    await runDueJobs(server);
+    await server.runDueJobs();
     expect(await listNotificationTitles(runnerUp)).toEqual(Array(2).fill('You were outbid on Lake cabin'));
   });
 
@@ -123,8 +123,8 @@ describe('closing', () => {
     await leader.request('put', `/events/${event.id}/bid-alerts`, {includeSms: true});
     await api.advanceClock(HOUR_SECONDS);
     expect((await sendBid(runnerUp, 50_000)).body.error.code).toBe('bidding_closed');
-    await runDueJobs(server);
-    await runDueJobs(server);
+    await server.runDueJobs();
+    await server.runDueJobs();
     expect(await listNotificationTitles(runnerUp)).toEqual(['You were outbid on Lake cabin']);
     expect(await api.listEmails(leader.user.email)).toMatchObject([
       {subject: 'You won Lake cabin', text: expect.stringContaining('$110.00')},
@@ -164,7 +164,7 @@ describe('closing', () => {
     const {event, leader, sendBid, getItem} = await createContestedAuction();
     await queryDatabase("UPDATE events SET status = 'cancelled' WHERE id = $1", [event.id]);
     expect((await sendBid(leader, 50_000)).status).toBe(409);
-    await runDueJobs(server);
+    await server.runDueJobs();
     expect((await getItem()).status).toBe('cancelled');
     expect(await listNotificationTitles(leader)).toEqual(['Lake cabin is no longer in the auction']);
   });
@@ -226,7 +226,7 @@ describe('auction payments', () => {
       highBidCents: 12_000,
     });
     expect((await sendSale(20_000)).status).toBe(409);
-    await runDueJobs(server);
+    await server.runDueJobs();
     expect(await listNotificationTitles(leader)).toEqual(['You were outbid on Lake cabin']);
     expect(await getItem(leader)).toMatchObject({highBidderName: null, paymentId: null});
   });

@@ -1,7 +1,7 @@
 import {parse} from 'csv-parse/sync';
 import {describe, expect, test} from 'vitest';
 import {startTestServer} from '../support/apiServer';
-import {createFundraiser, recordCashDonations, runDueJobs} from '../support/fundraising';
+import {createFundraiser, recordCashDonations} from '../support/fundraising';
 import {readPdf} from '../support/readPdf';
 import {generateEmail} from '../support/TestApi';
 
@@ -55,8 +55,8 @@ describe('donations', () => {
     const {donor, paymentId, getProgress} = await startDonation();
     expect(await getProgress()).toMatchObject({raisedCents: 0, donationCount: 0});
     await api.decidePayment(paymentId, 'succeed', {callbackCount: 5});
-    await runDueJobs(server);
-    await runDueJobs(server);
+    await server.runDueJobs();
+    await server.runDueJobs();
     expect(await getProgress()).toMatchObject({
       raisedCents: 5000,
       donationCount: 1,
@@ -132,7 +132,7 @@ describe('donations', () => {
     const refundPath = `/contributions/${paymentId}/refund`;
     expect((await donor.send('post', refundPath)).status).toBe(403);
     await Promise.all([organizer.post(refundPath), organizer.post(refundPath)]);
-    await runDueJobs(server);
+    await server.runDueJobs();
     expect(await processor.listRefunds(paymentId)).toMatchObject([{amount: 5000}]);
     expect(await getProgress()).toMatchObject({raisedCents: 0, donationCount: 0, recentDonors: []});
     expect(await readReceiptText(donor, paymentId)).toContain('refunded in full');
@@ -154,7 +154,7 @@ describe('donations', () => {
     const path = `/events/${event.id}/offline-donations`;
     await organizer.post(path, {payerName: 'Walk-in', method: 'cash', amountCents: 20});
     await organizer.post(path, {payerName: 'Ruth Hartley', payerEmail, method: 'check', amountCents: 30_000});
-    await runDueJobs(server);
+    await server.runDueJobs();
     expect((await organizer.get(`/events/${event.id}/fundraising`)).raisedCents).toBe(30_020);
     expect((await api.waitForEmail(payerEmail, /^Receipt/)).text).toContain('Paid by check: $300.00');
     expect((await (await api.createUser('Ruth', payerEmail)).get('/receipts')).items).toMatchObject([

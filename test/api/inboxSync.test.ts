@@ -1,24 +1,19 @@
 import {expect, onTestFinished, test} from 'vitest';
 import {postApi} from '../../src/api/posts';
-import {endAuthSession, startAuthSession} from '../../src/store/authThunks';
-import {createAppStore} from '../../src/store/store';
+import {endAuthSession} from '../../src/store/authThunks';
 import {createInboxSync, fetchInboxInBackground} from '../../src/sync/inboxSync';
 import {startTestServer} from '../support/apiServer';
-import {CANNED_MESSAGES, FakePushService} from '../support/FakePushService';
-import {createMemoryStorage} from '../support/memoryStorage';
+import {createSignedInStore} from '../support/appStore';
+import {CANNED_MESSAGES} from '../support/FakePushService';
 import {createFreeEvent, registerAttendee} from '../support/messaging';
 import {waitUntil} from '../support/waitUntil';
 
 const {api, url} = await startTestServer();
 
-async function createSignedInDevice() {
+async function createAttendeeDevice() {
   const {organizer, event, orderInput} = await createFreeEvent(api);
   const attendee = await registerAttendee(api, orderInput);
-  const storage = createMemoryStorage();
-  const push = new FakePushService();
-  const createStore = () => createAppStore({serverUrl: url, push, secureStorage: storage}, storage);
-  const store = createStore();
-  await store.dispatch(startAuthSession({token: attendee.token, user: attendee.user}));
+  const {push, store, createStore} = await createSignedInStore(url, attendee);
   const createPost = body => organizer.post(`/events/${event.id}/posts`, {body});
   const runBackgroundFetch = () => createStore().dispatch(fetchInboxInBackground());
   await createPost('Before sign-in');
@@ -34,7 +29,7 @@ async function createSignedInDevice() {
 }
 
 test('concurrent background and foreground syncs display each new notification once', async () => {
-  const {attendee, push, inboxSync, createPost, runBackgroundFetch} = await createSignedInDevice();
+  const {attendee, push, inboxSync, createPost, runBackgroundFetch} = await createAttendeeDevice();
   await createPost('First');
   await createPost('Second');
   await attendee.post('/posts/read', {ids: [(await createPost('Read on another device')).id]});
@@ -49,7 +44,7 @@ test('concurrent background and foreground syncs display each new notification o
 });
 
 test('fetchInboxInBackground displays five new notifications as one summary', async () => {
-  const {push, createPost, runBackgroundFetch} = await createSignedInDevice();
+  const {push, createPost, runBackgroundFetch} = await createAttendeeDevice();
   await Promise.all(['1', '2', '3', '4', '5'].map(createPost));
   await runBackgroundFetch();
   expect(push.displayedNotifications).toMatchObject([
@@ -60,7 +55,7 @@ test('fetchInboxInBackground displays five new notifications as one summary', as
 test.each(Object.keys(CANNED_MESSAGES))(
   'the stream message "%s" refetches an open feed',
   async messageName => {
-    const {attendee, push, store, inboxSync, createPost} = await createSignedInDevice();
+    const {attendee, push, store, inboxSync, createPost} = await createAttendeeDevice();
     const {listPosts} = postApi.endpoints;
     onTestFinished(inboxSync.openStream(attendee.token));
     await store.dispatch(listPosts.initiate({}));
@@ -73,7 +68,7 @@ test.each(Object.keys(CANNED_MESSAGES))(
 );
 
 test('endAuthSession clears scheduled notifications, and a later background fetch displays nothing', async () => {
-  const {push, store, createPost, runBackgroundFetch} = await createSignedInDevice();
+  const {push, store, createPost, runBackgroundFetch} = await createAttendeeDevice();
   await push.schedule([{id: 'reminder', title: 'Keynote', body: '', linkPath: '', fireAtMs: Infinity}]);
   await store.dispatch(endAuthSession({hasExpired: false}));
   await createPost('After sign-out');

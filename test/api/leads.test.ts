@@ -2,7 +2,6 @@ import {expect, test} from 'vitest';
 import {formatTicketCode} from '../../domain/codes';
 import {LEAD_SHARING_NOTICE, parseTicketReference} from '../../domain/leads';
 import {startTestServer} from '../support/apiServer';
-import {runDueJobs} from '../support/fundraising';
 import {createSponsorScenario} from '../support/sponsors';
 import {generateEmail} from '../support/TestApi';
 
@@ -123,18 +122,18 @@ test('a package without lead scanning gets 403, and adding it emails the notice 
   expect(await scanCode(ticket.qrToken)).toBe(403);
   expect((await api.waitForEmail(holder.user.email, /^Your ticket/)).text).not.toContain(LEAD_SHARING_NOTICE);
   await organizer.request('patch', packagePath, {leadScanning: true});
-  await runDueJobs(server);
+  await server.runDueJobs();
   await readOptOutUrl(holder.user.email, /^Sponsors may/);
   expect(await scanCode(ticket.qrToken)).toBe(200);
 });
 
 test('a holder who registers while lead scanning is off gets the notice when it is turned on again', async () => {
   const {organizer, packagePath, registerHolder} = await createSponsorScenario(api);
-  await runDueJobs(server);
+  await server.runDueJobs();
   await organizer.request('patch', packagePath, {leadScanning: false});
   const {holder} = await registerHolder();
   await organizer.request('patch', packagePath, {leadScanning: true});
-  await runDueJobs(server);
+  await server.runDueJobs();
   expect(
     (await api.waitForEmail(holder.user.email, /^Sponsors may ask/)).text.replace(/\s+/g, ' '),
   ).toContain(LEAD_SHARING_NOTICE);

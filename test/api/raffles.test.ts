@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {startTestServer} from '../support/apiServer';
-import {createFundraiser, listNotificationTitles, RAFFLE_TERMS, runDueJobs} from '../support/fundraising';
+import {createFundraiser, listNotificationTitles, RAFFLE_TERMS} from '../support/fundraising';
 import {readPdf} from '../support/readPdf';
 
 const server = await startTestServer();
@@ -60,7 +60,7 @@ test('the draw excludes declined, pending and refunded entries, and refunds a pa
     drawnByName: 'Priya Raman',
   });
   await api.decidePayment(lateEntry.paymentIntentId);
-  await runDueJobs(server);
+  await server.runDueJobs();
   expect(await processor.listRefunds(lateEntry.paymentIntentId)).toMatchObject([{amount: 50_000}]);
   expect(await lateEntry.buyer.get(rafflePath)).toMatchObject({
     status: 'drawn',
@@ -111,7 +111,7 @@ test.each([
       await drawWinner();
     }
     await queryDatabase("UPDATE events SET status = 'cancelled' WHERE id = $1", [event.id]);
-    await runDueJobs(server);
+    await server.runDueJobs();
     expect((await entry.getReceipt()).refunds).toMatchObject(expectedRefunds);
   },
 );

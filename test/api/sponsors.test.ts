@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {startTestServer} from '../support/apiServer';
-import {listNotificationTitles, RAFFLE_TERMS, runDueJobs} from '../support/fundraising';
+import {listNotificationTitles, RAFFLE_TERMS} from '../support/fundraising';
 import {createSponsorScenario} from '../support/sponsors';
 import {generateEmail} from '../support/TestApi';
 
@@ -114,8 +114,8 @@ test('POST /events/:id/cancel refunds a card sponsor once and a check sponsor, a
   await api.decidePayment(paymentIntentId);
   await buyer.post(`/sponsors/${id}/reps`, {email: rep.user.email});
   await organizer.post(`/events/${event.id}/cancel`, {});
-  await runDueJobs(server);
-  await runDueJobs(server);
+  await server.runDueJobs();
+  await server.runDueJobs();
   expect(await getSponsorship()).toMatchObject({
     listings: [],
     sponsors: [{status: 'refunded'}, {status: 'refunded'}],

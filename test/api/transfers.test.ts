@@ -8,7 +8,7 @@ import {generateEmail} from '../support/TestApi';
 
 const server = await startTestServer();
 const {api, queryDatabase} = server;
-const {installPass, downloadPass, readPass, runDueJobs} = createPassScenarios(server);
+const {installPass, downloadPass, readPass} = createPassScenarios(server);
 
 async function sendTicket() {
   const scenario = await installPass({qty: 2});
@@ -77,7 +77,7 @@ describe('POST /tickets/:id/transfer', () => {
       [1, 2, 3].map(() => buyer.send('post', transferPath, body, {'Idempotency-Key': 'repeat-1'})),
     );
     expect(responses.map(response => response.body.revision)).toEqual([1, 1, 1]);
-    await runDueJobs();
+    await server.runDueJobs();
     expect(await api.listEmails(input.email)).toHaveLength(2);
   });
 
@@ -106,7 +106,7 @@ describe('POST /tickets/:id/transfer', () => {
   test('answers 409 after a refund, of which the recipient is notified', async () => {
     const {buyer, organizer, order, transferPath, input} = await sendTicket();
     await organizer.post(`/orders/${order.id}/refund`, {});
-    await runDueJobs();
+    await server.runDueJobs();
     expect((await api.listEmails(input.email))[0].subject).toBe(
       'Your ticket for Watershed Summit is no longer valid',
     );

@@ -9,7 +9,7 @@ import {DAY_SECONDS} from '../support/TestApi';
 
 const server = await startTestServer();
 const {api, app, wallet, queryDatabase} = server;
-const {issuePass, installPass, downloadPass, readPass, runDueJobs} = createPassScenarios(server);
+const {issuePass, installPass, downloadPass, readPass} = createPassScenarios(server);
 
 test('a device follows register, event moved, signal, fetch, 304, refund, voided, unregister', async () => {
   const {document, organizer, event, order} = await issuePass({
@@ -106,7 +106,7 @@ describe('pass change detection', () => {
     await organizer.request('patch', `/events/${event.id}`, {venue: 'Town Hall'});
     const device = new WalletDevice(randomUUID());
     await device.registerPass(document);
-    await runDueJobs();
+    await server.runDueJobs();
     expect(wallet.notifier.countSignals(device.pushToken)).toBe(1);
   });
 
@@ -118,7 +118,7 @@ describe('pass change detection', () => {
     await expect.poll(async () => (await device.listChangedPasses(document)).status).toBe(200);
     await commitChange();
     await registration;
-    await runDueJobs();
+    await server.runDueJobs();
     expect(wallet.notifier.countSignals(device.pushToken)).toBe(1);
   });
 
@@ -158,7 +158,7 @@ describe('update signals', () => {
     const {device, document, organizer, event} = await installPass();
     wallet.notifier.failureModes.set(device.pushToken, 'unregistered');
     await organizer.request('patch', `/events/${event.id}`, {venue: 'Town Hall'});
-    await runDueJobs();
+    await server.runDueJobs();
     expect((await device.listChangedPasses(document)).status).toBe(204);
   });
 

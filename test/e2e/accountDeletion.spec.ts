@@ -60,6 +60,5 @@ test('the deletion page rejects a wrong code, accepts the emailed one, and the a
   await expect(browser.page.getByRole('alert')).toContainText('That code is wrong');
   await submitCode(emailedCode);
   await expect(browser.getText('Your account is deleted')).toBeVisible();
-  await app.resumeApp();
-  await expect(app.getButton('Email me a sign-in link')).toBeVisible();
+  await app.resumeAppUntil(app.getButton('Email me a sign-in link'));
 });

@@ -105,8 +105,7 @@ test('the abstract form keeps typed text through a failed request, a restart and
   await app.tapButton(/Draft, not submitted/);
   await app.getField('Abstract').fill('Second version');
   await saveCfp({deadline: await api.getTime(-60)});
-  await app.resumeApp();
-  await expect(app.getText(/has closed/)).toBeVisible();
+  await app.resumeAppUntil(app.getText(/has closed/));
   await expect(app.getText('Second version')).toBeVisible();
 });
 
@@ -177,14 +176,6 @@ test('a cancelled or refused replacement keeps the earlier slides', async ({app,
   expect(await getSlidesUrl()).toBe(slidesUrl);
 });
 
-/** A resume fetches nothing while an earlier request for the same data is in flight. */
-function resumeUntilVisible(app, text) {
-  return expect(async () => {
-    await app.resumeApp();
-    await expect(app.getText(text)).toBeVisible({timeout: 2000});
-  }).toPass({timeout: 20_000});
-}
-
 test('the abstract editor reports an abstract that another device deleted', async ({app, api}) => {
   const {event, author, submitAbstract} = await createCfpEvent(api, {reviewerCount: 0});
   const abstract = await submitAbstract({status: 'draft'});
@@ -192,7 +183,7 @@ test('the abstract editor reports an abstract that another device deleted', asyn
   await app.tapButton(/^Beaver dams/);
   await expect(app.getField('Title')).toHaveValue('Beaver dams');
   await author.request('delete', `/abstracts/${abstract.id}`);
-  await resumeUntilVisible(app, 'This abstract was deleted.');
+  await app.resumeAppUntil(app.getText('This abstract was deleted.'));
 });
 
 test('the abstract editor shows the unsent text of a deleted abstract until it is discarded', async ({
@@ -205,7 +196,7 @@ test('the abstract editor shows the unsent text of a deleted abstract until it i
   await app.tapButton(/^Beaver dams/);
   await app.getField('Title').fill('Beaver dams, revised');
   await author.request('delete', `/abstracts/${abstract.id}`);
-  await resumeUntilVisible(app, 'Beaver dams, revised');
+  await app.resumeAppUntil(app.getText('Beaver dams, revised'));
   await app.tapButton('Discard');
   await app.confirmDialog('Discard');
   await expect(app.getText('This abstract was deleted.')).toBeVisible();

@@ -53,7 +53,7 @@ test('a declined and retried donation ends in a receipt, which the organizer exp
   ]);
   expect(pdfResponse.headers()['content-type']).toBe('application/pdf');
 
-  await organizerApp.resumeApp();
+  await organizerApp.resumeAppUntil(organizerApp.getButton(/Maya Okafor/));
   await organizerApp.tapButton(/Maya Okafor/);
   await expect(organizerApp.getText('“For the river”')).toBeVisible();
   await organizerApp.tapButton('Refund $1,000.00');
@@ -101,13 +101,12 @@ test('acceptance check 9: over a $100 high bid, $105 is rejected and $110 leads,
   await organizerApp.tapButton('Close bidding now');
   await organizerApp.confirmDialog('Close bidding');
   await expect(organizerApp.getText('Unpaid')).toBeVisible();
-  await app.resumeApp();
+  await app.resumeAppUntil(app.getButton('Pay $110'));
   await app.tapButton('Pay $110');
   await app.submitCard();
   await expect(app.getText('Receipt R-00001')).toBeVisible();
   await expect(app.getText('$50.00')).toBeVisible();
-  await organizerApp.resumeApp();
-  await expect(organizerApp.getText('Paid')).toBeVisible();
+  await organizerApp.resumeAppUntil(organizerApp.getText('Paid'));
 });
 
 test('a raffle shows its rules, sells 2 tickets through a pending payment, and reveals the winner', async ({
@@ -140,13 +139,12 @@ test('a raffle shows its rules, sells 2 tickets through a pending payment, and r
   await app.tapButton('Done');
   await expect(app.getText('001–002')).toBeVisible();
 
-  await organizerApp.resumeApp();
+  await organizerApp.resumeAppUntil(organizerApp.getButton('Start the draw', {disabled: false}));
   await organizerApp.tapButton('Start the draw');
   await organizerApp.tapButton('Draw the winner');
   await organizerApp.confirmDialog('Draw');
   await expect(organizerApp.getText('Maya Okafor')).toBeVisible();
-  await app.resumeApp();
-  await expect(app.getText('You won!')).toBeVisible();
+  await app.resumeAppUntil(app.getText('You won!'));
 });
 
 test('an organizer adds a photo, voids a mistyped bid, offers the item to the next bidder and records a check', async ({
@@ -172,7 +170,7 @@ test('an organizer adds a photo, voids a mistyped bid, offers the item to the ne
   await app.confirmDialog('Void bid');
   await expect(app.getText('Voided')).toBeVisible();
   await closeItem();
-  await app.resumeApp();
+  await app.resumeAppUntil(app.getButton('Offer to the next bidder'));
   await app.tapButton('Offer to the next bidder');
   await expect(app.getText('Offer it to Ana Cruz for $100.00?')).toBeVisible();
   await app.confirmDialog('Offer it');
@@ -199,8 +197,7 @@ test('the settings form adopts another admin’s goal, and its save keeps both a
   await app.getField('Amount 1').fill('15');
   const settings = await organizer.get(settingsPath);
   await organizer.request('put', settingsPath, {...settings, goalCents: 500_000});
-  await app.resumeApp();
-  await expect(app.getField('Goal')).toHaveValue('5000.00');
+  await app.resumeAppUntil(app.getField('Goal').and(app.page.locator('[value="5000.00"]')));
   await app.tapButton('Save');
   await expect(app.getText('Settings saved')).toBeVisible();
   expect(await organizer.get(settingsPath)).toMatchObject({

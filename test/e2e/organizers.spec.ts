@@ -81,8 +81,7 @@ test('acceptance check 2: a new account publishes a $20 tier with capacity 1, A 
   await app.tapButton('Try again');
   await expect(app.getText('Refunded')).toHaveCount(2);
   await expect(app.getText('Refunded by Rowan Ellis')).toBeVisible();
-  await secondBuyerApp.resumeApp();
-  await expect(secondBuyerApp.getButton('Register')).toBeEnabled();
+  await secondBuyerApp.resumeAppUntil(secondBuyerApp.getButton('Register', {disabled: false}));
 });
 
 test('acceptance check 3: SAVE50 from the editor totals $10.00, and an expired code shows "Code not valid"', async ({
@@ -140,7 +139,7 @@ test('acceptance check 4: with approval on, a free registration is pending until
   await app.tapButton('Approve');
   await app.tapButton('Approve 1 registration');
   await expect(app.getText('Pending approval · 0')).toBeVisible();
-  await attendeeApp.resumeApp();
+  await attendeeApp.resumeAppUntil(attendeeApp.getButton('View ticket'));
   await attendeeApp.tapButton('View ticket');
   await expect(attendeeApp.page.getByRole('img', {name: /^QR/})).toBeVisible();
 });
@@ -245,14 +244,13 @@ test('an invitation accepted under another address opens the Manage tab with sta
   await expect(staffApp.getText(/Ticket sales|Registrations/)).toHaveCount(0);
   await staffApp.tapButton('Back');
 
-  await app.resumeApp();
+  await app.resumeAppUntil(app.getButton(/^Tomás Rivera/));
   await app.tapButton(/^Tomás Rivera/);
   await app.tapButton('Remove from team');
   await app.confirmDialog('Remove');
   await app.openTab('History');
   await expect(app.getText('Priya Raman removed Tomás Rivera as check-in staff')).toBeVisible();
-  await staffApp.resumeApp();
-  await expect(staffApp.page.getByRole('tab', {name: 'Manage'})).toHaveCount(0);
+  await staffApp.resumeAppUntil(staffApp.page.getByRole('tab', {name: 'Manage'}), 'hidden');
 });
 
 test('the registration list finds the oldest of 101 orders without a search response, and loads it on scrolling to the end', async ({

@@ -64,8 +64,7 @@ test('acceptance check 12: 10 tickets with 7 checked in show a 70% check-in rate
   await expect(app.getText('–')).toBeVisible();
   const {tickets, intent} = await addAttendee('Maya Okafor', {qty: 10});
   await checkInTickets(tickets.slice(0, 7));
-  await app.resumeApp();
-  await expect(app.getText('70%')).toBeVisible();
+  await app.resumeAppUntil(app.getText('70%'));
   await app.tapButton('Show registrations as a list');
   await expect(app.getText('10 tickets')).toBeVisible();
   expect((await readPdf((await app.downloadFile('Share report')).content)).text).toContain(

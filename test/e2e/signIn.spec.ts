@@ -62,8 +62,7 @@ test('a 401 response signs the user out', async ({app, api}) => {
   await app.signIn(user);
   await expect(app.getText('No tickets yet')).toBeVisible();
   await user.request('delete', '/auth/session');
-  await app.resumeApp();
-  await expect(app.getText('You were signed out. Please sign in again.')).toBeVisible();
+  await app.resumeAppUntil(app.getText('You were signed out. Please sign in again.'));
 });
 
 test('signing out revokes the token and removes the stored tickets', async ({app, api, page}) => {

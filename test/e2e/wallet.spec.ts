@@ -100,6 +100,5 @@ test('a buyer sends their only ticket, finds it in My Tickets, corrects the name
   await app.tapButton('Take back');
   await app.confirmDialog('Take it back');
   await expect(page.getByRole('img', {name: 'QR code for Maya Okafor'})).toBeVisible();
-  await recipientApp.resumeApp();
-  await expect(recipientApp.getText('No ticket here')).toBeVisible();
+  await recipientApp.resumeAppUntil(recipientApp.getText('No ticket here'));
 });

@@ -65,8 +65,7 @@ test('empty, small and offline program screens pass axe', async ({app, api, cont
   await captureScreen('program-empty');
   await addSession('Welcome and minutes', 0, 15);
   await addSession('Choosing this season’s cleanup sites', 15, 60);
-  await app.resumeApp();
-  await expect(app.getText('Welcome and minutes')).toBeVisible();
+  await app.resumeAppUntil(app.getText('Welcome and minutes'));
   await context.setOffline(true);
   await captureScreen('program-small');
   await app.openTab('My Schedule');

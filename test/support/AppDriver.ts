@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import type {Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {serveBundleOffline} from './browser';
 
 /** Operates the app in one browser page. Locators match only what is visible, since covered screens stay mounted. */
@@ -26,8 +26,8 @@ export class AppDriver {
     return this.page.getByText(text, {exact: true}).filter({visible: true});
   }
 
-  getButton(name) {
-    return this.page.getByRole('button', {name, exact: true});
+  getButton(name, options = {}) {
+    return this.page.getByRole('button', {name, exact: true, ...options});
   }
 
   getField(name) {
@@ -102,5 +102,13 @@ export class AppDriver {
   /** Makes the app refetch, as its return to the foreground does. */
   resumeApp() {
     return this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
+  /** Repeats `resumeApp`, which fetches nothing while an earlier request for the same data is in flight. */
+  resumeAppUntil(locator: Locator, state: 'visible' | 'hidden' = 'visible') {
+    return expect(async () => {
+      await this.resumeApp();
+      await locator.waitFor({state, timeout: 2000});
+    }).toPass({timeout: 20_000});
   }
 }

@@ -21,20 +21,22 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}) {
     await database.dropDatabase();
   });
   const queryDatabase = async (text, values?) => (await server.app.context.pool.query(text, values)).rows;
+  /** Resolves when no job is running or waiting for its first attempt. */
+  const waitForJobs = () =>
+    waitUntil(
+      async () =>
+        (await queryDatabase('SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL OR attempts = 0'))
+          .length === 0,
+    );
   return {
     ...server,
     api: new TestApi(server.url),
     databaseUrl: database.databaseUrl,
     queryDatabase,
-    /** Resolves when no job is running or waiting for its first attempt. */
-    waitForJobs: () =>
-      waitUntil(
-        async () =>
-          (
-            await queryDatabase(
-              'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL OR attempts = 0',
-            )
-          ).length === 0,
-      ),
+    waitForJobs,
+    async runDueJobs() {
+      await server.app.enqueueDueJobs();
+      await waitForJobs();
+    },
   };
 }

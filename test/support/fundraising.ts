@@ -47,8 +47,3 @@ export async function createAuction(api, itemFields = {}) {
 export async function listNotificationTitles(user) {
   return (await user.get('/notifications')).items.map(({title}) => title);
 }
-
-export async function runDueJobs({app, waitForJobs}) {
-  await app.enqueueDueJobs();
-  await waitForJobs();
-}

@@ -11,7 +11,7 @@ export function listPassLinkPaths(email) {
 }
 
 /** Helpers for a server of `startTestServer`. Every pass that they return has a verified signature. */
-export function createPassScenarios({api, app, wallet, waitForJobs}) {
+export function createPassScenarios({api, wallet, runDueJobs}) {
   const readPass = archive => verifyPassArchive(archive, wallet.certificate);
   const downloadPass = async (holder, ticket) => readPass(await holder.get(`/tickets/${ticket.id}/pass`));
 
@@ -29,11 +29,6 @@ export function createPassScenarios({api, app, wallet, waitForJobs}) {
     };
   }
 
-  async function runDueJobs() {
-    await app.enqueueDueJobs();
-    await waitForJobs();
-  }
-
   async function installPass(options = {}) {
     const scenario = await issuePass(options);
     const device = new WalletDevice(randomUUID());
@@ -49,5 +44,5 @@ export function createPassScenarios({api, app, wallet, waitForJobs}) {
     };
   }
 
-  return {readPass, downloadPass, issuePass, installPass, runDueJobs};
+  return {readPass, downloadPass, issuePass, installPass};
 }
