@@ -105,6 +105,22 @@ test.each([
   expect(filterSessions(twoDayIndex.sessions, {query}).map(session => session.title)).toEqual([expected]);
 });
 
+test('filterSessions ranks a title’s word before a description’s, and a match inside a word last', () => {
+  const {sessions} = buildIndex('UTC', [
+    ['Building trust', '2027-03-11T09:00'],
+    ['Safe drivers', '2027-03-11T10:00', 60, {description: 'Written in Rust'}],
+    ['Frustrated by (Rust) macros', '2027-03-11T11:00'],
+    ['Dams', '2027-03-11T12:00'],
+    ['Rustaceans meet', '2027-03-11T13:00'],
+  ]);
+  expect(filterSessions(sessions, {query: 'rust'}).map(({title}) => title)).toEqual([
+    'Frustrated by (Rust) macros',
+    'Rustaceans meet',
+    'Safe drivers',
+    'Building trust',
+  ]);
+});
+
 test('buildRoomAgenda lists the running and next sessions before those that have ended', () => {
   const {summary, entries} = buildRoomAgenda(twoDayIndex, 'hall', '2027-03-11T15:30:00.000Z');
   expect([summary, ...entries.map(({status, session}) => `${status} ${session.title}`)]).toEqual([
