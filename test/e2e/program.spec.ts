@@ -311,3 +311,27 @@ test('the program opens with the running session in view, from the first slot of
     await expect.soft(getToggle(app, `Talk ${index}`)).toBeInViewport({timeout: 2000});
   }
 });
+
+test('the program keeps its scroll position across a search and a visit to My Schedule', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {attendee, eventPath, addSession} = await createScenario(api);
+  for (let index = 0; index < 30; index++) {
+    await addSession(`Talk ${index}`, index * 10, index * 10 + 10);
+  }
+  await app.signIn(attendee, `${eventPath}/program`);
+  await app.getText('Talk 0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(app.getText('Talk 20')).toBeInViewport({timeout: 500});
+  }).toPass({intervals: [0]});
+  await app.openTab('My Schedule');
+  await app.openTab('All sessions');
+  await expect(app.getText('Talk 19')).toBeInViewport();
+  await app.tapButton('Search');
+  await expect(app.getText('Talk 0')).toBeInViewport();
+  await app.tapButton('Close search');
+  await expect(app.getText('Talk 19')).toBeInViewport();
+});

@@ -33,7 +33,7 @@ interface SessionBrowserProps {
   day: ProgramDay;
   /** A search covers every day, even before the first keystroke. */
   isSearching: boolean;
-  /** Renders nothing, but keeps the filters. */
+  /** Renders nothing, but keeps the filters and scroll positions. */
   isHidden: boolean;
   isGrid: boolean;
   onChangeIsGrid(isGrid: boolean): void;
@@ -46,6 +46,7 @@ export const SessionBrowser = memo(
     const [trackId, setTrackId] = useState<string | null>(null);
     const [roomId, setRoomId] = useState<string | null>(null);
     const [searchText, setSearchText] = useState('');
+    const [savedRowIndexes] = useState(() => new Map<string, number>());
     if (!isSearching && searchText) {
       setSearchText('');
     }
@@ -65,7 +66,7 @@ export const SessionBrowser = memo(
       isSearching || hasFilter ? (
         <SessionResultList sessions={sessions} selectionKey={selectionKey} isSearchResult={isSearching} />
       ) : (
-        <SessionList key={day.key} day={day} />
+        <SessionList key={day.key} day={day} savedRowIndexes={savedRowIndexes} />
       );
     const results = isGrid ? <SessionGrid key={selectionKey} sessions={sessions} /> : list;
     return isHidden ? null : (

@@ -38,8 +38,14 @@ const TimeHeading = memo(
   ),
 );
 
+interface SessionListProps {
+  day: ProgramDay;
+  /** By day key, the first visible row of a list that was scrolled away from now. The list writes it, and reopens there. */
+  savedRowIndexes: Map<string, number>;
+}
+
 /** One day's sessions, grouped by start time. */
-export const SessionList = memo(({day: {key: dayKey, sessions}}: {day: ProgramDay}) => {
+export const SessionList = memo(({day: {key: dayKey, sessions}, savedRowIndexes}: SessionListProps) => {
   const {refreshProgram} = useProgramContext();
   const {now, todayKey} = useProgramTime();
   const listRef = useRef<FlashListRef<SessionListRow>>(null);
@@ -51,13 +57,25 @@ export const SessionList = memo(({day: {key: dayKey, sessions}}: {day: ProgramDa
   );
   const currentRowIndex = dayKey === todayKey ? findCurrentRowIndex(rows, now) : -1;
 
-  const updateNowVisibility = () => {
+  const [initialRowIndex] = useState(
+    Math.min(savedRowIndexes.get(dayKey) ?? currentRowIndex, rows.length - 1),
+  );
+
+  const trackScrollPosition = () => {
+    const range = listRef.current?.computeVisibleIndices();
+    if (!range) {
+      return;
+    }
     const currentStart = rows[currentRowIndex]?.session.startsAt;
-    const range = currentStart ? listRef.current?.computeVisibleIndices() : undefined;
-    const isNowVisible =
-      !range ||
-      rows.slice(range.startIndex, range.endIndex + 1).some(row => row.session.startsAt === currentStart);
-    setIsScrolledAway(!isNowVisible);
+    const visibleRows = rows.slice(range.startIndex, range.endIndex + 1);
+    setIsScrolledAway(
+      currentRowIndex >= 0 && !visibleRows.some(row => row.session.startsAt === currentStart),
+    );
+    if (range.startIndex <= currentRowIndex && currentRowIndex <= range.endIndex) {
+      savedRowIndexes.delete(dayKey);
+    } else {
+      savedRowIndexes.set(dayKey, range.startIndex);
+    }
   };
 
   const renderRow = useCallback<ListRenderItem<SessionListRow>>(
@@ -85,8 +103,8 @@ export const SessionList = memo(({day: {key: dayKey, sessions}}: {day: ProgramDa
         stickyHeaderIndices={headingIndexes}
         ItemSeparatorComponent={null}
         contentContainerStyle={styles.content}
-        initialScrollIndex={currentRowIndex > 0 ? currentRowIndex : undefined}
-        onScroll={updateNowVisibility}
+        initialScrollIndex={initialRowIndex > 0 ? initialRowIndex : undefined}
+        onScroll={trackScrollPosition}
         onRefresh={refreshProgram}
       />
       {currentRowIndex >= 0 && isScrolledAway && (
