@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
@@ -9,6 +10,7 @@ import {
   type AbstractInput,
   type Cfp,
 } from '../../../domain/api/callForPapers';
+import {formatDateTime} from '../../../domain/time';
 import {cfpApi} from '../../api/callForPapers';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -120,11 +122,10 @@ export function AbstractForm({cfp, abstract, draft}: AbstractFormProps) {
           />
         )
       }>
-      {abstract && (
-        <Row>
-          <Chip {...ABSTRACT_STATUS_CHIPS[abstract.status]} />
-        </Row>
-      )}
+      <Row gap="xs" wrap>
+        {abstract && <Chip {...ABSTRACT_STATUS_CHIPS[abstract.status]} />}
+        <Chip icon={Clock} label={`Due ${formatDateTime(cfp.deadline, cfp.event.timezone)}`} />
+      </Row>
       {restoredDraft && (
         <Banner
           tone="warning"
