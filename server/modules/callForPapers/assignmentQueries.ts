@@ -57,10 +57,9 @@ export function listReviewers(db: Database, eventId: string): Promise<Reviewer[]
 export function listAssignableAbstracts(db: Database, eventId: string): Promise<AssignableAbstract[]> {
   return queryRows(
     db,
-    sql`SELECT id, user_id AS author_id, array_remove(array_agg(reviewer_id), NULL) AS reviewer_ids
-        FROM abstracts LEFT JOIN effective_review_assignments AS assignment
-          ON abstract_id = id AND assignment.event_id = ${eventId}
-        WHERE abstracts.event_id = ${eventId} AND status = 'submitted' GROUP BY id ORDER BY id`,
+    sql`SELECT id, user_id AS author_id,
+          ARRAY(SELECT reviewer_id FROM effective_review_assignments WHERE abstract_id = abstracts.id) AS reviewer_ids
+        FROM abstracts WHERE event_id = ${eventId} AND status = 'submitted' ORDER BY id`,
   );
 }
 
