@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {
   fundraisingRoutes,
   type Contribution,
@@ -45,11 +45,9 @@ export function useContributions({event, raisedCentsByPurpose}: Fundraising, pur
   const data = !serverSearchText || serverSearchText === debouncedText ? list.data : undefined;
 
   // The polled total shows that the list has changed, which spares polling the list itself.
-  const {refetch} = unfilteredList;
+  const refetchLists = useEffectEvent(() => [unfilteredList, list].forEach(({refetch}) => refetch()));
   const raisedCents = raisedCentsByPurpose[purpose];
-  useEffect(() => {
-    refetch();
-  }, [refetch, raisedCents]);
+  useEffect(() => refetchLists(), [raisedCents]);
 
   return {...search, matches: serverSearchText && data ? data : search.matches, query: {...list, data}};
 }

@@ -115,11 +115,13 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
           activeOrderId ? (
             <RegistrationDetailPane key={activeOrderId} orderId={activeOrderId} />
           ) : (
-            <EmptyState
-              icon={Users}
-              title="Choose a registration"
-              message="Its tickets, answers and payment appear here."
-            />
+            Boolean(query.data?.length) && (
+              <EmptyState
+                icon={Users}
+                title="Choose a registration"
+                message="Its tickets, answers and payment appear here."
+              />
+            )
           )
         }
       />
