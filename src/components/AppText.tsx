@@ -1,6 +1,6 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {colors, typography, type ColorName} from '../constants/theme';
-import {createStyleGetter} from './createStyleGetter';
+import {createStyleGetter, getColorStyle} from './createStyleGetter';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -32,7 +32,6 @@ export function AppText({
   );
 }
 
-const getColorStyle = createStyleGetter('color');
 const getAlignStyle = createStyleGetter('textAlign');
 const variantStyles = StyleSheet.create(typography);
 const styles = StyleSheet.create({grow: {flex: 1}});

@@ -10,3 +10,5 @@ export function createStyleGetter<Property extends keyof TextStyle>(property: Pr
     return stylesByValue.get(value);
   };
 }
+
+export const getColorStyle = createStyleGetter('color');

@@ -8,7 +8,7 @@ import {formatDuration} from '../../../domain/time';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Chip, type ChipProps} from '../Chip';
-import {createStyleGetter} from '../createStyleGetter';
+import {createStyleGetter, getColorStyle} from '../createStyleGetter';
 import {Row} from '../Layout';
 import {Touchable} from '../Touchable';
 
@@ -84,7 +84,6 @@ export function SessionCard({
 }
 
 const getStripeStyle = createStyleGetter('borderLeftColor');
-const getColorStyle = createStyleGetter('color');
 const styles = StyleSheet.create({
   container: {flexDirection: 'row', alignItems: 'flex-start'},
   card: {
