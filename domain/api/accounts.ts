@@ -53,6 +53,14 @@ const emailVerificationSchema = z.union([
 ]);
 export type EmailVerification = z.infer<typeof emailVerificationSchema>;
 
+const claimInputSchema = z.object({claimToken: createTextSchema(200)});
+
+const claimPreviewSchema = z.object({
+  kind: z.enum(['ticket', 'membership', 'speaker', 'sponsor']),
+  title: z.string(),
+});
+export type ClaimPreview = z.infer<typeof claimPreviewSchema>;
+
 export const accountRoutes = {
   requestEmailSignIn: defineRoute({
     method: 'post',
@@ -85,12 +93,20 @@ export const accountRoutes = {
     summary: 'Revoke the bearer token',
     access: AUTHENTICATED_ACCESS,
   }),
+  previewClaimLink: defineRoute({
+    method: 'post',
+    path: '/claims/preview',
+    summary: 'Describe a ticket or invitation without accepting it',
+    access: AUTHENTICATED_ACCESS,
+    body: claimInputSchema,
+    response: claimPreviewSchema,
+  }),
   redeemClaimLink: defineRoute({
     method: 'post',
     path: '/claims',
     summary: 'Accept a ticket or invitation that was sent to an email address',
     access: AUTHENTICATED_ACCESS,
-    body: z.object({claimToken: createTextSchema(200)}),
+    body: claimInputSchema,
     response: z.object({linkPath: z.string()}),
   }),
   getProfile: defineRoute({

@@ -11,6 +11,7 @@ export const accountApi = baseApi.injectEndpoints({
     verifyEmailSignIn: defineMutation(build, accountRoutes.verifyEmailSignIn),
     signInWithApple: defineMutation(build, oauthRoutes.signInWithApple),
     signInWithGoogle: defineMutation(build, oauthRoutes.signInWithGoogle),
+    previewClaimLink: defineQuery(build, accountRoutes.previewClaimLink),
     redeemClaimLink: defineMutation(build, accountRoutes.redeemClaimLink, [...CACHE_TAGS]),
     deleteAccount: defineMutation(build, accountDeletionRoutes.deleteAccount),
     getProfile: defineQuery(build, accountRoutes.getProfile, {tags: ['Profile']}),

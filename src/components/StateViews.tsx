@@ -64,7 +64,7 @@ export function ErrorState({error, onRetry}: {error: unknown; onRetry(): void}) 
   return (
     <EmptyState
       icon={isTransientError(error) ? CloudOff : CircleAlert}
-      title="This didn’t load"
+      title={isTransientError(error) ? 'This didn’t load' : 'This isn’t available'}
       message={getErrorMessage(error)}
       action={{label: 'Retry', onPress: onRetry}}
     />

@@ -24,6 +24,7 @@ async function sendTicket() {
     response,
     email,
     signInRecipient: () => api.createUser('Chidi Eze', input.email),
+    previewClaimLink: client => client.send('post', '/claims/preview', {claimToken}),
     redeemClaimLink: client => client.send('post', '/claims', {claimToken}),
   };
 }
@@ -123,6 +124,18 @@ describe('ticket claim link', () => {
     expect((await redeemClaimLink(await api.createUser())).status).toBe(409);
     expect((await claimant.get('/tickets')).items).toMatchObject([{id: ticket.id, revision: 1}]);
     expect((await buyer.get('/tickets')).transferredItems[0].recipientEmail).toBe(input.email);
+  });
+
+  test('has a preview that names the event, moves nothing, and answers 409 once another account holds it', async () => {
+    const {event, previewClaimLink, redeemClaimLink} = await sendTicket();
+    const viewer = await api.createUser();
+    expect((await previewClaimLink(viewer)).body).toEqual({
+      kind: 'ticket',
+      title: `Your ticket for ${event.title}`,
+    });
+    expect((await viewer.get('/tickets')).items).toEqual([]);
+    await redeemClaimLink(await api.createUser());
+    expect((await previewClaimLink(viewer)).status).toBe(409);
   });
 });
 

@@ -238,6 +238,7 @@ test('an invitation accepted under another address opens the Manage tab with sta
 
   const staffApp = await createDevice();
   await staffApp.signIn(await api.createUser('Tomás Rivera'), claimPath);
+  await expect(staffApp.getText(`Join the team at ${organization.name}`)).toBeVisible();
   await staffApp.tapButton('Accept');
   await staffApp.tapButton(/Watershed Summit/);
   await expect(staffApp.getText('Checked in')).toBeVisible();

@@ -44,6 +44,7 @@ export const ACCESS_TABLE = {
     DELETE /auth/session
     POST /bids
     POST /claims
+    POST /claims/preview
     POST /donations
     POST /events/:id/abstracts
     GET /events/:id/abstracts

@@ -3,9 +3,11 @@ import type {Claim, ClaimKind} from './claimTypes';
 
 export interface ClaimSubject extends Omit<Claim, 'claimingUserId'> {
   kind: ClaimKind;
+  /** Shown before the link is accepted. It names no person, since it outlives the sender's account. */
+  title: string;
 }
 
-interface ClaimLinkRecord extends ClaimSubject {
+export interface ClaimLinkRecord extends ClaimSubject {
   claimedBy: string | null;
   linkPath: string | null;
   hasInviteeSignedIn: boolean;
@@ -21,7 +23,7 @@ export async function insertClaimLink(
 export function lockClaimLink(db: Database, tokenHash: Buffer): Promise<ClaimLinkRecord | undefined> {
   return queryOptionalRow(
     db,
-    sql`SELECT kind, subject_id, invited_user_id, claimed_by, link_path,
+    sql`SELECT kind, title, subject_id, invited_user_id, claimed_by, link_path,
           auth_provider IS NOT NULL AS has_invitee_signed_in
         FROM claim_links JOIN users ON users.id = invited_user_id
         WHERE token_hash = ${tokenHash} FOR UPDATE OF claim_links`,

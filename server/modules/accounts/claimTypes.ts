@@ -1,4 +1,6 @@
-export type ClaimKind = 'ticket' | 'membership' | 'speaker' | 'sponsor';
+import type {ClaimPreview} from '../../../domain/api/accounts';
+
+export type ClaimKind = ClaimPreview['kind'];
 
 export interface Claim {
   /** The ID of the ticket, membership or other row that was sent to an email address. */

@@ -2,7 +2,7 @@ import {accountRoutes} from '../../../domain/api/accounts';
 import {handleRoute, readBearerToken} from '../../http/handler';
 import {renderMessagePage} from '../../templates/page';
 import {revokeAuthSession} from './authSessions';
-import {redeemClaimLink} from './claimLinks';
+import {previewClaimLink, redeemClaimLink} from './claimLinks';
 import {requestEmailSignIn, verifyEmailSignIn} from './emailSignIn';
 import {updateUser} from './queries';
 
@@ -24,6 +24,10 @@ export const routes = [
 
   handleRoute(accountRoutes.deleteAuthSession, ({context, request}) =>
     revokeAuthSession(context, readBearerToken(request) ?? ''),
+  ),
+
+  handleRoute(accountRoutes.previewClaimLink, ({context, user, body}) =>
+    previewClaimLink(context, user.id, body.claimToken),
   ),
 
   handleRoute(accountRoutes.redeemClaimLink, async ({context, user, body}) => ({

@@ -33,6 +33,7 @@ export async function sendInvitation(
   if (member.email) {
     const claimPath = await createClaimLink(transaction, {
       kind: 'membership',
+      title: `Join the team at ${name}`,
       subjectId: member.id,
       invitedUserId: member.userId,
     });

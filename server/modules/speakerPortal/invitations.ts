@@ -90,6 +90,7 @@ function sendSpeakerMessage(
     if (email) {
       const claimPath = await createClaimLink(transaction, {
         kind: 'speaker',
+        title: `Speak at ${portal.event.title}`,
         subjectId: speakerId,
         invitedUserId: userId,
       });

@@ -52,6 +52,7 @@ export function inviteRep(
     const body = `${inviter.name || event.organizationName} added you as a rep. You can ${sponsor.leadScanning ? 'scan badges to collect leads, ' : ''}edit the sponsor’s profile and invite colleagues.`;
     const claimPath = await createClaimLink(transaction, {
       kind: 'sponsor',
+      title,
       subjectId: sponsorId,
       invitedUserId,
     });

@@ -23,6 +23,7 @@ export async function sendTransferMessages(
   const invitedUserId = transfer.recipientUserId;
   const claimPath = await createClaimLink(transaction, {
     kind: 'ticket',
+    title: `Your ticket for ${event.title}`,
     subjectId: transfer.id,
     invitedUserId,
   });
