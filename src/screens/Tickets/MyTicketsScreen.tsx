@@ -1,17 +1,14 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import {memo, useCallback, useEffect, useMemo, useState} from 'react';
-import {isHeldTicket} from '../../../domain/api/tickets';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {useOrders} from '../../api/orders';
 import {useTickets} from '../../api/tickets';
 import {ItemList} from '../../components/ItemList';
-import {getQrCodePath} from '../../components/qrCodePath';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {EmptyState} from '../../components/StateViews';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation} from '../../navigation/types';
-import {runAfterPaint} from '../../utils/runAfterPaint';
 import {NotificationBell} from '../Notifications/NotificationBell';
 import {TicketListCard} from './TicketListCard';
 import {
@@ -68,12 +65,6 @@ const TicketList = memo(({items, period, hasAnyTicket, onPeriodChange, onRefresh
   />
 ));
 
-/** Builds the QR code of the first card once the list is on screen, since that card is the likeliest next tap. */
-function useQrCodePreparation(items: readonly TicketListItem[]): void {
-  const qrToken = items.flatMap(item => ('tickets' in item ? item.tickets : [])).find(isHeldTicket)?.qrToken;
-  useEffect(() => (qrToken ? runAfterPaint(() => getQrCodePath(qrToken)) : undefined), [qrToken]);
-}
-
 export function MyTicketsScreen() {
   const ticketsQuery = useTickets();
   const ordersQuery = useOrders();
@@ -87,7 +78,6 @@ export function MyTicketsScreen() {
     () => buildTicketListItems(tickets ?? [], ordersQuery.data?.items ?? [], period, currentTimeMs),
     [tickets, ordersQuery.data, period, currentTimeMs],
   );
-  useQrCodePreparation(items);
   const [refetchTickets, refetchOrders] = [ticketsQuery.refetch, ordersQuery.refetch];
   const refreshTickets = useCallback(
     () => Promise.all([refetchTickets(), refetchOrders()]),
