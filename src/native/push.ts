@@ -12,6 +12,7 @@ import notifee, {
 import {Linking, Platform} from 'react-native';
 import {colors} from '../constants/theme';
 import {
+  listObsoleteTriggerIds,
   selectPendingNotifications,
   type LocalNotification,
   type PushPermission,
@@ -72,7 +73,11 @@ async function replaceTriggers(notifications: readonly ScheduledNotification[]):
   const alarmType = (await hasExactAlarms())
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-  await notifee.cancelTriggerNotifications();
+  const triggers = (await notifee.getTriggerNotifications()).flatMap(({notification: {id}, trigger}) =>
+    id && trigger.type === TriggerType.TIMESTAMP ? {id, fireAtMs: trigger.timestamp} : [],
+  );
+  await notifee.cancelTriggerNotifications(listObsoleteTriggerIds(triggers, notifications));
+  // A new trigger replaces the one with the same ID.
   for (const notification of selectPendingNotifications(notifications)) {
     await notifee.createTriggerNotification(await buildNotification(notification), {
       type: TriggerType.TIMESTAMP,

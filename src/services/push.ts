@@ -49,3 +49,18 @@ export function selectPendingNotifications(
     .sort((left, right) => left.fireAtMs - right.fireAtMs)
     .slice(0, MAX_PENDING_NOTIFICATIONS);
 }
+
+/** The IDs of `triggers` to cancel. One that is overdue and still requested stays, since Android may deliver it late. */
+export function listObsoleteTriggerIds(
+  triggers: readonly Pick<ScheduledNotification, 'id' | 'fireAtMs'>[],
+  notifications: readonly ScheduledNotification[],
+): string[] {
+  const isOverdue = ({fireAtMs}: {fireAtMs: number}) => fireAtMs <= Date.now();
+  const pendingIds = selectPendingNotifications(notifications).map(({id}) => id);
+  const overdueIds = notifications.filter(isOverdue).map(({id}) => id);
+  return triggers
+    .filter(
+      trigger => !pendingIds.includes(trigger.id) && !(isOverdue(trigger) && overdueIds.includes(trigger.id)),
+    )
+    .map(({id}) => id);
+}
