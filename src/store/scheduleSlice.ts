@@ -11,14 +11,14 @@ export interface ScheduleCache extends SyncedSchedule {
   /** By session ID. */
   seenSlots: Record<string, SeenSlot>;
   acceptedConflictKeys: string[];
-  /** Null when reminders are off. */
-  reminderLeadMinutes: number | null;
 }
 
 export interface ScheduleState extends ScheduleCache {
   isLoaded: boolean;
   /** Changes that the server has not confirmed. */
   pendingItems: ScheduleItem[];
+  /** Null when reminders are off. */
+  reminderLeadMinutes: number | null;
 }
 
 export type StateWithSchedule = CoreState & {schedule: ScheduleState};

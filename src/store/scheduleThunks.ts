@@ -27,17 +27,24 @@ const QUEUE_RECORD: RecordFormat<ScheduleState['pendingItems']> = {
   kind: 'queue',
   version: 1,
 };
+/** A record of the device, since a 401 removes the user's caches. */
+const SETTINGS_RECORD: RecordFormat<Pick<ScheduleState, 'reminderLeadMinutes'>> = {
+  name: 'scheduleSettings',
+  kind: 'cache',
+  version: 1,
+};
 
 function loadSchedule(): ScheduleThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, {deviceStorage}) => {
     const storage = dispatch(getCurrentUserStorage());
     if (storage && !getState().schedule.isLoaded) {
-      const [cache, pendingItems = []] = await Promise.all([
+      const [cache, settings, pendingItems = []] = await Promise.all([
         storage.readRecord(CACHE_RECORD),
+        deviceStorage.readRecord(SETTINGS_RECORD),
         storage.readRecord(QUEUE_RECORD),
       ]);
       if (storage === dispatch(getCurrentUserStorage()) && !getState().schedule.isLoaded) {
-        dispatch(updateScheduleState({...cache, pendingItems, isLoaded: true}));
+        dispatch(updateScheduleState({...cache, ...settings, pendingItems, isLoaded: true}));
       }
     }
   };
@@ -45,12 +52,12 @@ function loadSchedule(): ScheduleThunk {
 
 /** Shows the changes at once, then stores them. When storage fails they stay in memory, and the promise rejects. */
 function saveSchedule(buildChanges: (state: StateWithSchedule) => Partial<ScheduleState>): ScheduleThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, {deviceStorage}) => {
     const storage = dispatch(getCurrentUserStorage());
     await dispatch(loadSchedule());
     const previousSchedule = getState().schedule;
     const schedule = {...previousSchedule, ...buildChanges(getState())};
-    const {isLoaded, pendingItems, ...cache} = schedule;
+    const {isLoaded, pendingItems, reminderLeadMinutes, ...cache} = schedule;
     if (
       isLoaded &&
       storage &&
@@ -58,12 +65,13 @@ function saveSchedule(buildChanges: (state: StateWithSchedule) => Partial<Schedu
       !shallowEqual(schedule, previousSchedule)
     ) {
       dispatch(updateScheduleState(schedule));
-      // The cache first: a crash between the two writes then repeats a confirmed change instead of losing it.
+      // The cache before the queue: a crash between them then repeats a confirmed change instead of losing it.
       await Promise.all([
         storage.writeRecord(CACHE_RECORD, cache),
         pendingItems.length > 0
           ? storage.writeRecord(QUEUE_RECORD, pendingItems)
           : storage.removeRecord(QUEUE_RECORD),
+        deviceStorage.writeRecord(SETTINGS_RECORD, {reminderLeadMinutes}),
       ]);
     }
   };
