@@ -2,17 +2,14 @@ import BackgroundFetch from 'react-native-background-fetch';
 import type {AppServices} from '../services/types';
 import {keyValueStore} from '../store/keyValueStore';
 import {createAppStore} from '../store/store';
-import {fetchInboxInBackground} from '../sync/inboxSync';
-import {fetchTicketsInBackground} from '../sync/ticketSync';
+import {runBackgroundFetch} from '../sync/backgroundFetch';
 
 const FETCH_INTERVAL_MINUTES = 15;
 
 export function registerBackgroundFetch(services: AppServices): void {
   const finishTask = (taskId: string) => BackgroundFetch.finish(taskId);
   const runTask = async (taskId: string) => {
-    const store = createAppStore(services, keyValueStore);
-    await store.dispatch(fetchTicketsInBackground()).catch(console.warn);
-    await store.dispatch(fetchInboxInBackground()).catch(console.warn);
+    await runBackgroundFetch(() => createAppStore(services, keyValueStore)).catch(console.warn);
     finishTask(taskId);
   };
   BackgroundFetch.registerHeadlessTask(async ({taskId, timeout}) => (timeout ? finishTask : runTask)(taskId));

@@ -1,4 +1,7 @@
+import {useEffect} from 'react';
 import {useHasPainted} from '../hooks/useHasPainted';
+import {useAppDispatch} from '../store/hooks';
+import {attachBackgroundFetch} from './backgroundFetch';
 import {useCheckInSync} from './checkIn/useCheckInSync';
 import {useLeadSync} from './leadQueue';
 import {useNotificationSync} from './useNotificationSync';
@@ -8,6 +11,8 @@ import {usePushRegistration} from './usePushRegistration';
 import {useTicketSync} from './useTicketSync';
 
 function SyncEffects() {
+  const dispatch = useAppDispatch();
+  useEffect(() => attachBackgroundFetch(dispatch), [dispatch]);
   useCheckInSync();
   useLeadSync();
   useNotificationSync();

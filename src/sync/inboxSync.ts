@@ -6,13 +6,11 @@ import {
 import {baseApi, type CacheTag} from '../api/baseApi';
 import {sendRequest} from '../api/sendRequest';
 import type {LocalNotification} from '../services/push';
-import {getCurrentUserStorage, restoreAuthSession} from '../store/authThunks';
+import {getCurrentUserStorage} from '../store/authThunks';
 import type {AppThunk} from '../store/dependencies';
 import type {RecordFormat} from '../store/recordStorage';
-import type {ScheduleThunk} from '../store/scheduleThunks';
 import {SerialExecutor} from '../utils/SerialExecutor';
 import {advanceInboxCursor, type InboxCursor} from './inboxCursor';
-import {refreshSessionReminders} from './sessionReminders';
 
 const MAX_INDIVIDUAL_NOTIFICATIONS = 4;
 
@@ -47,7 +45,7 @@ function summarizeNotifications(notifications: readonly InboxNotification[]): re
     : [...notifications].reverse();
 }
 
-/** Module state, because the app and a background fetch each have a store of their own. */
+/** Module state, because the app can start while a background fetch runs on a store of its own. */
 const cursorExecutor = new SerialExecutor();
 
 /** Displays what this phone has not seen of `notifications`, the start of the inbox, and returns it. */
@@ -98,14 +96,10 @@ export function createInboxSync(): AppThunk<{
   };
 }
 
-/** The whole task of a background fetch, for a new store. */
-export function fetchInboxInBackground(): ScheduleThunk {
-  return async (dispatch, getState) => {
-    await dispatch(restoreAuthSession());
-    if (getState().auth.authSession) {
-      const {data} = await dispatch(sendRequest({route: notificationRoutes.listNotifications}));
-      await dispatch(displayNewNotifications((data as {items: InboxNotification[]}).items));
-      await dispatch(refreshSessionReminders());
-    }
+/** Downloads the start of the inbox and displays what is new, with no screen mounted. */
+export function fetchInbox(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const {data} = await dispatch(sendRequest({route: notificationRoutes.listNotifications}));
+    await dispatch(displayNewNotifications((data as {items: InboxNotification[]}).items));
   };
 }

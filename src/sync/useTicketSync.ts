@@ -9,8 +9,7 @@ import {useServerConfig} from '../api/serverConfig';
 import {ticketApi, useTickets} from '../api/tickets';
 import {useCurrentTime} from '../hooks/useCurrentTime';
 import {useUpcomingEventIds} from '../hooks/useUpcomingEventIds';
-import {useAppDispatch, useAppSelector, useIsForeground} from '../store/hooks';
-import {reloadStoredTickets} from './ticketSync';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {subscribeInSequence} from './subscribeInSequence';
 
 const IDLE_POLLING_INTERVAL_MS = 60_000;
@@ -33,16 +32,9 @@ export function useTicketSync(): void {
   const currentTimeMs = useCurrentTime();
   const eventIds = useUpcomingEventIds();
   const hasReachedServer = useAppSelector(state => selectTicketQuery(state).data !== undefined);
-  const isForeground = useIsForeground();
   const previousOrderStates = useRef<string>(undefined);
   useTickets({pollingInterval: IDLE_POLLING_INTERVAL_MS});
   useServerConfig();
-
-  useEffect(() => {
-    if (isForeground) {
-      dispatch(reloadStoredTickets()).catch(console.warn);
-    }
-  }, [dispatch, isForeground]);
 
   useEffect(() => {
     setPollingInterval(getOrderPollingInterval(orders ?? [], currentTimeMs));

@@ -1,7 +1,8 @@
 import {expect, onTestFinished, test} from 'vitest';
 import {postApi} from '../../src/api/posts';
 import {endAuthSession} from '../../src/store/authThunks';
-import {createInboxSync, fetchInboxInBackground} from '../../src/sync/inboxSync';
+import {runBackgroundFetch} from '../../src/sync/backgroundFetch';
+import {createInboxSync} from '../../src/sync/inboxSync';
 import {startTestServer} from '../support/apiServer';
 import {createSignedInStore} from '../support/appStore';
 import {CANNED_MESSAGES} from '../support/FakePushService';
@@ -15,38 +16,38 @@ async function createAttendeeDevice() {
   const attendee = await registerAttendee(api, orderInput);
   const {push, store, createStore} = await createSignedInStore(url, attendee);
   const createPost = body => organizer.post(`/events/${event.id}/posts`, {body});
-  const runBackgroundFetch = () => createStore().dispatch(fetchInboxInBackground());
+  const fetchInBackground = () => runBackgroundFetch(createStore);
   await createPost('Before sign-in');
-  await runBackgroundFetch();
+  await fetchInBackground();
   return {
     attendee,
     push,
     store,
     inboxSync: store.dispatch(createInboxSync()),
     createPost,
-    runBackgroundFetch,
+    fetchInBackground,
   };
 }
 
 test('concurrent background and foreground syncs display each new notification once', async () => {
-  const {attendee, push, inboxSync, createPost, runBackgroundFetch} = await createAttendeeDevice();
+  const {attendee, push, inboxSync, createPost, fetchInBackground} = await createAttendeeDevice();
   await createPost('First');
   await createPost('Second');
   await attendee.post('/posts/read', {ids: [(await createPost('Read on another device')).id]});
   const {items} = await attendee.get('/notifications');
   await Promise.all([
-    runBackgroundFetch(),
-    runBackgroundFetch(),
+    fetchInBackground(),
+    fetchInBackground(),
     inboxSync.handleInbox(items),
     inboxSync.handleInbox(items),
   ]);
   expect(push.displayedNotifications.map(({body}) => body)).toEqual(['First', 'Second']);
 });
 
-test('fetchInboxInBackground displays five new notifications as one summary', async () => {
-  const {push, createPost, runBackgroundFetch} = await createAttendeeDevice();
+test('runBackgroundFetch displays five new notifications as one summary', async () => {
+  const {push, createPost, fetchInBackground} = await createAttendeeDevice();
   await Promise.all(['1', '2', '3', '4', '5'].map(createPost));
-  await runBackgroundFetch();
+  await fetchInBackground();
   expect(push.displayedNotifications).toMatchObject([
     {title: '5 new notifications', linkPath: 'notifications'},
   ]);
@@ -68,10 +69,10 @@ test.each(Object.keys(CANNED_MESSAGES))(
 );
 
 test('endAuthSession clears scheduled notifications, and a later background fetch displays nothing', async () => {
-  const {push, store, createPost, runBackgroundFetch} = await createAttendeeDevice();
+  const {push, store, createPost, fetchInBackground} = await createAttendeeDevice();
   await push.schedule([{id: 'reminder', title: 'Keynote', body: '', linkPath: '', fireAtMs: Infinity}]);
   await store.dispatch(endAuthSession({hasExpired: false}));
   await createPost('After sign-out');
-  await runBackgroundFetch();
+  await fetchInBackground();
   expect([push.scheduledNotifications, push.displayedNotifications]).toEqual([[], []]);
 });
