@@ -49,6 +49,19 @@ export async function runInSavepoint<Result>(
   }
 }
 
+/** Returns the result of `work` and undoes its statements. */
+export function runWithRollback<Result>(
+  context: AppContext,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(context, async transaction => {
+    await transaction.db.query('SAVEPOINT dry_run');
+    const result = await work(transaction);
+    await transaction.db.query('ROLLBACK TO SAVEPOINT dry_run');
+    return result;
+  });
+}
+
 /** Serializes transactions that use the same `lockKey`, until each ends. */
 export async function acquireAdvisoryLock({db}: Transaction, lockKey: string): Promise<void> {
   await executeStatement(db, sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`);

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {getErrorMessage, isTransientError} from '../api/apiError';
+import {getErrorMessage, isAccessError, isApiError, isTransientError} from '../api/apiError';
 import {colors, spacing, tones, type Tone} from '../constants/theme';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
@@ -61,12 +61,13 @@ export function EmptyState({action, ...messageProps}: StatusMessageProps & {acti
 }
 
 export function ErrorState({error, onRetry}: {error: unknown; onRetry(): void}) {
+  const isRefused = isAccessError(error) || (isApiError(error) && error.status === 409);
   return (
     <EmptyState
       icon={isTransientError(error) ? CloudOff : CircleAlert}
-      title={isTransientError(error) ? 'This didn’t load' : 'This isn’t available'}
+      title={isRefused ? 'This isn’t available' : 'This didn’t load'}
       message={getErrorMessage(error)}
-      action={{label: 'Retry', onPress: onRetry}}
+      action={{label: 'Retry', variant: isRefused ? 'secondary' : 'primary', onPress: onRetry}}
     />
   );
 }

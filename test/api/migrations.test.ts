@@ -10,13 +10,13 @@ import {createTemporaryDatabase} from '../support/database';
 
 const logger = createLogger('silent');
 
-async function connectAfterMigrations(count) {
+async function connectAfterMigrations(migrationCount) {
   const {databaseUrl, dropDatabase} = await createTemporaryDatabase();
   const pool = await connectPool(databaseUrl, logger);
   onTestFinished(() => pool.end().then(dropDatabase));
   await runner({
     databaseUrl,
-    count,
+    count: migrationCount,
     dir: 'server/migrations',
     direction: 'up',
     migrationsTable: 'schema_migrations',

@@ -83,9 +83,11 @@ describe('POST /tickets/:id/transfer', () => {
   });
 
   test('to another address withdraws the first recipient’s ticket and links', async () => {
-    const {buyer, transferPath, input, email, signInRecipient, redeemClaimLink} = await sendTicket();
+    const {buyer, transferPath, input, email, signInRecipient, previewClaimLink, redeemClaimLink} =
+      await sendTicket();
     await buyer.post(transferPath, {email: generateEmail(), holderName: 'Ana de la Cruz'});
     await api.waitForEmail(input.email, /taken back/);
+    expect((await previewClaimLink(await api.createUser())).status).toBe(404);
     expect((await redeemClaimLink(await api.createUser())).status).toBe(404);
     expect((await api.send('get', listPassLinkPaths(email)[0])).status).toBe(404);
     expect((await (await signInRecipient()).get('/tickets')).items).toEqual([]);

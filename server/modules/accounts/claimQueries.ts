@@ -7,7 +7,7 @@ export interface ClaimSubject extends Omit<Claim, 'claimingUserId'> {
   title: string;
 }
 
-export interface ClaimLinkRecord extends ClaimSubject {
+interface ClaimLinkRecord extends ClaimSubject {
   claimedBy: string | null;
   linkPath: string | null;
   hasInviteeSignedIn: boolean;

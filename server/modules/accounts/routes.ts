@@ -31,7 +31,7 @@ export const routes = [
   ),
 
   handleRoute(accountRoutes.redeemClaimLink, async ({context, user, body}) => ({
-    linkPath: await redeemClaimLink(context, user.id, body.claimToken),
+    linkPath: (await redeemClaimLink(context, user.id, body.claimToken)).linkPath,
   })),
 
   handleRoute(accountRoutes.getProfile, ({user}) => user),
