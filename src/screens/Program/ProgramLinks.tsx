@@ -9,7 +9,7 @@ import {spacing} from '../../constants/theme';
 import {useAppNavigation} from '../../navigation/types';
 
 /** Buttons that open an event's program, schedule and map in one tap. */
-export function ProgramLinks({program: {event, mapImage}}: {program: Program}) {
+export function ProgramLinks({program: {event, mapImage, rooms}}: {program: Program}) {
   const navigation = useAppNavigation();
   const eventId = event.id;
   const links = [
@@ -19,7 +19,7 @@ export function ProgramLinks({program: {event, mapImage}}: {program: Program}) {
       icon: Star,
       onPress: () => navigation.navigate('Program', {eventId, tab: 'schedule'}),
     },
-    ...(mapImage
+    ...(mapImage || rooms.length > 0
       ? [{label: 'Map', icon: MapIcon, onPress: () => navigation.navigate('VenueMap', {eventId})}]
       : []),
   ];

@@ -104,6 +104,7 @@ export const SessionList = memo(({day: {key: dayKey, sessions}, savedRowIndexes}
         ItemSeparatorComponent={null}
         contentContainerStyle={styles.content}
         initialScrollIndex={initialRowIndex > 0 ? initialRowIndex : undefined}
+        onLoad={trackScrollPosition}
         onScroll={trackScrollPosition}
         onRefresh={refreshProgram}
       />
