@@ -21,7 +21,7 @@ export function listEventDays({event, days}: ProgramIndex): ProgramDay[] {
   return [...days, ...emptyDays].sort((left, right) => left.key.localeCompare(right.key));
 }
 
-/** When the last session of `dayKey` ends; on a day without sessions, the time of day at which the event starts. */
+/** The end of the session that starts last on `dayKey`; on a day without sessions, the time of day at which the event starts. */
 export function suggestSessionStart({event, days}: ProgramIndex, dayKey = days[0]?.key): string {
   if (!dayKey) {
     return event.startsAt;

@@ -14,8 +14,8 @@ interface SearchText {
   fullText: string;
 }
 
-/** Latin only, so that in a script without spaces every character starts a word. */
-const WORD_CHARACTER_PATTERN = /[a-z\d]/;
+/** Latin, Greek and Cyrillic only, so that in a script without spaces every character starts a word. */
+const WORD_CHARACTER_PATTERN = /[a-z\d\u0370-\u04ff]/;
 
 const searchTexts = new WeakMap<IndexedSession, SearchText>();
 

@@ -1,4 +1,4 @@
-import {getOverlapMs, type Interval} from './intervals';
+import {getDurationMs, getOverlapMs, type Interval} from './intervals';
 import type {IndexedSession, ProgramIndex} from './programIndex';
 import {joinDetails} from '../text';
 import {formatDuration, formatZoneAbbreviation, getZonedMoment, MINUTE_MS} from '../time';
@@ -15,6 +15,11 @@ export function formatTimeRange({startText, endText}: IndexedSession): string {
 export function splitTimeText(timeText: string): [string, string] {
   const [clock = '', ...suffixes] = timeText.split(' ');
   return [clock, suffixes.join(' ')];
+}
+
+/** Undefined for a session that has no duration. */
+export function formatSessionDuration(session: Interval): string | undefined {
+  return session.endsAt > session.startsAt ? formatDuration(getDurationMs(session)) : undefined;
 }
 
 export function formatTimeAndRoom(session: IndexedSession): string {

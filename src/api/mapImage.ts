@@ -44,7 +44,7 @@ export function storeMapImage(
       }
     }
     for (const staleId of storedIds.filter(id => id.startsWith(eventId) && id !== recordId)) {
-      await userStorage?.removeRecord(MAP_IMAGE_RECORD, staleId);
+      await dispatch(saveLocalRecord(MAP_IMAGE_RECORD, null, staleId));
     }
   };
 }

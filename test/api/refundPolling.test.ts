@@ -3,7 +3,7 @@ import {startTestServer} from '../support/apiServer';
 import {DAY_SECONDS, HOUR_SECONDS} from '../support/TestApi';
 import {waitUntil} from '../support/waitUntil';
 
-const {api, app, clock, processor, queryDatabase, waitForJobs} = await startTestServer();
+const {api, app, clock, processor, queryDatabase, runDueJobs} = await startTestServer();
 
 async function buyTicket() {
   const buyer = await api.createUser();
@@ -23,8 +23,7 @@ async function buyTicket() {
 async function advanceSeconds(seconds) {
   await clock.advanceSeconds(seconds);
   await waitUntil(async () => {
-    await app.enqueueDueJobs();
-    await waitForJobs();
+    await runDueJobs();
     const dueRows = await queryDatabase('SELECT FROM payments WHERE next_reconciliation_at <= $1', [
       clock.getCurrentTime(),
     ]);

@@ -64,7 +64,7 @@ test('a schedule item added offline survives a restart, reaches a second device,
   await context.setOffline(false);
   await expect.poll(listScheduledIds).toEqual([permits.id]);
   await app.tapButton('Program');
-  await tablet.resumeApp();
+  await tablet.resumeAppUntil(tablet.getText('My Schedule · 1'));
   for (const device of [app, tablet]) {
     await expect(getToggle(device, 'Permits')).toBeChecked();
     await expect(getToggle(device, 'Dams')).not.toBeChecked();

@@ -42,7 +42,7 @@ test('program, schedule and map screens pass axe', async ({app, api, page, captu
     owner.request('patch', `/sessions/${sessions.find(session => session.title === title).id}`, changes);
   await updateSession('Mapping culverts with a phone', {roomId: rooms.at(-1).id});
   await updateSession('Closing: one promise each', {isCancelled: true});
-  await app.resumeApp();
+  await app.resumeAppUntil(app.getButton(/^2 sessions changed/));
   await tapRow('2 sessions changed');
   await captureScreen('program-changes');
   await app.tapButton('Got it');

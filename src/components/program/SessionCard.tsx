@@ -1,10 +1,9 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {getDurationMs} from '../../../domain/program/intervals';
 import type {IndexedSession} from '../../../domain/program/programIndex';
+import {formatSessionDuration} from '../../../domain/program/sessionText';
 import {joinDetails} from '../../../domain/text';
-import {formatDuration} from '../../../domain/time';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {AppText} from '../AppText';
 import {Chip, type ChipProps} from '../Chip';
@@ -31,10 +30,7 @@ const CANCELLED_CHIP: ChipProps = {label: 'Cancelled', tone: 'danger', icon: Ban
 export function SessionCard({
   session,
   overline = session.track?.name,
-  details = joinDetails(
-    session.endsAt > session.startsAt && formatDuration(getDurationMs(session)),
-    session.room?.name,
-  ),
+  details = joinDetails(formatSessionDuration(session), session.room?.name),
   chips = [],
   trailing,
   style,

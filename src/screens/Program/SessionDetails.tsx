@@ -7,22 +7,22 @@ import Presentation from 'lucide-react-native/icons/presentation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {getDurationMs} from '../../../domain/program/intervals';
 import type {IndexedSession} from '../../../domain/program/programIndex';
 import {isRunningSession} from '../../../domain/program/sessionStatus';
 import {
   describeForeignZone,
+  formatSessionDuration,
   formatTimeAndRoom,
   formatTimeRange,
   formatTimeUntil,
 } from '../../../domain/program/sessionText';
 import {findConflictingSessions} from '../../../domain/schedule/conflicts';
 import {formatCount, joinDetails} from '../../../domain/text';
-import {formatDuration} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
 import {ActionBanner, Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
+import {getColorStyle} from '../../components/createStyleGetter';
 import {Column, Row} from '../../components/Layout';
 import {LinkedText} from '../../components/LinkedText';
 import {ListRow} from '../../components/ListRow';
@@ -78,7 +78,7 @@ export function SessionDetails({session}: {session: IndexedSession}) {
     <Column gap="lg">
       <Column gap="xxs">
         {track && (
-          <AppText variant="labelBold" style={[styles.track, {color: track.color}]}>
+          <AppText variant="labelBold" style={[styles.track, getColorStyle(track.color)]}>
             {track.name}
           </AppText>
         )}
@@ -99,7 +99,7 @@ export function SessionDetails({session}: {session: IndexedSession}) {
             title={formatTimeRange(session)}
             subtitle={joinDetails(
               session.dayText,
-              session.endsAt > session.startsAt && formatDuration(getDurationMs(session)),
+              formatSessionDuration(session),
               describeForeignZone(index),
             )}
           />

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import type {Speaker} from '../../../domain/api/program';
 import type {IndexedSession} from '../../../domain/program/programIndex';
 import {joinDetails} from '../../../domain/text';
-import {formatDay} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
@@ -83,9 +82,7 @@ export function SpeakerSection({session: {id, speakers, speakerIds}}: {session: 
       <RelatedSessions
         title={hasOneSpeaker ? 'More from this speaker' : 'More from these speakers'}
         sessions={otherSessions}
-        formatDetails={other =>
-          joinDetails(formatDay(other.startsAt, index.event.timezone), other.startText, other.room?.name)
-        }
+        formatDetails={other => joinDetails(other.dayText, other.startText, other.room?.name)}
       />
     </>
   );

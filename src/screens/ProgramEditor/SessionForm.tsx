@@ -8,7 +8,8 @@ import type {AbstractDetail} from '../../../domain/api/decisions';
 import {sessionInputSchema, type SessionInput} from '../../../domain/api/program';
 import {getDurationMs, hasOverlap} from '../../../domain/program/intervals';
 import type {ProgramIndex} from '../../../domain/program/programIndex';
-import {formatDay, formatDuration} from '../../../domain/time';
+import {formatSessionDuration} from '../../../domain/program/sessionText';
+import {formatDay} from '../../../domain/time';
 import {cfpApi} from '../../api/callForPapers';
 import {programEditorApi} from '../../api/programEditor';
 import {Banner} from '../../components/Banner';
@@ -135,12 +136,7 @@ export function SessionForm({program, params, abstract}: SessionFormProps) {
       </FormField>
       <FormField form={form} name="endsAt">
         {field => (
-          <DateTimeField
-            {...field}
-            label="Ends"
-            timezone={timezone}
-            hint={endsAt > startsAt ? formatDuration(getDurationMs(draft)) : undefined}
-          />
+          <DateTimeField {...field} label="Ends" timezone={timezone} hint={formatSessionDuration(draft)} />
         )}
       </FormField>
       <FormField form={form} name="roomId">

@@ -1,9 +1,8 @@
 import List from 'lucide-react-native/icons/list';
 import {StyleSheet} from 'react-native';
 import type {Room} from '../../../domain/api/program';
-import {getDurationMs} from '../../../domain/program/intervals';
+import {formatSessionDuration} from '../../../domain/program/sessionText';
 import {joinDetails} from '../../../domain/text';
-import {formatDuration} from '../../../domain/time';
 import {AppText} from '../../components/AppText';
 import {FilterChip} from '../../components/Chip';
 import {ItemList} from '../../components/ItemList';
@@ -45,7 +44,7 @@ export function RoomSessions({
           <SchedulableSessionCard
             session={session}
             overline={joinDetails(status, session.startText)}
-            details={joinDetails(formatDuration(getDurationMs(session)), session.track?.name)}
+            details={joinDetails(formatSessionDuration(session), session.track?.name)}
           />
         )}
         contentContainerStyle={styles.list}
