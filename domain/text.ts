@@ -25,7 +25,7 @@ export function normalizeSearchText(text: string): string {
 
 export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query)
-    .split(/[\s,-]+/)
+    .split(/[\s,"“”-]+/)
     .filter(Boolean);
 }
 

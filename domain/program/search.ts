@@ -1,14 +1,15 @@
 import {matchesSearchTerms, normalizeSearchText, splitSearchTerms} from '../text';
 import type {IndexedSession} from './programIndex';
 
-interface SessionFilter {
+export interface SessionFilter {
   query: string;
   trackId: string | null;
   roomId: string | null;
 }
 
 interface SearchText {
-  /** The title and the speakers' names. */
+  title: string;
+  /** `title` followed by the speakers' names. */
   heading: string;
   /** `heading` followed by the track, the room and the description. */
   fullText: string;
@@ -17,11 +18,20 @@ interface SearchText {
 /** Latin, Greek and Cyrillic only, so that in a script without spaces every character starts a word. */
 const WORD_CHARACTER_PATTERN = /[a-z\d\u0370-\u04ff]/;
 
+/** Best first. Every term must be, or start, a word of `field`; a match inside a word ranks after these. */
+const MATCH_LEVELS: readonly {field: keyof SearchText; isWholeWord: boolean}[] = [
+  {field: 'title', isWholeWord: true},
+  {field: 'heading', isWholeWord: true},
+  {field: 'heading', isWholeWord: false},
+  {field: 'fullText', isWholeWord: false},
+];
+
 const searchTexts = new WeakMap<IndexedSession, SearchText>();
 
 function buildSearchText({title, description, speakers, track, room}: IndexedSession): SearchText {
   const heading = normalizeSearchText([title, ...speakers.map(speaker => speaker.name)].join('\n'));
   return {
+    title: normalizeSearchText(title),
     heading,
     fullText: `${heading}\n${normalizeSearchText([track?.name, room?.name, description].join('\n'))}`,
   };
@@ -34,18 +44,20 @@ export function getSearchText(session: IndexedSession): SearchText {
   return text;
 }
 
-function hasWordPrefix(text: string, term: string): boolean {
+function hasWord(text: string, term: string, isWholeWord: boolean): boolean {
+  const isBoundary = (index: number) => !WORD_CHARACTER_PATTERN.test(text.charAt(index));
   let index = text.indexOf(term);
-  while (index > 0 && WORD_CHARACTER_PATTERN.test(text.charAt(index - 1))) {
+  while (index >= 0 && !(isBoundary(index - 1) && (!isWholeWord || isBoundary(index + term.length)))) {
     index = text.indexOf(term, index + 1);
   }
   return index >= 0;
 }
 
-/** 0 when all `terms` start words of the heading, 1 when they start words anywhere, 2 when one is inside a word. */
-function getMatchRank({heading, fullText}: SearchText, terms: readonly string[]): number {
-  const rank = [heading, fullText].findIndex(text => terms.every(term => hasWordPrefix(text, term)));
-  return rank < 0 ? 2 : rank;
+function getMatchRank(searchText: SearchText, terms: readonly string[]): number {
+  const rank = MATCH_LEVELS.findIndex(({field, isWholeWord}) =>
+    terms.every(term => hasWord(searchText[field], term, isWholeWord)),
+  );
+  return rank < 0 ? MATCH_LEVELS.length : rank;
 }
 
 /** The best matches of `query` come first. Sessions that match equally well keep their order. */
