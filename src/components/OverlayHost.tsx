@@ -51,7 +51,7 @@ function renderToast({
 const TOAST_RENDERERS = {message: renderToast};
 
 /** Shows toasts and confirmation dialogs. The app has one, and so has each sheet, which covers the app's. */
-export function OverlayHost() {
+export function OverlayHost({toastPosition = 'bottom'}: {toastPosition?: 'top' | 'bottom'}) {
   const hostId = useId();
   const insets = useSafeAreaInsets();
   const request = useSyncExternalStore(confirmationStore.subscribe, () =>
@@ -63,7 +63,8 @@ export function OverlayHost() {
       <Toast
         config={TOAST_RENDERERS}
         type="message"
-        position="bottom"
+        position={toastPosition}
+        topOffset={insets.top + spacing.xs}
         bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
       />
       {request && <ConfirmationDialog {...request} />}

@@ -63,7 +63,7 @@ export function Sheet({title, layout = 'scroll', footer, onClose, children}: She
           ) : null}
         </View>
       </KeyboardAvoidingView>
-      <OverlayHost />
+      <OverlayHost toastPosition={layout === 'fill' ? 'bottom' : 'top'} />
     </Modal>
   );
 }
