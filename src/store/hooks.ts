@@ -1,10 +1,11 @@
 import {useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 import type {User} from '../../domain/api/accounts';
-import type {AppDispatch, RootState} from './store';
+import type {AppDispatch, AppStore, RootState} from './store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();
 
 /** For screens behind sign-in. While such a screen unmounts after sign-out, it keeps the user it mounted with. */
 export function useCurrentUser(): User {

@@ -327,11 +327,52 @@ test('the program keeps its scroll position across a search and a visit to My Sc
     await page.mouse.wheel(0, 300);
     await expect(app.getText('Talk 20')).toBeInViewport({timeout: 500});
   }).toPass({intervals: [0]});
+  const getTalkOffset = async () => (await app.getText('Talk 19').boundingBox()).y;
+  await app.getText('Talk 19').hover();
+  const talkOffset = await getTalkOffset();
   await app.openTab('My Schedule');
+  await expect(app.getText('Talk 19')).toHaveCount(0);
   await app.openTab('All sessions');
-  await expect(app.getText('Talk 19')).toBeInViewport();
+  expect(await getTalkOffset()).toBe(talkOffset);
   await app.tapButton('Search');
   await expect(app.getText('Talk 0')).toBeInViewport();
   await app.tapButton('Close search');
-  await expect(app.getText('Talk 19')).toBeInViewport();
+  expect(await getTalkOffset()).toBe(talkOffset);
+});
+
+test('"Jump to now" appears without a scroll once the running session is off screen', async ({app, api}) => {
+  const {attendee, event, eventPath, addSession} = await createScenario(api);
+  for (let index = 0; index < 16; index++) {
+    await addSession(`Talk ${index}`, index * 30, index * 30 + 30);
+  }
+  await api.advanceClock(
+    Math.round((Date.parse(event.startsAt) - Date.parse(await api.getTime())) / 1000) + 600,
+  );
+  await app.signIn(attendee, `${eventPath}/program`);
+  await expect(getToggle(app, 'Talk 0')).toBeInViewport();
+  await expect(app.getButton('Jump to now')).toHaveCount(0);
+  await api.advanceClock(6 * 3600);
+  await app.resumeAppUntil(app.getButton('Jump to now'));
+  await app.tapButton('Jump to now');
+  await expect(getToggle(app, 'Talk 12')).toBeInViewport();
+});
+
+test('an empty filter and an empty schedule day each offer the day that has sessions', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {attendee, eventPath, addSession, lakeview} = await createScenario(api);
+  await addSession('Permits', 60, 120);
+  await addSession('Dams', 1500, 1560, {roomId: lakeview.id});
+  await app.signIn(attendee, `${eventPath}/program`);
+  await app.tapButton('All rooms');
+  await app.chooseOption('Lakeview');
+  await app.tapButton(/^Show \w{3}, /);
+  await getToggle(app, 'Dams').click();
+  await app.openTab('My Schedule');
+  await page.getByRole('tab', {selected: false}).last().click();
+  await expect(app.getText('Nothing planned for this day')).toBeVisible();
+  await app.tapButton(/^Show \w{3}, /);
+  await expect(getToggle(app, 'Dams')).toBeChecked();
 });

@@ -21,6 +21,7 @@ export interface SessionCardProps {
   chips?: (ChipProps | false | null | undefined)[];
   /** A control of one touch target in the top right corner. */
   trailing?: ReactNode;
+  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -33,6 +34,7 @@ export function SessionCard({
   details = joinDetails(formatSessionDuration(session), session.room?.name),
   chips = [],
   trailing,
+  isSelected,
   style,
   onPress,
 }: SessionCardProps) {
@@ -40,7 +42,13 @@ export function SessionCard({
   const visibleChips = [isCancelled && CANCELLED_CHIP, ...chips].flatMap(chip => chip || []);
   return (
     <View style={[styles.container, style]}>
-      <Touchable onPress={onPress} style={[styles.card, getStripeStyle(track?.color ?? colors.borderStrong)]}>
+      <Touchable
+        onPress={onPress}
+        style={[
+          styles.card,
+          isSelected && styles.selected,
+          getStripeStyle(track?.color ?? colors.borderStrong),
+        ]}>
         {overline ? (
           <AppText
             variant="captionBold"
@@ -95,6 +103,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },
+  selected: {borderColor: colors.text},
   overline: {textTransform: 'uppercase'},
   cancelled: {textDecorationLine: 'line-through'},
   chips: {marginTop: 6},

@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactNode} from 'react';
-import {useStore} from 'react-redux';
 import type {IndexedSession, ProgramIndex} from '../../../domain/program/programIndex';
 import {findConflictingSessions} from '../../../domain/schedule/conflicts';
 import {formatCount} from '../../../domain/text';
@@ -8,13 +7,12 @@ import {syncSchedule} from '../../api/schedule';
 import {showToast} from '../../components/toast';
 import {useAppNavigation} from '../../navigation/types';
 import {useServices} from '../../services/context';
+import {useAppStore} from '../../store/hooks';
 import {selectAcceptedConflictKeys, selectScheduledSessions} from '../../store/scheduleSlice';
 import {queueScheduleChanges} from '../../store/scheduleThunks';
 import type {AppStore} from '../../store/store';
 import {ConflictSheet} from './ConflictSheet';
 import {ProgramContext, type ProgramContextValue} from './programContext';
-
-const useAppStore = useStore.withTypes<AppStore>();
 
 function changeSchedule({dispatch}: AppStore, sessions: readonly IndexedSession[], isRemoved: boolean): void {
   dispatch(queueScheduleChanges(sessions, isRemoved))

@@ -18,17 +18,18 @@ import {IconButton} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {DayTabs} from '../../components/program/DayTabs';
 import {QueryView} from '../../components/QueryView';
+import {RetainedView} from '../../components/RetainedView';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {SplitView, useIsSplitLayout} from '../../components/SplitView';
 import {EmptyState} from '../../components/StateViews';
-import {SCREEN_GUTTER} from '../../constants/theme';
+import {SCREEN_GUTTER, spacing} from '../../constants/theme';
 import {useCurrentInstant} from '../../hooks/useCurrentTime';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {selectScheduledSessions} from '../../store/scheduleSlice';
 import {CalendarExportSheet} from './CalendarExportSheet';
-import {useScheduledSessions} from './programContext';
+import {SelectedSessionIdContext, useScheduledSessions} from './programContext';
 import {ProgramProvider} from './ProgramProvider';
 import {ScheduleTimeline} from './ScheduleTimeline';
 import {SessionBrowser} from './SessionBrowser';
@@ -122,14 +123,25 @@ const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
           <DayTabs days={index.days} selectedKey={day.key} onSelect={setDayKey} />
         </>
       )}
-      {isSchedule && <ScheduleTimeline key={day.key} day={day} onBrowse={() => onChangeTab('program')} />}
-      <SessionBrowser
-        isHidden={isSchedule}
-        day={day}
-        isSearching={isSearching}
-        isGrid={isGrid}
-        onChangeIsGrid={setPrefersGrid}
-      />
+      <View style={styles.tabContent}>
+        <RetainedView isHidden={isSchedule}>
+          <SessionBrowser
+            day={day}
+            isSearching={isSearching}
+            isGrid={isGrid}
+            onChangeIsGrid={setPrefersGrid}
+            onSelectDay={setDayKey}
+          />
+        </RetainedView>
+        {isSchedule && (
+          <ScheduleTimeline
+            key={day.key}
+            day={day}
+            onBrowse={() => onChangeTab('program')}
+            onSelectDay={setDayKey}
+          />
+        )}
+      </View>
     </Column>
   );
   return (
@@ -141,7 +153,11 @@ const ProgramView = memo(({index, tab, onChangeTab}: ProgramViewProps) => {
         width={isGrid ? 'full' : 'wide'}
         headerRight={headerButton}>
         <SplitView
-          list={list}
+          list={
+            <SelectedSessionIdContext value={hasSessionPane ? selectedSessionId : undefined}>
+              {list}
+            </SelectedSessionIdContext>
+          }
           detail={<SessionPane sessionId={selectedSessionId} />}
           isListOnly={!hasSessionPane}
         />
@@ -162,4 +178,7 @@ export function ProgramScreen({route, navigation}: ScreenProps<'Program'>) {
   );
 }
 
-const styles = StyleSheet.create({gutter: {paddingHorizontal: SCREEN_GUTTER}});
+const styles = StyleSheet.create({
+  gutter: {paddingHorizontal: SCREEN_GUTTER},
+  tabContent: {flex: 1, gap: spacing.xs},
+});

@@ -1,9 +1,9 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {memo} from 'react';
+import {memo, useContext} from 'react';
 import {formatCount} from '../../../domain/text';
 import {SessionCard, type SessionCardProps} from '../../components/program/SessionCard';
-import {useProgramContext} from './programContext';
+import {SelectedSessionIdContext, useProgramContext} from './programContext';
 import {ScheduleToggle} from './ScheduleToggle';
 import {useScheduleStatus} from './useScheduleStatus';
 
@@ -23,10 +23,12 @@ export const SchedulableSessionCard = memo(
     const {openSession} = useProgramContext();
     const {isScheduled, conflictingSessions, unseenChange, canToggle, toggleScheduled} =
       useScheduleStatus(session);
+    const isSelected = useContext(SelectedSessionIdContext) === session.id;
     const conflictCount = isConflictHidden ? 0 : conflictingSessions.length;
     return (
       <SessionCard
         {...cardProps}
+        isSelected={isSelected}
         chips={[
           highlight ? {label: highlight, tone: 'primary'} : null,
           unseenChange && !session.isCancelled

@@ -15,8 +15,14 @@ import {useProgramContext, useScheduledSessions} from './programContext';
 import {ScheduleToolbar} from './ScheduleToolbar';
 import {FreeIntervalRow, TimelineSessionRow} from './TimelineRows';
 
+interface ScheduleTimelineProps {
+  day: ProgramDay;
+  onBrowse(): void;
+  onSelectDay(dayKey: string): void;
+}
+
 /** The "My Schedule" tab for one day. */
-export const ScheduleTimeline = memo(({day, onBrowse}: {day: ProgramDay; onBrowse(): void}) => {
+export const ScheduleTimeline = memo(({day, onBrowse, onSelectDay}: ScheduleTimelineProps) => {
   const {index, refreshProgram} = useProgramContext();
   const now = useCurrentInstant();
   const scheduledSessions = useScheduledSessions(index);
@@ -26,7 +32,8 @@ export const ScheduleTimeline = memo(({day, onBrowse}: {day: ProgramDay; onBrows
     () => buildTimeline(day.sessions, scheduledSessions, acceptedConflictKeys, now),
     [day, scheduledSessions, acceptedConflictKeys, now],
   );
-  const nextStart = findNextSession(scheduledSessions, now)?.startsAt;
+  const nextSession = findNextSession(scheduledSessions, now);
+  const nextStart = nextSession?.startsAt;
   const isNextStartSoon = nextStart !== undefined && Date.parse(nextStart) - Date.parse(now) <= DAY_MS;
   const currentEntryIndex = entries.findIndex(entry => entry.endsAt > now);
   return (
@@ -53,8 +60,16 @@ export const ScheduleTimeline = memo(({day, onBrowse}: {day: ProgramDay; onBrows
           <EmptyState
             icon={Star}
             title={scheduledSessions.length > 0 ? 'Nothing planned for this day' : 'Plan your day'}
-            message="Star the sessions you want to attend. We’ll line them up here and remind you before each one."
-            action={{label: 'Browse sessions', onPress: onBrowse}}
+            message={
+              nextSession
+                ? `Your next starred session is “${nextSession.title}”.`
+                : 'Star the sessions you want to attend. We’ll line them up here and remind you before each one.'
+            }
+            action={
+              nextSession
+                ? {label: `Show ${nextSession.dayText}`, onPress: () => onSelectDay(nextSession.dayKey)}
+                : {label: 'Browse sessions', onPress: onBrowse}
+            }
           />
         }
         initialScrollIndex={Math.max(0, currentEntryIndex)}

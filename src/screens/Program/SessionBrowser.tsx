@@ -1,15 +1,17 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import {memo, useMemo, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {IndexedSession, ProgramDay} from '../../../domain/program/programIndex';
 import {filterSessions} from '../../../domain/program/search';
+import {moveEndedSessionsLast} from '../../../domain/program/sessionStatus';
 import {SearchField} from '../../components/form/TextField';
 import {Column} from '../../components/Layout';
 import {RoomGrid} from '../../components/program/RoomGrid';
-import {EmptyState} from '../../components/StateViews';
+import {RetainedView} from '../../components/RetainedView';
 import {SCREEN_GUTTER, spacing} from '../../constants/theme';
-import {useAppSelector} from '../../store/hooks';
+import {getServerTimeMs} from '../../store/deviceSlice';
+import {useAppSelector, useAppStore} from '../../store/hooks';
 import {selectScheduledSessionIds} from '../../store/scheduleSlice';
+import {NoSessionsFound} from './NoSessionsFound';
 import {useProgramContext} from './programContext';
 import {SessionFilterBar} from './SessionFilterBar';
 import {SessionList} from './SessionList';
@@ -33,43 +35,57 @@ interface SessionBrowserProps {
   day: ProgramDay;
   /** A search covers every day, even before the first keystroke. */
   isSearching: boolean;
-  /** Renders nothing, but keeps the filters and scroll positions. */
-  isHidden: boolean;
   isGrid: boolean;
   onChangeIsGrid(isGrid: boolean): void;
+  onSelectDay(dayKey: string): void;
 }
 
 /** The "All sessions" tab: the search field and filters above the list or the grid. */
 export const SessionBrowser = memo(
-  ({day, isSearching, isHidden, isGrid, onChangeIsGrid}: SessionBrowserProps) => {
+  ({day, isSearching, isGrid, onChangeIsGrid, onSelectDay}: SessionBrowserProps) => {
     const {index} = useProgramContext();
+    const store = useAppStore();
     const [trackId, setTrackId] = useState<string | null>(null);
     const [roomId, setRoomId] = useState<string | null>(null);
     const [searchText, setSearchText] = useState('');
-    const [savedRowIndexes] = useState(() => new Map<string, number>());
     if (!isSearching && searchText) {
       setSearchText('');
     }
     const query = searchText.trim();
     const candidates = isSearching ? index.sessions : day.sessions;
-    const sessions = useMemo(
-      () => filterSessions(candidates, {query, trackId, roomId}),
-      [candidates, query, trackId, roomId],
-    );
+    // The time is read once for each selection, so that no card moves during a press when a session ends.
+    const sessions = useMemo(() => {
+      const now = new Date(getServerTimeMs(store.getState())).toISOString();
+      return filterSessions(isGrid ? candidates : moveEndedSessionsLast(candidates, now), {
+        query,
+        trackId,
+        roomId,
+      });
+    }, [store, candidates, isGrid, query, trackId, roomId]);
     const selectionKey = [day.key, isSearching, query, trackId, roomId].join();
     const hasFilter = trackId !== null || roomId !== null;
     const clearFilters = () => {
       setTrackId(null);
       setRoomId(null);
     };
-    const list =
-      isSearching || hasFilter ? (
-        <SessionResultList sessions={sessions} selectionKey={selectionKey} isSearchResult={isSearching} />
+    const isDayList = !isGrid && !isSearching && !hasFilter;
+    const renderResults = () => {
+      if (sessions.length === 0) {
+        return (
+          <NoSessionsFound
+            filter={{query, trackId, roomId}}
+            onSelectDay={onSelectDay}
+            onClearFilters={clearFilters}
+          />
+        );
+      }
+      return isGrid ? (
+        <SessionGrid key={selectionKey} sessions={sessions} />
       ) : (
-        <SessionList key={day.key} day={day} savedRowIndexes={savedRowIndexes} />
+        <SessionResultList sessions={sessions} selectionKey={selectionKey} isSearchResult={isSearching} />
       );
-    const results = isGrid ? <SessionGrid key={selectionKey} sessions={sessions} /> : list;
-    return isHidden ? null : (
+    };
+    return (
       <Column gap="xxs" grow>
         {isSearching && (
           <View style={styles.search}>
@@ -90,27 +106,18 @@ export const SessionBrowser = memo(
           onChangeRoomId={setRoomId}
           onChangeIsGrid={onChangeIsGrid}
         />
-        {sessions.length > 0 ? (
-          results
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <EmptyState
-              icon={SearchX}
-              title="No sessions found"
-              message={
-                query
-                  ? `Nothing matches “${query}”. Try a speaker’s name or a shorter word.`
-                  : `Nothing ${isSearching ? '' : 'on this day '}matches your filters.`
-              }
-              action={
-                hasFilter ? {label: 'Clear filters', variant: 'secondary', onPress: clearFilters} : undefined
-              }
-            />
-          </ScrollView>
-        )}
+        <View style={styles.results}>
+          <RetainedView isHidden={!isDayList}>
+            <SessionList key={day.key} day={day} />
+          </RetainedView>
+          {!isDayList && renderResults()}
+        </View>
       </Column>
     );
   },
 );
 
-const styles = StyleSheet.create({search: {paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.xxs}});
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: SCREEN_GUTTER, paddingBottom: spacing.xxs},
+  results: {flex: 1},
+});

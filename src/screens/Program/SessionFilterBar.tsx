@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import List from 'lucide-react-native/icons/list';
 import {memo, useMemo, useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Room, Track} from '../../../domain/api/program';
 import {groupByKeys} from '../../../domain/collections';
 import type {IndexedSession} from '../../../domain/program/programIndex';
@@ -39,7 +39,7 @@ const FacetFilter = memo(({facet, sessionGroups, value, onChange}: FacetFilterPr
       .sort((left, right) => collator.compare(left.label, right.label));
   };
   return groups.length < 2 && !value ? null : (
-    <View style={styles.facet}>
+    <View style={value !== null && styles.selectedFacet}>
       <FilterChip
         label={selectedName ?? allLabel}
         isSelected={selectedName ? true : undefined}
@@ -85,12 +85,7 @@ export const SessionFilterBar = memo(
     const isToggleLabelHidden =
       useWindowDimensions().width < MIN_LABELLED_TOGGLE_WIDTH || Boolean(trackId ?? roomId);
     return (
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.filterBar}
-        contentContainerStyle={styles.filters}>
+      <View style={styles.filterBar}>
         <FacetFilter
           facet="track"
           sessionGroups={sessionsByTrack}
@@ -108,14 +103,13 @@ export const SessionFilterBar = memo(
             />
           </View>
         )}
-      </ScrollView>
+      </View>
     );
   },
 );
 
 const styles = StyleSheet.create({
-  filterBar: {flexGrow: 0, flexShrink: 0},
-  filters: {flexGrow: 1, gap: spacing.xs, paddingHorizontal: SCREEN_GUTTER},
-  facet: {maxWidth: 170},
+  filterBar: {flexDirection: 'row', gap: spacing.xs, paddingHorizontal: SCREEN_GUTTER},
+  selectedFacet: {flexShrink: 1, maxWidth: 170},
   viewToggle: {marginLeft: 'auto'},
 });

@@ -1,6 +1,6 @@
 import type {FlashListRef, ListRenderItem} from '@shopify/flash-list';
 import Clock from 'lucide-react-native/icons/clock';
-import {memo, useCallback, useMemo, useRef, useState} from 'react';
+import {memo, useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ProgramDay} from '../../../domain/program/programIndex';
 import {AppText} from '../../components/AppText';
@@ -38,17 +38,12 @@ const TimeHeading = memo(
   ),
 );
 
-interface SessionListProps {
-  day: ProgramDay;
-  /** By day key, the first visible row of a list that was scrolled away from now. The list writes it, and reopens there. */
-  savedRowIndexes: Map<string, number>;
-}
-
 /** One day's sessions, grouped by start time. */
-export const SessionList = memo(({day: {key: dayKey, sessions}, savedRowIndexes}: SessionListProps) => {
+export const SessionList = memo(({day: {key: dayKey, sessions}}: {day: ProgramDay}) => {
   const {refreshProgram} = useProgramContext();
   const {now, todayKey} = useProgramTime();
   const listRef = useRef<FlashListRef<SessionListRow>>(null);
+  const isLoaded = useRef(false);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const rows = useMemo(() => buildSessionListRows(sessions), [sessions]);
   const headingIndexes = useMemo(
@@ -57,26 +52,15 @@ export const SessionList = memo(({day: {key: dayKey, sessions}, savedRowIndexes}
   );
   const currentRowIndex = dayKey === todayKey ? findCurrentRowIndex(rows, now) : -1;
 
-  const [initialRowIndex] = useState(
-    Math.min(savedRowIndexes.get(dayKey) ?? currentRowIndex, rows.length - 1),
-  );
-
-  const trackScrollPosition = () => {
-    const range = listRef.current?.computeVisibleIndices();
-    if (!range) {
-      return;
-    }
+  const updateNowVisibility = useCallback(() => {
     const currentStart = rows[currentRowIndex]?.session.startsAt;
-    const visibleRows = rows.slice(range.startIndex, range.endIndex + 1);
-    setIsScrolledAway(
-      currentRowIndex >= 0 && !visibleRows.some(row => row.session.startsAt === currentStart),
-    );
-    if (range.startIndex <= currentRowIndex && currentRowIndex <= range.endIndex) {
-      savedRowIndexes.delete(dayKey);
-    } else {
-      savedRowIndexes.set(dayKey, range.startIndex);
-    }
-  };
+    const range = currentStart && isLoaded.current ? listRef.current?.computeVisibleIndices() : undefined;
+    const isNowVisible =
+      !range ||
+      rows.slice(range.startIndex, range.endIndex + 1).some(row => row.session.startsAt === currentStart);
+    setIsScrolledAway(!isNowVisible);
+  }, [rows, currentRowIndex]);
+  useEffect(updateNowVisibility, [updateNowVisibility]);
 
   const renderRow = useCallback<ListRenderItem<SessionListRow>>(
     ({item: row, target}) =>
@@ -103,9 +87,9 @@ export const SessionList = memo(({day: {key: dayKey, sessions}, savedRowIndexes}
         stickyHeaderIndices={headingIndexes}
         ItemSeparatorComponent={null}
         contentContainerStyle={styles.content}
-        initialScrollIndex={initialRowIndex > 0 ? initialRowIndex : undefined}
-        onLoad={trackScrollPosition}
-        onScroll={trackScrollPosition}
+        initialScrollIndex={currentRowIndex > 0 ? currentRowIndex : undefined}
+        onLoad={() => (isLoaded.current = true)}
+        onScroll={updateNowVisibility}
         onRefresh={refreshProgram}
       />
       {currentRowIndex >= 0 && isScrolledAway && (

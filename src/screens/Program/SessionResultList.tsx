@@ -1,7 +1,7 @@
 import {memo, useLayoutEffect, useRef, useState} from 'react';
 import {FlatList, StyleSheet, useWindowDimensions, type ListRenderItem} from 'react-native';
 import type {IndexedSession} from '../../../domain/program/programIndex';
-import {getSessionStatus, moveEndedSessionsLast} from '../../../domain/program/sessionStatus';
+import {getSessionStatus} from '../../../domain/program/sessionStatus';
 import {joinDetails} from '../../../domain/text';
 import {SCREEN_GUTTER, spacing} from '../../constants/theme';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
@@ -34,15 +34,6 @@ export const SessionResultList = memo(({sessions, selectionKey, isSearchResult}:
   const initialCardCount = Math.ceil(useWindowDimensions().height / WINDOW_HEIGHT_PER_CARD);
   const listRef = useRef<FlatList<IndexedSession>>(null);
   const [scrolledKey, setScrolledKey] = useState<string>();
-  // The order is fixed for each selection, so that no card changes under a finger when a session ends.
-  const [selection, setSelection] = useState({key: selectionKey, time: now});
-  if (selection.key !== selectionKey) {
-    setSelection({key: selectionKey, time: now});
-  }
-  const rows =
-    !isSearchResult && sessions[0]?.dayKey === todayKey
-      ? moveEndedSessionsLast(sessions, selection.time)
-      : sessions;
 
   useLayoutEffect(() => {
     if (scrolledKey && scrolledKey !== selectionKey) {
@@ -68,7 +59,7 @@ export const SessionResultList = memo(({sessions, selectionKey, isSearchResult}:
     <FlatList
       {...refreshProps}
       ref={listRef}
-      data={rows}
+      data={sessions}
       renderItem={renderSession}
       keyExtractor={getRowKey}
       initialNumToRender={initialCardCount}
@@ -80,7 +71,7 @@ export const SessionResultList = memo(({sessions, selectionKey, isSearchResult}:
       // Gives the first scroll room before the cards below the viewport have been rendered.
       contentContainerStyle={[
         styles.content,
-        {minHeight: Math.min(rows.length, 4 * initialCardCount) * MIN_CARD_HEIGHT},
+        {minHeight: Math.min(sessions.length, 4 * initialCardCount) * MIN_CARD_HEIGHT},
       ]}
     />
   );

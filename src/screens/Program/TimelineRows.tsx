@@ -61,6 +61,12 @@ function ConflictHeading({sessions}: {sessions: readonly IndexedSession[]}) {
   );
 }
 
+/** "Until 3:30", or "Until 3:30 AM CDT" on a day when the clocks change. */
+function describeSessionEnd({endText}: IndexedSession): string {
+  const [clock, suffix] = splitTimeText(endText);
+  return `Until ${suffix.includes(' ') ? endText : clock}`;
+}
+
 function describeNextSession({startsAt}: IndexedSession, now: string): string {
   return joinDetails(
     'Up next',
@@ -78,7 +84,7 @@ export const TimelineSessionRow = memo(
     now: string;
     isNext: boolean;
   }) => {
-    const details = joinDetails(`Until ${splitTimeText(session.endText)[0]}`, session.room?.name);
+    const details = joinDetails(describeSessionEnd(session), session.room?.name);
     const card = isRunningSession(session, now) ? (
       <RunningSessionCard session={session} details={details} now={now} />
     ) : (

@@ -16,6 +16,9 @@ export interface ProgramContextValue {
 
 export const ProgramContext = createContext<ProgramContextValue | null>(null);
 
+/** The session that a tablet shows beside the list. */
+export const SelectedSessionIdContext = createContext<string | undefined>(undefined);
+
 export function useProgramContext(): ProgramContextValue {
   const value = useContext(ProgramContext);
   if (!value) {
