@@ -4,6 +4,7 @@ import {executeStatement, queryOptionalRow, queryRows, sql, type Database} from 
 import type {EmailMessage} from '../../templates/email';
 import {buildSmsConsentCondition} from './preferenceQueries';
 
+/** `title` and `body` name no other user, since a notification outlives that user's account. */
 export interface NotificationContent extends Pick<
   InboxNotification,
   'eventId' | 'kind' | 'title' | 'body' | 'linkPath'

@@ -19,21 +19,21 @@ export async function sendInvitation(
   inviterName: string,
 ): Promise<void> {
   const {name, contactEmail} = await getOrganization(transaction.db, member.orgId);
-  const title = `You’re on the team at ${name}`;
-  const body = `${inviterName || name} gave you the role “${ROLE_LABELS[member.role]}” for ${member.eventTitle ?? 'all events'}.`;
+  const roleText = `the role “${ROLE_LABELS[member.role]}” for ${member.eventTitle ?? 'all events'}`;
   await sendNotification(transaction, {
     userIds: [member.userId],
     eventId: member.eventId,
     kind: 'team',
-    title,
-    body,
+    title: `You’re on the team at ${name}`,
+    body: `You have ${roleText}.`,
     linkPath: getManagementLinkPath(member),
     deduplicationKey: `membership ${member.id}`,
   });
   if (member.email) {
+    const title = `Join the team at ${name}`;
     const claimPath = await createClaimLink(transaction, {
       kind: 'membership',
-      title: `Join the team at ${name}`,
+      title,
       subjectId: member.id,
       invitedUserId: member.userId,
     });
@@ -44,7 +44,7 @@ export async function sendInvitation(
         heading: 'You’re invited to the team',
         organization: {name, contactEmail},
         blocks: [
-          {type: 'paragraph', text: body},
+          {type: 'paragraph', text: `${inviterName || name} gave you ${roleText}.`},
           {type: 'paragraph', text: `What you can do: ${ROLE_DESCRIPTIONS[member.role].toLowerCase()}.`},
           buildOpenAppBlock(transaction.config, claimPath, 'Accept invitation'),
           {type: 'footnote', text: `Or sign in to Turnout as ${member.email} and open the Manage tab.`},

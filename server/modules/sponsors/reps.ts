@@ -49,7 +49,7 @@ export function inviteRep(
     const rep = await addRep(transaction, sponsor, invitedUserId);
     const event = await getEventSummary(db, sponsor.eventId);
     const title = `Represent ${sponsor.name} at ${event.title}`;
-    const body = `${inviter.name || event.organizationName} added you as a rep. You can ${sponsor.leadScanning ? 'scan badges to collect leads, ' : ''}edit the sponsor’s profile and invite colleagues.`;
+    const body = `You can ${sponsor.leadScanning ? 'scan badges to collect leads, ' : ''}edit the sponsor’s profile and invite colleagues.`;
     const claimPath = await createClaimLink(transaction, {
       kind: 'sponsor',
       title,
@@ -72,7 +72,7 @@ export function inviteRep(
         heading: `You’re a rep for ${sponsor.name}`,
         organization: await findEmailOrganization(db, event.id),
         blocks: [
-          {type: 'paragraph', text: body},
+          {type: 'paragraph', text: `${inviter.name || event.organizationName} added you as a rep. ${body}`},
           buildEventBlock(event),
           buildOpenAppBlock(config, claimPath, 'Accept invitation'),
         ],

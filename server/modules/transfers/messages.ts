@@ -57,7 +57,7 @@ export async function sendTransferMessages(
     userIds: [invitedUserId],
     eventId: event.id,
     kind: 'ticket',
-    title: heading,
+    title: 'You received a ticket',
     body: `You’re going to ${event.title}.`,
     linkPath: buildTicketLinkPath(event.id),
     deduplicationKey: `transfer:${transfer.id}`,
@@ -66,7 +66,7 @@ export async function sendTransferMessages(
 
 export function notifyFormerHolder(
   transaction: Transaction,
-  {buyerName, event}: Order,
+  {event}: Order,
   userId: string | null,
 ): Promise<void> {
   return sendNotification(transaction, {
@@ -74,7 +74,7 @@ export function notifyFormerHolder(
     eventId: event.id,
     kind: 'ticket',
     title: `Your ticket for ${event.title} was taken back`,
-    body: `${buyerName} took back the ticket they sent you. Its QR code and wallet pass no longer work.`,
+    body: 'The person who sent it has it again. Its QR code and wallet pass no longer work.',
     linkPath: `e/${event.code}`,
     includeEmail: true,
   });
