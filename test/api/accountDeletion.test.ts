@@ -1,7 +1,7 @@
 import {expect, test, vi} from 'vitest';
 import {encryptText} from '../../server/crypto';
 import {startTestServer} from '../support/apiServer';
-import {DAY_SECONDS} from '../support/TestApi';
+import {DAY_SECONDS, generateEmail} from '../support/TestApi';
 
 const {api, app, url, queryDatabase, waitForJobs} = await startTestServer();
 
@@ -24,7 +24,10 @@ test('DELETE /me leaves no name, address, phone or answer in any table and keeps
   const member = await api.createUser('Quillon Varga');
   const {id, name, email} = member.user;
   await member.request('patch', '/me', {phone: '+12025550188'});
-  await api.buyTickets(member, {...orderInput, answers: {[field.id]: 'Private answer'}});
+  const purchase = await api.buyTickets(member, {...orderInput, answers: {[field.id]: 'Private answer'}});
+  const transferPath = `/tickets/${purchase.tickets[0].id}/transfer`;
+  await member.post(transferPath, {email: generateEmail(), holderName: 'Ana Cruz'});
+  await member.request('delete', transferPath);
   await member.post('/orders', orderInput);
   await api.decidePayment(
     (await member.post('/donations', {eventId: event.id, amountCents: 5000, note: 'Private note'}))
@@ -36,7 +39,8 @@ test('DELETE /me leaves no name, address, phone or answer in any table and keeps
   });
   await member.post(`/events/${event.id}/abstracts`, {title: 'Private title', body: 'Private body'});
   await organizer.post(`/events/${event.id}/speakers`, {name, email});
-  await organizer.post(`/orgs/${organization.id}/memberships`, {email, role: 'staff'});
+  await organizer.post(`/orgs/${organization.id}/memberships`, {email, role: 'admin'});
+  await member.post(`/orgs/${organization.id}/memberships`, {email: generateEmail(), role: 'staff'});
   const {order, tickets} = await api.buyTickets(organizer, {
     ...orderInput,
     qty: 3,
@@ -99,6 +103,6 @@ test('POST /delete-account deletes the account only with the emailed code', asyn
   expect([await submitForm({}), await submitForm({code: 'wrong'}), await getProfileStatus()]).toEqual([
     200, 422, 200,
   ]);
-  const {subject} = await api.waitForEmail(member.user.email);
+  const {subject} = await api.waitForEmail(member.user.email, /to delete your Turnout account/);
   expect([await submitForm({code: subject.slice(0, 6)}), await getProfileStatus()]).toEqual([200, 401]);
 });

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/screenshotFixtures';
 
-test('account deletion screens and pages pass axe', async ({app, api, page, captureScreen}) => {
+test('account deletion screens and pages pass axe', async ({app, api, page, captureScreen, captureEmail}) => {
   const {organizer} = await api.createEvent();
   await app.signIn(organizer);
   await app.openTab('Profile');

@@ -4,10 +4,24 @@ import type {AppContext} from '../../context';
 import {parseInput} from '../../http/validation';
 import {markup} from '../../templates/markup';
 import {renderMessagePage, renderPage} from '../../templates/page';
-import {requestEmailSignIn, verifyEmailSignIn} from '../accounts/emailSignIn';
+import {requestEmailSignIn, verifyEmailSignIn, type CodeEmail} from '../accounts/emailSignIn';
 import {deleteAccount} from './service';
 
 const PAGE_TITLE = 'Delete your account';
+
+function buildDeletionEmail(code: string): CodeEmail {
+  return {
+    subject: `${code} is your code to delete your Turnout account`,
+    heading: PAGE_TITLE,
+    blocks: [
+      {
+        type: 'paragraph',
+        text: 'Type this code on the page where you asked to delete your account. Don’t share it with anyone.',
+      },
+      {type: 'code', code},
+    ],
+  };
+}
 
 /** Asks for the address, or for the code once `form` has that field. */
 export function renderDeletionForm({email, code}: DeletionForm, errorMessage?: string): string {
@@ -15,7 +29,7 @@ export function renderDeletionForm({email, code}: DeletionForm, errorMessage?: s
     code === undefined
       ? markup`<label>Email<input name="email" type="email" autocomplete="email" value="${email}" required></label>
           <button class="button">Email me a code</button>`
-      : markup`<p>To confirm that it’s you, type the sign-in code we sent to <strong>${email}</strong>.</p>
+      : markup`<p>To confirm that it’s you, type the code we sent to <strong>${email}</strong>.</p>
           <input name="email" type="hidden" value="${email}">
           <label>Code<input name="code" inputmode="numeric" autocomplete="one-time-code" value="${code}" required></label>
           <button class="button danger">Delete my account</button>
@@ -35,7 +49,7 @@ export function renderDeletionForm({email, code}: DeletionForm, errorMessage?: s
 export async function submitDeletionForm(context: AppContext, form: DeletionForm): Promise<string> {
   const {email} = parseInput(emailSignInRequestSchema, form);
   if (form.code === undefined) {
-    await requestEmailSignIn(context, email);
+    await requestEmailSignIn(context, email, buildDeletionEmail);
     return renderDeletionForm({email, code: ''});
   }
   await deleteAccount(context, (await verifyEmailSignIn(context, {email, code: form.code})).user);

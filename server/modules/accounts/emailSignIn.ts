@@ -22,36 +22,42 @@ const MAX_CODE_ATTEMPTS = 5;
 const REQUEST_RATE_LIMIT = {requestCount: 6, windowSeconds: CHALLENGE_SECONDS};
 /** Bounds guessing across fresh challenges. The link is never limited, so this cannot lock anyone out. */
 const CODE_RATE_LIMIT = {requestCount: 40, windowSeconds: 24 * 60 * 60};
+const EXPIRY_FOOTNOTE = {
+  type: 'footnote',
+  text: `It works once, for ${CHALLENGE_SECONDS / 60} minutes. If you didn’t ask for it, you can ignore this email.`,
+} as const;
 
 /** Keyed, because an unkeyed hash of six digits is reversed by trying them all. */
 function hashCode({config}: AppContext, email: string, code: string): string {
   return deriveSecret(config, 'sign-in-code', `${email} ${code}`);
 }
 
-function buildSignInEmail(email: string, code: string, linkUrl: string): EmailMessage {
+export type CodeEmail = Pick<EmailMessage, 'subject' | 'heading' | 'blocks'>;
+
+function buildSignInEmail(code: string, linkUrl: string): CodeEmail {
   return {
-    to: email,
     subject: `${code} is your Turnout sign-in code`,
     heading: 'Sign in to Turnout',
     blocks: [
       {type: 'paragraph', text: 'Type this code in the app, or tap the button on your phone.'},
       {type: 'code', code},
       {type: 'button', label: 'Sign in', url: linkUrl},
-      {
-        type: 'footnote',
-        text: `It works once, for ${CHALLENGE_SECONDS / 60} minutes. If you didn’t ask for it, you can ignore this email.`,
-      },
     ],
   };
 }
 
-export async function requestEmailSignIn(context: AppContext, email: string): Promise<{expiresAt: string}> {
+export async function requestEmailSignIn(
+  context: AppContext,
+  email: string,
+  buildEmail = buildSignInEmail,
+): Promise<{expiresAt: string}> {
   await consumeRateLimit(context, `sign-in-request ${email}`, REQUEST_RATE_LIMIT);
   const code = generateCode(SIGN_IN_CODE_LENGTH, '0123456789');
   const linkToken = generateToken();
   const linkUrl =
     context.config.publicUrl + buildRoutePath(accountRoutes.getSignInPage, {params: {linkToken}});
   const expiresAt = addSeconds(context.clock.getCurrentTime(), CHALLENGE_SECONDS);
+  const message = buildEmail(code, linkUrl);
   await runInTransaction(context, async transaction => {
     await insertChallenge(transaction.db, {
       email,
@@ -59,10 +65,14 @@ export async function requestEmailSignIn(context: AppContext, email: string): Pr
       codeHash: hashCode(context, email, code),
       expiresAt,
     });
-    await enqueueEmails(transaction, [buildSignInEmail(email, code, linkUrl)], {
-      priority: 'urgent',
-      retrySeconds: CHALLENGE_SECONDS,
-    });
+    await enqueueEmails(
+      transaction,
+      [{...message, to: email, blocks: [...message.blocks, EXPIRY_FOOTNOTE]}],
+      {
+        priority: 'urgent',
+        retrySeconds: CHALLENGE_SECONDS,
+      },
+    );
   });
   return {expiresAt: expiresAt.toISOString()};
 }
