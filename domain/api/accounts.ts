@@ -58,6 +58,7 @@ const claimInputSchema = z.object({claimToken: createTextSchema(200)});
 const claimPreviewSchema = z.object({
   kind: z.enum(['ticket', 'membership', 'speaker', 'sponsor']),
   title: z.string(),
+  wasAccepted: z.boolean(),
 });
 export type ClaimPreview = z.infer<typeof claimPreviewSchema>;
 

@@ -51,7 +51,12 @@ export const systemRoutes = {
     path: '/open',
     summary: 'Show a page that opens a screen of the app',
     access: PUBLIC_ACCESS,
-    query: z.object({path: z.string().regex(/^[\w/-]{1,200}$/)}),
+    // A link copied out of a sentence can end in its punctuation, which the app ignores.
+    query: z.object({
+      path: z
+        .string()
+        .regex(/^[\w/-]{1,200}[.,;!)]{0,3}$/, 'This link isn’t complete. Open it again from your email.'),
+    }),
     responseType: 'text/html',
   }),
 };

@@ -134,9 +134,12 @@ describe('ticket claim link', () => {
     expect((await previewClaimLink(viewer)).body).toEqual({
       kind: 'ticket',
       title: `Your ticket for ${event.title}`,
+      wasAccepted: false,
     });
     expect((await viewer.get('/tickets')).items).toEqual([]);
-    await redeemClaimLink(await api.createUser());
+    const claimant = await api.createUser();
+    await redeemClaimLink(claimant);
+    expect((await previewClaimLink(claimant)).body.wasAccepted).toBe(true);
     expect((await previewClaimLink(viewer)).status).toBe(409);
   });
 });

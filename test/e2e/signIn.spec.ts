@@ -1,11 +1,10 @@
 import {expect, test} from '../support/fixtures';
 import {generateEmail} from '../support/TestApi';
 
-async function requestSignInEmail(app, api) {
-  const address = generateEmail();
+async function requestSignInEmail(app, api, address = generateEmail()) {
   await app.getField('Email').fill(` ${address.toUpperCase()} `);
   await app.tapButton('Email me a sign-in link');
-  return api.waitForEmail(address);
+  return api.waitForEmail(address, /sign-in code/);
 }
 
 async function enterName(app) {
@@ -41,6 +40,25 @@ test('an event link opened while signed out shows that event after a pasted code
   await app.tapButton('Paste code');
   await enterName(app);
   await expect(app.getText('Linked Gala')).toBeVisible();
+});
+
+test('an invitation for another account reopens after switching to that account', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {organizer, organization} = await api.createEvent();
+  const {email} = (await api.createUser()).user;
+  await organizer.post(`/orgs/${organization.id}/memberships`, {email, role: 'staff'});
+  await app.signIn(await api.createUser(), await api.waitForClaimPath(email));
+  await expect(app.getText(/belongs to another account/)).toBeVisible();
+  await app.tapButton('Use another account');
+  await app.confirmDialog('Sign out');
+  const {subject} = await requestSignInEmail(app, api, email);
+  await page.evaluate(text => navigator.clipboard.writeText(text), subject);
+  await app.tapButton('Paste code');
+  await app.tapButton('Accept');
+  await expect(app.getButton(/Watershed Summit/)).toBeVisible();
 });
 
 for (const provider of ['Apple', 'Google']) {

@@ -30,7 +30,7 @@ export function redeemClaimLink(
       WITHDRAWN_MESSAGE,
     );
     if (link.linkPath && link.claimedBy === claimingUserId) {
-      return {kind, title, linkPath: link.linkPath};
+      return {kind, title, wasAccepted: true, linkPath: link.linkPath};
     }
     // A forwarded email must not take anything from an account that its recipient already uses.
     if (link.linkPath || (link.hasInviteeSignedIn && invitedUserId !== claimingUserId)) {
@@ -44,7 +44,7 @@ export function redeemClaimLink(
       WITHDRAWN_MESSAGE,
     );
     await markClaimLinkUsed(transaction.db, tokenHash, claimingUserId, linkPath);
-    return {kind, title, linkPath};
+    return {kind, title, wasAccepted: false, linkPath};
   });
 }
 
@@ -54,8 +54,8 @@ export async function previewClaimLink(
   claimingUserId: string,
   token: string,
 ): Promise<ClaimPreview> {
-  const {kind, title} = await runWithRollback(context, transaction =>
+  const {kind, title, wasAccepted} = await runWithRollback(context, transaction =>
     redeemClaimLink(transaction, claimingUserId, token),
   );
-  return {kind, title};
+  return {kind, title, wasAccepted};
 }

@@ -1,7 +1,9 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {accountApi} from '../../api/accounts';
+import {isAccessError} from '../../api/apiError';
 import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/QueryView';
@@ -12,8 +14,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {openLinkPath} from '../../navigation/linkRequests';
 import type {ScreenProps} from '../../navigation/types';
 import {useCurrentUser} from '../../store/hooks';
-
-const SCREEN_TITLE = 'Invitation';
+import {useSignOut} from './useSignOut';
 
 export function ClaimScreen({navigation, route}: ScreenProps<'Claim'>) {
   const user = useCurrentUser();
@@ -24,23 +25,37 @@ export function ClaimScreen({navigation, route}: ScreenProps<'Claim'>) {
     navigation.goBack();
     openLinkPath(linkPath);
   }, 'inline');
+  const accountSwitch = useSignOut(`claim/${route.params.claimToken}`);
+  const preview = previewQuery.currentData;
+  const footer = (
+    <>
+      {preview && !isAccessError(previewQuery.error) && (
+        <SubmitButton action={redemption} label={preview.wasAccepted ? 'Open' : 'Accept'} />
+      )}
+      <Button variant="text" label="Use another account" onPress={accountSwitch.run} />
+    </>
+  );
 
   return (
-    <QueryView query={previewQuery} screenTitle={SCREEN_TITLE}>
-      {({kind, title}) => (
-        <Screen title={SCREEN_TITLE} footer={<SubmitButton action={redemption} label="Accept" />}>
-          <StatusMessage
-            icon={kind === 'ticket' ? Ticket : MailOpen}
-            title={title}
-            message={
-              kind === 'ticket' ? 'It will be added to this account.' : 'You’ll accept with this account.'
-            }
-          />
-          <Card>
-            <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
-          </Card>
-        </Screen>
-      )}
-    </QueryView>
+    <Screen title="Invitation" footer={footer}>
+      <QueryView query={{...previewQuery, data: preview}}>
+        {({kind, title, wasAccepted}) => (
+          <>
+            <StatusMessage
+              icon={kind === 'ticket' ? Ticket : MailOpen}
+              title={title}
+              message={
+                wasAccepted
+                  ? 'You’ve already accepted it with this account.'
+                  : 'You’ll accept it with this account.'
+              }
+            />
+            <Card>
+              <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
+            </Card>
+          </>
+        )}
+      </QueryView>
+    </Screen>
   );
 }

@@ -11,37 +11,22 @@ import {useServerConfig} from '../../api/serverConfig';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
-import {requestConfirmation} from '../../components/confirmation';
 import {Column, Divider, Row} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useOpenUrl} from '../../hooks/useOpenUrl';
 import {useAppNavigation} from '../../navigation/types';
-import {getCurrentUserStorage} from '../../store/authThunks';
-import {useAppDispatch, useCurrentUser} from '../../store/hooks';
-import {signOut} from '../../store/signOut';
+import {useCurrentUser} from '../../store/hooks';
 import {useHostEvent} from '../Manage/useHostEvent';
+import {useSignOut} from './useSignOut';
 
 export function ProfileScreen() {
   const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const hostEvent = useHostEvent();
   const openUrl = useOpenUrl();
   const {termsUrl, privacyUrl} = useServerConfig() ?? {};
-
-  const signOutAction = useAsyncAction(async () => {
-    const hasUnsentWork = await dispatch(getCurrentUserStorage())?.hasUnsentWork();
-    const message = hasUnsentWork
-      ? 'Some of your changes haven’t reached the server yet, and signing out deletes them. Connect to the internet first to keep them.'
-      : 'Your tickets leave this phone until you sign in again.';
-    if (
-      await requestConfirmation({title: 'Sign out?', message, confirmLabel: 'Sign out', isDestructive: true})
-    ) {
-      await dispatch(signOut());
-    }
-  });
+  const signOutAction = useSignOut();
 
   return (
     <Screen variant="tab" title="Profile">
