@@ -27,12 +27,12 @@ export function CallForPapersScreen({navigation, route}: ScreenProps<'CallForPap
   const currentTimeMs = useCurrentTime();
   const abstracts = abstractsQuery.data?.items.filter(abstract => abstract.eventId === eventId) ?? [];
   const startLabel = abstracts.length > 0 ? 'Write another abstract' : 'Write an abstract';
-  const footer = (
-    <Button
-      icon={PenLine}
-      label={draft ? 'Continue your abstract' : startLabel}
-      onPress={() => navigation.navigate('AbstractEditor', {eventId})}
-    />
+  const isOpen = cfpQuery.data !== undefined && isCfpOpen(cfpQuery.data, currentTimeMs);
+  const openEditor = () => navigation.navigate('AbstractEditor', {eventId});
+  const footer = isOpen ? (
+    <Button icon={PenLine} label={draft ? 'Continue your abstract' : startLabel} onPress={openEditor} />
+  ) : (
+    draft && <Button variant="secondary" label="View the text you didn’t send" onPress={openEditor} />
   );
 
   return (
@@ -41,7 +41,7 @@ export function CallForPapersScreen({navigation, route}: ScreenProps<'CallForPap
         <Screen
           title={SCREEN_TITLE}
           subtitle={cfp.event.title}
-          footer={(isCfpOpen(cfp, currentTimeMs) || draft) && footer}
+          footer={footer}
           onRefresh={() => Promise.all([cfpQuery.refetch(), abstractsQuery.refetch()])}>
           <DeadlineCard cfp={cfp} />
           <EventSpeakerLink eventId={eventId} />
@@ -56,13 +56,15 @@ export function CallForPapersScreen({navigation, route}: ScreenProps<'CallForPap
               )
             }
           </QueryView>
-          <Section title="What to send">
-            {cfp.description !== '' && <AppText selectable>{cfp.description}</AppText>}
-            <AppText color="textMuted">
-              A title and an abstract of up to {formatCount(MAX_ABSTRACT_LENGTH, 'character')}. You don’t need
-              a ticket, and you can edit or withdraw until the deadline.
-            </AppText>
-          </Section>
+          {isOpen && (
+            <Section title="What to send">
+              {cfp.description !== '' && <AppText selectable>{cfp.description}</AppText>}
+              <AppText color="textMuted">
+                A title and an abstract of up to {formatCount(MAX_ABSTRACT_LENGTH, 'character')}. You don’t
+                need a ticket, and you can edit or withdraw until the deadline.
+              </AppText>
+            </Section>
+          )}
           <Section title="How abstracts are scored">
             <Card>
               {cfp.criteria.map(({name, maxScore}) => (

@@ -36,8 +36,7 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
   const assignmentsQuery = cfpApi.useGetAssignmentsQuery({params: {id: eventId}});
   useRefetchOnReturn(assignmentsQuery);
   const {reviewers = [], underassignedCount = 0} = assignmentsQuery.data ?? {};
-  const sumCounts = (key: 'assignedCount' | 'reviewedCount') =>
-    formatNumber(sumBy(reviewers, reviewer => reviewer[key]));
+  const pendingReviewCount = sumBy(reviewers, reviewer => reviewer.assignedCount - reviewer.reviewedCount);
   const openRanking = () => navigation.navigate('Ranking', {eventId});
   const openReviewers = () => navigation.navigate('Reviewers', {eventId, orgId: event.orgId});
 
@@ -64,6 +63,7 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
         {({items}) => {
           const countAbstracts = (predicate: (abstract: RankedAbstract) => unknown) =>
             formatNumber(items.filter(predicate).length);
+          const reviewCount = sumBy(items, item => item.reviewCount - item.staleReviewCount);
           return (
             <Row wrap align="stretch">
               <StatTile
@@ -75,8 +75,8 @@ function CfpOverview({cfp}: {cfp: Cfp}) {
               <StatTile
                 label="Reviews in"
                 icon={ClipboardCheck}
-                value={sumCounts('reviewedCount')}
-                suffix={`of ${sumCounts('assignedCount')}`}
+                value={formatNumber(reviewCount)}
+                suffix={`of ${formatNumber(reviewCount + pendingReviewCount)}`}
                 onPress={openReviewers}
               />
               <StatTile
