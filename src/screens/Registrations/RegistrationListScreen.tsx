@@ -27,10 +27,11 @@ const SCREEN_TITLE = 'Registrations';
 
 const RegistrationList = memo(({event}: {event: EventDetail}) => {
   const navigation = useAppNavigation();
-  const isSplit = useIsSplitLayout();
   const list = useRegistrationList(event.id);
   const [activeOrderId, setActiveOrderId] = useState<string>();
   const {filter, query} = list;
+  const hasNoRegistrations = query.data?.length === 0 && !Object.values(filter).some(Boolean);
+  const isSplit = useIsSplitLayout() && !hasNoRegistrations;
   const selection = useApprovalSelection(query.data);
   const isSelectable = filter.status === 'pending_approval';
   const openRegistration = useCallback(
@@ -100,6 +101,7 @@ const RegistrationList = memo(({event}: {event: EventDetail}) => {
       width={isSplit ? 'wide' : 'narrow'}
       footer={footer}>
       <SplitView
+        isListOnly={!isSplit}
         list={
           <>
             <RegistrationFilters
