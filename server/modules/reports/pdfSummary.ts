@@ -22,7 +22,7 @@ function describeAttendance(report: EventReport): string {
     return hasEventEnded(report) ? 'No one registered for this event.' : 'No one has registered yet.';
   }
   return hasEventEnded(report)
-    ? `${formatNumber(checkedInCount)} of the ${registeredText} who registered attended.`
+    ? `${registeredText} registered and ${formatNumber(checkedInCount)} attended.`
     : `The event has not ended. So far, ${registeredText} registered and ${formatNumber(checkedInCount)} checked in.`;
 }
 
