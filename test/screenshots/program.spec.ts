@@ -14,6 +14,7 @@ test('program, schedule and map screens pass axe', async ({app, api, page, captu
   const owner = await api.signIn(TEST_LOGINS.owner);
   const {sessions, rooms} = await api.get(`/events/${(await api.get('/events/SUMMIT')).id}/program`);
   const tapRow = name => page.getByRole('button', {name}).first().click();
+  await app.setPreviewSetting('alarms', 'inexact');
   await app.signIn(attendee);
   await expect(page.getByText('Next: Public comments')).toBeVisible();
   await captureScreen('program-ticket-card');
@@ -29,13 +30,25 @@ test('program, schedule and map screens pass axe', async ({app, api, page, captu
   await app.getField('Search sessions and speakers').fill('sorensen');
   await captureScreen('program-search');
   await app.tapButton('Close search');
+  await app.tapButton('All rooms');
+  await app.chooseOption(rooms[1].name);
+  await captureScreen('program-filtered');
+  await app.tapButton('All tracks');
+  await page.getByRole('radio').last().click();
+  await captureScreen('program-filtered-twice');
   await app.openTab('My Schedule');
+  await captureScreen('program-inexact-alarms');
+  await tapRow('Reminders may come late');
   await captureScreen('program-schedule');
   await tapRow(/sessions? fit/);
   await captureScreen('program-free-interval');
   await app.tapButton('Close');
   await app.tapButton('Add to calendar');
   await captureScreen('program-calendar');
+  await page.route('**/schedule/subscription', route => route.abort(), {times: 1});
+  await tapRow('Copy subscription link');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen('program-calendar-retry');
   await app.tapButton('Close');
 
   const updateSession = (title, changes) =>
