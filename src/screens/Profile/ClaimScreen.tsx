@@ -27,11 +27,9 @@ export function ClaimScreen({navigation, route}: ScreenProps<'Claim'>) {
   }, 'inline');
   const accountSwitch = useSignOut(`claim/${route.params.claimToken}`);
   const preview = previewQuery.currentData;
-  const footer = (
+  const footer = !isAccessError(previewQuery.error) && (
     <>
-      {preview && !isAccessError(previewQuery.error) && (
-        <SubmitButton action={redemption} label={preview.wasAccepted ? 'Open' : 'Accept'} />
-      )}
+      {preview && <SubmitButton action={redemption} label={preview.wasAccepted ? 'Open' : 'Accept'} />}
       <Button variant="text" label="Use another account" onPress={accountSwitch.run} />
     </>
   );

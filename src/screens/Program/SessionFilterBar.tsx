@@ -9,7 +9,7 @@ import type {IndexedSession} from '../../../domain/program/programIndex';
 import {formatCount} from '../../../domain/text';
 import {FilterChip} from '../../components/Chip';
 import {OptionSheet} from '../../components/form/SelectField';
-import {SCREEN_GUTTER, spacing} from '../../constants/theme';
+import {SCREEN_GUTTER} from '../../constants/theme';
 import {useProgramContext} from './programContext';
 
 /** The narrowest window in which both filters and the labelled view toggle fit on one line. */
@@ -82,10 +82,10 @@ export const SessionFilterBar = memo(
     const {index} = useProgramContext();
     const sessionsByTrack = useMemo(() => groupByKeys(index.sessions, session => [session.track]), [index]);
     const sessionsByRoom = useMemo(() => groupByKeys(index.sessions, session => [session.room]), [index]);
-    const isToggleLabelHidden =
-      useWindowDimensions().width < MIN_LABELLED_TOGGLE_WIDTH || Boolean(trackId ?? roomId);
+    const {width, fontScale} = useWindowDimensions();
+    const isToggleLabelHidden = width < MIN_LABELLED_TOGGLE_WIDTH || Boolean(trackId ?? roomId);
     return (
-      <View style={styles.filterBar}>
+      <View style={[styles.filterBar, fontScale > 1 && styles.wrapped]}>
         <FacetFilter
           facet="track"
           sessionGroups={sessionsByTrack}
@@ -109,7 +109,8 @@ export const SessionFilterBar = memo(
 );
 
 const styles = StyleSheet.create({
-  filterBar: {flexDirection: 'row', gap: spacing.xs, paddingHorizontal: SCREEN_GUTTER},
+  filterBar: {flexDirection: 'row', gap: 6, paddingHorizontal: SCREEN_GUTTER},
+  wrapped: {flexWrap: 'wrap'},
   selectedFacet: {flexShrink: 1, maxWidth: 170},
   viewToggle: {marginLeft: 'auto'},
 });
