@@ -17,6 +17,7 @@ test('account deletion screens and pages pass axe', async ({app, api, page, capt
   await captureScreen('deletion-page');
   await app.getField('Email').fill(user.email);
   await app.tapButton('Email me a code');
+  await captureEmail('deletion-email', await api.waitForEmail(user.email));
   await app.getField('Code').fill('12');
   await app.tapButton('Delete my account');
   await expect(page.getByRole('alert')).toBeVisible();

@@ -64,6 +64,12 @@ test('dashboard and registration screens pass axe', async ({app, api, page, capt
   await captureScreen('manage-event');
   await app.openLink(`${getEventPath('conference')}/edit`);
   await captureScreen('manage-editor');
+  await app.tapButton(/^Event details/);
+  await captureScreen('manage-event-details');
+  await app.tapButton('Back');
+  await app.tapButton(/^Duplicate event/);
+  await captureScreen('manage-duplicate-event');
+  await app.tapButton('Back');
   await app.tapButton(/^Cancel event/);
   await captureScreen('manage-cancel-event');
   await app.tapButton('Close');
@@ -80,6 +86,12 @@ test('dashboard and registration screens pass axe', async ({app, api, page, capt
   await expect(app.getText('All · 1')).toBeVisible();
   await app.tapButton(/^Maya Okafor/);
   await captureScreen('manage-registration');
+  await app
+    .getButton(/^Correct the name/)
+    .first()
+    .click();
+  await captureScreen('manage-name-correction');
+  await app.tapButton('Back');
   await app.tapButton('Refund');
   await captureScreen('manage-refund');
   await app.tapButton('Close');
@@ -87,6 +99,11 @@ test('dashboard and registration screens pass axe', async ({app, api, page, capt
   await app.chooseOption('Pending approval');
   await page.getByRole('checkbox', {name: 'Select all'}).click();
   await captureScreen('manage-approvals');
+  await app.openLink(`${getEventPath('gala')}/registrations`);
+  await page.route(/\.csv/, route => route.abort());
+  await app.tapButton('Export CSV');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen('manage-export-retry');
 });
 
 test('organization screens pass axe', async ({app, api, captureScreen, captureEmail}) => {
@@ -96,6 +113,9 @@ test('organization screens pass axe', async ({app, api, captureScreen, captureEm
   await captureScreen('manage-organizations');
   await app.tapButton(/^Clearwater Alliance/);
   await captureScreen('manage-organization');
+  await app.tapButton('Organization details');
+  await captureScreen('manage-organization-details');
+  await app.tapButton('Back');
   await app.tapButton(/^Payouts/);
   await captureScreen('manage-payouts');
   await app.tapButton('Back');

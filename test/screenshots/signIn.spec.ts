@@ -36,3 +36,9 @@ test('sign-in and empty home screens pass axe', async ({app, api, captureScreen,
   await app.tapButton('Back');
   await captureScreen('profile-discard');
 });
+
+test('an expired sign-in link passes axe', async ({app, captureScreen}) => {
+  await app.openLink('sign-in/expired');
+  await expect(app.getText(/has expired or was already used/)).toBeVisible();
+  await captureScreen('sign-in-link-expired');
+});

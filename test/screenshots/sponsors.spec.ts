@@ -49,6 +49,9 @@ test('sponsor screens for reps pass axe', async ({app, api, captureScreen}) => {
   await app.signIn(await api.signIn(TEST_LOGINS.sponsor), `events/${ticket.eventId}/manage`);
   await app.tapButton(/^Your sponsorship/);
   await captureScreen('leads-sponsorship');
+  await app.tapButton('Edit name, logo and link');
+  await captureScreen('sponsors-profile');
+  await app.tapButton('Back');
   await app.tapButton('Scan leads');
   await presentQrCode(app.page, ticket.qrToken);
   await expect(app.getText('New lead')).toBeVisible();
