@@ -18,6 +18,8 @@ import {Touchable} from './Touchable';
 const TOAST_ICONS = {success: CircleCheck, warning: TriangleAlert, danger: CircleAlert, info: Info};
 /** Clears the tab bar and a footer's button. */
 const TOAST_BOTTOM_OFFSET = 92;
+/** A toast that slides in crosses the footer, where it would intercept a press. */
+const TOAST_ANIMATION = {type: 'timing', duration: 0} as const;
 
 function renderToast({
   text1,
@@ -63,6 +65,7 @@ export function OverlayHost({toastPosition = 'bottom'}: {toastPosition?: 'top' |
       <Toast
         config={TOAST_RENDERERS}
         type="message"
+        animationConfig={TOAST_ANIMATION}
         position={toastPosition}
         topOffset={insets.top + spacing.xs}
         bottomOffset={insets.bottom + TOAST_BOTTOM_OFFSET}
