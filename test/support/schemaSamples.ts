@@ -52,7 +52,13 @@ async function buildSample(schema, fieldName, entitySet) {
       if (/^at$|At$|End$|deadline/.test(fieldName)) {
         return new Date(Date.now() + (fieldName === 'endsAt' ? 31 : 30) * DAY_MS).toISOString();
       }
-      return constant ?? options?.[0] ?? (/email/i.test(fieldName) ? generateEmail() : ['text', '1', ''].find(text => new RegExp(pattern).test(text)) ?? 'text');
+      return (
+        constant ??
+        options?.[0] ??
+        (/email/i.test(fieldName)
+          ? generateEmail()
+          : (['text', '1', ''].find(text => new RegExp(pattern).test(text)) ?? 'text'))
+      );
   }
 }
 
