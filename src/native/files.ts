@@ -3,11 +3,10 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {launchImageLibrary} from 'react-native-image-picker';
 import Share from 'react-native-share';
+import {MAX_IMAGE_EDGE} from '../../domain/limits';
 import {REQUEST_TIMEOUT_MS} from '../api/httpClient';
 import type {FileService} from '../services/files';
 
-/** The server stores no more. The picker encodes at full quality, so a larger photo can exceed the upload limit. */
-const MAX_IMAGE_EDGE = 2400;
 const NO_VIEWER_ERROR_CODE = Platform.OS === 'ios' ? 'EINVAL' : 'ENOAPP';
 
 function getCachePath(fileName: string): string {
@@ -27,6 +26,7 @@ export const nativeFiles: FileService = {
     // The compatible representation converts HEIC, which the server cannot decode, to JPEG.
     const {assets, errorCode} = await launchImageLibrary({
       mediaType: 'photo',
+      // The picker encodes at full quality, so a larger photo can exceed the upload limit.
       maxWidth: MAX_IMAGE_EDGE,
       maxHeight: MAX_IMAGE_EDGE,
       assetRepresentationMode: 'compatible',

@@ -3,14 +3,13 @@ import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import sharp from 'sharp';
 import type {StoredImage} from '../../../domain/api/files';
-import {MAX_IMAGE_PIXELS} from '../../../domain/limits';
+import {MAX_IMAGE_EDGE, MAX_IMAGE_PIXELS} from '../../../domain/limits';
 import type {AppContext} from '../../context';
 import {TooLargeError, ValidationError} from '../../http/errors';
 import {defineJob} from '../../jobs/job';
 import {deleteUnreferencedFile, findFile, insertFile, type FileMetadata, type FileRecord} from './queries';
 
 const ACCEPTED_IMAGE_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
-const MAX_IMAGE_EDGE = 2400;
 
 // No image is processed twice, so libvips' cache of operations would only hold memory.
 sharp.cache(false);

@@ -121,8 +121,10 @@ export interface ExportRow extends Pick<
   answers: Answers;
 }
 
-/** One row for each ticket, including those of orders that have not been issued any. */
-/** Each `LIMIT 1` keeps its join on an index; the planner overestimates `generate_series` and would scan the table. */
+/**
+ * One row for each ticket, including those of orders that have not been issued any.
+ * Each `LIMIT 1` keeps its join on an index; the planner overestimates `generate_series` and would scan the table.
+ */
 export function listExportRows(db: Database, orderIds: readonly string[]): Promise<ExportRow[]> {
   return queryRows(
     db,
