@@ -164,6 +164,28 @@ test('the event form reports a concurrent edit, and saving again keeps both admi
   });
 });
 
+test('"Load their changes" applies changes whose response arrives after the tap', async ({
+  app,
+  api,
+  page,
+}) => {
+  const {organizer, event} = await api.createEvent();
+  await app.signIn(organizer, `events/${event.id}/edit`);
+  await app.tapButton(/^Event details/);
+  await app.getField('Title').fill('River Summit');
+  let releaseRequests;
+  const release = new Promise(resolve => (releaseRequests = resolve));
+  await page.route(`**/events/${event.id}`, route =>
+    route.request().method() === 'GET' ? release.then(() => route.continue()) : route.continue(),
+  );
+  await organizer.request('patch', `/events/${event.id}`, {venue: 'Boathouse'});
+  await app.tapButton('Save');
+  await app.tapButton('Load their changes');
+  releaseRequests();
+  await expect(app.getField('Venue')).toHaveValue('Boathouse');
+  await expect(app.getField('Title')).toHaveValue('River Summit');
+});
+
 test('the editor reorders questions, duplicates the event, deletes the copy and cancels the original', async ({
   app,
   api,

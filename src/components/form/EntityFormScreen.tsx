@@ -54,7 +54,10 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
   const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
   const [isUploading, setIsUploading] = useState(false);
   const disableGuard = useDiscardGuard(hasEdits || isUploading);
+  // A conflict triggers a refetch, whose response can arrive after the user has asked to load it.
+  const [isLoadRequested, setIsLoadRequested] = useState(false);
   const submission = useFormSubmit(form, async values => {
+    setIsLoadRequested(false);
     const result = await saveValues(values);
     disableGuard();
     (onSaved ?? (() => navigation.goBack()))(result);
@@ -70,16 +73,18 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
     }
   });
 
-  const loadServerValues = () => {
-    form.reset(serverValues, {keepDirtyValues: true});
+  const requestLoad = () => {
+    setIsLoadRequested(true);
     submission.clearError();
   };
-  const refreshUneditedForm = useEffectEvent(() => {
-    if (!hasEdits && serverValues?.version !== form.getValues().version) {
-      loadServerValues();
+  const loadServerValues = useEffectEvent(() => {
+    if ((isLoadRequested || !hasEdits) && serverValues?.version !== form.getValues().version) {
+      form.reset(serverValues, {keepDirtyValues: true});
+      setIsLoadRequested(false);
+      submission.clearError();
     }
   });
-  useEffect(() => refreshUneditedForm(), [serverValues?.version]);
+  useEffect(() => loadServerValues(), [serverValues?.version, isLoadRequested]);
 
   const footer =
     isApiError(submission.error) && submission.error.code === 'edit_conflict' ? (
@@ -88,7 +93,7 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
           tone="danger"
           message={`${submission.error.message} Load their changes, then save again. What you typed is kept.`}
         />
-        <Button label="Load their changes" onPress={loadServerValues} />
+        <Button label="Load their changes" onPress={requestLoad} />
       </>
     ) : (
       <SubmitButton action={submission} label={submitLabel} disabled={isUploading} />
