@@ -94,7 +94,9 @@ test(
     const secondServer = await startServer();
     // The lease of a delivery runs on the Clock and that of a job on real time; both last one minute.
     await secondServer.api.advanceClock(60);
-    await db.query("UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'");
+    await db.query(
+      "UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute' WHERE locked_at IS NOT NULL",
+    );
     const organizer = await secondServer.api.signIn(scenario.organizer.user);
     expect(await waitForBroadcast(organizer, broadcast, 120_000)).toMatchObject({
       status: 'sent',

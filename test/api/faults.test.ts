@@ -96,18 +96,25 @@ async function injectFaults() {
   return inboxes;
 }
 
+/** Waits for no row lock, so it cannot deadlock with the servers. */
+function updateUnlockedRows(tableName, assignments, condition = 'true') {
+  return pool.query(
+    `UPDATE ${tableName} SET ${assignments}
+     WHERE id IN (SELECT id FROM ${tableName} WHERE ${condition} FOR NO KEY UPDATE SKIP LOCKED)`,
+  );
+}
+
 /** Skips the minutes for which retries and a dead process's job locks would wait, until no work remains. */
 function waitForRecovery() {
   return waitUntil(async () => {
     await sleep(500);
-    await pool.query(
-      "UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '20 seconds', run_at = now()",
+    await updateUnlockedRows(
+      'graphile_worker._private_jobs',
+      "locked_at = locked_at - interval '20 seconds', run_at = now()",
     );
-    await pool.query(
-      'UPDATE payments SET next_reconciliation_at = now() WHERE next_reconciliation_at > now()',
-    );
+    await updateUnlockedRows('payments', 'next_reconciliation_at = now()', 'next_reconciliation_at > now()');
     for (const tableName of ['refunds', 'email_deliveries']) {
-      await pool.query(`UPDATE ${tableName} SET next_attempt_at = now() WHERE next_attempt_at > now()`);
+      await updateUnlockedRows(tableName, 'next_attempt_at = now()', 'next_attempt_at > now()');
     }
     const {rowCount} = await pool.query(
       "SELECT id FROM payments WHERE status <> 'succeeded' UNION SELECT id FROM refunds WHERE status = 'pending' UNION SELECT id FROM email_deliveries",
