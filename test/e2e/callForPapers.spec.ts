@@ -166,11 +166,16 @@ test('a cancelled or refused replacement keeps the earlier slides', async ({app,
   await expect(app.getText('View slides')).toBeVisible();
   const slidesUrl = await getSlidesUrl();
 
-  await page.route('**/slides', () => {});
+  // Stalls the first request only. `page.unroute` would release it to the server, in a race with its abort.
+  let requestCount = 0;
+  await page.route('**/slides', route => ++requestCount > 1 && route.continue());
   await app.pickFile('Replace slides', file);
   await expect(page.getByRole('progressbar', {name: 'Uploading slides'})).toBeVisible();
-  await app.tapButton('Cancel');
-  await page.unroute('**/slides');
+  await expect.poll(() => requestCount).toBe(1);
+  await Promise.all([
+    page.waitForEvent('requestfailed', request => request.url().endsWith('/slides')),
+    app.tapButton('Cancel'),
+  ]);
   await app.pickFile('Replace slides', {...file, buffer: Buffer.from('plain text')});
   await expect(app.getText(/isn’t a PDF.*earlier slides are still in place/)).toBeVisible();
   expect(await getSlidesUrl()).toBe(slidesUrl);
