@@ -1,3 +1,4 @@
+import {listStoredKeys} from '../support/browserStorage';
 import {expect, test} from '../support/fixtures';
 import {generateEmail} from '../support/TestApi';
 
@@ -88,9 +89,12 @@ test('signing out revokes the token and removes the stored tickets', async ({app
   await api.buyTickets(user, (await api.createEvent()).orderInput);
   await app.signIn(user);
   await expect(app.getText('Watershed Summit')).toBeVisible();
+  const listUserKeys = async () => (await listStoredKeys(page)).filter(key => key.includes(user.user.id));
+  await expect.poll(listUserKeys).not.toEqual([]);
   await app.openTab('Profile');
   await app.tapButton('Sign out');
   await app.confirmDialog('Sign out');
+  await expect.poll(listUserKeys).toEqual([]);
   await expect.poll(async () => (await user.send('get', '/me')).status).toBe(401);
   await page.route(
     url => !url.pathname.startsWith('/app/'),
