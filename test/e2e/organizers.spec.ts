@@ -144,14 +144,19 @@ test('acceptance check 4: with approval on, a free registration is pending until
   await expect(attendeeApp.page.getByRole('img', {name: /^QR/})).toBeVisible();
 });
 
+async function startTitleEdit(app, api, title) {
+  const {organizer, event} = await api.createEvent();
+  await app.signIn(organizer, `events/${event.id}/edit`);
+  await app.tapButton(/^Event details/);
+  await app.getField('Title').fill(title);
+  return {organizer, event};
+}
+
 test('the event form reports a concurrent edit, and saving again keeps both admins’ changes', async ({
   app,
   api,
 }) => {
-  const {organizer, event} = await api.createEvent();
-  await app.signIn(organizer, `events/${event.id}/edit`);
-  await app.tapButton(/^Event details/);
-  await app.getField('Title').fill('River Summit');
+  const {organizer, event} = await startTitleEdit(app, api, 'River Summit');
   await organizer.request('patch', `/events/${event.id}`, {venue: 'Boathouse'});
   await app.tapButton('Save');
   await app.tapButton('Load their changes');
@@ -169,14 +174,11 @@ test('"Load their changes" applies changes whose response arrives after the tap'
   api,
   page,
 }) => {
-  const {organizer, event} = await api.createEvent();
-  await app.signIn(organizer, `events/${event.id}/edit`);
-  await app.tapButton(/^Event details/);
-  await app.getField('Title').fill('River Summit');
+  const {organizer, event} = await startTitleEdit(app, api, 'River Summit');
   let releaseRequests;
-  const release = new Promise(resolve => (releaseRequests = resolve));
+  const releasePromise = new Promise(resolve => (releaseRequests = resolve));
   await page.route(`**/events/${event.id}`, route =>
-    route.request().method() === 'GET' ? release.then(() => route.continue()) : route.continue(),
+    route.request().method() === 'GET' ? releasePromise.then(() => route.continue()) : route.continue(),
   );
   await organizer.request('patch', `/events/${event.id}`, {venue: 'Boathouse'});
   await app.tapButton('Save');

@@ -73,7 +73,7 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
     }
   });
 
-  const requestLoad = () => {
+  const requestServerValues = () => {
     setIsLoadRequested(true);
     submission.clearError();
   };
@@ -93,7 +93,7 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
           tone="danger"
           message={`${submission.error.message} Load their changes, then save again. What you typed is kept.`}
         />
-        <Button label="Load their changes" onPress={requestLoad} />
+        <Button label="Load their changes" onPress={requestServerValues} />
       </>
     ) : (
       <SubmitButton action={submission} label={submitLabel} disabled={isUploading} />
