@@ -111,7 +111,10 @@ export class RecordStorage {
   }
 
   async removeRecordsOfKind(kind: RecordFormat<unknown>['kind']): Promise<void> {
-    await Promise.all(this.pendingOperations.values());
+    // A caller can start its next write when the previous one completes.
+    while (this.pendingOperations.size > 0) {
+      await Promise.all(this.pendingOperations.values());
+    }
     await this.removeKeys(await this.listKeys(`${this.ownerId}/${kind}/`));
   }
 

@@ -10,5 +10,5 @@ export async function createSignedInStore(serverUrl, {token, user}, services = {
   const createStore = () => createAppStore({serverUrl, push, secureStorage: storage, ...services}, storage);
   const store = createStore();
   await store.dispatch(startAuthSession({token, user}));
-  return {push, store, createStore};
+  return {push, storage, store, createStore};
 }

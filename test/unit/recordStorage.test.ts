@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {RecordStorage} from '../../src/store/recordStorage';
 import {createMemoryStorage} from '../support/memoryStorage';
@@ -71,6 +72,17 @@ test('removeRecordsOfKind("cache") removes a write in progress and keeps queues 
       otherStorage.readRecord(CACHE_RECORD),
     ]),
   ).toEqual([undefined, 'unsent', 'other']);
+});
+
+test('removeRecordsOfKind removes a write that starts when the write in progress completes', async () => {
+  const {store, storage} = createRecordStorage();
+  const {setMany} = store;
+  store.setMany = entries => sleep(1).then(() => setMany(entries));
+  await Promise.all([
+    storage.writeRecord(CACHE_RECORD, 'header').then(() => storage.writeRecord(CACHE_RECORD, 'segment', '0')),
+    storage.removeRecordsOfKind('cache'),
+  ]);
+  expect(await store.getAllKeys()).toEqual([]);
 });
 
 test('RecordStorage retains no entry for a record whose operations have settled', async () => {
