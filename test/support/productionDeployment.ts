@@ -16,13 +16,15 @@ import {createTemporaryDatabase} from './database';
 import {ProductionApi} from './ProductionApi';
 import {waitUntil} from './waitUntil';
 
+const {dependencies, scripts} = JSON.parse(await readFile('package.json', 'utf8'));
+
 /** Copies only `server/` and `domain/`, and links only the production dependencies. */
 async function createReleaseDirectory() {
   const directory = await mkdtemp(path.join(tmpdir(), 'turnout-release-'));
   for (const entry of ['server', 'domain', 'package.json', 'tsconfig.json', 'tsconfig.base.json']) {
     await cp(entry, path.join(directory, entry), {recursive: true});
   }
-  for (const packageName of Object.keys(JSON.parse(await readFile('package.json', 'utf8')).dependencies)) {
+  for (const packageName of Object.keys(dependencies)) {
     const linkPath = path.join(directory, 'node_modules', packageName);
     await mkdir(path.dirname(linkPath), {recursive: true});
     await symlink(path.resolve('node_modules', packageName), linkPath);
@@ -40,7 +42,7 @@ function findFreePort() {
   return waitUntil(() => probePort(20_000 + Math.floor(Math.random() * 10_000)));
 }
 
-/** The production entry point as `nodeCount` processes on one database, with a local SMTP server and processor. */
+/** The `server` script as `nodeCount` processes on one database, with a local SMTP server and processor. */
 export async function createProductionDeployment(nodeCount) {
   const [directory, database, processorDatabase] = await Promise.all([
     createReleaseDirectory(),
@@ -76,7 +78,8 @@ export async function createProductionDeployment(nodeCount) {
     IOS_APP_ID: 'ABCDE12345.org.turnout.app',
   };
   const spawnServer = overrides =>
-    spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+    spawn(scripts.server, {
+      shell: true,
       cwd: directory,
       env: {
         PATH: process.env.PATH,
