@@ -1,4 +1,4 @@
-import {createApi, type BaseQueryFn, type EndpointBuilder} from '@reduxjs/toolkit/query/react';
+import {createApi, QueryStatus, type BaseQueryFn, type EndpointBuilder} from '@reduxjs/toolkit/query/react';
 import {
   buildRoutePath,
   type RouteDefinition,
@@ -69,6 +69,10 @@ export const baseApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+export function selectHasPendingQuery(state: {api: ReturnType<typeof baseApi.reducer>}): boolean {
+  return Object.values(state.api.queries).some(query => query?.status === QueryStatus.pending);
+}
 
 export type ApiEndpointBuilder = EndpointBuilder<ApiBaseQuery, CacheTag, 'api'>;
 type EndpointArgument<Route extends RouteDefinition> =

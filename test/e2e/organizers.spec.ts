@@ -183,6 +183,7 @@ test('"Load their changes" applies changes whose response arrives after the tap'
   await organizer.request('patch', `/events/${event.id}`, {venue: 'Boathouse'});
   await app.tapButton('Save');
   await app.tapButton('Load their changes');
+  await expect(app.getButton('Loading their changes')).toBeDisabled();
   releaseRequests();
   await expect(app.getField('Venue')).toHaveValue('Boathouse');
   await expect(app.getField('Title')).toHaveValue('River Summit');

@@ -106,6 +106,20 @@ test('dashboard and registration screens pass axe', async ({app, api, page, capt
   await captureScreen('manage-export-retry');
 });
 
+test('edit conflict states pass axe', async ({app, api, page, captureScreen}) => {
+  const {organizer, event} = await api.createEvent();
+  await app.signIn(organizer, `events/${event.id}/edit`);
+  await app.tapButton(/^Event details/);
+  await app.getField('Title').fill('River Summit');
+  await page.route(`**/events/${event.id}`, route => route.request().method() === 'GET' || route.continue());
+  await organizer.request('patch', `/events/${event.id}`, {venue: 'Boathouse'});
+  await app.tapButton('Save');
+  await expect(app.getButton('Load their changes')).toBeVisible();
+  await captureScreen('manage-edit-conflict');
+  await app.tapButton('Load their changes');
+  await captureScreen('manage-edit-conflict-loading');
+});
+
 test('organization screens pass axe', async ({app, api, captureScreen, captureEmail}) => {
   await app.signIn(await api.signIn(TEST_LOGINS.owner));
   await app.openTab('Manage');

@@ -1,10 +1,12 @@
 import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {isApiError} from '../../api/apiError';
+import {selectHasPendingQuery} from '../../api/baseApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAppNavigation} from '../../navigation/types';
+import {useAppSelector} from '../../store/hooks';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
 import {requestConfirmation, type ConfirmationOptions} from '../confirmation';
@@ -56,6 +58,7 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
   const disableGuard = useDiscardGuard(hasEdits || isUploading);
   // A conflict triggers a refetch, whose response can arrive after the user has asked to load it.
   const [isLoadRequested, setIsLoadRequested] = useState(false);
+  const isLoadPending = useAppSelector(state => isLoadRequested && selectHasPendingQuery(state));
   const submission = useFormSubmit(form, async values => {
     setIsLoadRequested(false);
     const result = await saveValues(values);
@@ -95,6 +98,8 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
         />
         <Button label="Load their changes" onPress={requestServerValues} />
       </>
+    ) : isLoadPending ? (
+      <Button label="Loading their changes" isLoading onPress={requestServerValues} />
     ) : (
       <SubmitButton action={submission} label={submitLabel} disabled={isUploading} />
     );
