@@ -11,6 +11,7 @@ import {restoreKioskState} from '../store/kioskThunks';
 import {loadLocalRecord} from '../store/localRecordsSlice';
 import type {RootState} from '../store/store';
 import {BackgroundSync} from '../sync/BackgroundSync';
+import {PendingLinkContext} from './pendingLinkContext';
 import {signedInScreens} from './stacks';
 import {onboardingScreens, signedOutScreens} from './stacks/auth';
 import {kioskScreens} from './stacks/checkIn';
@@ -63,7 +64,7 @@ export function RootNavigator() {
   const screens = useScreens();
   const isSignedIn = useAppSelector(state => Boolean(state.auth.authSession?.user.name));
   const [isReady, setIsReady] = useState(false);
-  useDeepLinks(navigation, isReady ? screens : null);
+  const pendingScreenName = useDeepLinks(navigation, isReady ? screens : null);
 
   return (
     screens && (
@@ -74,17 +75,19 @@ export function RootNavigator() {
         onReady={() => setIsReady(true)}>
         <StatusBar barStyle="dark-content" />
         {isSignedIn && <BackgroundSync />}
-        <Stack.Navigator screenOptions={{headerShown: false}}>
-          {screens.map(({name, component, options}) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={options}
-              getId={getScreenId}
-            />
-          ))}
-        </Stack.Navigator>
+        <PendingLinkContext value={pendingScreenName}>
+          <Stack.Navigator screenOptions={{headerShown: false}}>
+            {screens.map(({name, component, options}) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={options}
+                getId={getScreenId}
+              />
+            ))}
+          </Stack.Navigator>
+        </PendingLinkContext>
       </NavigationContainer>
     )
   );

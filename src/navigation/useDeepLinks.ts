@@ -24,12 +24,12 @@ function resolveLinkPath(linkPath: string): LinkTarget[] {
 
 /**
  * Opens incoming links. A link to a screen that is not in `mountedScreens` waits for it, as across sign-in.
- * A kiosk discards every link.
+ * A kiosk discards every link. Returns the screen name of the latest link that waits.
  */
 export function useDeepLinks(
   navigation: NavigationContainerRef<RootStackParams>,
   mountedScreens: readonly ScreenDefinition[] | null,
-): void {
+): string | undefined {
   const {links} = useServices();
   const [pendingTargets, setPendingTargets] = useState<LinkTarget[]>([]);
 
@@ -62,4 +62,6 @@ export function useDeepLinks(
       setPendingTargets(waitingTargets);
     }
   }, [navigation, mountedScreens, pendingTargets]);
+
+  return pendingTargets.at(-1)?.name;
 }

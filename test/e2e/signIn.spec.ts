@@ -35,6 +35,7 @@ test('an event link opened while signed out shows that event after a pasted code
   const {event} = await api.createEvent({title: 'Linked Gala'});
   await page.goto(`${api.serverUrl}/e/${event.code.toLowerCase()}`);
   await page.getByRole('link', {name: 'Open in Turnout'}).click();
+  await expect(app.getText(/^Sign in to see the event and register/)).toBeVisible();
   const email = await requestSignInEmail(app, api);
   await expect(app.getButton(/^Resend in/)).toBeDisabled();
   await page.evaluate(text => navigator.clipboard.writeText(text), email.subject);

@@ -9,7 +9,11 @@ test('invitation screens pass axe', async ({app, api, captureScreen}) => {
   await organizer.post(transferPath, {email: guestEmail, holderName: 'Maya Okafor'});
   await organizer.post(`/orgs/${organization.id}/memberships`, {email: staffEmail, role: 'staff'});
 
-  await app.signIn(await api.createUser(), await api.waitForClaimPath(guestEmail));
+  const claimPath = await api.waitForClaimPath(guestEmail);
+  await app.openLink(claimPath);
+  await expect(app.getText(/^Sign in to open your invitation/)).toBeVisible();
+  await captureScreen('invitation-signed-out');
+  await app.signIn(await api.createUser(), claimPath);
   await expect(app.getText(/^Your ticket for/)).toBeVisible();
   await captureScreen('invitation-ticket');
   await organizer.request('delete', transferPath);

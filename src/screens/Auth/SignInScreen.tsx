@@ -1,5 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
+import {useContext} from 'react';
 import {useForm} from 'react-hook-form';
 import {emailSignInRequestSchema} from '../../../domain/api/accounts';
 import {accountApi} from '../../api/accounts';
@@ -9,14 +10,21 @@ import {FormField} from '../../components/form/FormField';
 import {EMAIL_INPUT_PROPS, TextField} from '../../components/form/TextField';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
-import type {ScreenProps} from '../../navigation/types';
+import {PendingLinkContext} from '../../navigation/pendingLinkContext';
+import type {ScreenParams, ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {AuthLayout} from './AuthLayout';
 import {LegalNotice} from './LegalNotice';
 import {ProviderButtons} from './ProviderButtons';
 
+const LINK_PURPOSES: Record<string, string> = {
+  Claim: 'open your invitation',
+  Event: 'see the event and register',
+} satisfies Partial<Record<keyof ScreenParams, string>>;
+
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const hasExpired = useAppSelector(state => state.auth.hasExpired);
+  const pendingScreenName = useContext(PendingLinkContext);
   // `useServerConfig` adds nothing here: responses are stored per user.
   const {data: config, error: configError, isFetching, refetch} = accountApi.useGetConfigQuery();
   const [requestEmailSignIn] = accountApi.useRequestEmailSignInMutation();
@@ -29,7 +37,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   return (
     <AuthLayout
       title="Welcome to Turnout"
-      message="Your tickets, your schedule and the causes you show up for.">
+      message={
+        pendingScreenName
+          ? `Sign in to ${LINK_PURPOSES[pendingScreenName] ?? 'open your link'}. If you’re new, this creates your account.`
+          : 'Your tickets, your schedule and the causes you show up for.'
+      }>
       {hasExpired && <Banner message="You were signed out. Please sign in again." />}
       <FormField form={form} name="email">
         {field => (
