@@ -15,7 +15,7 @@ test('the report of an event without tickets has a null check-in rate and a two-
   const {pageCount, text} = await readPdf(await organizer.get(`${eventPath}/report.pdf`));
   expect(pageCount).toBe(2);
   expect(text).toContain('Check-in rate –');
-  expect(text).not.toMatch(/NaN|undefined|null/);
+  expect(text).not.toMatch(/NaN|undefined|null|Revenue in detail/);
 });
 
 test('3 sales of $20 with one refund give gross 6000, refunded 2000 and net 4000, in a PDF without personal data', async () => {

@@ -97,14 +97,12 @@ function appendRevenueTables(document: PdfDocument, report: EventReport): void {
     NOTE_STYLE,
   );
   listRevenueBreakdowns(report).forEach(({title, rows}, index) => {
-    if (index === 0 || rows.length > 0) {
-      appendTable(
-        document,
-        [{heading: title, widthFraction: 0.24}, ...figureColumns],
-        rows.map(row => buildCells(row.label, row)),
-        index === 0 ? buildCells('Total', report.revenue) : undefined,
-      );
-    }
+    appendTable(
+      document,
+      [{heading: title, widthFraction: 0.24}, ...figureColumns],
+      rows.map(row => buildCells(row.label, row)),
+      index === 0 ? buildCells('Total', report.revenue) : undefined,
+    );
   });
 }
 
@@ -151,7 +149,9 @@ export function renderReportPdf(report: EventReport, letterhead: Letterhead): Pr
       if (document.bufferedPageRange().count === 1) {
         document.addPage();
       }
-      appendRevenueTables(document, report);
+      if (report.revenue.paymentCount > 0) {
+        appendRevenueTables(document, report);
+      }
       if (questionCharts.length === 0) {
         appendHeading(document, 'Survey');
         appendText(document, describeSurveyResponses(report), NOTE_STYLE);
