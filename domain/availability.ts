@@ -34,6 +34,11 @@ export function getRemainingCapacity(event: Inventory, tier: Inventory): number 
   return Math.min(...[event, tier].map(({capacity, sold}) => (capacity ?? MAX_TICKETS_PER_EVENT) - sold));
 }
 
+/** True while no sale has lowered the result of `getRemainingCapacity`. */
+export function hasInitialCapacity(event: Inventory, tier: Inventory): boolean {
+  return getRemainingCapacity(event, tier) === getRemainingCapacity({...event, sold: 0}, {...tier, sold: 0});
+}
+
 export function getTierAvailability(
   event: EventSalesState,
   tier: TierSalesState,

@@ -8,7 +8,12 @@ import type {EventDetail} from '../../domain/api/events';
 import type {Order} from '../../domain/api/orders';
 import type {TicketStatus} from '../../domain/api/tickets';
 import type {TicketTier} from '../../domain/api/tiers';
-import {getRemainingCapacity, getTierAvailability, type TierAvailability} from '../../domain/availability';
+import {
+  getRemainingCapacity,
+  getTierAvailability,
+  hasInitialCapacity,
+  type TierAvailability,
+} from '../../domain/availability';
 import {ORDER_STATUS_LABELS, TICKET_STATUS_LABELS} from '../../domain/statusLabels';
 import type {ChipProps} from './Chip';
 
@@ -68,7 +73,10 @@ export function getTierChip(
 ): ChipProps | undefined {
   const availability = getTierAvailability(event, tier, currentTimeMs);
   const remainingCount = getRemainingCapacity(event, tier);
-  return availability === 'available' && remainingCount <= LOW_AVAILABILITY_COUNT
-    ? {label: `Only ${remainingCount} left`, tone: 'warning'}
-    : UNAVAILABLE_TIER_CHIPS[availability];
+  if (availability !== 'available' || remainingCount > LOW_AVAILABILITY_COUNT) {
+    return UNAVAILABLE_TIER_CHIPS[availability];
+  }
+  return hasInitialCapacity(event, tier)
+    ? {label: `${remainingCount} available`}
+    : {label: `Only ${remainingCount} left`, tone: 'warning'};
 }
