@@ -11,6 +11,13 @@ const deletionFormSchema = z.object({email: createTextSchema(254), code: createT
 export type DeletionForm = z.infer<typeof deletionFormSchema>;
 
 export const accountDeletionRoutes = {
+  checkAccountDeletion: defineRoute({
+    method: 'get',
+    path: '/me/deletion-check',
+    summary: 'Get the reason, if any, why the caller’s account cannot be deleted yet',
+    access: AUTHENTICATED_ACCESS,
+    response: z.object({blockingReason: z.string().nullable()}),
+  }),
   deleteAccount: defineRoute({
     method: 'delete',
     path: '/me',

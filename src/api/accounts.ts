@@ -13,6 +13,7 @@ export const accountApi = baseApi.injectEndpoints({
     signInWithGoogle: defineMutation(build, oauthRoutes.signInWithGoogle),
     previewClaimLink: defineQuery(build, accountRoutes.previewClaimLink),
     redeemClaimLink: defineMutation(build, accountRoutes.redeemClaimLink, [...CACHE_TAGS]),
+    checkAccountDeletion: defineQuery(build, accountDeletionRoutes.checkAccountDeletion),
     deleteAccount: defineMutation(build, accountDeletionRoutes.deleteAccount),
     getProfile: defineQuery(build, accountRoutes.getProfile, {tags: ['Profile']}),
     updateProfile: defineMutation(build, accountRoutes.updateProfile, ['Profile']),

@@ -1,11 +1,9 @@
 import {listStoredKeys} from '../support/browserStorage';
 import {expect, test} from '../support/fixtures';
 
-async function deleteAccountInApp(app) {
+async function openDeletionScreen(app) {
   await app.openTab('Profile');
   await app.tapButton('Delete account');
-  await app.tapButton('Delete my account');
-  await app.confirmDialog('Delete');
 }
 
 test('Delete account signs out, deletes the account and removes its records from the phone', async ({
@@ -21,22 +19,24 @@ test('Delete account signs out, deletes the account and removes its records from
   await expect(app.getText(event.title)).toBeVisible();
   expect(await listUserKeys()).not.toEqual([]);
 
-  await deleteAccountInApp(app);
+  await openDeletionScreen(app);
+  await app.tapButton('Delete my account');
+  await app.confirmDialog('Delete');
   await expect(app.getText('Your account is deleted')).toBeVisible();
   await expect(app.getButton('Email me a sign-in link')).toBeVisible();
   expect(await listUserKeys()).toEqual([]);
   expect((await member.send('get', '/me')).status).toBe(401);
 });
 
-test('Delete account shows the only owner of an upcoming event the reason and keeps the account', async ({
+test('Delete account shows the only owner of an upcoming event the reason and a disabled button', async ({
   app,
   api,
 }) => {
   const {organizer} = await api.createEvent();
   await app.signIn(organizer);
-  await deleteAccountInApp(app);
+  await openDeletionScreen(app);
   await expect(app.getText(/You’re the only owner/)).toBeVisible();
-  expect((await organizer.send('get', '/me')).status).toBe(200);
+  await expect(app.getButton('Delete my account')).toBeDisabled();
 });
 
 test('the deletion page rejects a wrong code, accepts the emailed one, and the app then signs out', async ({

@@ -1,14 +1,15 @@
 import {expect, test} from '../support/screenshotFixtures';
 
 test('account deletion screens and pages pass axe', async ({app, api, page, captureScreen, captureEmail}) => {
-  const {organizer} = await api.createEvent();
-  await app.signIn(organizer);
-  await app.openTab('Profile');
-  await app.tapButton('Delete account');
+  const openDeletionScreen = async account => {
+    await app.signIn(account, 'home/Profile');
+    await app.tapButton('Delete account');
+  };
+  await openDeletionScreen(await api.createUser());
   await captureScreen('deletion');
   await app.tapButton('Delete my account');
   await captureScreen('deletion-confirmation');
-  await app.confirmDialog('Delete');
+  await openDeletionScreen((await api.createEvent()).organizer);
   await expect(app.getText(/You’re the only owner/)).toBeVisible();
   await captureScreen('deletion-last-owner');
 

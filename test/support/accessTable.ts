@@ -69,6 +69,7 @@ export const ACCESS_TABLE = {
     GET /me
     PATCH /me
     GET /me/abstracts
+    GET /me/deletion-check
     GET /me/management
     GET /me/notification-preferences
     PATCH /me/notification-preferences

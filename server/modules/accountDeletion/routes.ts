@@ -2,9 +2,13 @@ import {accountDeletionRoutes} from '../../../domain/api/accountDeletion';
 import {HttpError} from '../../http/errors';
 import {handleRoute} from '../../http/handler';
 import {renderDeletionForm, submitDeletionForm} from './deletionPage';
-import {deleteAccount} from './service';
+import {deleteAccount, findDeletionBlockingReason} from './service';
 
 export const routes = [
+  handleRoute(accountDeletionRoutes.checkAccountDeletion, async ({context, user}) => ({
+    blockingReason: await findDeletionBlockingReason(context, user.id),
+  })),
+
   handleRoute(accountDeletionRoutes.deleteAccount, ({context, user}) => deleteAccount(context, user)),
 
   handleRoute(accountDeletionRoutes.getAccountDeletionPage, ({response}) => {

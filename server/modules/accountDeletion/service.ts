@@ -24,17 +24,24 @@ interface ExternalData {
 
 export const eraseExternalDataJob = defineJob<ExternalData>('erase_external_data');
 
+export async function findDeletionBlockingReason(
+  {db, clock}: AppContext,
+  userId: string,
+): Promise<string | null> {
+  const [organizationName] = await listDependentOrganizationNames(db, userId, clock.getCurrentTime());
+  return organizationName
+    ? `You’re the only owner of ${organizationName}. First make someone else an owner, or cancel its upcoming events and remove its team.`
+    : null;
+}
+
 export function deleteAccount(context: AppContext, user: User): Promise<void> {
   return runInTransaction(context, async transaction => {
-    const {db, clock} = transaction;
+    const {db} = transaction;
     await lockUser(db, user.id);
     await lockOwnedOrganizations(db, user.id);
-    const [organizationName] = await listDependentOrganizationNames(db, user.id, clock.getCurrentTime());
-    if (organizationName) {
-      throw new ConflictError(
-        'last_owner',
-        `You’re the only owner of ${organizationName}. First make someone else an owner, or cancel its upcoming events and remove its team.`,
-      );
+    const blockingReason = await findDeletionBlockingReason(transaction, user.id);
+    if (blockingReason) {
+      throw new ConflictError('last_owner', blockingReason);
     }
     for (const orderId of await listOpenOrderIds(db, user.id)) {
       await cancelOrder(transaction, orderId, 'buyer', {actorId: user.id});

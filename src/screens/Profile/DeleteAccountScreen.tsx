@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {ACCOUNT_DELETION_NOTICE} from '../../../domain/api/accountDeletion';
 import {accountApi} from '../../api/accounts';
+import {Banner} from '../../components/Banner';
 import {requestConfirmation} from '../../components/confirmation';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/StateViews';
@@ -13,6 +14,7 @@ import {useAppDispatch, useCurrentUser} from '../../store/hooks';
 export function DeleteAccountScreen() {
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
+  const blockingReason = accountApi.useCheckAccountDeletionQuery().data?.blockingReason;
   const [deleteAccount] = accountApi.useDeleteAccountMutation();
   const deletion = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -31,7 +33,17 @@ export function DeleteAccountScreen() {
   return (
     <Screen
       title="Delete account"
-      footer={<SubmitButton action={deletion} variant="danger" label="Delete my account" />}>
+      footer={
+        <>
+          {blockingReason && <Banner tone="warning" message={blockingReason} />}
+          <SubmitButton
+            action={deletion}
+            variant="danger"
+            label="Delete my account"
+            disabled={Boolean(blockingReason)}
+          />
+        </>
+      }>
       <EmptyState icon={Trash} tone="danger" title="Before you go" message={ACCOUNT_DELETION_NOTICE} />
     </Screen>
   );
