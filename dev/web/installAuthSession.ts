@@ -1,5 +1,5 @@
 import {authSessionSchema} from '../../domain/api/accounts';
-import {TOKEN_KEY, USER_RECORD} from '../../src/store/authThunks';
+import {storeAuthSession} from '../../src/store/authThunks';
 import {keyValueStore} from '../../src/store/keyValueStore';
 import {RecordStorage} from '../../src/store/recordStorage';
 import {browserSecureStorage} from './services/device';
@@ -8,9 +8,8 @@ import {browserSecureStorage} from './services/device';
 export async function installAuthSession(): Promise<void> {
   const authSessionJson = new URLSearchParams(location.search).get('authSession');
   if (authSessionJson) {
-    const {token, user} = authSessionSchema.parse(JSON.parse(authSessionJson));
-    await browserSecureStorage.setItem(TOKEN_KEY, token);
-    await new RecordStorage(keyValueStore, 'device').writeRecord(USER_RECORD, user);
+    const authSession = authSessionSchema.parse(JSON.parse(authSessionJson));
+    await storeAuthSession(authSession, browserSecureStorage, new RecordStorage(keyValueStore, 'device'));
     history.replaceState(null, '', location.href.replace(/&authSession=[^&#]*/, ''));
   }
 }

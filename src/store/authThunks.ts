@@ -1,11 +1,13 @@
 import type {AuthSession, User} from '../../domain/api/accounts';
+import type {SecureStorage} from '../services/device';
 import {clearAuthSession, setAuthSession, setUser} from './authSlice';
 import type {AppThunk} from './dependencies';
 import {SERVER_TIME_OFFSET_RECORD, updateDeviceState} from './deviceSlice';
+import {KIOSK_KEY} from './kioskSlice';
 import type {RecordFormat, RecordStorage} from './recordStorage';
 
-export const TOKEN_KEY = 'org.turnout.auth-token';
-export const USER_RECORD: RecordFormat<User> = {name: 'user', kind: 'cache', version: 1};
+const TOKEN_KEY = 'org.turnout.auth-token';
+const USER_RECORD: RecordFormat<User> = {name: 'user', kind: 'cache', version: 1};
 
 interface PendingSignOut {
   userId: string;
@@ -22,39 +24,61 @@ const PENDING_SIGN_OUT_RECORD: RecordFormat<PendingSignOut> = {
 function completeSignOut({userId, hasExpired}: PendingSignOut): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, {services, deviceStorage, getUserStorage}) => {
     const userStorage = getUserStorage(userId);
-    await Promise.all([
-      services.secureStorage.removeItem(TOKEN_KEY),
+    const removals = [
+      // A token without the kiosk entry would restore an unlocked app.
+      services.secureStorage.removeItem(TOKEN_KEY).then(() => services.secureStorage.removeItem(KIOSK_KEY)),
       services.push.clear(),
       deviceStorage.removeRecord(USER_RECORD),
       userStorage.removeRecordsOfKind('cache'),
       hasExpired || userStorage.removeRecordsOfKind('queue'),
-    ]);
+    ];
+    // A failure is thrown only after every removal has settled, so that none overlaps the next sign-in.
+    await Promise.allSettled(removals);
+    await Promise.all(removals);
     await deviceStorage.removeRecord(PENDING_SIGN_OUT_RECORD);
+  };
+}
+
+/** Completes a sign-out that was interrupted or failed, and resolves with whether there was one. */
+function resumeSignOut(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, {deviceStorage}) => {
+    const pendingSignOut = await deviceStorage.readRecord(PENDING_SIGN_OUT_RECORD);
+    if (pendingSignOut) {
+      await dispatch(completeSignOut(pendingSignOut)).catch(console.warn);
+    }
+    return Boolean(pendingSignOut);
   };
 }
 
 /** Reads only the phone. The keychain outlives an uninstall on iOS, so the stored user is required too. */
 export function restoreAuthSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services, deviceStorage}) => {
-    const [token, user, pendingSignOut, serverTimeOffsetMs = 0] = await Promise.all([
+    const [wasSigningOut, token, user, serverTimeOffsetMs = 0] = await Promise.all([
+      dispatch(resumeSignOut()),
       services.secureStorage.getItem(TOKEN_KEY),
       deviceStorage.readRecord(USER_RECORD),
-      deviceStorage.readRecord(PENDING_SIGN_OUT_RECORD),
       deviceStorage.readRecord(SERVER_TIME_OFFSET_RECORD),
     ]).catch(() => []);
-    if (pendingSignOut) {
-      await dispatch(completeSignOut(pendingSignOut)).catch(console.warn);
-    }
     dispatch(updateDeviceState({serverTimeOffsetMs}));
-    dispatch(setAuthSession(token && user && !pendingSignOut ? {token, user} : null));
+    dispatch(setAuthSession(token && user && !wasSigningOut ? {token, user} : null));
   };
+}
+
+/** Writes what `restoreAuthSession` reads. A pending sign-out is dropped, since it would end this session. */
+export async function storeAuthSession(
+  {token, user}: AuthSession,
+  secureStorage: SecureStorage,
+  deviceStorage: RecordStorage,
+): Promise<void> {
+  await deviceStorage.removeRecord(PENDING_SIGN_OUT_RECORD);
+  await secureStorage.setItem(TOKEN_KEY, token);
+  await deviceStorage.writeRecord(USER_RECORD, user);
 }
 
 export function startAuthSession(authSession: AuthSession): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {services, deviceStorage}) => {
-    await deviceStorage.removeRecord(PENDING_SIGN_OUT_RECORD);
-    await services.secureStorage.setItem(TOKEN_KEY, authSession.token);
-    await deviceStorage.writeRecord(USER_RECORD, authSession.user);
+    await dispatch(resumeSignOut());
+    await storeAuthSession(authSession, services.secureStorage, deviceStorage);
     dispatch(setAuthSession(authSession));
   };
 }

@@ -2,6 +2,8 @@ import {createSlice, type PayloadAction, type ThunkDispatch, type UnknownAction}
 import type {EventSummary} from '../../domain/api/events';
 import type {AppThunk, CoreState, StoreDependencies} from './dependencies';
 
+export const KIOSK_KEY = 'org.turnout.kiosk';
+
 export type KioskEvent = Pick<EventSummary, 'id' | 'orgId'>;
 
 interface StaffPin {
@@ -10,7 +12,7 @@ interface StaffPin {
   serverPinHash: string | null;
 }
 
-/** Mirrors one keychain entry. */
+/** Mirrors the keychain entry under `KIOSK_KEY`. */
 export interface KioskState {
   /** While set, the kiosk is the app's only screen. */
   activeEvent: KioskEvent | null;

@@ -7,9 +7,7 @@ import {generateId} from '../utils/generateId';
 import {SerialExecutor} from '../utils/SerialExecutor';
 import {endAuthSession} from './authThunks';
 import type {CoreState} from './dependencies';
-import {setKioskState, type KioskEvent, type KioskState, type KioskThunk} from './kioskSlice';
-
-const KIOSK_KEY = 'org.turnout.kiosk';
+import {KIOSK_KEY, setKioskState, type KioskEvent, type KioskState, type KioskThunk} from './kioskSlice';
 
 /** The entry belongs to one AuthSession: whoever signs in afresh has proved who they are, and starts unlocked. */
 interface KeychainEntry {

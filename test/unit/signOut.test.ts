@@ -2,6 +2,7 @@ import {setImmediate as waitForNextTask} from 'node:timers/promises';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {STORED_RESPONSE_RECORD} from '../../src/api/baseApi';
 import {endAuthSession, restoreAuthSession, startAuthSession} from '../../src/store/authThunks';
+import {KIOSK_KEY} from '../../src/store/kioskSlice';
 import {saveLocalRecord} from '../../src/store/localRecordsSlice';
 import {LEAD_QUEUE_RECORD} from '../../src/sync/leadQueue';
 import {createSignedInStore} from '../support/appStore';
@@ -9,11 +10,12 @@ import {createSignedInStore} from '../support/appStore';
 const AUTH_SESSION = {token: 'token-1', user: {id: 'user-1'}};
 const QUEUE_KEY = 'user-1/queue/leads/';
 
-/** A signed-in phone with a stored ticket list, an unsent lead and a displayed notification. */
+/** A signed-in phone with a stored ticket list, an unsent lead, a kiosk entry and a displayed notification. */
 async function createScenario() {
   const {store, storage, push, createStore} = await createSignedInStore('http://127.0.0.1', AUTH_SESSION);
   await store.dispatch(saveLocalRecord(STORED_RESPONSE_RECORD, {items: ['ticket']}, '/tickets'));
   await store.dispatch(saveLocalRecord(LEAD_QUEUE_RECORD, ['lead']));
+  await storage.setItem(KIOSK_KEY, '{}');
   await push.display({id: 'notification-1'});
   const relaunchApp = async () => {
     const nextStore = createStore();
@@ -69,12 +71,21 @@ test('endAuthSession removes every record while the store rejects writes', async
 
 test('a failed sign-out removes neither the next AuthSession nor its queue at launch', async () => {
   const {store, push, relaunchApp, listKeys} = await createScenario();
-  vi.spyOn(push, 'clear').mockRejectedValueOnce(new Error('clear failed'));
+  suppressWarnings();
+  vi.spyOn(push, 'clear').mockRejectedValue(new Error('clear failed'));
   await expect(store.dispatch(endAuthSession({hasExpired: false}))).rejects.toThrow('clear failed');
-  await waitForNextTask();
   await store.dispatch(startAuthSession(AUTH_SESSION));
   await store.dispatch(saveLocalRecord(LEAD_QUEUE_RECORD, ['next lead']));
 
   expect((await relaunchApp()).authSession).toEqual(AUTH_SESSION);
   expect(await listKeys()).toContain(QUEUE_KEY);
+});
+
+test('the next sign-in removes the records that a failed sign-out left', async () => {
+  const {store, storage, listKeys} = await createScenario();
+  const removalSpy = vi.spyOn(storage, 'removeMany').mockRejectedValue(new Error('store is locked'));
+  await expect(store.dispatch(endAuthSession({hasExpired: false}))).rejects.toThrow('store is locked');
+  removalSpy.mockRestore();
+  await store.dispatch(startAuthSession({token: 'token-2', user: {id: 'user-2'}}));
+  expect((await listKeys()).filter(key => key.startsWith('user-1'))).toEqual([]);
 });
