@@ -55,6 +55,22 @@ test('a suspended app resumes with the ticket, moved session and reminder that r
   expect(listReminderMinutes()).toEqual([170]);
 });
 
+test('a background fetch that started before the app stores no response after a sign-out', async () => {
+  const {attendee, orderInput, storage, store, createStore, listReminderMinutes} = await createScenario();
+  await api.buyTickets(attendee, orderInput);
+  const headlessStore = createStore();
+  const requestStart = new Promise(resolve =>
+    headlessStore.subscribe(() => listTickets.select()(headlessStore.getState()).isLoading && resolve()),
+  );
+  const backgroundFetch = runBackgroundFetch(() => headlessStore);
+  await requestStart;
+  onTestFinished(attachBackgroundFetch(store.dispatch));
+  await store.dispatch(endAuthSession({hasExpired: false}));
+  await backgroundFetch;
+  expect((await storage.getAllKeys()).filter(key => key.startsWith(attendee.user.id))).toEqual([]);
+  expect(listReminderMinutes()).toEqual([]);
+});
+
 test('a reminder lead time of 30 minutes outlives an expired AuthSession', async () => {
   const {
     attendee: {token, user},
