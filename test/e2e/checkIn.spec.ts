@@ -91,7 +91,7 @@ test('the scanner without camera access offers settings, search and walk-in regi
   await app.getField('Full name').fill('Rosa Delgado');
   await app.tapButton('Register and check in');
   await expect(result).toContainText('Checked inRosa Delgado');
-  expect((await listLog()).map(({method}) => method)).toEqual(['walk_in', 'search']);
+  await expect.poll(listLog).toMatchObject([{method: 'walk_in'}, {method: 'search'}]);
 
   await app.tapButton('Open settings');
   await app.tapButton('Turn torch on');

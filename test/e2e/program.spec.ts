@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {waitForStoredKey} from '../support/browserStorage';
 import {expect, test} from '../support/fixtures';
 import {buildFileForm, createProgramEvent} from '../support/programFactories';
 import {listScheduledNotifications} from '../support/notifications';
@@ -44,6 +45,7 @@ test('a schedule item added offline survives a restart, reaches a second device,
   await addSession('Dams', 120, 180);
   await app.signIn(attendee);
   await expect(app.getButton('Program')).toBeVisible();
+  await waitForStoredKey(app.page, /\/program$/);
   await restartOffline(app);
   await app.tapButton('Program');
   await expect(app.getText('Reykjavik time (GMT)')).toBeVisible();
@@ -51,6 +53,7 @@ test('a schedule item added offline survives a restart, reaches a second device,
   await getToggle(app, 'Permits').click();
   await getToggle(app, 'Dams').click();
   await app.openTab('My Schedule · 2');
+  await waitForStoredKey(app.page, /queue\/schedule/);
   await restartOffline(app);
   await expect(app.getText(/^Next: Permits/)).toBeVisible();
 
@@ -153,7 +156,7 @@ test('the venue map opens offline after a restart, on the session’s room, with
   api,
   page,
 }) => {
-  const {attendee, organizer, event, addSession, lakeview} = await createScenario(api);
+  const {attendee, organizer, event, addSession, lakeview, listScheduledIds} = await createScenario(api);
   const png = await sharp({create: {width: 1200, height: 700, channels: 3, background: 'tan'}})
     .png()
     .toBuffer();
@@ -161,9 +164,11 @@ test('the venue map opens offline after a restart, on the session’s room, with
   await organizer.request('patch', `/events/${event.id}`, {mapFileId: image.id});
   await addSession('Permits', 60, 120);
   await addSession('Dams', 120, 180, {roomId: lakeview.id});
-  await Promise.all([page.waitForResponse(`**${image.url}`), app.signIn(attendee)]);
+  await app.signIn(attendee);
+  await waitForStoredKey(page, /mapImage/);
   await app.tapButton('Program');
   await getToggle(app, 'Permits').click();
+  await expect.poll(listScheduledIds).toHaveLength(1);
   await restartOffline(app);
   await app.tapButton('Program');
   await tapRow(app, 'Permits');

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 /** Writes `entries` to the IndexedDB database behind the preview's AsyncStorage, and returns all of its keys. */
 function runStorageTransaction(page: Page, entries) {
@@ -20,6 +20,10 @@ function runStorageTransaction(page: Page, entries) {
 
 export function listStoredKeys(page: Page) {
   return runStorageTransaction(page, []);
+}
+
+export function waitForStoredKey(page: Page, keyPattern: RegExp) {
+  return expect.poll(() => listStoredKeys(page)).toContainEqual(expect.stringMatching(keyPattern));
 }
 
 export async function overwriteStoredValues(page: Page, keys, value) {
