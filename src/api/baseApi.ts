@@ -70,8 +70,13 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
-export function selectHasPendingQuery(state: {api: ReturnType<typeof baseApi.reducer>}): boolean {
-  return Object.values(state.api.queries).some(query => query?.status === QueryStatus.pending);
+export function selectHasPendingQuery(
+  state: {api: ReturnType<typeof baseApi.reducer>},
+  latestStartTimeMs: number,
+): boolean {
+  return Object.values(state.api.queries).some(
+    query => query?.status === QueryStatus.pending && query.startedTimeStamp <= latestStartTimeMs,
+  );
 }
 
 export type ApiEndpointBuilder = EndpointBuilder<ApiBaseQuery, CacheTag, 'api'>;

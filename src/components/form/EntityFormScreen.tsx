@@ -57,10 +57,13 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
   const [isUploading, setIsUploading] = useState(false);
   const disableGuard = useDiscardGuard(hasEdits || isUploading);
   // A conflict triggers a refetch, whose response can arrive after the user has asked to load it.
-  const [isLoadRequested, setIsLoadRequested] = useState(false);
-  const isLoadPending = useAppSelector(state => isLoadRequested && selectHasPendingQuery(state));
+  const [loadRequestTimeMs, setLoadRequestTimeMs] = useState<number | null>(null);
+  const isLoadRequested = loadRequestTimeMs !== null;
+  const isLoadPending = useAppSelector(
+    state => isLoadRequested && selectHasPendingQuery(state, loadRequestTimeMs),
+  );
   const submission = useFormSubmit(form, async values => {
-    setIsLoadRequested(false);
+    setLoadRequestTimeMs(null);
     const result = await saveValues(values);
     disableGuard();
     (onSaved ?? (() => navigation.goBack()))(result);
@@ -77,13 +80,13 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
   });
 
   const requestServerValues = () => {
-    setIsLoadRequested(true);
+    setLoadRequestTimeMs(Date.now());
     submission.clearError();
   };
   const loadServerValues = useEffectEvent(() => {
     if ((isLoadRequested || !hasEdits) && serverValues?.version !== form.getValues().version) {
       form.reset(serverValues, {keepDirtyValues: true});
-      setIsLoadRequested(false);
+      setLoadRequestTimeMs(null);
       submission.clearError();
     }
   });
