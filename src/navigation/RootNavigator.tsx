@@ -11,7 +11,7 @@ import {restoreKioskState} from '../store/kioskThunks';
 import {loadLocalRecord} from '../store/localRecordsSlice';
 import type {RootState} from '../store/store';
 import {BackgroundSync} from '../sync/BackgroundSync';
-import {PendingLinkContext} from './pendingLinkContext';
+import {PendingScreenNameContext} from './pendingScreenNameContext';
 import {signedInScreens} from './stacks';
 import {onboardingScreens, signedOutScreens} from './stacks/auth';
 import {kioskScreens} from './stacks/checkIn';
@@ -75,7 +75,7 @@ export function RootNavigator() {
         onReady={() => setIsReady(true)}>
         <StatusBar barStyle="dark-content" />
         {isSignedIn && <BackgroundSync />}
-        <PendingLinkContext value={pendingScreenName}>
+        <PendingScreenNameContext value={pendingScreenName}>
           <Stack.Navigator screenOptions={{headerShown: false}}>
             {screens.map(({name, component, options}) => (
               <Stack.Screen
@@ -87,7 +87,7 @@ export function RootNavigator() {
               />
             ))}
           </Stack.Navigator>
-        </PendingLinkContext>
+        </PendingScreenNameContext>
       </NavigationContainer>
     )
   );

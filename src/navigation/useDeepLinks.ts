@@ -24,7 +24,7 @@ function resolveLinkPath(linkPath: string): LinkTarget[] {
 
 /**
  * Opens incoming links. A link to a screen that is not in `mountedScreens` waits for it, as across sign-in.
- * A kiosk discards every link. Returns the screen name of the latest link that waits.
+ * A kiosk discards every link. Returns the screen name of the most recent pending link.
  */
 export function useDeepLinks(
   navigation: NavigationContainerRef<RootStackParams>,

@@ -90,10 +90,10 @@ test('DELETE /me answers 409 for the only owner of an organization with an upcom
   });
 });
 
-test('GET /me/deletion-check names the organization for its only owner, and no reason for a member', async () => {
+test('GET /me/deletion-check names the organization for its only owner, and no reason for another user', async () => {
   const {organizer, organization} = await api.createEvent();
-  const member = await api.createUser();
-  expect(await Promise.all([organizer, member].map(client => client.get('/me/deletion-check')))).toEqual([
+  const otherUser = await api.createUser();
+  expect(await Promise.all([organizer, otherUser].map(client => client.get('/me/deletion-check')))).toEqual([
     {blockingReason: expect.stringContaining(organization.name)},
     {blockingReason: null},
   ]);

@@ -10,7 +10,7 @@ import {FormField} from '../../components/form/FormField';
 import {EMAIL_INPUT_PROPS, TextField} from '../../components/form/TextField';
 import {SubmitButton} from '../../components/SubmitButton';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
-import {PendingLinkContext} from '../../navigation/pendingLinkContext';
+import {PendingScreenNameContext} from '../../navigation/pendingScreenNameContext';
 import type {ScreenParams, ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {AuthLayout} from './AuthLayout';
@@ -24,7 +24,7 @@ const LINK_PURPOSES: Record<string, string> = {
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const hasExpired = useAppSelector(state => state.auth.hasExpired);
-  const pendingScreenName = useContext(PendingLinkContext);
+  const pendingScreenName = useContext(PendingScreenNameContext);
   // `useServerConfig` adds nothing here: responses are stored per user.
   const {data: config, error: configError, isFetching, refetch} = accountApi.useGetConfigQuery();
   const [requestEmailSignIn] = accountApi.useRequestEmailSignInMutation();

@@ -1,4 +1,4 @@
 import {createContext} from 'react';
 
 /** The name of the screen that an incoming link opens after sign-in. */
-export const PendingLinkContext = createContext<string | undefined>(undefined);
+export const PendingScreenNameContext = createContext<string | undefined>(undefined);
