@@ -90,6 +90,27 @@ test('DELETE /me answers 409 for the only owner of an organization with an upcom
   });
 });
 
+test('DELETE /me answers 409 while the other owner has never signed in', async () => {
+  const {organizer, organization} = await api.createEvent();
+  await organizer.post(`/orgs/${organization.id}/memberships`, {email: generateEmail(), role: 'owner'});
+  expect((await organizer.send('delete', '/me')).status).toBe(409);
+});
+
+test('DELETE /me after a hand-over leaves the owner’s address in no table and off the event page', async () => {
+  const {organizer, organization, event} = await api.createEvent();
+  const {id, email} = organizer.user;
+  const getEventText = async () => JSON.stringify(await api.get(`/events/${event.id}`));
+  expect(await getEventText()).toContain(email);
+  const {user: nextOwner} = await api.createUser();
+  await organizer.post(`/orgs/${organization.id}/memberships`, {email: nextOwner.email, role: 'owner'});
+
+  await organizer.request('delete', '/me');
+  await api.advanceClock(0);
+  await waitForJobs();
+  expect(await listTablesContaining([id, email])).toEqual([]);
+  expect(await getEventText()).not.toContain(email);
+});
+
 test('GET /me/deletion-check names the organization for its only owner, and no reason for another user', async () => {
   const {organizer, organization} = await api.createEvent();
   const otherUser = await api.createUser();

@@ -1,5 +1,6 @@
 import type {User} from '../../../domain/api/accounts';
 import {executeStatement, queryValues, sql, type Database} from '../../db/query';
+import {selectOtherActiveOwners} from '../organizations/teamQueries';
 
 const ANONYMOUS_NAME = 'Deleted account';
 
@@ -16,13 +17,13 @@ export async function lockOwnedOrganizations(db: Database, userId: string): Prom
   );
 }
 
-/** Names of organizations that have a team or an upcoming published event, and no owner but `userId`. */
+/** Names of organizations that have a team or an upcoming published event, and no active owner but `userId`. */
 export function listDependentOrganizationNames(db: Database, userId: string, now: Date): Promise<string[]> {
   return queryValues(
     db,
     sql`SELECT name FROM memberships AS own JOIN organizations ON organizations.id = own.org_id
         WHERE own.user_id = ${userId} AND own.role = 'owner'
-          AND NOT EXISTS (SELECT FROM memberships WHERE org_id = own.org_id AND user_id <> own.user_id AND role = 'owner')
+          AND NOT EXISTS (${selectOtherActiveOwners(sql`own.org_id`, userId)})
           AND (EXISTS (SELECT FROM memberships WHERE org_id = own.org_id AND user_id <> own.user_id AND role <> 'sponsor')
             OR EXISTS (SELECT FROM events WHERE org_id = own.org_id AND status = 'published' AND ends_at > ${now}))`,
   );
@@ -67,6 +68,7 @@ export async function anonymizeAndDeleteUser(db: Database, {id, email}: User): P
           ticket_answers = to_jsonb(array_fill('{}'::jsonb, ARRAY[qty]))
         WHERE user_id = ${id}`,
     sql`UPDATE payments SET payer_name = ${ANONYMOUS_NAME}, payer_email = NULL WHERE user_id = ${id} OR payer_email = ${email}`,
+    sql`UPDATE organizations SET contact_email = NULL WHERE contact_email = ${email}`,
     sql`UPDATE donations SET note = '' WHERE user_id = ${id}`,
     sql`DELETE FROM speakers WHERE user_id = ${id} OR email = ${email}`,
     sql`DELETE FROM leads WHERE holder_user_id IN (SELECT alias_id FROM ticket_holder_aliases WHERE user_id = ${id})`,

@@ -30,7 +30,7 @@ export async function findDeletionBlockingReason(
 ): Promise<string | null> {
   const [organizationName] = await listDependentOrganizationNames(db, userId, clock.getCurrentTime());
   return organizationName
-    ? `You’re the only owner of ${organizationName}. First make someone else an owner, or cancel its upcoming events and remove its team.`
+    ? `You’re the only owner of ${organizationName}. In Manage, add another owner and wait until they’ve signed in, or cancel its upcoming events and remove any other members.`
     : null;
 }
 

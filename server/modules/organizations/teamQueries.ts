@@ -48,13 +48,13 @@ export function listOrganizerIds(
 }
 
 /** An invited owner who has never signed in does not count: the address may be mistyped. */
-export async function hasOtherActiveOwner(db: Database, {id, orgId}: Membership): Promise<boolean> {
-  const rowCount = await executeStatement(
-    db,
-    sql`SELECT FROM memberships JOIN users ON users.id = user_id
-        WHERE org_id = ${orgId} AND role = 'owner' AND memberships.id <> ${id} AND auth_provider IS NOT NULL`,
-  );
-  return rowCount > 0;
+export function selectOtherActiveOwners(orgId: string | Sql, userId: string): Sql {
+  return sql`SELECT FROM memberships JOIN users ON users.id = user_id
+             WHERE org_id = ${orgId} AND role = 'owner' AND user_id <> ${userId} AND auth_provider IS NOT NULL`;
+}
+
+export async function hasOtherActiveOwner(db: Database, {orgId, userId}: Membership): Promise<boolean> {
+  return (await executeStatement(db, selectOtherActiveOwners(orgId, userId))) > 0;
 }
 
 /** Also deletes another membership that the change would duplicate. */

@@ -35,7 +35,7 @@ export function DeleteAccountScreen() {
       title="Delete account"
       footer={
         <>
-          {blockingReason && <Banner tone="warning" message={blockingReason} />}
+          {blockingReason && !deletion.error && <Banner tone="warning" message={blockingReason} />}
           <SubmitButton
             action={deletion}
             variant="danger"
