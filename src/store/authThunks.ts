@@ -30,10 +30,10 @@ function completeSignOut({userId, hasExpired}: PendingSignOut): AppThunk<Promise
       services.push.clear(),
       deviceStorage.removeRecord(USER_RECORD),
       userStorage.removeRecordsOfKind('cache'),
-      hasExpired || userStorage.removeRecordsOfKind('queue'),
+      ...(hasExpired ? [] : [userStorage.removeRecordsOfKind('queue')]),
     ];
     // A failure is thrown only after every removal has settled, so that none overlaps the next sign-in.
-    await Promise.allSettled(removals);
+    await Promise.all(removals.map(removal => removal.catch(() => undefined)));
     await Promise.all(removals);
     await deviceStorage.removeRecord(PENDING_SIGN_OUT_RECORD);
   };
