@@ -1,4 +1,4 @@
-import {createApi, QueryStatus, type BaseQueryFn, type EndpointBuilder} from '@reduxjs/toolkit/query/react';
+import {createApi, type BaseQueryFn, type EndpointBuilder} from '@reduxjs/toolkit/query/react';
 import {
   buildRoutePath,
   type RouteDefinition,
@@ -69,15 +69,6 @@ export const baseApi = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
-
-export function selectHasPendingQuery(
-  state: {api: ReturnType<typeof baseApi.reducer>},
-  latestStartTimeMs: number,
-): boolean {
-  return Object.values(state.api.queries).some(
-    query => query?.status === QueryStatus.pending && query.startedTimeStamp <= latestStartTimeMs,
-  );
-}
 
 export type ApiEndpointBuilder = EndpointBuilder<ApiBaseQuery, CacheTag, 'api'>;
 type EndpointArgument<Route extends RouteDefinition> =

@@ -90,6 +90,6 @@ export function useAuctionItem(eventId: string, itemId: string): QueryState<Auct
     data: item && fundraising && {item, fundraising},
     error: itemQuery.error ?? fundraisingQuery.error ?? (item ? undefined : ITEM_NOT_FOUND_ERROR),
     isFetching: [itemQuery, fundraisingQuery].some(query => query.isFetching && !query.data),
-    refetch: () => Promise.all([itemQuery.refetch(), fundraisingQuery.refetch()]),
+    refetch: async () => (await Promise.all([itemQuery.refetch(), fundraisingQuery.refetch()]))[0],
   };
 }

@@ -7,7 +7,7 @@ export interface QueryState<Data> {
   data?: Data;
   error?: unknown;
   isFetching: boolean;
-  refetch(): unknown;
+  refetch(): Promise<{error?: unknown}>;
 }
 
 /** Answers a query defined with `isStored` from the phone until the server has answered. */

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {isAccessError} from '../api/apiError';
 import type {QueryState} from '../api/useStoredResponse';
 import {useRefetchOnReturn} from '../hooks/useRefetchOnReturn';
+import {QueryRefetchContext} from './queryRefetchContext';
 import {Screen} from './Screen';
 import {ErrorState, LoadingState} from './StateViews';
 
@@ -18,7 +19,7 @@ export function QueryView<Data>({query, screenTitle, children}: QueryViewProps<D
   useRefetchOnReturn(query);
 
   if (data !== undefined && !isAccessError(error)) {
-    return children(data);
+    return <QueryRefetchContext value={refetch}>{children(data)}</QueryRefetchContext>;
   }
   const placeholder =
     error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;

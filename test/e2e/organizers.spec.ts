@@ -183,10 +183,25 @@ test('"Load their changes" applies changes whose response arrives after the tap'
   await organizer.request('patch', `/events/${event.id}`, {venue: 'Boathouse'});
   await app.tapButton('Save');
   await app.tapButton('Load their changes');
-  await expect(app.getButton('Loading their changes')).toBeDisabled();
+  await expect(app.getButton('Load their changes')).toBeDisabled();
   releaseRequests();
   await expect(app.getField('Venue')).toHaveValue('Boathouse');
   await expect(app.getField('Title')).toHaveValue('River Summit');
+});
+
+test('"Load their changes" shows a failed request and loads on Retry', async ({app, api, page}) => {
+  const {organizer, event} = await startTitleEdit(app, api, 'River Summit');
+  let isReachable = false;
+  await page.route(`**/events/${event.id}`, route =>
+    isReachable || route.request().method() !== 'GET' ? route.continue() : route.abort(),
+  );
+  await organizer.request('patch', `/events/${event.id}`, {venue: 'Boathouse'});
+  await app.tapButton('Save');
+  await app.tapButton('Load their changes');
+  await expect(app.getButton('Retry')).toBeVisible();
+  isReachable = true;
+  await app.tapButton('Retry');
+  await expect(app.getField('Venue')).toHaveValue('Boathouse');
 });
 
 test('the editor reorders questions, duplicates the event, deletes the copy and cancels the original', async ({

@@ -1,15 +1,14 @@
-import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
+import {useContext, useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {isApiError} from '../../api/apiError';
-import {selectHasPendingQuery} from '../../api/baseApi';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {useAppNavigation} from '../../navigation/types';
-import {useAppSelector} from '../../store/hooks';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
 import {requestConfirmation, type ConfirmationOptions} from '../confirmation';
+import {QueryRefetchContext} from '../queryRefetchContext';
 import {Screen} from '../Screen';
 import {SubmitButton} from '../SubmitButton';
 import {showToast} from '../toast';
@@ -56,14 +55,10 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
   const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
   const [isUploading, setIsUploading] = useState(false);
   const disableGuard = useDiscardGuard(hasEdits || isUploading);
-  // A conflict triggers a refetch, whose response can arrive after the user has asked to load it.
-  const [loadRequestTimeMs, setLoadRequestTimeMs] = useState<number | null>(null);
-  const isLoadRequested = loadRequestTimeMs !== null;
-  const isLoadPending = useAppSelector(
-    state => isLoadRequested && selectHasPendingQuery(state, loadRequestTimeMs),
-  );
+  const refetchEntity = useContext(QueryRefetchContext);
+  const [isLoadRequested, setIsLoadRequested] = useState(false);
   const submission = useFormSubmit(form, async values => {
-    setLoadRequestTimeMs(null);
+    setIsLoadRequested(false);
     const result = await saveValues(values);
     disableGuard();
     (onSaved ?? (() => navigation.goBack()))(result);
@@ -79,14 +74,18 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
     }
   });
 
-  const requestServerValues = () => {
-    setLoadRequestTimeMs(Date.now());
+  const loadAction = useAsyncAction(async () => {
+    const {error} = await refetchEntity();
+    if (error) {
+      throw error;
+    }
+    setIsLoadRequested(true);
     submission.clearError();
-  };
+  });
   const loadServerValues = useEffectEvent(() => {
     if ((isLoadRequested || !hasEdits) && serverValues?.version !== form.getValues().version) {
       form.reset(serverValues, {keepDirtyValues: true});
-      setLoadRequestTimeMs(null);
+      setIsLoadRequested(false);
       submission.clearError();
     }
   });
@@ -97,12 +96,10 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
       <>
         <Banner
           tone="danger"
-          message={`${submission.error.message} Load their changes, then save again. What you typed is kept.`}
+          message={`${submission.error.message} Load their changes, then save again. What you typed is kept, even where they changed the same thing.`}
         />
-        <Button label="Load their changes" onPress={requestServerValues} />
+        <Button label="Load their changes" isLoading={loadAction.isRunning} onPress={loadAction.run} />
       </>
-    ) : isLoadPending ? (
-      <Button label="Loading their changes" isLoading onPress={requestServerValues} />
     ) : (
       <SubmitButton action={submission} label={submitLabel} disabled={isUploading} />
     );
