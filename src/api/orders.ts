@@ -3,7 +3,9 @@ import {createNotFoundError} from './apiError';
 import {baseApi, defineMutation, defineQuery} from './baseApi';
 import {useStoredResponse, type QueryState} from './useStoredResponse';
 
-const ORDER_NOT_FOUND_ERROR = createNotFoundError('We couldn’t find that order in your account.');
+const ORDER_NOT_FOUND_ERROR = createNotFoundError(
+  'We couldn’t find that order in your account. You may have ordered with another email.',
+);
 
 export const orderApi = baseApi.injectEndpoints({
   endpoints: build => ({

@@ -2,24 +2,30 @@ import {CommonActions, getStateFromPath, type NavigationContainerRef} from '@rea
 import {useEffect, useState} from 'react';
 import {parseLinkPath} from '../../domain/appLinks';
 import {useServices} from '../services/context';
+import {useAppDispatch} from '../store/hooks';
+import {restorePendingLinkPath, storePendingLinkPath} from '../store/pendingLinkThunks';
 import {openLinkPath, subscribeToLinkPaths} from './linkRequests';
 import {signedInScreens} from './stacks';
-import {signedOutScreens} from './stacks/auth';
+import {onboardingScreens, signedOutScreens} from './stacks/auth';
 import {kioskScreens} from './stacks/checkIn';
 import type {RootStackParams, ScreenDefinition} from './types';
 
 interface LinkTarget {
   name: string;
   params?: object;
+  linkPath: string;
 }
 
 /** The query string is dropped, so that a link can set only the parameters that its pattern names. */
 function resolveLinkPath(linkPath: string): LinkTarget[] {
   const linkedScreens = [...signedOutScreens, ...signedInScreens].filter(screen => screen.linkPath);
   const screens = Object.fromEntries(linkedScreens.map(screen => [screen.name, screen.linkPath]));
-  const routes: readonly LinkTarget[] =
-    getStateFromPath(/^[\w/-]*/.exec(linkPath)?.[0] ?? '', {screens})?.routes ?? [];
-  return routes.filter(route => route.name in screens);
+  const routes = getStateFromPath(/^[\w/-]*/.exec(linkPath)?.[0] ?? '', {screens})?.routes ?? [];
+  return routes.filter(route => route.name in screens).map(route => ({...route, linkPath}));
+}
+
+function includesTarget(screens: readonly ScreenDefinition[], target: LinkTarget): boolean {
+  return screens.some(({name}) => name === target.name);
 }
 
 /**
@@ -30,6 +36,7 @@ export function useDeepLinks(
   navigation: NavigationContainerRef<RootStackParams>,
   mountedScreens: readonly ScreenDefinition[] | null,
 ): string | undefined {
+  const dispatch = useAppDispatch();
   const {links} = useServices();
   const [pendingTargets, setPendingTargets] = useState<LinkTarget[]>([]);
 
@@ -46,14 +53,12 @@ export function useDeepLinks(
     if (!mountedScreens) {
       return;
     }
-    const isAmong = (screens: readonly ScreenDefinition[], candidate: LinkTarget) =>
-      screens.some(({name}) => name === candidate.name);
-    const target = pendingTargets.filter(candidate => isAmong(mountedScreens, candidate)).at(-1);
+    const target = pendingTargets.filter(candidate => includesTarget(mountedScreens, candidate)).at(-1);
     const waitingTargets = pendingTargets.filter(
       candidate =>
         mountedScreens !== kioskScreens &&
-        !isAmong(mountedScreens, candidate) &&
-        isAmong(signedInScreens, candidate),
+        !includesTarget(mountedScreens, candidate) &&
+        includesTarget(signedInScreens, candidate),
     );
     if (target) {
       navigation.dispatch(CommonActions.navigate(target.name, target.params, {pop: true}));
@@ -63,5 +68,22 @@ export function useDeepLinks(
     }
   }, [navigation, mountedScreens, pendingTargets]);
 
-  return pendingTargets.at(-1)?.name;
+  const isSigningIn =
+    mountedScreens && (mountedScreens === signedOutScreens || mountedScreens === onboardingScreens);
+  const signedInTarget = pendingTargets.filter(target => includesTarget(signedInScreens, target)).at(-1);
+  useEffect(() => {
+    if (isSigningIn !== null) {
+      dispatch(restorePendingLinkPath(isSigningIn)).then(
+        linkPath => linkPath && setPendingTargets(targets => [...resolveLinkPath(linkPath), ...targets]),
+        console.warn,
+      );
+    }
+  }, [dispatch, isSigningIn]);
+  useEffect(() => {
+    if (isSigningIn && signedInTarget) {
+      dispatch(storePendingLinkPath(signedInTarget.linkPath)).catch(console.warn);
+    }
+  }, [dispatch, isSigningIn, signedInTarget]);
+
+  return signedInTarget?.name;
 }

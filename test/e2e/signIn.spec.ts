@@ -1,4 +1,4 @@
-import {listStoredKeys} from '../support/browserStorage';
+import {listStoredKeys, waitForStoredKey} from '../support/browserStorage';
 import {expect, test} from '../support/fixtures';
 import {generateEmail} from '../support/TestApi';
 
@@ -13,16 +13,28 @@ async function enterName(app) {
   await app.tapButton('Continue');
 }
 
+async function signInWithEmailLink(app, api) {
+  const email = await requestSignInEmail(app, api);
+  await app.page.goto(/http\S+/.exec(email.text)[0]);
+  await app.page.getByRole('link', {name: 'Open in Turnout'}).click();
+  await enterName(app);
+}
+
+async function switchAccount(app, api, address) {
+  await app.tapButton('Use another account');
+  await app.confirmDialog('Sign out');
+  const {subject} = await requestSignInEmail(app, api, address);
+  await app.page.evaluate(text => navigator.clipboard.writeText(text), subject);
+  await app.tapButton('Paste code');
+}
+
 test('acceptance check 1: signing in with the email link shows "No tickets yet"', async ({
   app,
   api,
   page,
 }) => {
   await app.openLink();
-  const email = await requestSignInEmail(app, api);
-  await page.goto(/http\S+/.exec(email.text)[0]);
-  await page.getByRole('link', {name: 'Open in Turnout'}).click();
-  await enterName(app);
+  await signInWithEmailLink(app, api);
   await expect(page.getByRole('heading', {name: 'My Tickets'})).toBeVisible();
   await expect(app.getText('No tickets yet')).toBeVisible();
 });
@@ -44,21 +56,38 @@ test('an event link opened while signed out shows that event after a pasted code
   await expect(app.getText('Linked Gala')).toBeVisible();
 });
 
-test('an invitation for another account reopens after switching to that account', async ({
+test('an event link opened while signed out shows that event after the email link restarts the app', async ({
   app,
   api,
   page,
 }) => {
+  const {event} = await api.createEvent({title: 'Linked Gala'});
+  await app.openLink(`e/${event.code}`);
+  await app.getField('Email').waitFor();
+  await waitForStoredKey(page, /pendingLink/);
+  await signInWithEmailLink(app, api);
+  await expect(app.getText('Linked Gala')).toBeVisible();
+  await expect.poll(async () => (await listStoredKeys(page)).join()).not.toContain('pendingLink');
+});
+
+test('an order link opened with another account shows the order after switching accounts', async ({
+  app,
+  api,
+}) => {
+  const buyer = await api.createUser();
+  const {order} = await api.buyTickets(buyer, (await api.createEvent()).orderInput);
+  await app.signIn(await api.createUser(), `orders/${order.id}`);
+  await switchAccount(app, api, buyer.user.email);
+  await expect(app.getButton('Add more tickets')).toBeVisible();
+});
+
+test('an invitation for another account reopens after switching to that account', async ({app, api}) => {
   const {organizer, organization} = await api.createEvent();
   const {email} = (await api.createUser()).user;
   await organizer.post(`/orgs/${organization.id}/memberships`, {email, role: 'staff'});
   await app.signIn(await api.createUser(), await api.waitForClaimPath(email));
   await expect(app.getText(/belongs to another account/)).toBeVisible();
-  await app.tapButton('Use another account');
-  await app.confirmDialog('Sign out');
-  const {subject} = await requestSignInEmail(app, api, email);
-  await page.evaluate(text => navigator.clipboard.writeText(text), subject);
-  await app.tapButton('Paste code');
+  await switchAccount(app, api, email);
   await app.tapButton('Accept');
   await expect(app.getButton(/Watershed Summit/)).toBeVisible();
 });

@@ -4,7 +4,7 @@ import {generateEmail} from '../support/TestApi';
 test('invitation screens pass axe', async ({app, api, captureScreen}) => {
   const {organizer, organization, orderInput} = await api.createEvent();
   const [guestEmail, staffEmail] = [generateEmail(), generateEmail()];
-  const {tickets} = await api.buyTickets(organizer, orderInput);
+  const {order, tickets} = await api.buyTickets(organizer, orderInput);
   const transferPath = `/tickets/${tickets[0].id}/transfer`;
   await organizer.post(transferPath, {email: guestEmail, holderName: 'Maya Okafor'});
   await organizer.post(`/orgs/${organization.id}/memberships`, {email: staffEmail, role: 'staff'});
@@ -22,4 +22,7 @@ test('invitation screens pass axe', async ({app, api, captureScreen}) => {
   await app.openLink(await api.waitForClaimPath(staffEmail));
   await expect(app.getText(/^Join the team/)).toBeVisible();
   await captureScreen('invitation-team');
+  await app.openLink(`orders/${order.id}`);
+  await expect(app.getText(/couldn’t find that order/)).toBeVisible();
+  await captureScreen('order-other-account');
 });

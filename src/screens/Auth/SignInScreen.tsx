@@ -20,6 +20,7 @@ import {ProviderButtons} from './ProviderButtons';
 const LINK_PURPOSES: Record<string, string> = {
   Claim: 'open your invitation',
   Event: 'see the event and register',
+  Order: 'see your order',
 } satisfies Partial<Record<keyof ScreenParams, string>>;
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {

@@ -6,6 +6,7 @@ import {isEventOpen} from '../../../domain/availability';
 import {canTransitionOrder, isOrderFulfilled} from '../../../domain/orderTransitions';
 import {formatCount} from '../../../domain/text';
 import {formatCountdown, formatDateTime} from '../../../domain/time';
+import {isAccessError} from '../../api/apiError';
 import {orderApi, useOwnOrder} from '../../api/orders';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -14,10 +15,11 @@ import {requestConfirmation} from '../../components/confirmation';
 import {ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
-import {StatusMessage} from '../../components/StateViews';
+import {ErrorState, StatusMessage} from '../../components/StateViews';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
+import {AccountSwitchButton} from '../Profile/AccountSwitchButton';
 import {describeOrder} from './describeOrder';
 import {OrderFooter} from './OrderFooter';
 import {OrderReceipt} from './OrderReceipt';
@@ -97,6 +99,13 @@ function OrderDetails({order}: {order: Order}) {
 export function OrderScreen({route}: ScreenProps<'Order'>) {
   const {orderId, shouldStartPayment} = route.params;
   const query = useOwnOrder(orderId);
+  if (isAccessError(query.error) && !query.isFetching) {
+    return (
+      <Screen title="Order" footer={<AccountSwitchButton linkPath={`orders/${orderId}`} />}>
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      </Screen>
+    );
+  }
   return (
     <QueryView query={query} screenTitle="Order">
       {order => (

@@ -3,7 +3,6 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import {accountApi} from '../../api/accounts';
 import {isAccessError} from '../../api/apiError';
 import {Avatar} from '../../components/Avatar';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/QueryView';
@@ -14,7 +13,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {openLinkPath} from '../../navigation/linkRequests';
 import type {ScreenProps} from '../../navigation/types';
 import {useCurrentUser} from '../../store/hooks';
-import {useSignOut} from './useSignOut';
+import {AccountSwitchButton} from './AccountSwitchButton';
 
 export function ClaimScreen({navigation, route}: ScreenProps<'Claim'>) {
   const user = useCurrentUser();
@@ -25,12 +24,11 @@ export function ClaimScreen({navigation, route}: ScreenProps<'Claim'>) {
     navigation.goBack();
     openLinkPath(linkPath);
   }, 'inline');
-  const accountSwitch = useSignOut(`claim/${route.params.claimToken}`);
   const preview = previewQuery.currentData;
   const footer = !isAccessError(previewQuery.error) && (
     <>
       {preview && <SubmitButton action={redemption} label={preview.wasAccepted ? 'Open' : 'Accept'} />}
-      <Button variant="text" label="Use another account" onPress={accountSwitch.run} />
+      <AccountSwitchButton linkPath={`claim/${route.params.claimToken}`} />
     </>
   );
 
