@@ -10,11 +10,13 @@ interface QueryViewProps<Data> {
   query: QueryState<Data>;
   /** When `children` renders the whole `Screen`: the title under which the other states appear. */
   screenTitle?: string;
+  /** The footer of the `screenTitle` screen while it shows an access error. */
+  accessErrorFooter?: ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** Renders a query's data, a spinner, or its error with Retry. Refetches when the user returns to the screen. */
-export function QueryView<Data>({query, screenTitle, children}: QueryViewProps<Data>) {
+export function QueryView<Data>({query, screenTitle, accessErrorFooter, children}: QueryViewProps<Data>) {
   const {data, error, isFetching, refetch} = query;
   useRefetchOnReturn(query);
 
@@ -23,5 +25,12 @@ export function QueryView<Data>({query, screenTitle, children}: QueryViewProps<D
   }
   const placeholder =
     error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
-  return screenTitle ? <Screen title={screenTitle}>{placeholder}</Screen> : placeholder;
+  const footer = isAccessError(error) && !isFetching ? accessErrorFooter : undefined;
+  return screenTitle ? (
+    <Screen title={screenTitle} footer={footer}>
+      {placeholder}
+    </Screen>
+  ) : (
+    placeholder
+  );
 }

@@ -6,7 +6,6 @@ import {isEventOpen} from '../../../domain/availability';
 import {canTransitionOrder, isOrderFulfilled} from '../../../domain/orderTransitions';
 import {formatCount} from '../../../domain/text';
 import {formatCountdown, formatDateTime} from '../../../domain/time';
-import {isAccessError} from '../../api/apiError';
 import {orderApi, useOwnOrder} from '../../api/orders';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -15,7 +14,7 @@ import {requestConfirmation} from '../../components/confirmation';
 import {ListRow} from '../../components/ListRow';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
-import {ErrorState, StatusMessage} from '../../components/StateViews';
+import {StatusMessage} from '../../components/StateViews';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/types';
@@ -99,15 +98,11 @@ function OrderDetails({order}: {order: Order}) {
 export function OrderScreen({route}: ScreenProps<'Order'>) {
   const {orderId, shouldStartPayment} = route.params;
   const query = useOwnOrder(orderId);
-  if (isAccessError(query.error) && !query.isFetching) {
-    return (
-      <Screen title="Order" footer={<AccountSwitchButton linkPath={`orders/${orderId}`} />}>
-        <ErrorState error={query.error} onRetry={query.refetch} />
-      </Screen>
-    );
-  }
   return (
-    <QueryView query={query} screenTitle="Order">
+    <QueryView
+      query={query}
+      screenTitle="Order"
+      accessErrorFooter={<AccountSwitchButton linkPath={`orders/${orderId}`} />}>
       {order => (
         <Screen
           title="Order"
