@@ -111,13 +111,20 @@ test('edit conflict states pass axe', async ({app, api, page, captureScreen}) =>
   await app.signIn(organizer, `events/${event.id}/edit`);
   await app.tapButton(/^Event details/);
   await app.getField('Title').fill('River Summit');
-  await page.route(`**/events/${event.id}`, route => route.request().method() === 'GET' || route.continue());
+  let abortRequests;
+  const abortPromise = new Promise(resolve => (abortRequests = resolve));
+  await page.route(`**/events/${event.id}`, route =>
+    route.request().method() === 'GET' ? abortPromise.then(() => route.abort()) : route.continue(),
+  );
   await organizer.request('patch', `/events/${event.id}`, {venue: 'Boathouse'});
   await app.tapButton('Save');
   await expect(app.getButton('Load their changes')).toBeVisible();
   await captureScreen('manage-edit-conflict');
   await app.tapButton('Load their changes');
   await captureScreen('manage-edit-conflict-loading');
+  abortRequests();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen('manage-edit-conflict-failed');
 });
 
 test('organization screens pass axe', async ({app, api, captureScreen, captureEmail}) => {

@@ -81,7 +81,7 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
     }
     setIsLoadRequested(true);
     submission.clearError();
-  });
+  }, 'inline');
   const loadServerValues = useEffectEvent(() => {
     if ((isLoadRequested || !hasEdits) && serverValues?.version !== form.getValues().version) {
       form.reset(serverValues, {keepDirtyValues: true});
@@ -94,11 +94,13 @@ export function EntityFormScreen<Values extends FieldValues, Output, Result>({
   const footer =
     isApiError(submission.error) && submission.error.code === 'edit_conflict' ? (
       <>
-        <Banner
-          tone="danger"
-          message={`${submission.error.message} Load their changes, then save again. What you typed is kept, even where they changed the same thing.`}
-        />
-        <Button label="Load their changes" isLoading={loadAction.isRunning} onPress={loadAction.run} />
+        {!loadAction.error && (
+          <Banner
+            tone="danger"
+            message={`${submission.error.message} Load their changes, then save again. What you typed is kept, even where they changed the same thing.`}
+          />
+        )}
+        <SubmitButton action={loadAction} label="Load their changes" />
       </>
     ) : (
       <SubmitButton action={submission} label={submitLabel} disabled={isUploading} />
