@@ -1,13 +1,14 @@
 import {AsyncLocalStorage} from 'node:async_hooks';
 import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {createLargeEvent} from '../../bench/support/bulkData';
 import {HOUR_MS, MINUTE_MS} from '../../domain/time';
 import {MAX_RECENT_SCAN_COUNT} from '../../src/sync/checkIn/CheckInStore';
 import {startTestServer} from '../support/apiServer';
 import {addTeamMember} from '../support/checkInScenario';
 import {startScanner} from '../support/SimulatedScanner';
+import {suppressWarnings} from '../support/suppressWarnings';
 
 const SIMULATION_SEED = Number(process.env.SIMULATION_SEED ?? 6);
 const TICKET_COUNT = 2000;
@@ -61,7 +62,7 @@ test(
     Date.now = () =>
       clockSkew.getStore() === undefined ? getRealTimeMs() : trueTimeMs + clockSkew.getStore();
     onTestFinished(() => (Date.now = getRealTimeMs));
-    vi.spyOn(console, 'warn').mockImplementation(() => undefined);
+    suppressWarnings();
     const scanners = await Promise.all(
       CLOCK_SKEWS_MS.map(skewMs => clockSkew.run(skewMs, startScanner, {event, staff})),
     );

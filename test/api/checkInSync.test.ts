@@ -7,12 +7,11 @@ import {startTestServer} from '../support/apiServer';
 import {buildCheckIn, createCheckInScenario} from '../support/checkInScenario';
 import {startScanner} from '../support/SimulatedScanner';
 import {waitUntil} from '../support/waitUntil';
+import {suppressWarnings} from '../support/suppressWarnings';
 
 const {api, queryDatabase} = await startTestServer();
 
-beforeEach(() => {
-  vi.spyOn(console, 'warn').mockImplementation(() => undefined);
-});
+beforeEach(suppressWarnings);
 afterEach(() => vi.restoreAllMocks());
 
 async function startScenario(holderNames?) {

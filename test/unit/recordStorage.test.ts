@@ -1,7 +1,8 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {RecordStorage} from '../../src/store/recordStorage';
 import {createMemoryStorage} from '../support/memoryStorage';
+import {suppressWarnings} from '../support/suppressWarnings';
 
 const CACHE_RECORD = {name: 'list', kind: 'cache', version: 1};
 const QUEUE_RECORD = {name: 'pending', kind: 'queue', version: 1};
@@ -30,8 +31,7 @@ test.each(['王', '🎟'])(
 
 test('readRecord returns undefined for a record with a missing chunk', async () => {
   const {store, storage} = createRecordStorage();
-  const logWarning = vi.spyOn(console, 'warn').mockReturnValue();
-  onTestFinished(() => logWarning.mockRestore());
+  suppressWarnings();
   await storage.writeRecord(CACHE_RECORD, 'a'.repeat(700_000));
   store.values.delete([...store.values.keys()][1]);
   expect(typeof (await storage.readRecord(CACHE_RECORD))).toBe('undefined');

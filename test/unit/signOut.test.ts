@@ -1,11 +1,12 @@
 import {setImmediate as waitForNextTask} from 'node:timers/promises';
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {STORED_RESPONSE_RECORD} from '../../src/api/baseApi';
 import {endAuthSession, restoreAuthSession, startAuthSession} from '../../src/store/authThunks';
 import {KIOSK_KEY} from '../../src/store/kioskSlice';
 import {saveLocalRecord} from '../../src/store/localRecordsSlice';
 import {LEAD_QUEUE_RECORD} from '../../src/sync/leadQueue';
 import {createSignedInStore} from '../support/appStore';
+import {suppressWarnings} from '../support/suppressWarnings';
 
 const AUTH_SESSION = {token: 'token-1', user: {id: 'user-1'}};
 const QUEUE_KEY = 'user-1/queue/leads/';
@@ -23,11 +24,6 @@ async function createScenario() {
     return nextStore.getState().auth;
   };
   return {store, storage, push, relaunchApp, listKeys: storage.getAllKeys};
-}
-
-function suppressWarnings() {
-  const warningSpy = vi.spyOn(console, 'warn').mockReturnValue();
-  onTestFinished(() => warningSpy.mockRestore());
 }
 
 test.each([

@@ -1,0 +1,6 @@
+import {onTestFinished, vi} from 'vitest';
+
+export function suppressWarnings() {
+  const warningSpy = vi.spyOn(console, 'warn').mockReturnValue();
+  onTestFinished(() => warningSpy.mockRestore());
+}
