@@ -64,7 +64,7 @@ export function restoreAuthSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Writes what `restoreAuthSession` reads. A pending sign-out is dropped, since it would end this session. */
+/** Writes what `restoreAuthSession` reads. A pending sign-out is dropped, since it would end this AuthSession. */
 export async function storeAuthSession(
   {token, user}: AuthSession,
   secureStorage: SecureStorage,

@@ -88,6 +88,7 @@ test('DELETE /me answers 409 for the only owner of an organization with an upcom
     status: 409,
     body: {error: {code: 'last_owner'}},
   });
+  expect((await organizer.send('get', '/me')).status).toBe(200);
 });
 
 test('DELETE /me answers 409 while the other owner has never signed in', async () => {
@@ -96,7 +97,7 @@ test('DELETE /me answers 409 while the other owner has never signed in', async (
   expect((await organizer.send('delete', '/me')).status).toBe(409);
 });
 
-test('DELETE /me after a hand-over leaves the owner’s address in no table and off the event page', async () => {
+test('DELETE /me after an ownership transfer removes the owner’s email from every table and from GET /events/:id', async () => {
   const {organizer, organization, event} = await api.createEvent();
   const {id, email} = organizer.user;
   const getEventText = async () => JSON.stringify(await api.get(`/events/${event.id}`));

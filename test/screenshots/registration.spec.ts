@@ -72,3 +72,12 @@ test('ticket and order screens pass axe', async ({app, api, page, context, captu
   await page.goto(`${api.serverUrl}/e/LIGHTS`);
   await captureScreen('event-web-page');
 });
+
+test('a tier with capacity 10 and no sales passes axe', async ({app, api, captureScreen}) => {
+  const {event} = await api.createEvent({tier: {capacity: 10}});
+  await app.signIn(await api.createUser(), `e/${event.code}`);
+  await app.tapButton('Register');
+  await expect(app.getText('Choose your tickets')).toBeVisible();
+  await expect(app.getText('10 available')).toBeVisible();
+  await captureScreen('registration-unsold-tier');
+});
